@@ -1,0 +1,3 @@
+import { appConfig } from '../app.config.js';
+
+export default appConfig('../assets');

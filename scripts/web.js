@@ -1,0 +1,74 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cp } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { generateSW } from 'workbox-build';
+
+const require = createRequire(import.meta.url);
+const root = fileURLToPath(new URL('..', import.meta.url));
+
+// Text recognition and the PDF viewer load these at run time, from the app's own address.
+const VENDOR_FILES = [
+  ['tesseract.js', 'dist/worker.min.js', 'ocr'],
+  ['tesseract.js-core', 'tesseract-core-simd-lstm.wasm.js', 'ocr'],
+  ['@tesseract.js-data/eng', '4.0.0_best_int/eng.traineddata.gz', 'ocr'],
+  ['pdfjs-dist', 'legacy/build/pdf.min.mjs', 'pdf'],
+  ['pdfjs-dist', 'legacy/build/pdf.worker.min.mjs', 'pdf'],
+  ['pdfjs-dist', 'standard_fonts', 'pdf'],
+];
+
+/** Fills the public folder of an Expo project (the root, or a folder inside it). */
+export async function preparePublic(project = '.') {
+  const source = path.join(root, 'public');
+  for (const [name, file, folder] of VENDOR_FILES) {
+    const from = path.join(path.dirname(require.resolve(`${name}/package.json`)), file);
+    await cp(from, path.join(source, 'vendor', folder, path.basename(file)), { recursive: true });
+  }
+  const target = path.resolve(root, project, 'public');
+  if (target !== source) await cp(source, target, { recursive: true });
+}
+
+async function writeServiceWorker(folder) {
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    // The vendor files weigh megabytes, so they are kept once used rather than sent to every ship.
+    globIgnores: ['vendor/**', 'metadata.json'],
+    runtimeCaching: [
+      { urlPattern: /\/vendor\//, handler: 'StaleWhileRevalidate', options: { cacheName: 'vendor' } },
+    ],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    navigateFallback: '/index.html',
+    cleanupOutdatedCaches: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    swDest: path.join(folder, 'sw.js'),
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+/** Exports a project's web build with its service worker, and gives the folder. */
+export async function exportWeb({
+  project = '.',
+  outputDir = 'dist',
+  clear = false,
+  stdio = 'inherit',
+} = {}) {
+  const projectDir = path.resolve(root, project);
+  const folder = path.resolve(projectDir, outputDir);
+  await preparePublic(project);
+  const options = ['-p', 'web', '--output-dir', folder, ...(clear ? ['--clear'] : [])];
+  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...options], {
+    cwd: projectDir,
+    stdio,
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+  });
+  const [code] = await once(expo, 'exit');
+  if (code !== 0) throw new Error('The web export failed.');
+  await writeServiceWorker(folder);
+  return folder;
+}
