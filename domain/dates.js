@@ -1,0 +1,44 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+// Dates are YYYY-MM-DD text. Arithmetic on them runs in UTC, where no day is short or skipped.
+const ISO = 'YYYY-MM-DD';
+
+/** The date on the device's own calendar. */
+export const localDate = (time) => dayjs(time).format(ISO);
+export const utcDate = (time) => dayjs.utc(time).format(ISO);
+/** The latest date that it is anywhere on Earth, for checks that cannot know the ship's time zone. */
+export const latestDate = (time) => utcDate(time + 14 * HOUR);
+
+export const monthOf = (date) => date.slice(0, 7);
+export const addDays = (date, days) => dayjs.utc(date).add(days, 'day').format(ISO);
+export const addMonths = (month, months) => dayjs.utc(month).add(months, 'month').format('YYYY-MM');
+export const daysBetween = (from, to) => dayjs.utc(to).diff(dayjs.utc(from), 'day');
+
+/** `count` months ending with `last`, oldest first. */
+export const monthsEnding = (last, count) =>
+  Array.from({ length: count }, (_, index) => addMonths(last, index + 1 - count));
+
+export const datesOfMonth = (month) =>
+  Array.from(
+    { length: dayjs.utc(month).daysInMonth() },
+    (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
+  );
+
+export const formatDate = (date, pattern = 'D MMM YYYY') => dayjs.utc(date).format(pattern);
+export const formatMonth = (month, pattern = 'MMMM YYYY') => formatDate(month, pattern);
+export const formatTime = (time, pattern = 'D MMM YYYY, HH:mm') => dayjs(time).format(pattern);
+
+export function formatAge(time, now) {
+  const age = now - time;
+  if (age < MINUTE) return 'just now';
+  if (age < HOUR) return `${Math.floor(age / MINUTE)} min ago`;
+  if (age < 2 * DAY) return `${Math.floor(age / HOUR)} h ago`;
+  return `${Math.floor(age / DAY)} days ago`;
+}

@@ -1,0 +1,41 @@
+import { formatDate } from './dates.js';
+import { formatMoney } from './money.js';
+import { TABLES } from './tables/index.js';
+
+const LABELS = {
+  cents: 'Amount',
+  categoryId: 'Category',
+  crewUserId: 'Crew member',
+  vesselId: 'Vessel',
+  receiptPath: 'Receipt',
+  photoPath: 'Photo',
+  filePath: 'File',
+  ownPocket: 'From own pocket',
+  deletedAt: 'Deleted',
+  toBase: 'Rate',
+  cells: 'Work',
+  imo: 'IMO number',
+};
+const REFERENCES = { categoryId: 'categories', crewUserId: 'users', userId: 'users', vesselId: 'vessels' };
+
+export function fieldLabel(field) {
+  const words = field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+  return LABELS[field] ?? words[0].toUpperCase() + words.slice(1);
+}
+
+/** A record's field in words. `nameOf(table, id)` names the records it points at. */
+export function fieldText(table, record, field, nameOf) {
+  const value = record[field];
+  const { labels, files } = TABLES[table];
+  if (field === 'deletedAt' || typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (value === undefined || value === null) return 'None';
+  if (field === 'cents') return formatMoney(value, record.currency ?? record.baseCurrency);
+  if (field === 'cells') return `${value.replaceAll('0', '').length / 2} h`;
+  if (files?.includes(field)) return 'Attached';
+  if (REFERENCES[field]) return nameOf(REFERENCES[field], value);
+  if (/(^date|Date|On)$/.test(field)) return formatDate(value);
+  return labels?.[field]?.[value] ?? String(value);
+}
+
+export const countOf = (count, noun, plural = `${noun}s`) =>
+  `${count.toLocaleString('en-GB')} ${count === 1 ? noun : plural}`;

@@ -1,0 +1,15 @@
+const SCREENS = {
+  alerts: '/compliance?tab=alerts&alert=',
+  riskAssessments: '/compliance?tab=risks&risk=',
+  procedures: '/compliance?tab=procedures&procedure=',
+  certificates: '/certificates?certificate=',
+  vesselCertificates: '/certificates?certificate=',
+  documents: '/documents?document=',
+  expenses: '/finance?entry=',
+  restDays: '/hours?day=',
+  users: '/crew?person=',
+  visaTrips: '/calendar?trip=',
+};
+
+/** The path that opens a record, for tables whose records have a screen of their own. */
+export const recordLink = (table, id) => SCREENS[table] && SCREENS[table] + id;

@@ -1,0 +1,31 @@
+import { dequal } from 'dequal/lite';
+
+function withField(target, [name, ...rest], value) {
+  const { [name]: current, ...others } = target ?? {};
+  if (rest.length) return { ...others, [name]: withField(current, rest, value) };
+  return value === null ? others : { ...others, [name]: value };
+}
+
+/** A copy of the record with the fields laid over it. `null` removes a field; `a.b` names a nested one. */
+export const applyFields = (record, fields) =>
+  Object.entries(fields).reduce((next, [name, value]) => withField(next, name.split('.'), value), record);
+
+const orNull = (value) => (value === undefined || value === '' ? null : value);
+
+/** Those of `values` that differ from the record, with `null` for a field that was emptied. */
+export const changedFields = (record, values) =>
+  Object.fromEntries(
+    Object.entries(values)
+      .map(([name, value]) => [name, orNull(value)])
+      .filter(([name, value]) => !dequal(orNull(record?.[name]), value)),
+  );
+
+/** Keeps the microseconds, so that two commits in one millisecond stay in order. */
+export const syncedMillis = ({ seconds, nanoseconds }) =>
+  seconds * 1000 + Math.round(nanoseconds / 1000) / 1000;
+
+/** The version of a record that totals count: without its failed changes, and not if it is deleted. */
+export function countedCopy(record) {
+  const copy = record.sync === 'failed' ? record.accepted : record;
+  return copy?.deletedAt ? undefined : copy;
+}

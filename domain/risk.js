@@ -1,0 +1,6 @@
+export const riskScore = ({ likelihood, severity }) => likelihood * severity;
+
+export function riskBand(score) {
+  if (score >= 15) return 'high';
+  return score >= 8 ? 'medium' : 'low';
+}

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { formatDate, latestDate } from '../dates.js';
+import { NOT_YOUR_VESSEL } from '../refusal.js';
+import { deliversTo } from '../roles.js';
+import { date, file, id, optional, text } from './fields.js';
+import { officersOnly } from './refusals.js';
+import { ownAndCrews, vesselsRun } from './scopes.js';
+
+const personalTable = { owner: 'userId', personal: true, reads: ownAndCrews };
+
+// The server adds `approvedBy`, `approverName` and `approvedAt`.
+export const restDays = {
+  ...personalTable,
+  schema: z.object({ userId: id(), vesselId: id(), date: date(), cells: z.string().regex(/^[01]{48}$/) }),
+  idOf: (day) => `${day.userId}_${day.date}`,
+  monthsKept: 3,
+  refusal({ user, before, after, now }) {
+    if (before?.approvedBy) return 'Approved by captain; ask to reopen';
+    if (after.date > latestDate(now)) return 'Days in the future cannot be edited.';
+    return !deliversTo(user, after, now) && NOT_YOUR_VESSEL;
+  },
+  title: (day) => `Hours of rest · ${formatDate(day.date, 'D MMM')}`,
+};
+
+const REMIND_RANGE = 'Enter 1 to 365 days';
+
+const certificateTable = (holder) => ({
+  schema: z
+    .object({
+      ...holder,
+      type: text(120, 'Enter the type of certificate'),
+      number: optional(text(60)),
+      issuedOn: date('Choose the date of issue'),
+      expiresOn: optional(date()),
+      remindDays: z.coerce
+        .number(REMIND_RANGE)
+        .int(REMIND_RANGE)
+        .min(1, REMIND_RANGE)
+        .max(365, REMIND_RANGE)
+        .default(30),
+      filePath: optional(file()),
+    })
+    .refine(({ issuedOn, expiresOn }) => !expiresOn || expiresOn >= issuedOn, {
+      path: ['expiresOn'],
+      error: 'Expiry must be on or after the date of issue',
+    }),
+  files: ['filePath'],
+  deletable: true,
+  title: ({ type }) => `Certificate · ${type}`,
+});
+
+export const certificates = { ...personalTable, ...certificateTable({ userId: id() }) };
+
+export const vesselCertificates = {
+  ...certificateTable({ vesselId: id('Choose a vessel') }),
+  fixed: ['vesselId'],
+  reads: vesselsRun,
+  refusal: officersOnly('change a vessel’s certificates'),
+};
+
+export const visaTrips = {
+  ...personalTable,
+  schema: z
+    .object({
+      userId: id(),
+      country: text(60, 'Enter a country'),
+      visaType: text(60, 'Enter the type of visa'),
+      entryDate: date(),
+      exitDate: date(),
+      note: optional(text(500)),
+    })
+    .refine(({ entryDate, exitDate }) => exitDate >= entryDate, {
+      path: ['exitDate'],
+      error: 'Exit must be on or after entry',
+    }),
+  deletable: true,
+  title: ({ country }) => `Visa trip · ${country}`,
+};

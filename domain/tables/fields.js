@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { CURRENCIES, MAX_CENTS } from '../money.js';
+
+const tooLong = (max) => `Use at most ${max.toLocaleString('en-GB')} characters`;
+
+/** Forms hold '' or null for an empty field; records leave it out. */
+export const optional = (schema) =>
+  z.preprocess((value) => (value === null || value?.trim?.() === '' ? undefined : value), schema.optional());
+
+export const text = (max, missing = 'Fill this in') =>
+  z.string(missing).trim().min(1, missing).max(max, tooLong(max));
+
+export const id = (missing = 'Choose one') => z.string(missing).regex(/^[\w-]{1,160}$/, missing);
+
+export const choice = (labels, missing = 'Choose one') => z.enum(Object.keys(labels), missing);
+
+export const date = (missing = 'Choose a date') =>
+  z.iso.date(missing).regex(/^(19|20)\d\d-/, 'Check the year');
+
+export const month = () => z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Choose a month');
+
+export const time = () => z.int().positive();
+
+export const currency = () => z.enum(CURRENCIES, 'Choose a currency');
+
+export const cents = () =>
+  z
+    .int('Enter an amount')
+    .min(1, 'Amount must be greater than 0')
+    .max(MAX_CENTS, 'Amount must be at most 10,000,000');
+
+export const file = (missing = 'Attach a file') => text(240, missing);

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { isManager, runsVessel } from '../roles.js';
+import { choice, currency, optional, text } from './fields.js';
+import { managersOnly } from './refusals.js';
+import { ownVesselsById, wholeFleet } from './scopes.js';
+
+export const VESSEL_TYPES = { motor_yacht: 'Motor yacht', ship: 'Ship' };
+export const VESSEL_STATUSES = {
+  in_port: 'In port',
+  at_anchor: 'At anchor',
+  underway: 'Underway',
+  in_yard: 'In yard',
+  laid_up: 'Laid up',
+};
+
+export const organisations = {
+  schema: z.object({ name: text(80, 'Enter the fleet’s name'), baseCurrency: currency() }),
+  createdByServer: true,
+  reads: (user) => [{ id: user.orgId }],
+  refusal: managersOnly('change the fleet’s settings'),
+  title: () => 'Fleet settings',
+};
+
+export const vessels = {
+  schema: z.object({
+    name: text(80, 'Enter the vessel’s name'),
+    type: choice(VESSEL_TYPES),
+    status: choice(VESSEL_STATUSES),
+    imo: optional(text(20)),
+    flag: optional(text(60)),
+    callSign: optional(text(20)),
+  }),
+  labels: { type: VESSEL_TYPES, status: VESSEL_STATUSES },
+  reads: ownVesselsById,
+  refusal({ user, before, after, changed }) {
+    if (isManager(user)) return undefined;
+    if (!before || changed.some((field) => field !== 'status'))
+      return 'Only a manager can add or edit a vessel.';
+    return !runsVessel(user, after.id) && 'Only its captain or a manager can change a vessel’s status.';
+  },
+  title: (vessel, { changed }) =>
+    changed.join() === 'status'
+      ? `Vessel status · ${VESSEL_STATUSES[vessel.status]}`
+      : `Vessel · ${vessel.name}`,
+};
+
+export const categories = {
+  schema: z.object({ name: text(60, 'Enter a name'), archived: z.boolean().default(false) }),
+  reads: wholeFleet,
+  refusal: managersOnly('change categories'),
+  title: ({ name }) => `Category · ${name}`,
+};
+
+export const weather = { reads: ownVesselsById };

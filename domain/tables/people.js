@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import { NOT_AVAILABLE } from '../refusal.js';
+import { isManager, managesPerson, ROLES } from '../roles.js';
+import { normaliseUsername } from '../usernames.js';
+import { choice, date, file, id, optional, text } from './fields.js';
+import { officersOnly } from './refusals.js';
+import { own, ownAndCrews, servingOn, vesselsRun, wholeFleet } from './scopes.js';
+
+const OWN_CREW_ONLY = 'You can manage only the crew of your own vessels.';
+
+export const GENDERS = { F: 'Female', M: 'Male', X: 'Other' };
+
+export const users = {
+  schema: z.object({
+    username: z
+      .string('Enter a username')
+      .overwrite(normaliseUsername)
+      .regex(
+        /^(?=.{2,40}$)[a-z0-9]+([._-][a-z0-9]+)*$/,
+        'Use 2 to 40 letters (a–z) or digits, with . _ or - between them',
+      ),
+    displayName: text(80, 'Enter a name'),
+    role: choice(ROLES),
+    photoPath: optional(file()),
+    crewCanLogExpenses: z.boolean(),
+    active: z.boolean(),
+  }),
+  labels: { role: ROLES },
+  createdByServer: true,
+  files: ['photoPath'],
+  reads(user) {
+    const inFleet = ['orgId', '==', user.orgId];
+    if (isManager(user)) return [{ id: user.id }, { where: [inFleet] }];
+    const shipmates = (vesselId) => ({
+      where: [inFleet, servingOn(vesselId)],
+      relist: { vesselId, counter: 'rosterVersion' },
+    });
+    return [{ id: user.id }, ...user.vesselIds.map(shipmates)];
+  },
+  refusal({ user, before, changed }) {
+    if (before.id === user.id && changed.join() === 'photoPath') return undefined;
+    if (!isManager(user) && changed.includes('role')) return 'Only a manager can change a role.';
+    return !managesPerson(user, before) && OWN_CREW_ONLY;
+  },
+  async check({ before, after, list }) {
+    const others = async (...where) => (await list('users', where)).filter((other) => other.id !== after.id);
+    if (before.username !== after.username && (await others(['username', '==', after.username])).length) {
+      return 'That username is taken.';
+    }
+    const leads = (person) => isManager(person) && person.active;
+    const last = leads(before) && !leads(after) && !(await others(['role', '==', 'manager'])).some(leads);
+    return last && 'The fleet needs at least one active manager.';
+  },
+  title: ({ displayName }) => `Person · ${displayName}`,
+};
+
+export const personalDetails = {
+  schema: z.object({
+    userId: id(),
+    familyName: optional(text(80)),
+    givenNames: optional(text(80)),
+    phone: optional(text(40)),
+    nationality: optional(text(60)),
+    birthDate: optional(date()),
+    birthPlace: optional(text(80)),
+    gender: optional(choice(GENDERS)),
+    documentType: optional(text(40)),
+    documentNumber: optional(text(40)),
+    documentIssuer: optional(text(60)),
+    documentExpiresOn: optional(date()),
+    email: optional(z.string().trim().toLowerCase().max(254).pipe(z.email('Check the e-mail address'))),
+  }),
+  labels: { gender: GENDERS },
+  personal: true,
+  idOf: ({ userId }) => userId,
+  reads: ownAndCrews,
+  async check({ user, after, get }) {
+    const person = await get('users', after.userId);
+    if (!person) return NOT_AVAILABLE;
+    return person.id !== user.id && !managesPerson(user, person) && OWN_CREW_ONLY;
+  },
+  title: ({ userId }, { nameOf }) => `Personal details · ${nameOf('users', userId)}`,
+};
+
+export const assignments = {
+  schema: z
+    .object({
+      userId: id('Choose a person'),
+      vesselId: id('Choose a vessel'),
+      rank: text(60, 'Enter a rank'),
+      startDate: date(),
+      endDate: optional(date()),
+    })
+    .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
+      path: ['endDate'],
+      error: 'End must be on or after the start',
+    }),
+  fixed: ['userId', 'vesselId'],
+  deletable: true,
+  reads: (user) => (isManager(user) ? wholeFleet() : [...own(user), ...vesselsRun(user)]),
+  refusal: officersOnly('change assignments'),
+  async check({ user, after, get }) {
+    const person = await get('users', after.userId);
+    if (!person) return NOT_AVAILABLE;
+    return !managesPerson(user, person) && OWN_CREW_ONLY;
+  },
+  // A captain cannot read the User of someone who has left or is yet to join.
+  derive: async ({ after, get }) => ({ personName: (await get('users', after.userId)).displayName }),
+  title: ({ userId }, { nameOf }) => `Assignment · ${nameOf('users', userId)}`,
+};
+
+export const accessLog = { reads: (user) => (isManager(user) ? wholeFleet() : []) };
+
+/** The server notes each check-in here. Its arrival proves that the device has received all before it. */
+export const checkIns = { reads: (user) => [{ id: user.id }] };

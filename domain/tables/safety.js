@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { riskBand, riskScore } from '../risk.js';
+import { choice, date, file, id, optional, text, time } from './fields.js';
+import { officersOnly, shipsCompanyOnly } from './refusals.js';
+import { ownVessels } from './scopes.js';
+
+export const ALERT_LEVELS = { info: 'Info', warning: 'Warning', critical: 'Critical' };
+
+const rating = () => z.int('Choose 1 to 5').min(1).max(5);
+const vesselTable = { fixed: ['vesselId'], deletable: true, reads: ownVessels };
+
+export const riskAssessments = {
+  ...vesselTable,
+  schema: z
+    .object({
+      vesselId: id('Choose a vessel'),
+      task: text(120, 'Enter the task'),
+      hazards: text(2000, 'Describe the hazards'),
+      likelihood: rating(),
+      severity: rating(),
+      controls: optional(text(4000)),
+      reviewDate: date(),
+    })
+    .refine((risk) => risk.controls || riskBand(riskScore(risk)) !== 'high', {
+      path: ['controls'],
+      error: 'Controls required for high risk',
+    }),
+  refusal: officersOnly('change risk assessments'),
+  title: ({ task }) => `Risk assessment · ${task}`,
+};
+
+export const procedures = {
+  ...vesselTable,
+  schema: z.object({
+    vesselId: id('Choose a vessel'),
+    title: text(120, 'Enter a title'),
+    body: text(20_000, 'Write the procedure'),
+    attachments: z.array(file()).max(10, 'Attach at most 10 files').default([]),
+  }),
+  files: ['attachments'],
+  refusal: officersOnly('change procedures'),
+  title: ({ title }) => `Procedure · ${title}`,
+};
+
+// An alert is open until the server adds `state`, with `ackBy` or `closedBy`.
+export const alerts = {
+  schema: z.object({
+    vesselId: id('Choose a vessel'),
+    level: choice(ALERT_LEVELS),
+    text: text(500, 'Say what is wrong'),
+    raisedBy: id(),
+    raisedAt: time(),
+  }),
+  owner: 'raisedBy',
+  reads: ownVessels,
+  urgent: ({ level }) => level === 'critical',
+  refusal: (write) => (write.before ? 'An alert cannot be edited once raised.' : shipsCompanyOnly(write)),
+  title: (alert) => `${ALERT_LEVELS[alert.level]} alert · ${alert.text}`,
+};

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { isCrew, isManager } from '../roles.js';
+import { choice, file, id, optional, text, time } from './fields.js';
+import { officersOnly, shipsCompanyOnly } from './refusals.js';
+import { onVessel, own, ownVessels, wholeFleet } from './scopes.js';
+
+export const VISIBILITIES = { all: 'Everyone aboard', list: 'Chosen members', managers: 'Managers only' };
+export const PRESENCE_STATES = { aboard: 'Aboard', ashore: 'Ashore', leave: 'On leave' };
+
+export const documents = {
+  schema: z.object({
+    vesselId: id('Choose a vessel'),
+    folder: text(60, 'Enter a folder'),
+    title: text(120, 'Enter a title'),
+    filePath: file(),
+    visibility: choice(VISIBILITIES),
+    allowedUserIds: z.array(id()).max(300).default([]),
+  }),
+  labels: { visibility: VISIBILITIES },
+  // Access changes only through `setDocumentAccess`, which tells devices to list afresh.
+  fixed: ['vesselId', 'visibility', 'allowedUserIds'],
+  files: ['filePath'],
+  deletable: true,
+  reads(user) {
+    if (isManager(user)) return wholeFleet();
+    const visible = isCrew(user)
+      ? [
+          [['visibility', '==', 'all']],
+          [
+            ['visibility', '==', 'list'],
+            ['allowedUserIds', 'array-contains', user.id],
+          ],
+        ]
+      : [[['visibility', 'in', ['all', 'list']]]];
+    return user.vesselIds.flatMap((vesselId) =>
+      visible.map((where) => ({
+        where: [onVessel(vesselId), ...where],
+        relist: { vesselId, counter: 'documentAccessVersion' },
+      })),
+    );
+  },
+  refusal(write) {
+    const reserved = [write.before, write.after].some((copy) => copy?.visibility === 'managers');
+    if (reserved && !isManager(write.user)) return 'Only a manager can handle documents for managers.';
+    return officersOnly('change documents')(write);
+  },
+  title: ({ title }) => `Document · ${title}`,
+};
+
+export const presence = {
+  schema: z.object({ userId: id(), vesselId: id(), state: choice(PRESENCE_STATES), changedAt: time() }),
+  labels: { state: PRESENCE_STATES },
+  owner: 'userId',
+  // One per person and vessel: a record that moved to another vessel would never tell the first.
+  idOf: ({ userId, vesselId }) => `${userId}_${vesselId}`,
+  reads: ownVessels,
+  refusal: shipsCompanyOnly,
+  title: ({ state }) => `Presence · ${PRESENCE_STATES[state]}`,
+};
+
+// The server writes `title`, `body`, `link` and `createdAt`.
+export const notifications = {
+  schema: z.object({ userId: id(), readAt: optional(time()) }),
+  owner: 'userId',
+  createdByServer: true,
+  // Two devices that both mark an item read have nothing to tell each other.
+  losesQuietly: true,
+  reads: (user) => own(user),
+  title: ({ title }) => `Marked read · ${title}`,
+};

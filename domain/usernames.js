@@ -1,0 +1,6 @@
+export const normaliseUsername = (text) => text.replace(/\s+/g, '').toLowerCase();
+
+export const normaliseFleetCode = (text) => text.replace(/[\s-]+/g, '').toUpperCase();
+
+/** Auth knows only e-mail addresses, so each username stands for one that cannot receive mail. */
+export const signInAddress = (username, orgId) => `${normaliseUsername(username)}@${orgId}.local`;
