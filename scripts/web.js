@@ -1,9 +1,9 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { cp } from 'node:fs/promises';
+import { execFile } from 'node:child_process';
+import { cp, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { generateSW } from 'workbox-build';
 
 const require = createRequire(import.meta.url);
@@ -31,6 +31,9 @@ export async function preparePublic(project = '.') {
 }
 
 async function writeServiceWorker(folder) {
+  const page = path.join(folder, 'index.html');
+  const html = await readFile(page, 'utf8');
+  await writeFile(page, html.replace('</head>', '<meta name="service-worker" content="/sw.js" /></head>'));
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
@@ -52,23 +55,18 @@ async function writeServiceWorker(folder) {
 }
 
 /** Exports a project's web build with its service worker, and gives the folder. */
-export async function exportWeb({
-  project = '.',
-  outputDir = 'dist',
-  clear = false,
-  stdio = 'inherit',
-} = {}) {
+export async function exportWeb({ project = '.', outputDir = 'dist', clear = false } = {}) {
   const projectDir = path.resolve(root, project);
   const folder = path.resolve(projectDir, outputDir);
   await preparePublic(project);
   const options = ['-p', 'web', '--output-dir', folder, ...(clear ? ['--clear'] : [])];
-  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...options], {
+  await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...options], {
     cwd: projectDir,
-    stdio,
+    maxBuffer: Infinity,
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+  }).catch(({ stdout, stderr }) => {
+    throw new Error(`The web export failed.\n${stdout}${stderr}`);
   });
-  const [code] = await once(expo, 'exit');
-  if (code !== 0) throw new Error('The web export failed.');
   await writeServiceWorker(folder);
   return folder;
 }

@@ -1,0 +1,2 @@
+/** Stands between sign-in and the screens. */
+export const AccountGate = ({ children }) => children;

@@ -1,0 +1,27 @@
+import { routes as account } from './account/routes';
+import { routes as admin } from './admin/routes';
+import { routes as compliance } from './compliance/routes';
+import { routes as crew } from './crew/routes';
+import { routes as documents } from './documents/routes';
+import { routes as feed } from './feed/routes';
+import { routes as finance } from './finance/routes';
+import { routes as fleet } from './fleet/routes';
+import { routes as vessel } from './vessel/routes';
+
+/**
+ * Every screen. The shell builds its URLs, tabs and sidebar from these fields:
+ *
+ * name        its URL, /name
+ * title       words, or (user) => words
+ * icon        an Ionicons name that also has an -outline form
+ * component   drawn with `vessel`, the one in scope (undefined for all vessels)
+ * order       { manager, captain, crew }: its place in each role's menu. A role left out cannot open it.
+ *             The first is the role's landing screen, and the first four are a phone's tabs.
+ * vessel      'one' or 'any' (which offers "All vessels") shows the switcher; or (user, params) => either
+ * listed      false, or (user) => false, keeps it out of the menu; `under` then names the item to highlight
+ * atFoot      at the bottom of the sidebar
+ * inHeader    also a button in a phone's header
+ * useCount    a hook that gives its unread count
+ * Background  a component that stays mounted for the roles that can open the screen
+ */
+export const ROUTES = [fleet, vessel, finance, compliance, crew, documents, admin, feed, account].flat();

@@ -1,0 +1,29 @@
+import { isManager } from '@/domain/roles';
+import { EmptyState } from '@/src/components';
+import { useOpenLink } from '@/src/hooks/navigation';
+import { useUser } from '@/src/hooks/records';
+
+export function NoVessels() {
+  const openLink = useOpenLink();
+  if (!isManager(useUser())) {
+    return (
+      <EmptyState
+        icon="boat-outline"
+        title="You are not on a vessel"
+        text="Ask your captain or manager to assign you to one."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="boat-outline"
+      title="No vessels yet"
+      text="Each vessel’s status, position and spending will show here."
+      action={{
+        label: 'Add your first vessel',
+        icon: 'add',
+        onPress: () => openLink('/admin?tab=vessels&add=1'),
+      }}
+    />
+  );
+}

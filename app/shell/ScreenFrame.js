@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { ErrorBoundary, Loading, NotAvailable, Page } from '@/src/components';
+import { useParams } from '@/src/hooks/navigation';
+import { useReceived, useUser } from '@/src/hooks/records';
+import { useVesselScope } from '@/src/hooks/vessels';
+import { Header } from './Header';
+import { NoVessels } from './NoVessels';
+import { mayOpen, settingOf, titleOf } from './routing';
+import { VesselSwitcher } from './VesselSwitcher';
+
+function OpenScreen({ screen }) {
+  const user = useUser();
+  const [params] = useParams();
+  const received = useReceived('vessels');
+  const { vessel: chosen, vessels, select } = useVesselScope();
+  const scoping = settingOf(screen.vessel, user, params);
+  const offerAll = scoping === 'any' && vessels.length > 1;
+  const vessel = offerAll ? chosen : (chosen ?? vessels[0]);
+  const Content = screen.component;
+
+  function content() {
+    if (!mayOpen(screen, user)) return <NotAvailable />;
+    if (scoping !== 'one' || vessel) return <Content vessel={scoping ? vessel : undefined} />;
+    return <Page title={titleOf(screen, user)}>{received ? <NoVessels /> : <Loading />}</Page>;
+  }
+
+  return (
+    <SafeAreaView edges={['left', 'right']} style={{ flex: 1 }}>
+      <Header
+        switcher={
+          scoping &&
+          vessels.length > 0 && (
+            <VesselSwitcher vessel={vessel} vessels={vessels} offerAll={offerAll} onSelect={select} />
+          )
+        }
+      />
+      <ErrorBoundary>{content()}</ErrorBoundary>
+    </SafeAreaView>
+  );
+}
+
+// A screen out of view is unmounted, so it does no work as records arrive and leaves no sheet behind.
+export const ScreenFrame = ({ screen }) => useIsFocused() && <OpenScreen screen={screen} />;

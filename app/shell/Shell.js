@@ -1,0 +1,97 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import { useState } from 'react';
+import { AccountGate } from '@/app/account/AccountGate';
+import { ROUTES } from '@/app/routes';
+import { NotAvailable, Overlays } from '@/src/components';
+import { openingLink } from '@/src/device/address';
+import { useOffice } from '@/src/hooks/layout';
+import { useUser } from '@/src/hooks/records';
+import { colours } from '@/src/theme';
+import { Sidebar, TabBar } from './Menu';
+import { MoreScreen } from './MoreScreen';
+import { mayOpen, menuOf, titleOf } from './routing';
+import { ScreenFrame } from './ScreenFrame';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const MORE = {
+  name: 'more',
+  title: 'More',
+  component: MoreScreen,
+  order: { manager: 0, captain: 0, crew: 0 },
+};
+const SCREENS = [...ROUTES, MORE];
+
+const THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colours.accent,
+    background: colours.ground,
+    card: colours.panel,
+    text: colours.text,
+    border: colours.line,
+  },
+};
+const DOCUMENT_TITLE = {
+  formatter: (options) => [options?.title, 'Middlewatch'].filter(Boolean).join(' · '),
+};
+
+const linkingOptions = () => ({
+  prefixes: [createURL('/'), 'middlewatch://'],
+  getInitialURL: openingLink,
+  config: {
+    screens: { app: { screens: Object.fromEntries(SCREENS.map(({ name }) => [name, name])) }, unknown: '*' },
+  },
+});
+
+function Screens() {
+  const user = useUser();
+  const office = useOffice();
+  const Menu = office ? Sidebar : TabBar;
+  return (
+    <>
+      <Tabs.Navigator
+        initialRouteName={menuOf(user)[0].name}
+        backBehavior="history"
+        tabBar={({ state, navigation }) => (
+          <Menu current={state.routes[state.index].name} onOpen={(name) => navigation.navigate(name)} />
+        )}
+        screenOptions={{ headerShown: false, tabBarPosition: office ? 'left' : 'bottom' }}
+      >
+        {SCREENS.map((screen) => (
+          <Tabs.Screen key={screen.name} name={screen.name} options={{ title: titleOf(screen, user) }}>
+            {() => <ScreenFrame screen={screen} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+      {ROUTES.filter((route) => route.Background && mayOpen(route, user)).map(({ name, Background }) => (
+        <Background key={name} />
+      ))}
+    </>
+  );
+}
+
+const Unknown = ({ navigation }) => (
+  <NotAvailable action={{ label: 'Open Middlewatch', onPress: () => navigation.popTo('app') }} />
+);
+
+export function Shell() {
+  const [linking] = useState(linkingOptions);
+  return (
+    <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE}>
+      <Overlays>
+        <AccountGate>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="app" component={Screens} />
+            <Stack.Screen name="unknown" component={Unknown} />
+          </Stack.Navigator>
+        </AccountGate>
+      </Overlays>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { Button, Notice } from '@/src/components';
+import { watchForUpdate } from '@/src/device/updates';
+
+export function UpdateOffer() {
+  const [update, setUpdate] = useState();
+  useEffect(() => {
+    watchForUpdate((restart) => setUpdate({ restart }));
+  }, []);
+  if (!update) return null;
+  return (
+    <Notice tone="accent" action={<Button kind="quiet" label="Update now" onPress={update.restart} />}>
+      A new version of Middlewatch is ready. Your drafts and pending changes are kept.
+    </Notice>
+  );
+}

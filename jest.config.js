@@ -1,0 +1,31 @@
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'p-limit',
+  'yocto-queue',
+  'd3-',
+  'internmap',
+];
+
+export default {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/test/phone'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/lib/module',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native-[a-z]+/plugin/',
+  ],
+  testTimeout: 60_000,
+};

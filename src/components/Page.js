@@ -1,0 +1,103 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useGutter, useOffice } from '@/src/hooks/layout';
+import { TOUCH, colours, ruled, space } from '@/src/theme';
+import { Button, FloatingButton } from './Button';
+import { Row } from './layout';
+import { toOptions } from './options';
+import { Count } from './Tag';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const CLEAR_OF_FLOATING_BUTTON = 88;
+
+/** The padding of whatever scrolls in a page. */
+export const usePagePadding = () => ({
+  paddingHorizontal: useGutter(),
+  paddingTop: space.md,
+  paddingBottom: useOffice() ? space.xl : CLEAR_OF_FLOATING_BUTTON,
+});
+
+export function Tabs({ options, value, onChange }) {
+  return (
+    <View style={ruled}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <Row gap="xl" role="tablist">
+          {toOptions(options).map((tab) => {
+            const selected = tab.value === value;
+            return (
+              <Touchable
+                key={tab.value}
+                role="tab"
+                aria-selected={selected}
+                onPress={() => onChange(tab.value)}
+                style={[styles.tab, selected && styles.selectedTab]}
+                hoverStyle={null}
+              >
+                <Text variant={selected ? 'strong' : 'body'} tone={selected ? 'accent' : 'muted'}>
+                  {tab.label}
+                </Text>
+                <Count count={tab.count} />
+              </Touchable>
+            );
+          })}
+        </Row>
+      </ScrollView>
+    </View>
+  );
+}
+
+/** A page's scrolling content, where that is not a List or a Table. */
+export function PageBody({ children }) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={[styles.body, usePagePadding()]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** `main` is the main action, `{ label, icon, onPress }`: a button in the office, under the thumb on a phone. */
+export function Page({ overline, title, actions, main, tabs, children }) {
+  const office = useOffice();
+  return (
+    <View style={styles.page} role="main">
+      <View style={{ paddingHorizontal: useGutter(), paddingTop: office ? space.lg : space.md }}>
+        <Row>
+          <View style={styles.page}>
+            <Text variant="overline" lines={1}>
+              {overline}
+            </Text>
+            <Text variant="title" role="heading" aria-level={1} lines={2}>
+              {title}
+            </Text>
+          </View>
+          {actions}
+          {office && main && <Button kind="primary" icon="add" {...main} />}
+        </Row>
+        {tabs && <Tabs {...tabs} />}
+      </View>
+      {children}
+      {!office && main && <FloatingButton {...main} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  body: { gap: space.md, flexGrow: 1 },
+  tab: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+  },
+  selectedTab: { borderBottomColor: colours.accent },
+});

@@ -1,0 +1,32 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { colours, type } from '@/src/theme';
+
+const variants = StyleSheet.create({ ...type });
+const styles = StyleSheet.create({
+  base: { color: colours.text },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});
+
+export function Text({ variant = 'body', tone, align, lines, grow, shrink, style, ...props }) {
+  return (
+    <NativeText
+      numberOfLines={lines}
+      maxFontSizeMultiplier={2}
+      style={[
+        styles.base,
+        variants[variant],
+        tone && { color: colours[tone] },
+        align && { textAlign: align },
+        grow && styles.grow,
+        shrink && styles.shrink,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** Lets a prop be either words or an element. */
+export const asText = (content, props) =>
+  typeof content === 'string' || typeof content === 'number' ? <Text {...props}>{content}</Text> : content;

@@ -1,0 +1,117 @@
+import { Image } from 'expo-image';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAttach, useFile } from '@/src/hooks/files';
+import { TOUCH, colours, radius, space } from '@/src/theme';
+import { IconButton } from '../Button';
+import { FileSheet } from '../files/FileView';
+import { useFilePicker } from '../files/useFilePicker';
+import { Icon } from '../Icon';
+import { inputFrame } from '../Input';
+import { Row } from '../layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { Field, useField, useSubmit } from './Form';
+
+function Thumbnail({ path }) {
+  const { uri } = useFile(path);
+  return uri ? (
+    <Image source={{ uri }} alt="" aria-hidden style={styles.thumbnail} />
+  ) : (
+    <Icon name="image-outline" size={24} />
+  );
+}
+
+/** A file as one line that opens it. `children` are buttons at its end. */
+export function Attachment({ path, title, children }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <Row gap="none" style={[inputFrame, styles.frame]}>
+      <Touchable
+        label={`View ${title}`}
+        onPress={() => setOpen(true)}
+        style={styles.opener}
+        hoverStyle={null}
+      >
+        {path.endsWith('.pdf') ? <Icon name="document-text-outline" size={24} /> : <Thumbnail path={path} />}
+        <Text grow lines={1}>
+          {title}
+        </Text>
+      </Touchable>
+      {children}
+      {open && <FileSheet path={path} title={title} onClose={() => setOpen(false)} />}
+    </Row>
+  );
+}
+
+/** Holds the path of a photo (or with `pdf` a PDF) of the record `table`/`recordId`; with `multiple`, a list of paths. */
+export function FileField({
+  name,
+  label,
+  addLabel = `Add ${label.toLowerCase()}`,
+  hint,
+  table,
+  recordId,
+  pdf,
+  maxSide,
+  multiple,
+  onPick,
+}) {
+  const { value, onChange, error } = useField(name);
+  const { setWaiting } = useSubmit();
+  const attach = useAttach();
+  const paths = [value || []].flat();
+  const picker = useFilePicker({
+    pdf,
+    maxSide,
+    async onPick(file) {
+      const path = await attach(table, recordId, file);
+      onChange(multiple ? [...paths, path] : path);
+      onPick?.(file);
+    },
+  });
+  const busy = Boolean(picker.busy);
+  useEffect(() => {
+    setWaiting(busy);
+    return () => setWaiting(false);
+  }, [busy, setWaiting]);
+
+  return (
+    <Field hint={hint} error={picker.error ?? error}>
+      {paths.map((path, index) => {
+        const title = multiple ? `${label} ${index + 1}` : label;
+        return (
+          <Attachment key={path} path={path} title={title}>
+            {!multiple && (
+              <IconButton icon="camera-reverse-outline" label={`Replace ${title}`} onPress={picker.open} />
+            )}
+            <IconButton
+              icon="trash-outline"
+              label={`Remove ${title}`}
+              onPress={() => onChange(multiple ? paths.filter((other) => other !== path) : '')}
+            />
+          </Attachment>
+        );
+      })}
+      {(multiple || paths.length === 0) && (
+        <Touchable
+          onPress={picker.open}
+          disabled={busy}
+          style={[inputFrame, styles.frame, styles.empty, error && styles.invalid]}
+        >
+          <Icon name={pdf ? 'attach-outline' : 'camera-outline'} size={20} />
+          <Text tone="secondary">{busy ? 'Preparing the file' : addLabel}</Text>
+        </Touchable>
+      )}
+      {picker.sheet}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { minHeight: 56 },
+  empty: { justifyContent: 'center', borderStyle: 'dashed', paddingRight: space.md },
+  invalid: { borderColor: colours.danger },
+  opener: { flex: 1, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  thumbnail: { width: 40, height: 40, borderRadius: radius.tag },
+});

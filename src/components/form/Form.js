@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { FormProvider, useController, useForm, useFormState } from 'react-hook-form';
+import { Button } from '../Button';
+import { Column } from '../layout';
+import { Notice } from '../Panel';
+import { Text } from '../Text';
+
+const Submission = createContext();
+
+export const useZodForm = (schema, defaultValues) =>
+  useForm({ resolver: zodResolver(schema), defaultValues });
+
+/** `submit()` validates and saves as the main button does; `submitTo(handler)` does so for another button. */
+export const useSubmit = () => useContext(Submission);
+
+/** Gives fields their form. What `onSubmit` throws is shown by the SubmitButton, and the fields keep their contents. */
+export function Form({ form, onSubmit, children }) {
+  const working = useRef(false);
+  const [shown] = useState(() => new Set());
+  const [waiting, setWaiting] = useState(false);
+  const fail = (message) => form.setError('root', { message });
+
+  function reportHiddenField(errors) {
+    const name = Object.keys(errors).find((field) => !shown.has(field) && errors[field].message);
+    if (name !== undefined) fail(errors[name].message);
+  }
+
+  async function submitTo(handler) {
+    if (working.current || waiting) return;
+    working.current = true;
+    try {
+      await form.handleSubmit((values) => handler(values), reportHiddenField)();
+    } catch (error) {
+      fail(error.message);
+    } finally {
+      working.current = false;
+    }
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Submission value={{ submit: () => submitTo(onSubmit), submitTo, shown, waiting, setWaiting }}>
+        {children}
+      </Submission>
+    </FormProvider>
+  );
+}
+
+export function SubmitButton({ label = 'Save', disabled, ...props }) {
+  const { submit, waiting } = useSubmit();
+  const { errors, isSubmitting } = useFormState();
+  return (
+    <>
+      {errors.root && <Notice tone="danger">{errors.root.message}</Notice>}
+      <Button
+        kind="primary"
+        label={label}
+        busy={isSubmitting}
+        disabled={disabled || waiting}
+        onPress={submit}
+        {...props}
+      />
+    </>
+  );
+}
+
+/** Binds a control to the form: `{ value, onChange, onBlur, ref, error }`. */
+export function useField(name) {
+  const { shown } = useSubmit();
+  const { field, fieldState } = useController({ name });
+  useEffect(() => {
+    shown.add(name);
+    return () => void shown.delete(name);
+  }, [shown, name]);
+  return { ...field, error: fieldState.error?.message };
+}
+
+/** A control's label, with its error or hint beneath. */
+export function Field({ label, hint, error, grow, children }) {
+  return (
+    <Column gap="xs" grow={grow}>
+      {label && (
+        <Text variant="small" aria-hidden>
+          {label}
+        </Text>
+      )}
+      {children}
+      {error && (
+        <Text variant="small" tone="danger" role="alert">
+          {error}
+        </Text>
+      )}
+      {!error && hint ? (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}

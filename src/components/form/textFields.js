@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { IconButton } from '../Button';
+import { Chip } from '../Chips';
+import { Input } from '../Input';
+import { Row } from '../layout';
+import { searchFor } from '@/domain/search';
+import { Field, useField, useSubmit } from './Form';
+
+const MOST_SUGGESTIONS = 3;
+
+function Suggestions({ from, typed, onChoose }) {
+  if (from.includes(typed)) return null;
+  const matches = searchFor(typed);
+  const found = from.filter((text) => matches(text)).slice(0, MOST_SUGGESTIONS);
+  return (
+    <Row wrap gap="xs">
+      {found.map((text) => (
+        <Chip key={text} label={text} onPress={() => onChoose(text)} />
+      ))}
+    </Row>
+  );
+}
+
+/** Takes a TextInput's props too. `suggestions` are earlier values, likeliest first, offered as one types. */
+export function TextField({ name, label, hint, grow, suggestions, onChangeText, ...input }) {
+  const { value, onChange, onBlur, ref, error } = useField(name);
+  const { submit } = useSubmit();
+  const text = String(value ?? '');
+  function change(typed) {
+    onChange(typed);
+    onChangeText?.(typed);
+  }
+  return (
+    <Field label={label} hint={hint} error={error} grow={grow}>
+      <Input
+        ref={ref}
+        label={label}
+        value={text}
+        invalid={error}
+        onChangeText={change}
+        onBlur={onBlur}
+        blurOnSubmit={false}
+        onSubmitEditing={input.multiline ? undefined : submit}
+        {...input}
+      />
+      {suggestions?.length > 0 && <Suggestions from={suggestions} typed={text} onChoose={change} />}
+    </Field>
+  );
+}
+
+export function PasswordField(props) {
+  const [visible, setVisible] = useState(false);
+  return (
+    <TextField
+      secureTextEntry={!visible}
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="current-password"
+      after={
+        <IconButton
+          icon={visible ? 'eye-off-outline' : 'eye-outline'}
+          label={visible ? 'Hide characters' : 'Show characters'}
+          onPress={() => setVisible(!visible)}
+        />
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { Children, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ruled, space } from '@/src/theme';
+
+export function Row({ gap = 'sm', align = 'center', between, wrap, grow, style, ...props }) {
+  const layout = { gap: space[gap], alignItems: align };
+  return (
+    <View
+      style={[styles.row, layout, between && styles.between, wrap && styles.wrap, grow && styles.grow, style]}
+      {...props}
+    />
+  );
+}
+
+export function Column({ gap = 'md', align, grow, style, ...props }) {
+  return <View style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} {...props} />;
+}
+
+/** As many equal columns as fit, each at least `min` wide. */
+export function Grid({ min, gap = 'md', children }) {
+  const [width, setWidth] = useState(0);
+  const columns = Math.max(1, Math.floor(width / (min + space[gap])));
+  const half = space[gap] / 2;
+  return (
+    <View
+      style={[styles.row, styles.wrap, { margin: -half }]}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {Children.toArray(children).map((child) => (
+        <View
+          key={child.key}
+          style={[
+            { padding: half },
+            width ? { width: `${99.99 / columns}%` } : { flexBasis: min + space[gap], flexGrow: 1 },
+          ]}
+        >
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export const Divider = () => <View style={ruled} />;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  between: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+});

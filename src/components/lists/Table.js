@@ -1,0 +1,161 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fold } from '@/domain/search';
+import { TOUCH, colours, outlined, radius, ruled, space } from '@/src/theme';
+import { Icon } from '../Icon';
+import { Column } from '../layout';
+import { usePagePadding } from '../Page';
+import { Loading } from '../states';
+import { asText } from '../Text';
+import { Touchable } from '../Touchable';
+import { STAY_AT_TOP, byId } from './List';
+
+const sizeOf = ({ width, flex = 1, align }) => [
+  styles.cell,
+  width ? { width } : { flex },
+  align === 'right' && styles.right,
+];
+
+function sortRows(rows, sortBy, descending) {
+  const direction = descending ? -1 : 1;
+  return rows
+    .map((row) => {
+      const key = sortBy(row) ?? '';
+      return { row, key: typeof key === 'string' ? fold(key) : key };
+    })
+    .sort((a, b) => direction * (Number(a.key > b.key) - Number(a.key < b.key)))
+    .map(({ row }) => row);
+}
+
+function ColumnHead({ column, sort, onSort }) {
+  const sorted = sort?.key === column.key;
+  const title = asText(column.title, {
+    variant: 'overline',
+    lines: 1,
+    shrink: true,
+    tone: sorted ? 'text' : 'muted',
+  });
+  const order = sort?.descending ? 'descending' : 'ascending';
+  return (
+    <View role="columnheader" aria-sort={sorted ? order : undefined} style={sizeOf(column)}>
+      {column.sortBy ? (
+        <Touchable
+          label={`Sort by ${column.title}`}
+          onPress={() => onSort({ key: column.key, descending: sorted && !sort.descending })}
+          style={styles.sorter}
+          hoverStyle={null}
+        >
+          {title}
+          {sorted && <Icon name={sort.descending ? 'arrow-down' : 'arrow-up'} size={12} tone="accent" />}
+        </Touchable>
+      ) : (
+        title
+      )}
+    </View>
+  );
+}
+
+function TableRow({ row, columns, onPress, style }) {
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame role="row" onPress={onPress && (() => onPress(row))} style={[styles.row, style]}>
+      {columns.map((column) => (
+        <View key={column.key} role="cell" style={sizeOf(column)}>
+          {asText(column.render ? column.render(row) : row[column.key], {
+            variant: column.variant,
+            tone: column.tone,
+            lines: 1,
+            shrink: true,
+          })}
+        </View>
+      ))}
+    </Frame>
+  );
+}
+
+/**
+ * The office's list. A column is `{ key, title, width | flex, align, variant, tone, render(row), sortBy(row) }`.
+ * It fills a page and draws only the rows in view; `inline` draws a few rows inside a Panel instead.
+ */
+export function Table({
+  label,
+  columns,
+  rows,
+  keyOf = byId,
+  onPress,
+  selectedKey,
+  initialSort,
+  header,
+  loading,
+  empty,
+  inline,
+}) {
+  const [sort, setSort] = useState(initialSort);
+  const padding = usePagePadding();
+  const sortBy = columns.find((column) => column.key === sort?.key)?.sortBy;
+  const sorted = useMemo(
+    () => (sortBy ? sortRows(rows, sortBy, sort.descending) : rows),
+    [rows, sortBy, sort],
+  );
+
+  const inset = !inline && styles.inset;
+  const draw = (row, style) => (
+    <TableRow
+      row={row}
+      columns={columns}
+      onPress={onPress}
+      style={[inset, keyOf(row) === selectedKey && styles.selected, style]}
+    />
+  );
+  const head = (
+    <View role="row" style={[styles.row, inset, inline && styles.short]}>
+      {columns.map((column) => (
+        <ColumnHead key={column.key} column={column} sort={sort} onSort={setSort} />
+      ))}
+    </View>
+  );
+
+  if (inline) {
+    return (
+      <View role="table" aria-label={label}>
+        {head}
+        {sorted.map((row, index) => (
+          <View key={keyOf(row)}>{draw(row, index === sorted.length - 1 && styles.last)}</View>
+        ))}
+      </View>
+    );
+  }
+  return (
+    <Column grow style={padding}>
+      {header}
+      <View style={styles.frame}>
+        {rows.length === 0 && (loading ? <Loading /> : empty)}
+        {rows.length > 0 && (
+          <View role="table" aria-label={label} aria-rowcount={rows.length + 1} style={styles.fill}>
+            {head}
+            <FlashList
+              data={sorted}
+              keyExtractor={keyOf}
+              renderItem={({ item }) => draw(item)}
+              maintainVisibleContentPosition={STAY_AT_TOP}
+            />
+          </View>
+        )}
+      </View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  frame: { ...outlined, flex: 1, borderRadius: radius.panel, overflow: 'hidden' },
+  row: { ...ruled, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  inset: { paddingHorizontal: space.lg },
+  short: { minHeight: 28 },
+  last: { borderBottomWidth: 0 },
+  selected: { backgroundColor: colours.selected },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  right: { justifyContent: 'flex-end' },
+  sorter: { minHeight: TOUCH, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

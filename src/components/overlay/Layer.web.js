@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { Modal } from 'react-native';
+
+const DOUBLE_CLICK_MS = 500;
+
+export const LayerHost = ({ children }) => children;
+
+export const AboveLayers = ({ children }) =>
+  createPortal(
+    <div style={{ position: 'fixed', inset: '0 0 auto', zIndex: 10000 }}>{children}</div>,
+    document.body,
+  );
+
+// The second half of a double click must not land on whatever has just appeared under the pointer.
+function ignoreSecondClick() {
+  const swallow = (event) => event.detail > 1 && event.stopPropagation();
+  window.addEventListener('click', swallow, {
+    capture: true,
+    once: true,
+    signal: AbortSignal.timeout(DOUBLE_CLICK_MS),
+  });
+}
+
+/** Covers the app, and any earlier layer, until it is unmounted. Escape asks it to close. */
+export function Layer({ label, onClose, children }) {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(() => {
+    ignoreSecondClick();
+    return () => {
+      ignoreSecondClick();
+      if (document.activeElement === document.body) opener?.focus();
+    };
+  }, [opener]);
+
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,56 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+import { formatDate, localDate } from '@/domain/dates';
+import { TOUCH, colours, space, type } from '@/src/theme';
+
+// Noon is on the same date however the clocks change.
+const atNoon = (date) => (date ? dayjs(date).hour(12).toDate() : undefined);
+
+/** The system's date picker, for YYYY-MM-DD text. */
+export function DateInput({ label, value, min, max, onChange, clearButton }) {
+  const picker = {
+    mode: 'date',
+    minimumDate: atNoon(min),
+    maximumDate: atNoon(max),
+    onValueChange: (_event, date) => onChange(localDate(date)),
+  };
+  function open() {
+    if (Platform.OS === 'android')
+      DateTimePickerAndroid.open({ ...picker, value: atNoon(value) ?? new Date() });
+    else onChange(localDate(Date.now()));
+  }
+  return (
+    <>
+      {Platform.OS === 'ios' && value ? (
+        <DateTimePicker
+          {...picker}
+          value={atNoon(value)}
+          display="compact"
+          themeVariant="dark"
+          accentColor={colours.accent}
+          accessibilityLabel={label}
+          style={styles.picker}
+        />
+      ) : (
+        <Pressable
+          role="button"
+          aria-label={label}
+          aria-valuetext={value && formatDate(value)}
+          onPress={open}
+          style={styles.button}
+        >
+          <Text style={[type.body, { color: value ? colours.text : colours.muted }]}>
+            {value ? formatDate(value) : 'Choose'}
+          </Text>
+        </Pressable>
+      )}
+      {clearButton}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexShrink: 1, marginRight: 'auto' },
+  button: { flex: 1, minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: space.md },
+});

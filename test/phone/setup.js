@@ -1,0 +1,63 @@
+// Stands in for the native modules, none of which run in Node. Navigation, sheets and lists are the real ones.
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('@react-native-ml-kit/text-recognition', () => ({
+  recognize: jest.fn(async () => ({ text: '', blocks: [] })),
+}));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `middlewatch://${path.replace(/^\//, '')}`,
+  getInitialURL: jest.fn(async () => null),
+}));
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn(async () => ({ canceled: true })) }));
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///camera.heic' }] })),
+  launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///library.heic' }] })),
+  getPendingResultAsync: jest.fn(async () => null),
+}));
+
+jest.mock('expo-image-manipulator', () => {
+  const { File, Paths } = require('expo-file-system');
+  const picture = {
+    width: 3024,
+    height: 4032,
+    release() {},
+    async saveAsync() {
+      const file = new File(Paths.cache, `${require('node:crypto').randomUUID()}.jpg`);
+      file.write('a small photo');
+      return { uri: file.uri };
+    },
+  };
+  const context = { resize: () => context, renderAsync: async () => picture };
+  return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
+});
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
+}));
