@@ -11,8 +11,8 @@ function scopesOf(user, table) {
 }
 
 /** Every query that the user's device makes. */
-export const scopesFor = (user) =>
-  Object.keys(TABLES).flatMap((table) => scopesOf(user, table).map((scope) => ({ table, ...scope })));
+export const scopesFor = (user, tables = Object.keys(TABLES)) =>
+  tables.flatMap((table) => scopesOf(user, table).map((scope) => ({ table, ...scope })));
 
 export function readableBy(user, table) {
   const scopes = scopesOf(user, table);

@@ -1,0 +1,28 @@
+/** Our back end was not heard from. The request may still have arrived. */
+export class NoAnswer extends Error {
+  name = 'NoAnswer';
+
+  constructor({ silent = false, cause } = {}) {
+    super('No connection. Try again when the link is back.', { cause });
+    this.silent = silent;
+  }
+}
+
+/** Our back end answered, with a fault of its own. */
+export class ServerFault extends Error {
+  name = 'ServerFault';
+
+  constructor({ cause } = {}) {
+    super('The server had a problem. Try again in a moment.', { cause });
+  }
+}
+
+export class StorageFault extends Error {
+  name = 'StorageFault';
+
+  constructor({ cause } = {}) {
+    super('Not saved: this device’s storage is full or cannot be read. Free some space and try again.', {
+      cause,
+    });
+  }
+}

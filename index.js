@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { App } from '@/app/App';
+import { createServices } from '@/src/runtime/services';
+import { readSettings } from '@/src/runtime/settings';
+
+// Expo fills in a setting only where its whole name is written out.
+const services = createServices(
+  readSettings({
+    EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN: process.env.EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN,
+  }),
+);
+
+registerRootComponent(() => <App services={services} />);

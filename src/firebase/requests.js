@@ -1,0 +1,62 @@
+// The lite SDK makes one request per call. The full one would keep a second, hidden queue of writes.
+import {
+  collection,
+  doc,
+  documentId,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  startAfter,
+  where,
+  writeBatch,
+} from 'firebase/firestore/lite';
+import { rethrowFirestore, withinTime } from './answers';
+import { tablePath } from './paths';
+import { recordOf } from './snapshots';
+
+const BYTES_PER_RECORD = 1000;
+
+const answered = (request, records = 1) =>
+  withinTime(request.catch(rethrowFirestore), records * BYTES_PER_RECORD);
+
+export function createRequests(database, { id: userId, orgId }) {
+  const refOf = (table, id) => doc(database, tablePath(orgId, table), id);
+  const receiptRef = (deviceId) => refOf('devices', `${userId}_${deviceId}`);
+
+  return {
+    async commit(writes, { deviceId, sequence, changeIds }) {
+      const batch = writeBatch(database);
+      const syncedAt = serverTimestamp();
+      for (const { table, id, fields, creates } of writes) {
+        batch[creates ? 'set' : 'update'](refOf(table, id), { ...fields, syncedAt });
+      }
+      batch.set(receiptRef(deviceId), { userId, sequence, changeIds: changeIds.join(' '), syncedAt });
+      await answered(batch.commit(), writes.length);
+    },
+
+    async readReceipt(deviceId) {
+      const receipt = (await answered(getDoc(receiptRef(deviceId)))).data();
+      return receipt && { sequence: receipt.sequence, changeIds: receipt.changeIds.split(' ') };
+    },
+
+    read: async (table, id) => recordOf(await answered(getDoc(refOf(table, id)))),
+
+    /** One page of a scope's records in order of `date`, starting after the record `after`. */
+    async readDated(scope, { from, to, after, limit: size }) {
+      const page = query(
+        collection(database, tablePath(orgId, scope.table)),
+        ...scope.where.map((filter) => where(...filter)),
+        where('date', '>=', from),
+        ...(to ? [where('date', '<=', to)] : []),
+        orderBy('date'),
+        orderBy(documentId()),
+        ...(after ? [startAfter(after.date, after.id)] : []),
+        limit(size),
+      );
+      return (await answered(getDocs(page), size)).docs.map(recordOf);
+    },
+  };
+}

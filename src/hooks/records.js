@@ -1,0 +1,39 @@
+import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { countedCopy } from '@/domain/records';
+import { useFromRuntime, useRuntime } from './session';
+
+export const useUser = () => useFromRuntime((runtime) => runtime.user());
+
+/** A deleted record is given too, with its `deletedAt`. */
+export const useRecord = (table, id) => useFromRuntime((runtime) => runtime.get(table, id));
+
+export const useRecords = (table) => useFromRuntime((runtime) => runtime.all(table));
+
+const indexes = new WeakMap();
+
+export function useRecordsById(table) {
+  const records = useRecords(table);
+  if (!indexes.has(records)) indexes.set(records, new Map(records.map((record) => [record.id, record])));
+  return indexes.get(records);
+}
+
+/** Undefined on a new device until it has arrived. */
+export function useOrganisation() {
+  const organisation = useRecord('organisations', useUser().orgId);
+  return organisation && countedCopy(organisation);
+}
+
+export const useReceived = (table) => useFromRuntime((runtime) => runtime.isReceived(table));
+
+/** A monthly table's groups of `{ vesselId, month, records }`, and the months that are not all here yet. */
+export function useMonths(table, months, vesselId) {
+  const runtime = useRuntime();
+  const wanted = (group) => months.includes(group.month) && (!vesselId || group.vesselId === vesselId);
+  const groups = useFromRuntime(useShallow(() => runtime.groups(table).filter(wanted)));
+  const missing = useFromRuntime(useShallow(() => runtime.missingMonths(table, months)));
+  useEffect(() => {
+    if (missing.length) runtime.askForMonths(table, missing);
+  }, [runtime, table, missing]);
+  return useMemo(() => ({ groups, missing }), [groups, missing]);
+}

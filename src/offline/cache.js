@@ -1,0 +1,98 @@
+import { readableBy } from '@/domain/policy';
+import { TABLES } from '@/domain/tables';
+import { createCacheStore } from './cacheStore';
+import { createShardedTable, parseShard } from './shards';
+
+// `updatedAt` counts too: an acknowledged write is in the cache before its `syncedAt` is known.
+const supersedes = (incoming, held) =>
+  !held || (incoming.syncedAt > (held.syncedAt ?? 0) && (incoming.updatedAt ?? 0) >= (held.updatedAt ?? 0));
+
+const emptyTables = () =>
+  Object.fromEntries(Object.keys(TABLES).map((table) => [table, createShardedTable(table)]));
+
+/**
+ * The device's copy of the server's records, with how far each scope has been received.
+ * It takes only what its user may read. Changes are made in memory, and `persist` stores them together.
+ */
+export async function openCache({ store, profile, onChange }) {
+  const disk = createCacheStore(store);
+  let tables = emptyTables();
+  let progress = {};
+  let unsaved;
+  let unannounced = false;
+  let writing = Promise.resolve();
+
+  const user = () => tables.users.get(profile.id) ?? profile;
+
+  function touch(shards = []) {
+    unannounced = true;
+    unsaved ??= new Set();
+    for (const shard of shards) unsaved.add(shard);
+  }
+
+  async function load(names) {
+    const head = await disk.readHead();
+    const shards = await disk.readShards(names);
+    if (!names) tables = emptyTables();
+    for (const [shard, records] of shards) tables[parseShard(shard).table].replaceShard(shard, records);
+    progress = head.progress;
+    onChange({});
+  }
+
+  async function write() {
+    if (!unsaved) return;
+    const shards = [...unsaved];
+    unsaved = undefined;
+    try {
+      await disk.write(
+        shards.map((shard) => [shard, tables[parseShard(shard).table].list(shard)]),
+        progress,
+      );
+    } catch (error) {
+      touch(shards);
+      throw error;
+    }
+    onChange({ stored: shards });
+  }
+
+  function put(table, records) {
+    for (const record of records.filter(readableBy(user(), table))) touch(tables[table].put(record));
+  }
+
+  // All of it can be fetched again, so an unreadable cache starts afresh. The queue is in another store.
+  await load().catch(async () => {
+    await disk.clear();
+    await load();
+  });
+
+  return {
+    user,
+    load,
+    put,
+    get: (table, id) => tables[table].get(id),
+    all: (table) => tables[table].values(),
+    lists: (table) => tables[table].lists(),
+    receive: (table, records) =>
+      put(
+        table,
+        records.filter((record) => supersedes(record, tables[table].get(record.id))),
+      ),
+    forget(table, isGone) {
+      for (const record of tables[table].values().filter(isGone)) touch(tables[table].remove(record.id));
+    },
+
+    progress: () => progress,
+    setProgress(next) {
+      progress = next;
+      touch();
+    },
+
+    persist() {
+      if (unannounced) onChange({});
+      unannounced = false;
+      writing = writing.then(write, write);
+      return writing;
+    },
+    idle: () => writing.catch(() => {}),
+  };
+}

@@ -1,0 +1,44 @@
+import { COMMANDS } from '@/domain/commands';
+import { filesOf, TABLES } from '@/domain/tables';
+import { recordKeysOf } from './queue';
+
+const isSave = (change) => !change.command || change.command.name === 'save';
+
+// Once a change has been sent the server may hold it, so it has to stay as it was.
+const isOpen = (change) => !change.sent || Boolean(change.failure);
+
+function merge(earlier, later) {
+  const [write] = earlier.writes;
+  const fields = { ...write.fields, ...later.writes[0].fields };
+  const paths = filesOf(write.table, fields);
+  const input = later.command && {
+    ...later.command.input,
+    fields: { ...earlier.command.input.fields, ...later.command.input.fields },
+  };
+  return {
+    ...later,
+    order: earlier.order,
+    writes: [{ ...write, fields }],
+    files: [...earlier.files, ...later.files].filter((file) => paths.includes(file.path)),
+    ...(input && { command: { name: 'save', input } }),
+  };
+}
+
+/** How a new change joins the queue: at its end, or in place of an unsent one that it supersedes. */
+export function collapseInto(changes, change) {
+  const [key] = recordKeysOf(change);
+  const related = changes.filter((other) => recordKeysOf(other).includes(key));
+
+  if (COMMANDS[change.command?.name]?.keepsNewestOnly) {
+    return { put: [change], drop: related.filter((other) => other.command?.name === change.command.name) };
+  }
+
+  const earlier = related.at(-1);
+  if (!earlier || !isOpen(earlier) || !isSave(earlier) || !isSave(change)) return { put: [change] };
+
+  const [{ table, fields }] = change.writes;
+  // A table that is checked against other records must not have its edit jump ahead of them.
+  if (TABLES[table].check && earlier !== changes.at(-1) && !earlier.failure) return { put: [change] };
+  if (earlier.writes[0].creates && fields.deletedAt) return { drop: [earlier] };
+  return { put: [merge(earlier, change)] };
+}

@@ -1,0 +1,23 @@
+import { scopesFor } from '@/domain/policy';
+
+// The cache notes for each scope: `cursor`, the server's time up to which all changes are in; `epoch`, the
+// vessel's counter when it was last listed; and for a monthly table `from`, the month from which on it is
+// whole, with the earlier `months` that are whole too.
+
+export const scopeKey = ({ table, id, where }) => `${table}:${id ?? where.flat(2).join(' ')}`;
+
+export const noteProgress = (cache, key, fields) =>
+  cache.setProgress({ ...cache.progress(), [key]: { ...cache.progress()[key], ...fields } });
+
+export const holdsMonth = (progress, month) =>
+  Boolean(progress?.from && (month >= progress.from || progress.months.includes(month)));
+
+const progressOf = (cache, table) =>
+  scopesFor(cache.user(), [table]).map((scope) => cache.progress()[scopeKey(scope)]);
+
+export const isReceived = (cache, table) => progressOf(cache, table).every((progress) => progress?.cursor);
+
+export function missingMonths(cache, table, months) {
+  const all = progressOf(cache, table);
+  return months.filter((month) => !all.every((progress) => holdsMonth(progress, month)));
+}

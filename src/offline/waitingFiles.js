@@ -1,0 +1,65 @@
+import { DAY } from '@/domain/dates';
+import { StorageFault } from '@/domain/faults';
+import { filePath, MAX_FILE_BYTES, parseFilePath } from '@/domain/files';
+import { refuseIf } from '@/domain/refusal';
+import { filesOf, TABLES } from '@/domain/tables';
+
+const ATTACHED = 'attached/';
+export const DRAFT = 'draft/';
+
+const TABLES_WITH_FILES = Object.keys(TABLES).filter((table) => TABLES[table].files);
+
+export const localName = (path) => parseFilePath(path).name;
+
+/** Files on the device: those that wait to be sent, and those that were opened once and stay for offline use. */
+export function createWaitingFiles({ fileStore, cache, queue, locals, clock, newId }) {
+  return {
+    /** Keeps a picked file durably and gives the path that its record will carry. */
+    async attach(table, recordId, { uri, type }) {
+      const path = filePath(table, recordId, newId(), type);
+      // Until a draft or a change names the file, this note keeps a sweep off it.
+      await locals.set(ATTACHED + path, clock.now());
+      const size = await fileStore.keep(localName(path), uri).catch((cause) => {
+        throw new StorageFault({ cause });
+      });
+      const refusal =
+        (size === 0 && 'This file is empty.') || (size > MAX_FILE_BYTES && 'This file is larger than 25 MB.');
+      if (refusal) await fileStore.remove(localName(path));
+      refuseIf(refusal);
+      return path;
+    },
+
+    /** The queue's note of each file that a change has to send first. */
+    describe: (paths) =>
+      Promise.all(
+        paths.map(async (path) => {
+          const size = await fileStore.size(localName(path));
+          refuseIf(!size && 'The attached file is no longer on this device. Attach it again.');
+          return { path, size };
+        }),
+      ),
+
+    release: (files) => files.forEach(({ path }) => locals.note(ATTACHED + path, undefined)),
+
+    /** Removes the files that no record, change, draft or open form points at. */
+    async sweep() {
+      const names = await fileStore.list();
+      await queue.refresh();
+      const notes = locals.entries(ATTACHED);
+      for (const [key, at] of notes) if (clock.now() - at > DAY) locals.note(key, undefined);
+
+      const paths = [
+        ...notes.map(([key]) => key.slice(ATTACHED.length)),
+        ...queue.changes().flatMap((change) => change.files.map((file) => file.path)),
+        ...TABLES_WITH_FILES.flatMap((table) => cache.all(table).flatMap((record) => filesOf(table, record))),
+      ];
+      const needed = new Set(paths.map((path) => path.slice(path.lastIndexOf('/') + 1)));
+      const drafts = JSON.stringify(locals.entries(DRAFT));
+      await Promise.all(
+        names
+          .filter((name) => !needed.has(name) && !drafts.includes(name))
+          .map((name) => fileStore.remove(name)),
+      );
+    },
+  };
+}

@@ -1,0 +1,86 @@
+import { createStore } from 'zustand/vanilla';
+import { NoAnswer } from '@/domain/faults';
+import { isReceived, missingMonths } from '@/src/offline/progress';
+import { discarding, retrying } from '@/src/offline/retryPolicy';
+import { syncStatus } from '@/src/sync/status';
+import { createChanges } from './changes';
+import { createFileOpener } from './fileOpener';
+import { openSharedSync } from './sharedSync';
+
+/** Everything that a signed-in user's screens read and do. It opens from the device and waits for no server. */
+export async function openRuntime({ device, profile, remote, mediaStore }) {
+  const signal = createStore(() => ({}));
+  const sync = await openSharedSync({
+    device,
+    profile,
+    remote,
+    mediaStore,
+    onChange: () => signal.setState({}),
+  });
+  const { stores } = sync;
+  const { cache, queue, view, locals, clock, files, fileStore } = stores;
+  const stopHints = device.onLinkHint(sync.tryLink);
+  let shown = {};
+
+  function status() {
+    if (shown.activity !== sync.activity() || shown.changes !== queue.changes()) {
+      shown = { activity: sync.activity(), changes: queue.changes() };
+      shown.status = syncStatus(shown.activity, shown.changes);
+    }
+    return shown.status;
+  }
+
+  return {
+    /** A zustand store that changes whenever anything below may have. */
+    signal,
+    user: cache.user,
+    now: clock.now,
+    ...view,
+    ...createChanges(stores),
+    locals,
+    call: remote.call,
+
+    isReceived: (table) => isReceived(cache, table),
+    missingMonths: (table, months) => missingMonths(cache, table, months),
+    askForMonths: sync.askForMonths,
+
+    attach: files.attach,
+    openFile: createFileOpener({ fileStore, mediaStore }),
+
+    status,
+    changes: queue.changes,
+    /** True in one tab only, for work that must not run once per tab. */
+    isLeading: sync.isLeading,
+    tryLink: sync.tryLink,
+    syncNow: sync.syncNow,
+    async retry(changeId) {
+      await queue.transact((changes) => retrying(changes, changeId, clock.now()));
+    },
+    async discard(changeId) {
+      const { drop } = await queue.transact((changes) => discarding(changes, changeId));
+      const orphans = drop.flatMap((change) => change.files).filter((file) => file.uploaded);
+      // Only tidying: a file that no record points at cannot be read by anyone.
+      Promise.allSettled(orphans.map(({ path }) => mediaStore.remove(path)));
+    },
+
+    /** Resolves once all that can be sent has been; rejects if the link is down. */
+    flush: () =>
+      new Promise((resolve, reject) => {
+        const look = () => {
+          const { moving, offline } = status();
+          if (moving && !offline) return;
+          stop();
+          if (moving) reject(new NoAnswer());
+          else resolve();
+        };
+        const stop = signal.subscribe(look);
+        if (status().moving) sync.syncNow();
+        look();
+      }),
+
+    close() {
+      stopHints();
+      return sync.close();
+    },
+  };
+}

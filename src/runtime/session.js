@@ -1,0 +1,138 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { Refusal, refuseIf } from '@/domain/refusal';
+import { normaliseFleetCode, signInAddress } from '@/domain/usernames';
+import { storedValues } from '@/src/offline/storedValues';
+import { openRuntime } from './runtime';
+import { wipeCacheOf } from './sharedSync';
+
+const DEACTIVATED = 'This account has been deactivated. Ask your captain or manager.';
+
+/**
+ * Who is using the device. The app opens from the profile stored here and never waits for Auth,
+ * which on a poor link may take a minute or lose its user.
+ */
+export function createSession({ device, backend, mediaStoreFor, fleetCode }) {
+  const stored = storedValues(device.openStorage('middlewatch'));
+  const state = createStore(() => ({ state: 'opening', fleetCode, needsPassword: false }));
+  const inOrder = pLimit(1);
+  const running = () => state.getState().runtime;
+  let tabs;
+  let auth;
+
+  function compareWithAuth() {
+    const userId = running()?.user().id;
+    state.setState({ needsPassword: Boolean(userId && auth && auth.userId !== userId) });
+  }
+
+  async function start(profile) {
+    const remote = backend.remoteFor(profile);
+    const runtime = await openRuntime({ device, profile, remote, mediaStore: mediaStoreFor(remote) });
+    let known = profile;
+    const follow = () => {
+      if (runtime !== running() || runtime.user().syncedAt === known.syncedAt) return;
+      known = runtime.user();
+      const update = known.active
+        ? () => stored.write({ session: { profile: known } })
+        : () => leave(DEACTIVATED);
+      inOrder(() => runtime === running() && update()).catch(() => {});
+    };
+    runtime.signal.subscribe(follow);
+    state.setState({ state: 'signedIn', runtime, notice: undefined });
+    compareWithAuth();
+    follow();
+  }
+
+  async function stop() {
+    const runtime = running();
+    if (runtime) state.setState({ state: 'opening', runtime: undefined, needsPassword: false });
+    await runtime?.close();
+  }
+
+  /** Makes this tab match the stored session, and finishes a sign-out that was cut short. */
+  async function align() {
+    const { profile, leaving, notice } = (await stored.read('session')) ?? {};
+    const fleet = await stored.read('fleet');
+    if (fleet) state.setState({ fleetCode: fleet.fleetCode });
+    if (running()?.user().id !== profile?.id) await stop();
+    if (leaving) {
+      await wipeCacheOf(leaving, device);
+      // Not awaited: on a silent link Auth may still be starting.
+      if (!profile) backend.auth.signOut();
+      await stored.write({ session: { profile, notice } });
+    }
+    if (!profile) state.setState({ state: 'signedOut', notice });
+    else if (!running()) await start(profile);
+  }
+
+  async function change(session) {
+    const user = running()?.user();
+    const leaving = user && user.id !== session.profile?.id ? { id: user.id } : undefined;
+    await stored.write({ session: { ...session, leaving } });
+    tabs.post({ type: 'session' });
+    await align();
+  }
+
+  const leave = (notice) => change({ notice });
+  const reopen = () => inOrder(align).catch(() => running() || state.setState({ state: 'unreadable' }));
+
+  async function enter() {
+    const { user } = await backend.call('checkIn', {});
+    if (!user.active) {
+      await backend.auth.signOut();
+      if (running()?.user().id === user.id) await inOrder(() => leave(DEACTIVATED));
+      throw new Refusal(DEACTIVATED);
+    }
+    await inOrder(() => change({ profile: user }));
+  }
+
+  async function findOrganisation(typedCode) {
+    const code = normaliseFleetCode(typedCode ?? '');
+    refuseIf(!code && 'Enter the fleet code.');
+    const known = await stored.read('fleet');
+    if (known && normaliseFleetCode(known.fleetCode) === code) return known.orgId;
+    const fleet = await backend.call('findFleet', { fleetCode: code });
+    await stored.write({ fleet });
+    state.setState({ fleetCode: fleet.fleetCode });
+    return fleet.orgId;
+  }
+
+  function onAuthChange(userId) {
+    const regained = auth && userId && userId === running()?.user().id;
+    auth = { userId };
+    compareWithAuth();
+    if (regained) running().tryLink();
+  }
+
+  return {
+    state,
+    actions: {
+      async signIn({ fleetCode: typedCode, username, password }) {
+        const orgId =
+          running()?.user().orgId ?? (await findOrganisation(typedCode || state.getState().fleetCode));
+        await backend.auth.signIn(signInAddress(username, orgId), password);
+        await enter();
+      },
+      async signInWithToken(token) {
+        await backend.auth.signInWithToken(token);
+        await enter();
+      },
+      signOut: () => inOrder(() => leave()),
+      reopen,
+      setFleetCode: (code) => state.setState({ fleetCode: code }),
+      call: backend.call,
+    },
+
+    /** Opens the stored session, and gives the function that closes it. */
+    open() {
+      tabs = device.openTabs('middlewatch', reopen);
+      const stopWatching = backend.auth.watch(onAuthChange);
+      reopen();
+      return () => {
+        stopWatching();
+        tabs.close();
+        inOrder(stop);
+      };
+    },
+  };
+}

@@ -1,0 +1,135 @@
+import { dequal } from 'dequal/lite';
+import pLimit from 'p-limit';
+import { startEngine } from '@/src/sync/engine';
+import { createTimer } from '@/src/sync/timer';
+import { openStores } from './stores';
+
+const SWEEP_AFTER_OPENING = 30_000;
+const ignore = () => {};
+
+/**
+ * One user's stores and sync, shared between the tabs of a browser; a phone is a browser with one tab.
+ * Every tab writes to the queue. The leading tab alone syncs and writes the cache, and tells the others what moved.
+ */
+export async function openSharedSync({ device, profile, remote, mediaStore, onChange }) {
+  const inOrder = pLimit(1);
+  const sweeping = createTimer();
+  let activity = { link: 'connecting', caughtUp: false, sent: 0 };
+  let stores;
+  let engine;
+  let closed = false;
+  const monthsAsked = [];
+
+  const inTurn = (work) => inOrder(() => stores && !closed && work()).catch(ignore);
+  const tabs = device.openTabs(`middlewatch-${profile.id}`, (message) =>
+    inTurn(() => HANDLERS[message.type](message)),
+  );
+
+  const HANDLERS = {
+    queue: () => stores.queue.refresh(),
+    cache: ({ shards }) => engine || stores.cache.load(shards),
+    local: ({ key }) => stores.locals.reload(key),
+    activity: (message) => engine || show(message.activity),
+    hello: () => engine && tabs.post({ type: 'activity', activity }),
+    leading: () => monthsAsked.forEach((args) => ask('askForMonths', ...args)),
+    ask: ({ action, args }) => void engine?.[action](...args),
+  };
+
+  function ask(action, ...args) {
+    if (engine) engine[action](...args);
+    else tabs.post({ type: 'ask', action, args });
+  }
+
+  function show(next) {
+    if (dequal(activity, next)) return;
+    activity = next;
+    if (engine) tabs.post({ type: 'activity', activity });
+    onChange();
+  }
+
+  const sweepIn = (delay) => sweeping.start(delay, () => stores.files.sweep().catch(ignore));
+
+  function lead() {
+    engine = startEngine({ ...stores, remote, mediaStore }, { onActivity: show, onPurge: () => sweepIn(0) });
+    sweepIn(SWEEP_AFTER_OPENING);
+    HANDLERS.leading();
+    tabs.post({ type: 'leading' });
+  }
+
+  // The last leader may have been closed between storing something and telling of it.
+  const takeOver = () =>
+    inTurn(async () => {
+      await Promise.allSettled([stores.cache.load(), stores.queue.refresh()]);
+      if (!closed) lead();
+    });
+
+  const whenChanged = (type, react) => (event) => {
+    if (!stores || closed) return;
+    const news = react(event);
+    if (news) tabs.post({ type, ...news });
+    onChange();
+  };
+
+  async function close() {
+    closed = true;
+    engine?.stop();
+    sweeping.stop();
+    await stores?.seal();
+    tabs.close();
+  }
+
+  await inOrder(async () => {
+    const leads = await tabs.claimLead(takeOver);
+    stores = await openStores({
+      device,
+      profile,
+      tabs,
+      onQueue: whenChanged('queue', ({ own }) => {
+        engine?.queueChanged();
+        return own && {};
+      }),
+      onCache: whenChanged('cache', ({ stored }) => {
+        if (!stored) engine?.cacheChanged();
+        return stored && { shards: stored };
+      }),
+      onLocals: whenChanged('local', ({ stored }) => stored && { key: stored }),
+    });
+    if (leads) lead();
+    else tabs.post({ type: 'hello' });
+  }).catch(async (error) => {
+    await close();
+    throw error;
+  });
+
+  return {
+    stores,
+    activity: () => activity,
+    isLeading: () => Boolean(engine),
+    tryLink: () => ask('tryLink'),
+    syncNow: () => ask('syncNow'),
+    askForMonths(...args) {
+      monthsAsked.push(args);
+      ask('askForMonths', ...args);
+    },
+    close,
+  };
+}
+
+/** Empties a user's cache once no tab is syncing for them. */
+export async function wipeCacheOf(profile, device) {
+  const tabs = device.openTabs(`middlewatch-${profile.id}`, ignore);
+  try {
+    await new Promise((resolve) => tabs.claimLead(resolve).then((leads) => leads && resolve()));
+    const stores = await openStores({
+      device,
+      profile,
+      tabs,
+      onQueue: ignore,
+      onCache: ignore,
+      onLocals: ignore,
+    });
+    await stores.wipeCache();
+  } finally {
+    tabs.close();
+  }
+}

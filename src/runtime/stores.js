@@ -1,0 +1,54 @@
+import { StorageFault } from '@/domain/faults';
+import { openCache } from '@/src/offline/cache';
+import { createClock } from '@/src/offline/clock';
+import { openLocals } from '@/src/offline/locals';
+import { openQueue } from '@/src/offline/queue';
+import { storedValues } from '@/src/offline/storedValues';
+import { createView } from '@/src/offline/view';
+import { createWaitingFiles } from '@/src/offline/waitingFiles';
+
+/**
+ * Opens what the device holds for one user. Their work (queue and drafts) and their cache are separate stores,
+ * so that nothing that empties the cache can touch the work.
+ */
+export async function openStores({ device, profile, tabs, onQueue, onCache, onLocals }) {
+  const { newId } = device;
+  const work = storedValues(device.openStorage(`middlewatch-work-${profile.id}`));
+  const copies = storedValues(device.openStorage(`middlewatch-cache-${profile.id}`));
+  const fileStore = device.openFileStore(`middlewatch-files-${profile.id}`);
+  let sealed = false;
+  // A reply that arrives after sign-out must not refill a cache that has been wiped.
+  const guardedCopies = {
+    ...copies,
+    write: (values) => (sealed ? Promise.reject(new StorageFault()) : copies.write(values)),
+  };
+
+  const [queue, locals, cache] = await Promise.all([
+    openQueue({ store: work, exclusive: tabs.exclusive, newId, onChange: onQueue }),
+    openLocals({ store: work, onChange: onLocals }),
+    openCache({ store: guardedCopies, profile, onChange: onCache }),
+  ]);
+  const clock = createClock({ locals, deviceTime: device.now, uptime: device.uptime });
+  const files = createWaitingFiles({ fileStore, cache, queue, locals, clock, newId });
+
+  return {
+    queue,
+    locals,
+    cache,
+    clock,
+    files,
+    fileStore,
+    newId,
+    view: createView(cache, queue),
+    seal() {
+      sealed = true;
+      return cache.idle();
+    },
+    /** Leaves only unsent work and its files. */
+    async wipeCache() {
+      await copies.clear();
+      await cache.load();
+      await files.sweep();
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { fieldLabel, fieldText } from '@/domain/describe';
+import { applyFields } from '@/domain/records';
+
+export const syncActions = (runtime) => ({
+  syncNow: runtime.syncNow,
+  retry: runtime.retry,
+  discard: runtime.discard,
+
+  async retryAll() {
+    // An edit that lost overrules someone, so that is decided one at a time.
+    const failed = runtime.changes().filter(({ failure }) => failure && !failure.theirs);
+    for (const change of failed) await runtime.retry(change.id);
+  },
+
+  /** For an edit that lost: each field with the user's value beside the one that won. */
+  compare({ failure, writes: [{ table, id, fields }] }) {
+    const { updatedAt: _stamp, ...theirs } = failure.theirs ?? {};
+    const words = (values, field) =>
+      fieldText(table, applyFields(runtime.get(table, id), values), field, runtime.nameOf);
+    return Object.keys(theirs).map((field) => ({
+      label: fieldLabel(field),
+      mine: words(fields, field),
+      theirs: words(theirs, field),
+    }));
+  },
+});

@@ -1,0 +1,40 @@
+import { recordKeysOf } from '@/src/offline/queue';
+
+export const MAX_WRITES = 499; // With the device's receipt, a commit of 500.
+const MAX_COMMANDS = 100;
+
+const waitsForFile = (change) => change.files.some((file) => !file.uploaded);
+
+/** The changes that are stuck, with the later ones to the same records. All others may pass them. */
+function heldBack(changes, isStuck) {
+  const records = new Set();
+  const held = new Set();
+  for (const change of changes) {
+    const keys = recordKeysOf(change);
+    if (!isStuck(change) && !keys.some((key) => records.has(key))) continue;
+    keys.forEach((key) => records.add(key));
+    held.add(change);
+  }
+  return held;
+}
+
+export const heldByFailure = (changes) => heldBack(changes, (change) => change.failure);
+
+/** The next neighbours that can share one commit or one call. An urgent change goes ahead of the rest. */
+export function nextBatch(changes, limit, { urgentOnly = false } = {}) {
+  const held = heldBack(changes, (change) => change.failure || waitsForFile(change));
+  const ready = changes.filter((change) => !held.has(change));
+  const urgent = ready.filter((change) => change.urgent);
+  const line = urgent.length || urgentOnly ? urgent : ready;
+  const asCommands = Boolean(line[0]?.command);
+  const seen = new Set();
+  const batch = [];
+  for (const change of line.slice(0, Math.min(limit, asCommands ? MAX_COMMANDS : MAX_WRITES))) {
+    const [key] = recordKeysOf(change);
+    // A second change to a record waits to hear what became of the first.
+    if (Boolean(change.command) !== asCommands || seen.has(key)) break;
+    seen.add(key);
+    batch.push(change);
+  }
+  return batch;
+}

@@ -1,0 +1,78 @@
+import { createLink } from './link';
+import { createMonthLoader } from './monthLoader';
+import { createReceiver } from './receiver';
+import { createSender } from './sender';
+import { createUploads } from './uploads';
+
+/**
+ * Sending and receiving for one user. Of several tabs, only one runs this.
+ * `onActivity` hears `{ link, caughtUp, sent }`, from which the badge is made.
+ */
+export function startEngine(stores, { onActivity, onPurge }) {
+  const { remote, cache, queue, locals, clock } = stores;
+  const link = createLink({ remote, clock, onAnswer, onLoss });
+  const parts = { ...stores, link };
+  const sender = createSender(parts);
+  const uploads = createUploads(parts);
+  const receiver = createReceiver(parts, { onChange: advance, onPurge });
+  const months = createMonthLoader(parts, { scopes: receiver.scopes, onChange: advance });
+  let waiting = 0;
+  let sent = 0;
+
+  function report() {
+    const left = queue.changes().filter((change) => !change.failure).length;
+    sent = left && link.isOnline() ? sent + Math.max(0, waiting - left) : 0;
+    waiting = left;
+    const caughtUp = receiver.isCaughtUp() && months.isDone();
+    if (caughtUp && !left && locals.get('lastSyncedAt') !== receiver.confirmedAt()) {
+      link.proven();
+      locals.note('lastSyncedAt', receiver.confirmedAt());
+    }
+    onActivity({ link: link.state(), caughtUp, sent });
+  }
+
+  function advance() {
+    if (link.state() === 'stopped') return;
+    sender.wake();
+    uploads.wake();
+    months.wake();
+    report();
+  }
+
+  function onAnswer(answer) {
+    cache.receive('users', [answer.user]);
+    receiver.checkedIn(answer);
+  }
+
+  function hangUp() {
+    receiver.stop();
+    months.stop();
+    uploads.stop();
+  }
+
+  function onLoss() {
+    hangUp();
+    report();
+  }
+
+  receiver.review();
+  link.check();
+
+  return {
+    queueChanged: advance,
+    cacheChanged: receiver.review,
+    askForMonths: months.ask,
+    /** The network or the app's state has changed, so the link may have too. */
+    tryLink: () => link.check(),
+    syncNow() {
+      link.check();
+      sender.hurry();
+      uploads.hurry();
+    },
+    stop() {
+      link.stop();
+      sender.stop();
+      hangUp();
+    },
+  };
+}
