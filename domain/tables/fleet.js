@@ -48,6 +48,13 @@ export const categories = {
   schema: z.object({ name: text(60, 'Enter a name'), archived: z.boolean().default(false) }),
   reads: wholeFleet,
   refusal: managersOnly('change categories'),
+  async check({ after, list }) {
+    const name = after.name.toLowerCase();
+    const twin = (await list('categories', [])).find(
+      (other) => other.id !== after.id && other.name.toLowerCase() === name,
+    );
+    return twin && `There is already ${twin.archived ? 'an archived' : 'a'} category with that name.`;
+  },
   title: ({ name }) => `Category · ${name}`,
 };
 

@@ -1,14 +1,37 @@
 import { z } from 'zod';
+import { utcDate } from '../dates.js';
 import { NOT_AVAILABLE } from '../refusal.js';
-import { isManager, managesPerson, ROLES } from '../roles.js';
+import { isCrew, isManager, managesPerson, ROLES, runsVessel } from '../roles.js';
 import { normaliseUsername } from '../usernames.js';
 import { choice, date, file, id, optional, text } from './fields.js';
 import { officersOnly } from './refusals.js';
 import { own, ownAndCrews, servingOn, vesselsRun, wholeFleet } from './scopes.js';
 
-const OWN_CREW_ONLY = 'You can manage only the crew of your own vessels.';
+export const OWN_CREW_ONLY = 'You can manage only the crew of your own vessels.';
+export const USERNAME_TAKEN = 'That username is taken.';
 
 export const GENDERS = { F: 'Female', M: 'Male', X: 'Other' };
+
+export const emailAddress = () =>
+  z
+    .string('Enter an e-mail address')
+    .trim()
+    .toLowerCase()
+    .min(1, 'Enter an e-mail address')
+    .max(254, 'That address is too long')
+    .pipe(z.email('Check the e-mail address'));
+
+/**
+ * Why the user may not change how this person signs in, or what they may do. Whoever can set a password can
+ * act as that person, so a captain must run every vessel that the person reaches.
+ */
+export function accountRefusal(user, person) {
+  if (!managesPerson(user, person)) return OWN_CREW_ONLY;
+  const servesElsewhere = person.vesselIds.some((vesselId) => !runsVessel(user, vesselId));
+  return servesElsewhere && 'This person also serves on another vessel, so only a manager can do that.';
+}
+
+const PROFILE_FIELDS = ['displayName', 'photoPath'];
 
 export const users = {
   schema: z.object({
@@ -40,12 +63,13 @@ export const users = {
   refusal({ user, before, changed }) {
     if (before.id === user.id && changed.join() === 'photoPath') return undefined;
     if (!isManager(user) && changed.includes('role')) return 'Only a manager can change a role.';
+    if (changed.some((field) => !PROFILE_FIELDS.includes(field))) return accountRefusal(user, before);
     return !managesPerson(user, before) && OWN_CREW_ONLY;
   },
   async check({ before, after, list }) {
     const others = async (...where) => (await list('users', where)).filter((other) => other.id !== after.id);
     if (before.username !== after.username && (await others(['username', '==', after.username])).length) {
-      return 'That username is taken.';
+      return USERNAME_TAKEN;
     }
     const leads = (person) => isManager(person) && person.active;
     const last = leads(before) && !leads(after) && !(await others(['role', '==', 'manager'])).some(leads);
@@ -68,16 +92,19 @@ export const personalDetails = {
     documentNumber: optional(text(40)),
     documentIssuer: optional(text(60)),
     documentExpiresOn: optional(date()),
-    email: optional(z.string().trim().toLowerCase().max(254).pipe(z.email('Check the e-mail address'))),
+    email: optional(emailAddress()),
   }),
   labels: { gender: GENDERS },
   personal: true,
   idOf: ({ userId }) => userId,
   reads: ownAndCrews,
-  async check({ user, after, get }) {
+  async check({ user, before, after, get }) {
     const person = await get('users', after.userId);
     if (!person) return NOT_AVAILABLE;
-    return person.id !== user.id && !managesPerson(user, person) && OWN_CREW_ONLY;
+    if (person.id === user.id) return undefined;
+    // Reset codes go to this address.
+    if (before?.email !== after.email) return accountRefusal(user, person);
+    return !managesPerson(user, person) && OWN_CREW_ONLY;
   },
   title: ({ userId }, { nameOf }) => `Personal details · ${nameOf('users', userId)}`,
 };
@@ -99,13 +126,17 @@ export const assignments = {
   deletable: true,
   reads: (user) => (isManager(user) ? wholeFleet() : [...own(user), ...vesselsRun(user)]),
   refusal: officersOnly('change assignments'),
-  async check({ user, after, get }) {
+  async check({ user, before, after, now, get }) {
     const person = await get('users', after.userId);
+    // Crew who are yet to join are that captain's too, though only the server can see their User.
+    if (before?.startDate > utcDate(now) && (!person || isCrew(person))) return undefined;
     if (!person) return NOT_AVAILABLE;
     return !managesPerson(user, person) && OWN_CREW_ONLY;
   },
   // A captain cannot read the User of someone who has left or is yet to join.
-  derive: async ({ after, get }) => ({ personName: (await get('users', after.userId)).displayName }),
+  derive: async ({ after, get }) => ({
+    personName: (await get('users', after.userId))?.displayName ?? after.personName,
+  }),
   title: ({ userId }, { nameOf }) => `Assignment · ${nameOf('users', userId)}`,
 };
 

@@ -1,0 +1,47 @@
+import { dequal } from 'dequal/lite';
+import { formatDate } from './dates.js';
+import { ROLES } from './roles.js';
+
+const LOGGED_FIELDS = {
+  users: ['role', 'active', 'crewCanLogExpenses', 'username'],
+  personalDetails: ['email'],
+};
+
+function termsOf(assignment) {
+  if (!assignment || assignment.deletedAt) return undefined;
+  const { vesselId, rank, startDate, endDate } = assignment;
+  return { vesselId, rank, startDate, ...(endDate && { endDate }) };
+}
+
+/** What a write changes about someone's access, as `[{ userId, what, from, to }]`. */
+export function accessChanges(table, before, after) {
+  const userId = after.userId ?? after.id;
+  const candidates =
+    table === 'assignments'
+      ? [{ userId, what: 'assignment', from: termsOf(before), to: termsOf(after) }]
+      : (LOGGED_FIELDS[table] ?? []).map((what) => ({ userId, what, from: before?.[what], to: after[what] }));
+  return candidates.filter(({ from, to }) => !dequal(from, to));
+}
+
+export const formatSpell = ({ startDate, endDate }) =>
+  endDate ? `${formatDate(startDate)} to ${formatDate(endDate)}` : `from ${formatDate(startDate)}`;
+
+const WORDS = {
+  created: ({ to }) => `Added as ${ROLES[to].toLowerCase()}`,
+  role: ({ from, to }) => `Role changed from ${ROLES[from].toLowerCase()} to ${ROLES[to].toLowerCase()}`,
+  active: ({ to }) => (to ? 'Reactivated' : 'Deactivated'),
+  crewCanLogExpenses: ({ to }) => (to ? 'Allowed to log expenses' : 'No longer allowed to log expenses'),
+  username: ({ from, to }) => `Username changed from ${from} to ${to}`,
+  email: ({ to }) => (to ? `E-mail address set to ${to}` : 'E-mail address removed'),
+  password: () => 'Given a temporary password',
+  invitation: ({ to }) => `Invited at ${to}`,
+  workAccount: () => 'Linked a work account',
+  assignment({ from, to }, vesselName) {
+    const post = (terms) => `${terms.rank}, ${formatSpell(terms)}`;
+    if (!to) return `Assignment to ${vesselName(from.vesselId)} removed (was ${post(from)})`;
+    if (!from) return `Assigned to ${vesselName(to.vesselId)} as ${post(to)}`;
+    return `Assignment to ${vesselName(to.vesselId)} is now ${post(to)} (was ${post(from)})`;
+  },
+};
+
+export const describeAccessChange = (line, vesselName) => WORDS[line.what](line, vesselName);

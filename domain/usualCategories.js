@@ -1,0 +1,18 @@
+export const USUAL_CATEGORIES = [
+  'Fuel',
+  'Berthing',
+  'Port and agency fees',
+  'Crew provisions',
+  'Guest provisions',
+  'Crew wages',
+  'Crew travel and training',
+  'Deck',
+  'Engineering',
+  'Interior',
+  'Refit and repairs',
+  'Safety and surveys',
+  'Communications',
+  'Insurance',
+  'Management',
+  'Other',
+].map((name) => ({ id: name.toLowerCase().replace(/ /g, '-'), name, archived: false }));

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { accessChanges } from '../../domain/accessLog.js';
+import { newUser } from '../../domain/accounts.js';
+import { getLive } from '../../domain/commands/writes.js';
+import { refuseIf } from '../../domain/refusal.js';
+import { accountRefusal, USERNAME_TAKEN } from '../../domain/tables/people.js';
+import { denyIf, memberCall } from '../shared/callable.js';
+import { MAIL_SECRETS } from '../shared/mail.js';
+import { transact } from '../shared/store.js';
+import { logAccess } from './logAccess.js';
+import { writeNewMember } from './members.js';
+import { refreshReach } from './refreshReach.js';
+import { sendInvitation } from './sendInvitation.js';
+import { writeSignIn } from './writeSignIn.js';
+
+/** Adds a member with a first assignment, and a temporary password, an invitation or both. */
+export const createUser = memberCall(
+  { input: newUser, secrets: MAIL_SECRETS },
+  async ({ password, vesselId, rank, startDate, ...fields }, { user, now }) => {
+    denyIf(accountRefusal(user, { role: fields.role, vesselIds: vesselId ? [vesselId] : [] }));
+    const person = {
+      ...fields,
+      id: randomUUID(),
+      orgId: user.orgId,
+      ...(password && { mustChangePassword: true }),
+    };
+
+    await transact(user.orgId, async ({ get, list, write }) => {
+      refuseIf((await list('users', [['username', '==', person.username]])).length && USERNAME_TAKEN);
+      const changes = [{ what: 'created', to: person.role }];
+      if (vesselId) {
+        await getLive(get, 'vessels', vesselId);
+        const assignment = { userId: person.id, personName: person.displayName, vesselId, rank, startDate };
+        write('assignments', randomUUID(), { ...assignment, updatedAt: now });
+        changes.push(...accessChanges('assignments', undefined, assignment));
+      }
+      writeNewMember(write, person, now);
+      for (const change of changes) logAccess(write, { user, person, now }, change);
+    });
+    await Promise.all([writeSignIn(person, password), refreshReach(user.orgId, person.id)]);
+
+    // The member stands even if the mail does not go, and the caller is told which it was.
+    const invited =
+      person.email &&
+      (await sendInvitation({ user, now }, person, person.email).then(
+        () => true,
+        () => false,
+      ));
+    return { userId: person.id, invited: Boolean(invited) };
+  },
+);

@@ -1,0 +1,11 @@
+export { applyAssignmentDates } from './applyAssignmentDates.js';
+export { changePassword } from './changePassword.js';
+export { createUser } from './createUser.js';
+export { findFleet } from './findFleet.js';
+export { inviteUser } from './inviteUser.js';
+export { requestSetUp } from './requestSetUp.js';
+export { requestReset } from './requestReset.js';
+export { setPasswordByCode } from './setPasswordByCode.js';
+export { setTemporaryPassword } from './setTemporaryPassword.js';
+export { setUpFleet } from './setUpFleet.js';
+export { signInWithWorkAccount } from './signInWithWorkAccount.js';

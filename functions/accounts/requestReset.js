@@ -1,0 +1,24 @@
+import { resetRequest } from '../../domain/accounts.js';
+import { openCall } from '../shared/callable.js';
+import { MAIL_SECRETS, sendMail } from '../shared/mail.js';
+import { limitRate } from '../shared/rateLimit.js';
+import { CODES_SENT } from './codes.js';
+import { findMailbox, issueMemberCode } from './members.js';
+
+const limit = { name: 'requestReset', calls: 20, minutes: 60 };
+
+/** E-mails a code for a new password. The answer is the same whether or not there is such a member. */
+export const requestReset = openCall(
+  { input: resetRequest, limit, secrets: MAIL_SECRETS },
+  async (member) => {
+    await limitRate(CODES_SENT, `${member.fleetCode} ${member.username}`);
+    const mailbox = await findMailbox(member);
+    if (!mailbox) return;
+    const { notice } = await issueMemberCode('reset', mailbox);
+    await sendMail({
+      to: mailbox.email,
+      subject: 'Reset your Middlewatch password',
+      text: `${notice}\n\nIf you did not ask for a new password for ${member.username}, ignore this message.`,
+    });
+  },
+);

@@ -1,0 +1,21 @@
+import { newFleetRequest } from '../../domain/accounts.js';
+import { openCall } from '../shared/callable.js';
+import { MAIL_SECRETS, sendMail } from '../shared/mail.js';
+import { limitRate } from '../shared/rateLimit.js';
+import { CODES_SENT, issueCode } from './codes.js';
+
+const limit = { name: 'requestSetUp', calls: 20, minutes: 60 };
+
+/** E-mails the code with which `setUpFleet` proves the founder's address. */
+export const requestSetUp = openCall(
+  { input: newFleetRequest, limit, secrets: MAIL_SECRETS },
+  async ({ email }) => {
+    await limitRate(CODES_SENT, email);
+    const { notice } = await issueCode('setUp', email);
+    await sendMail({
+      to: email,
+      subject: 'Set up your fleet in Middlewatch',
+      text: `${notice}\n\nIf you did not ask to set up a fleet, ignore this message.`,
+    });
+  },
+);

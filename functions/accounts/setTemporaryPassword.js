@@ -1,0 +1,20 @@
+import { temporaryPassword } from '../../domain/accounts.js';
+import { refuseIf } from '../../domain/refusal.js';
+import { memberCall } from '../shared/callable.js';
+import { transact } from '../shared/store.js';
+import { logAccess } from './logAccess.js';
+import { managedPerson } from './members.js';
+import { writeSignIn } from './writeSignIn.js';
+
+export const setTemporaryPassword = memberCall(
+  { input: temporaryPassword },
+  async ({ userId, password }, { user, now }) => {
+    const person = await managedPerson(user, userId);
+    refuseIf(person.id === user.id && 'Change your own password under Account.');
+    await writeSignIn(person, password);
+    await transact(user.orgId, async ({ write }) => {
+      write('users', person.id, { mustChangePassword: true });
+      logAccess(write, { user, person, now }, { what: 'password' });
+    });
+  },
+);

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { filePath, parseFilePath } from '../../domain/files.js';
+import { canRead, writeRefusal } from '../../domain/policy.js';
+import { isCrew, isManager } from '../../domain/roles.js';
+import { filesOf, TABLES } from '../../domain/tables/index.js';
+import { recordsOf } from '../shared/store.js';
+
+const NOT_A_PATH = 'That is not the path of a JPEG photo or a PDF.';
+
+export const pathInput = z
+  .string(NOT_A_PATH)
+  .refine((path) => TABLES[parseFilePath(path)?.table]?.files, NOT_A_PATH);
+
+// A file goes up before its record, when there is only the role to go by.
+function newRecordRefusal(user, table) {
+  const crewMay = { certificates: true, expenses: user.crewCanLogExpenses };
+  const allowed = !TABLES[table].createdByServer && (!isCrew(user) || crewMay[table]);
+  return !allowed && 'You do not have permission to add this kind of record.';
+}
+
+function changeRefusal({ user, now }, table, before) {
+  const [field] = TABLES[table].files;
+  const another = filePath(table, before.id, crypto.randomUUID(), 'jpg');
+  const after = { ...before, [field]: Array.isArray(before[field]) ? [another] : another };
+  return writeRefusal({ user, table, before, after, now });
+}
+
+/** What the caller may do with a file follows from the record that its path names. */
+export async function fileAccess(path, { user, now }) {
+  const { table, recordId } = parseFilePath(path);
+  const record = await recordsOf(user.orgId).get(table, recordId);
+  const inUse = filesOf(table, record).includes(path);
+  return {
+    inUse,
+    // Managers can look at what was deleted before they restore it.
+    readable: inUse && canRead(user, table, record) && (!record.deletedAt || isManager(user)),
+    whyNotWritable: record ? changeRefusal({ user, now }, table, record) : newRecordRefusal(user, table),
+  };
+}

@@ -1,0 +1,3 @@
+export { removeFile } from './removeFile.js';
+export { signDownload } from './signDownload.js';
+export { signUploads } from './signUploads.js';

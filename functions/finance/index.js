@@ -1,0 +1,1 @@
+export { recordHistory } from './recordHistory.js';

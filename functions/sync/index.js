@@ -1,0 +1,2 @@
+export { checkIn } from './checkIn.js';
+export { runCommands } from './runCommands.js';

@@ -1,0 +1,58 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import { z } from 'zod';
+import { canRead } from '../../domain/policy.js';
+import { Refusal } from '../../domain/refusal.js';
+import { id, time } from '../../domain/tables/fields.js';
+import { memberCall } from '../shared/callable.js';
+import { recordsOf } from '../shared/store.js';
+import { applyCommand } from './applyCommand.js';
+import { followUp } from './followUp.js';
+
+const input = z.object({
+  commands: z
+    .array(
+      z.object({
+        id: id('A command needs an id.'),
+        name: z.string().max(40),
+        input: z.unknown(),
+        stamp: time(),
+      }),
+    )
+    .max(100, 'Send at most 100 commands at once.'),
+});
+
+async function carryOut(command, caller) {
+  const { get } = recordsOf(caller.orgId);
+  const touched = await applyCommand(command, caller);
+  const [user, ...written] = await Promise.all([
+    get('users', caller.id),
+    ...touched.map(async (write) => ({ table: write.table, record: await get(write.table, write.id) })),
+  ]);
+  for (const { table, record } of written) await followUp(caller.orgId, table, record);
+  return written.filter(({ table, record }) => canRead(user, table, record));
+}
+
+async function resultOf(command, caller) {
+  try {
+    return { records: await carryOut(command, caller) };
+  } catch (error) {
+    if (error instanceof Refusal)
+      return { refused: error.message, ...(error.conflict && { conflict: true }) };
+    logger.error(`The command ${command.name} failed`, error);
+    return error.code === GrpcStatus.INVALID_ARGUMENT
+      ? { refused: 'The database cannot store this change.' }
+      : { error: true };
+  }
+}
+
+/** Runs a device's queued commands in order. A refusal stops only its own command; a fault stops the rest. */
+export const runCommands = memberCall({ input, timeoutSeconds: 120 }, async ({ commands }, { user }) => {
+  const results = [];
+  for (const command of commands) {
+    const result = await resultOf(command, user);
+    results.push({ id: command.id, ...result });
+    if (result.error) break;
+  }
+  return { results };
+});
