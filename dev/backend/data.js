@@ -1,0 +1,44 @@
+import './environment.js';
+import { contentTypeOf } from '../../domain/files.js';
+import { signInAddress } from '../../domain/usernames.js';
+import { presign } from '../../functions/files/presign.js';
+import { auth, db } from '../../functions/shared/admin.js';
+import { collectionOf } from '../../functions/shared/store.js';
+import { addressOf } from '../addresses.js';
+import { BUCKET } from '../standins/bucket.js';
+
+// Writes to the local back end from outside the app, past the rules.
+
+export { auth, db };
+export { privateDoc } from '../../functions/shared/privateDoc.js';
+export { recordsOf, transact } from '../../functions/shared/store.js';
+
+const PER_COMMIT = 500;
+
+/** Stores whole records as they are given, `syncedAt` included. */
+export async function putRecords(orgId, table, records) {
+  for (let start = 0; start < records.length; start += PER_COMMIT) {
+    const batch = db.batch();
+    for (const { id, ...fields } of records.slice(start, start + PER_COMMIT)) {
+      const given = Object.entries(fields).filter(([, value]) => value !== undefined);
+      batch.set(collectionOf(orgId, table).doc(id), Object.fromEntries(given));
+    }
+    await batch.commit();
+  }
+}
+
+export async function putAccount({ id, orgId, username }, password) {
+  await auth.deleteUsers([id]);
+  await auth.createUser({ uid: id, email: signInAddress(username, orgId), password });
+}
+
+export async function putFile(orgId, path, bytes) {
+  const bucket = { ...BUCKET, url: `${addressOf('bucket')}/${BUCKET.name}` };
+  const url = await presign(bucket, { method: 'PUT', key: `${orgId}/${path}` });
+  const response = await fetch(url, {
+    method: 'PUT',
+    headers: { 'content-type': contentTypeOf(path) },
+    body: bytes,
+  });
+  if (!response.ok) throw new Error(`The bucket answered ${response.status} for ${path}.`);
+}

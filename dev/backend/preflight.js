@@ -1,0 +1,39 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { connect } from 'node:net';
+import { delimiter, join } from 'node:path';
+import { LOOPBACK, PORTS } from '../addresses.js';
+
+export const findOnPath = (program) =>
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .map((folder) => join(folder, program))
+    .find((file) => existsSync(file));
+
+export const isListening = (port) =>
+  new Promise((resolve) => {
+    const socket = connect(port, LOOPBACK);
+    socket.once('connect', () => {
+      socket.destroy();
+      resolve(true);
+    });
+    socket.once('error', () => resolve(false));
+  });
+
+export function requirePrograms() {
+  if (!findOnPath('firebase')) {
+    throw new Error('The Firebase CLI is not on PATH. Install it with: npm install --global firebase-tools');
+  }
+  // macOS has a `java` even with no Java installed, so it has to be run.
+  if (spawnSync('java', ['-version']).status !== 0) {
+    throw new Error('Java is not on PATH, and the Firestore emulator needs it. Install JDK 21 or later.');
+  }
+}
+
+export async function requireFreePorts(services) {
+  for (const service of services) {
+    if (await isListening(PORTS[service])) {
+      throw new Error(`Port ${PORTS[service]} (${service}) is in use. Stop what is using it and try again.`);
+    }
+  }
+}
