@@ -1,0 +1,256 @@
+import { CALLERS, fileOf } from './world.js';
+
+// Who may do what, written out from the specification. Callers who are not named are refused.
+// Each record is Halcyon's and, where it is a person's, that of `crew`.
+//
+//   get, list       the record, by its id and by the query `where`
+//   listAll         the collection with no filter
+//   create, update, delete    straight to Firestore; deleting leaves a tombstone
+//   byCommand       the same three through the server
+
+const NOBODY = [];
+const MANAGER = ['manager'];
+const OWNER = ['crew'];
+const OFFICERS = ['manager', 'captain'];
+const OFFICERS_AND_OWNER = ['manager', 'captain', 'crew'];
+const ALL_ABOARD = ['manager', 'captain', 'crew', 'otherCrew'];
+const WHOLE_FLEET = ['manager', 'captain', 'otherCaptain', 'crew', 'otherCrew'];
+
+const vesselId = 'halcyon';
+const personal = { userId: 'crew', vesselIds: [vesselId] };
+const ofVessel = [['vesselId', '==', vesselId]];
+const ofPerson = [
+  ['userId', '==', 'crew'],
+  ['vesselIds', 'array-contains', vesselId],
+];
+const all = (callers) => ({ create: callers, update: callers, delete: callers });
+
+const vesselRecord = (readers) => ({ where: ofVessel, get: readers, list: readers, listAll: MANAGER });
+const personalRecord = {
+  where: ofPerson,
+  get: OFFICERS_AND_OWNER,
+  list: OFFICERS_AND_OWNER,
+  listAll: MANAGER,
+};
+const serversOwn = (table, path) => ({ table, path, record: { id: 'x', userId: 'crew' } });
+
+const document = (visibility, readers, writers) => ({
+  table: 'documents',
+  name: `documents for ${visibility}`,
+  record: {
+    id: 'd',
+    vesselId,
+    folder: 'Class',
+    title: 'Survey',
+    filePath: fileOf('documents', 'd'),
+    visibility,
+    allowedUserIds: ['crew'],
+  },
+  edit: { title: 'Report' },
+  ...vesselRecord(readers),
+  where: [...ofVessel, ['visibility', '==', visibility], ['allowedUserIds', 'array-contains', 'crew']],
+  byCommand: all(writers),
+});
+
+export const EXPECTED = [
+  {
+    table: 'users',
+    record: CALLERS.crew,
+    edit: { displayName: 'Renamed' },
+    where: [
+      ['orgId', '==', 'fleet'],
+      ['vesselIds', 'array-contains', vesselId],
+    ],
+    get: ALL_ABOARD,
+    list: ALL_ABOARD,
+    listAll: NOBODY,
+    byCommand: { update: OFFICERS },
+  },
+  {
+    table: 'organisations',
+    record: { id: 'fleet', name: 'Fleet', baseCurrency: 'EUR' },
+    edit: { baseCurrency: 'USD' },
+    get: WHOLE_FLEET,
+    byCommand: { update: MANAGER },
+  },
+  {
+    table: 'vessels',
+    record: { id: vesselId, name: 'Halcyon', type: 'ship', status: 'in_port' },
+    edit: { status: 'underway' },
+    get: ALL_ABOARD,
+    list: MANAGER,
+    listAll: MANAGER,
+    byCommand: { create: MANAGER, update: OFFICERS },
+  },
+  {
+    table: 'weather',
+    record: { id: vesselId, windKn: 12 },
+    get: ALL_ABOARD,
+    list: MANAGER,
+    listAll: MANAGER,
+  },
+  {
+    table: 'categories',
+    record: { id: 'fuel', name: 'Fuel', archived: false },
+    edit: { archived: true },
+    get: WHOLE_FLEET,
+    list: WHOLE_FLEET,
+    listAll: WHOLE_FLEET,
+    byCommand: { create: MANAGER, update: MANAGER },
+  },
+  {
+    table: 'fxRates',
+    record: { id: '2026-01_USD_EUR', month: '2026-01', currency: 'USD', baseCurrency: 'EUR', toBase: 0.92 },
+    edit: { toBase: 0.93 },
+    get: WHOLE_FLEET,
+    list: WHOLE_FLEET,
+    listAll: WHOLE_FLEET,
+    byCommand: all(MANAGER),
+  },
+  {
+    table: 'budgets',
+    record: {
+      id: 'halcyon_2026-01_fuel_EUR',
+      vesselId,
+      month: '2026-01',
+      categoryId: 'fuel',
+      baseCurrency: 'EUR',
+      cents: 100,
+    },
+    edit: { cents: 200 },
+    ...vesselRecord(OFFICERS),
+    byCommand: all(MANAGER),
+  },
+  {
+    table: 'expenses',
+    record: {
+      id: 'e',
+      vesselId,
+      kind: 'expense',
+      categoryId: 'fuel',
+      cents: 100,
+      currency: 'EUR',
+      date: '2026-01-05',
+      createdBy: 'crew',
+    },
+    edit: { cents: 200 },
+    ...vesselRecord(OFFICERS_AND_OWNER),
+    where: [...ofVessel, ['createdBy', '==', 'crew']],
+    ...all(OWNER),
+  },
+  { table: 'history', record: { id: 'h', vesselId, by: 'crew' }, ...vesselRecord(OFFICERS) },
+  {
+    table: 'assignments',
+    record: { id: 'a', userId: 'crew', vesselId, rank: 'Chef', startDate: '2026-01-01' },
+    edit: { rank: 'Bosun' },
+    ...vesselRecord(OFFICERS_AND_OWNER),
+    where: [...ofVessel, ['userId', '==', 'crew']],
+    byCommand: all(OFFICERS),
+  },
+  {
+    table: 'personalDetails',
+    record: { id: 'crew', ...personal, nationality: 'Polish' },
+    edit: { documentNumber: 'EA123' },
+    ...personalRecord,
+    byCommand: { create: OFFICERS_AND_OWNER, update: OFFICERS_AND_OWNER },
+  },
+  { table: 'accessLog', record: { id: 'l', userId: 'crew' }, get: MANAGER, list: MANAGER, listAll: MANAGER },
+  { table: 'checkIns', record: { id: 'crew', at: 1 }, get: OWNER },
+  {
+    table: 'restDays',
+    record: { id: 'crew_2026-01-05', ...personal, vesselId, date: '2026-01-05', cells: '0'.repeat(48) },
+    edit: { cells: '1'.repeat(48) },
+    ...personalRecord,
+    create: OWNER,
+    update: OWNER,
+  },
+  {
+    table: 'certificates',
+    record: { id: 'c', ...personal, type: 'ENG1', issuedOn: '2026-01-05', remindDays: 30 },
+    edit: { expiresOn: '2028-02-29' },
+    ...personalRecord,
+    ...all(OWNER),
+  },
+  {
+    table: 'vesselCertificates',
+    record: { id: 'c', vesselId, type: 'Class', issuedOn: '2026-01-05', remindDays: 30 },
+    edit: { remindDays: 60 },
+    ...vesselRecord(OFFICERS),
+    byCommand: all(OFFICERS),
+  },
+  {
+    table: 'visaTrips',
+    record: {
+      id: 't',
+      ...personal,
+      country: 'Spain',
+      visaType: 'Schengen',
+      entryDate: '2026-01-05',
+      exitDate: '2026-01-09',
+    },
+    edit: { exitDate: '2026-01-31' },
+    ...personalRecord,
+    ...all(OWNER),
+  },
+  document('all', ALL_ABOARD, OFFICERS),
+  document('list', OFFICERS_AND_OWNER, OFFICERS),
+  document('managers', MANAGER, MANAGER),
+  {
+    table: 'riskAssessments',
+    record: {
+      id: 'r',
+      vesselId,
+      task: 'Aloft',
+      hazards: 'Fall',
+      likelihood: 2,
+      severity: 4,
+      reviewDate: '2027-01-05',
+    },
+    edit: { likelihood: 3 },
+    ...vesselRecord(ALL_ABOARD),
+    byCommand: all(OFFICERS),
+  },
+  {
+    table: 'procedures',
+    record: { id: 'p', vesselId, title: 'Bunkering', body: 'Plug the scuppers.', attachments: [] },
+    edit: { title: 'Fuelling' },
+    ...vesselRecord(ALL_ABOARD),
+    byCommand: all(OFFICERS),
+  },
+  {
+    table: 'alerts',
+    record: { id: 'a', vesselId, level: 'critical', text: 'Fire', raisedBy: 'crew', raisedAt: 1 },
+    edit: { level: 'info' },
+    ...vesselRecord(ALL_ABOARD),
+    create: OWNER,
+  },
+  {
+    table: 'presence',
+    record: { id: 'crew_halcyon', userId: 'crew', vesselId, state: 'aboard', changedAt: 1 },
+    edit: { state: 'ashore' },
+    ...vesselRecord(ALL_ABOARD),
+    create: OWNER,
+    update: OWNER,
+  },
+  {
+    table: 'notifications',
+    record: { id: 'n', userId: 'crew', title: 'Fire' },
+    edit: { readAt: 1 },
+    where: [['userId', '==', 'crew']],
+    get: OWNER,
+    list: OWNER,
+    update: OWNER,
+  },
+  {
+    table: 'devices',
+    record: { id: 'crew_phone', userId: 'crew', sequence: 1, changeIds: 'a b' },
+    edit: { sequence: 2 },
+    get: OWNER,
+    create: OWNER,
+    update: OWNER,
+  },
+  serversOwn('commands'),
+  serversOwn('codes', 'codes'),
+  serversOwn('rateLimits', 'rateLimits'),
+  serversOwn('workAccounts', 'workAccounts'),
+];

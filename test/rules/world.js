@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { serverTimestamp, setLogLevel } from 'firebase/firestore';
+import { afterAll } from 'vitest';
+import { LOOPBACK, PORTS } from '../../dev/addresses.js';
+
+export const RULES = readFileSync(new URL('../../firestore.rules', import.meta.url), 'utf8');
+
+export const person = (id, role, vesselIds, more) => ({
+  id,
+  orgId: 'fleet',
+  authUid: id,
+  username: id.toLowerCase(),
+  displayName: id,
+  role,
+  vesselIds,
+  crewCanLogExpenses: true,
+  active: true,
+  ...more,
+});
+
+/** Each caller's User. `stranger` has an Auth account and nothing else. */
+export const CALLERS = {
+  manager: person('manager', 'manager', []),
+  captain: person('captain', 'captain', ['halcyon']),
+  otherCaptain: person('otherCaptain', 'captain', ['seaLark']),
+  crew: person('crew', 'crew', ['halcyon']),
+  otherCrew: person('otherCrew', 'crew', ['halcyon']),
+  deactivated: person('deactivated', 'manager', ['halcyon'], { active: false }),
+  outsider: person('outsider', 'manager', ['halcyon'], { orgId: 'rival' }),
+  stranger: undefined,
+  signedOut: undefined,
+};
+
+const pathOf = (table) =>
+  ['users', 'organisations'].includes(table) ? table : `organisations/fleet/${table}`;
+
+export const fileOf = (table, id) => `${table}/${id}/00000000-0000-4000-8000-000000000000.jpg`;
+
+export const stamped = (fields) => ({ updatedAt: Date.now(), syncedAt: serverTimestamp(), ...fields });
+
+export const allows = (request) =>
+  request.then(
+    () => true,
+    (error) => (error.code === 'permission-denied' ? false : Promise.reject(error)),
+  );
+
+/** The real rules on a project of the test file's own, where no function is triggered. */
+export async function openWorld() {
+  setLogLevel('silent');
+  const environment = await initializeTestEnvironment({
+    projectId: `demo-${randomUUID().slice(0, 8)}`,
+    firestore: { host: LOOPBACK, port: PORTS.firestore, rules: RULES },
+  });
+  afterAll(() => environment.cleanup());
+
+  const databases = { signedOut: environment.unauthenticatedContext().firestore() };
+  const database = (caller) => (databases[caller] ??= environment.authenticatedContext(caller).firestore());
+  const pastRules = (path, id, job) =>
+    environment.withSecurityRulesDisabled((context) => job(context.firestore().collection(path).doc(id)));
+
+  const world = {
+    database,
+    as: (caller, table, path = pathOf(table)) => database(caller).collection(path),
+    put: (table, { id, ...fields }, path = pathOf(table)) => pastRules(path, id, (doc) => doc.set(fields)),
+    remove: (table, id, path = pathOf(table)) => pastRules(path, id, (doc) => doc.delete()),
+  };
+  for (const user of Object.values(CALLERS).filter(Boolean)) await world.put('users', user);
+  return world;
+}

@@ -1,0 +1,73 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { createFleet } from './fleet.js';
+
+export { expect };
+
+export const WIDTHS = {
+  phone: { viewport: { width: 390, height: 844 }, hasTouch: true },
+  office: { viewport: { width: 1440, height: 900 } },
+};
+
+// What Chromium and Firestore log when a test cuts the link or the server refuses something.
+const NETWORK_FAILURE = /Failed to load resource|net::ERR_|Could not reach Cloud Firestore backend/;
+
+function watch(context, faults) {
+  context.on('weberror', (event) => faults.push(`Uncaught: ${event.error().stack}`));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_FAILURE.test(message.text())) faults.push(message.text());
+  });
+  context.on('request', (request) => {
+    const { protocol, hostname } = new URL(request.url());
+    const outside = protocol.startsWith('http') && !['127.0.0.1', 'localhost'].includes(hostname);
+    if (outside) faults.push(`Request to an outside host: ${request.url()}`);
+  });
+}
+
+export async function submitSignIn(page, { fleetCode, username, password }) {
+  await page.getByLabel('Username').fill(username);
+  const change = page.getByRole('button', { name: 'Change fleet' });
+  if (await change.isVisible()) await change.click();
+  await page.getByLabel('Fleet code').fill(fleetCode);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+export const expectUpToDate = (page) =>
+  expect(page.getByText('Up to date').filter({ visible: true }).first()).toBeVisible({ timeout: 45_000 });
+
+/** Fails on whatever axe rates serious or critical. */
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const grave = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+  expect(grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+}
+
+export const test = base.extend({
+  // Playwright reads a fixture's needs from this pattern, so it has to be there even when empty.
+  fleet: async ({}, provide) => provide(await createFleet()),
+
+  /** `open({ width, path, ...contextOptions })` gives a page on a new device, signed out. */
+  async open({ browser }, provide) {
+    const [contexts, faults] = [[], []];
+    await provide(async ({ width = 'phone', path = '/', ...options } = {}) => {
+      const context = await browser.newContext({ ...WIDTHS[width], ...options });
+      contexts.push(context);
+      watch(context, faults);
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+
+  /** `openAs(person, options)` also signs in, and waits until the device is up to date. */
+  openAs: ({ open }, provide) =>
+    provide(async (person, options) => {
+      const page = await open(options);
+      await submitSignIn(page, person);
+      await expectUpToDate(page);
+      return page;
+    }),
+});

@@ -1,0 +1,14 @@
+import { LOOPBACK } from '../../dev/addresses.js';
+import { findOnPath } from '../../dev/backend/preflight.js';
+
+// Not the port of `npm run dev`, so that tests can run beside it on a build of their own.
+export const APP_PORT = 8082;
+export const APP_URL = `http://${LOOPBACK}:${APP_PORT}`;
+
+export function launchOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    ['chromium', 'chromium-browser', 'google-chrome'].map(findOnPath).find(Boolean);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}

@@ -1,0 +1,3 @@
+import { ensureBackend } from '../../dev/backend/index.js';
+
+export default () => ensureBackend();
