@@ -1,52 +1,28 @@
-import { z } from 'zod';
-import { text } from '@/domain/tables/fields';
-import {
-  Form,
-  FrontPage,
-  Notice,
-  PasswordField,
-  SubmitButton,
-  TextField,
-  useZodForm,
-} from '@/src/components';
-import { useSession, useSessionActions } from '@/src/hooks/session';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { useEscapeKey } from '@/src/device/keys';
+import { useInvitation } from '@/src/hooks/account';
+import { InvitationPage } from './InvitationPage';
+import { ResetPage } from './ResetPage';
+import { SetUpPage } from './SetUpPage';
+import { SignInPage } from './SignInPage';
 
-const schema = z.object({
-  fleetCode: text(40, 'Enter your fleet code'),
-  username: text(80, 'Enter your username'),
-  password: z.string().min(1, 'Enter your password'),
-});
+const PAGES = { invitation: InvitationPage, reset: ResetPage, setUp: SetUpPage };
+
+function OtherWayIn({ page, member, onBack }) {
+  const Content = PAGES[page];
+  // With no navigator here, the back button would otherwise leave the app.
+  useEscapeKey(() => Platform.OS === 'android' && onBack());
+  return <Content member={member} onBack={onBack} />;
+}
 
 export function SignedOut() {
-  const { fleetCode, notice } = useSession();
-  const { signIn } = useSessionActions();
-  const form = useZodForm(schema, { fleetCode: fleetCode ?? '', username: '', password: '' });
-  return (
-    <FrontPage
-      title="Sign in"
-      intro="The first sign-in needs a connection. After that, Middlewatch opens without one."
-    >
-      {notice && <Notice>{notice}</Notice>}
-      <Form form={form} onSubmit={signIn}>
-        {!fleetCode && (
-          <TextField
-            name="fleetCode"
-            label="Fleet code"
-            hint="Your captain or manager has it."
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-        )}
-        <TextField
-          name="username"
-          label="Username"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="username"
-        />
-        <PasswordField name="password" label="Password" />
-        <SubmitButton label="Sign in" />
-      </Form>
-    </FrontPage>
-  );
+  const [invitation, dismiss] = useInvitation();
+  const [chosen, choose] = useState();
+  // Signing in settles the invitation.
+  useEffect(() => dismiss, [dismiss]);
+
+  if (invitation) return <OtherWayIn page="invitation" member={invitation} onBack={dismiss} />;
+  if (chosen) return <OtherWayIn {...chosen} onBack={() => choose(undefined)} />;
+  return <SignInPage onOpen={(page, member) => choose({ page, member })} />;
 }

@@ -1,1 +1,12 @@
-export const routes = [];
+import { AccountScreen } from './AccountScreen';
+
+export const routes = [
+  {
+    name: 'account',
+    title: 'Account',
+    icon: 'person-circle',
+    component: AccountScreen,
+    order: { manager: 90, captain: 90, crew: 90 },
+    atFoot: true,
+  },
+];

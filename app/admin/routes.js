@@ -1,1 +1,11 @@
-export const routes = [];
+import { AdminScreen } from './AdminScreen';
+
+export const routes = [
+  {
+    name: 'admin',
+    title: 'Admin',
+    icon: 'settings',
+    component: AdminScreen,
+    order: { manager: 70, captain: 70 },
+  },
+];

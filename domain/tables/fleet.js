@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normaliseImo } from '../imo.js';
 import { isManager, runsVessel } from '../roles.js';
 import { choice, currency, optional, text } from './fields.js';
 import { managersOnly } from './refusals.js';
@@ -26,7 +27,7 @@ export const vessels = {
     name: text(80, 'Enter the vessel’s name'),
     type: choice(VESSEL_TYPES),
     status: choice(VESSEL_STATUSES),
-    imo: optional(text(20)),
+    imo: optional(text(20).overwrite(normaliseImo)),
     flag: optional(text(60)),
     callSign: optional(text(20)),
   }),

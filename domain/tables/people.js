@@ -28,7 +28,10 @@ export const emailAddress = () =>
 export function accountRefusal(user, person) {
   if (!managesPerson(user, person)) return OWN_CREW_ONLY;
   const servesElsewhere = person.vesselIds.some((vesselId) => !runsVessel(user, vesselId));
-  return servesElsewhere && 'This person also serves on another vessel, so only a manager can do that.';
+  return (
+    servesElsewhere &&
+    'This person also serves on another vessel, so only a manager can change their account.'
+  );
 }
 
 const PROFILE_FIELDS = ['displayName', 'photoPath'];

@@ -1,3 +1,4 @@
+import { invitationLink } from '../../domain/invitationLink.js';
 import { APP_URL } from '../settings.js';
 import { sendMail } from '../shared/mail.js';
 import { limitRate } from '../shared/rateLimit.js';
@@ -14,10 +15,7 @@ export async function sendInvitation({ user, now }, person, email) {
   await limitRate(CODES_SENT, `${user.orgId} ${email}`);
   const { name, fleetCode } = await recordsOf(user.orgId).get('organisations', user.orgId);
   const { code, notice } = await issueMemberCode('invitation', { person, email });
-  const link = new URL(
-    `/invitation?${new URLSearchParams({ fleetCode, username: person.username, code })}`,
-    APP_URL.value(),
-  );
+  const link = invitationLink(APP_URL.value(), { fleetCode, username: person.username, code });
   await sendMail({
     to: email,
     subject: `Join ${name} in Middlewatch`,

@@ -4,6 +4,7 @@ import { onLinkHint } from '@/src/device/network';
 import { openStorage } from '@/src/device/storage';
 import { openTabs } from '@/src/device/tabs';
 import { createBackend } from '@/src/firebase/backend';
+import { createWorkAccount } from '@/src/firebase/workAccount';
 import { createMediaStore } from '@/src/services/mediaStore';
 
 /** The real services, which an entry point hands to the app. */
@@ -11,6 +12,7 @@ export const createServices = (settings, configureFirebase) => ({
   settings,
   backend: createBackend(settings.firebase, configureFirebase),
   mediaStoreFor: ({ call }) => createMediaStore({ call, putFile }),
+  workAccount: settings.workAccountClientId ? createWorkAccount(settings) : undefined,
   device: {
     openStorage,
     openFileStore,

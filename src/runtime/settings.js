@@ -8,5 +8,6 @@ export function readSettings(values) {
       projectId: values.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
       authDomain: values.EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN,
     },
+    workAccountClientId: values.EXPO_PUBLIC_WORK_ACCOUNT_CLIENT_ID,
   };
 }

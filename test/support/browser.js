@@ -44,7 +44,7 @@ export async function expectAccessible(page) {
 }
 
 export const test = base.extend({
-  // Playwright reads a fixture's needs from this pattern, so it has to be there even when empty.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   fleet: async ({}, provide) => provide(await createFleet()),
 
   /** `open({ width, path, ...contextOptions })` gives a page on a new device, signed out. */

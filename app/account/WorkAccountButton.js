@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { Button, Notice } from '@/src/components';
+import { useAccountActions } from '@/src/hooks/account';
+import { useServices } from '@/src/hooks/session';
+
+/** `readInvitation()` gives the invitation to link by, or false while its fields need correcting. */
+export function WorkAccountButton({ readInvitation }) {
+  const { workAccount } = useServices();
+  const { continueWithWorkAccount } = useAccountActions();
+  const [failure, setFailure] = useState();
+  if (!workAccount) return null;
+
+  async function signIn() {
+    setFailure(undefined);
+    const invitation = await readInvitation?.();
+    if (invitation !== false)
+      await continueWithWorkAccount(invitation).catch((error) => setFailure(error.message));
+  }
+
+  return (
+    <>
+      <Button icon="logo-microsoft" label="Continue with work account" onPress={signIn} />
+      {failure && <Notice tone="danger">{failure}</Notice>}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+import { categories } from '@/domain/tables/fleet';
+import { EmptyState, FormSheet, SyncMark, Tag, TextField, ToggleField } from '@/src/components';
+import { useRecordActions } from '@/src/hooks/actions';
+import { useRecords } from '@/src/hooks/records';
+import { AdminList, textColumn } from './AdminList';
+
+const stateOf = ({ archived }) => (archived ? <Tag label="Archived" /> : 'In use');
+
+const COLUMNS = [
+  textColumn('Name', (category) => category.name, { variant: 'strong' }),
+  textColumn('Status', (category) => category.archived, {
+    width: 130,
+    tone: 'secondary',
+    render: (category) => (category.sync ? <SyncMark sync={category.sync} /> : stateOf(category)),
+  }),
+];
+
+function CategoryForm({ category, onClose }) {
+  const { save } = useRecordActions();
+  return (
+    <FormSheet
+      title={category ? 'Edit category' : 'New category'}
+      schema={categories.schema}
+      defaultValues={{ name: '', archived: false, ...category }}
+      submitLabel="Save category"
+      onSubmit={(values) => save('categories', { ...values, id: category?.id }, category)}
+      onClose={onClose}
+    >
+      <TextField name="name" label="Name" autoFocus={!category} />
+      {category && (
+        <ToggleField
+          name="archived"
+          label="Archived"
+          hint="Not offered for new entries. Earlier entries keep it."
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+export function CategoriesTab({ adding, onAddClose }) {
+  const all = useRecords('categories');
+  const sorted = useMemo(
+    () => [...all].sort((a, b) => a.archived - b.archived || a.name.localeCompare(b.name)),
+    [all],
+  );
+  const [editing, setEditing] = useState();
+  return (
+    <>
+      <AdminList
+        table="categories"
+        label="Categories"
+        records={sorted}
+        columns={COLUMNS}
+        rowOf={(category) => ({ icon: 'pricetag-outline', title: category.name, status: stateOf(category) })}
+        onPress={setEditing}
+        empty={
+          <EmptyState
+            icon="pricetag-outline"
+            title="No categories"
+            text="Add one, so that spending can be logged."
+          />
+        }
+      />
+      {editing && <CategoryForm category={editing} onClose={() => setEditing(undefined)} />}
+      {adding && <CategoryForm onClose={onAddClose} />}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { CURRENCIES } from '@/domain/money';
+import { organisations } from '@/domain/tables/fleet';
+import {
+  Button,
+  ChoiceField,
+  Facts,
+  FormSheet,
+  Grid,
+  Loading,
+  Notice,
+  PageBody,
+  Panel,
+  SyncMark,
+  Text,
+  TextField,
+} from '@/src/components';
+import { useRecordActions } from '@/src/hooks/actions';
+import { useOrganisation, useUser } from '@/src/hooks/records';
+
+function BaseWarning({ from }) {
+  const to = useWatch({ name: 'baseCurrency' });
+  if (to === from) return null;
+  return (
+    <Notice>
+      Rates and budgets set in {from} will not apply. Totals read “rate missing” until you set rates to {to}.
+      Nothing is erased.
+    </Notice>
+  );
+}
+
+function FleetForm({ fleet, onClose }) {
+  const { save } = useRecordActions();
+  return (
+    <FormSheet
+      title="Fleet settings"
+      schema={organisations.schema}
+      defaultValues={fleet}
+      onSubmit={(values) => save('organisations', { ...values, id: fleet.id }, fleet)}
+      onClose={onClose}
+    >
+      <TextField name="name" label="Fleet name" autoCapitalize="words" />
+      <ChoiceField name="baseCurrency" label="Base currency" options={CURRENCIES} />
+      <BaseWarning from={fleet.baseCurrency} />
+    </FormSheet>
+  );
+}
+
+export function FleetTab() {
+  const fleet = useOrganisation();
+  const refusal = organisations.refusal({ user: useUser() });
+  const [editing, setEditing] = useState();
+  if (!fleet) return <Loading />;
+  return (
+    <PageBody>
+      <Grid min={420}>
+        <Panel title="Fleet code">
+          <Text variant="figureLarge" selectable>
+            {fleet.fleetCode}
+          </Text>
+          <Text tone="secondary">
+            Hand this out with each username. A device asks for it once, at its first sign-in.
+          </Text>
+        </Panel>
+        <Panel title="Settings" aside={<SyncMark sync={fleet.sync} />}>
+          <Facts
+            items={[
+              ['Fleet name', fleet.name],
+              ['Base currency', fleet.baseCurrency],
+            ]}
+          />
+          <Button
+            icon="create-outline"
+            label="Edit settings"
+            disabled={refusal}
+            onPress={() => setEditing(fleet)}
+          />
+        </Panel>
+      </Grid>
+      {editing && <FleetForm fleet={editing} onClose={() => setEditing(undefined)} />}
+    </PageBody>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { VESSEL_STATUSES, VESSEL_TYPES } from '@/domain/tables/fleet';
+import { EmptyState, SyncMark, VesselStatusTag } from '@/src/components';
+import { useOpenLink } from '@/src/hooks/navigation';
+import { useVessels } from '@/src/hooks/vessels';
+import { AdminList, textColumn } from './AdminList';
+import { VesselForm } from './VesselForm';
+
+const COLUMNS = [
+  textColumn('Name', (vessel) => vessel.name, { variant: 'strong', flex: 2 }),
+  textColumn('Type', (vessel) => VESSEL_TYPES[vessel.type]),
+  textColumn('IMO number', (vessel) => vessel.imo, { variant: 'figure' }),
+  textColumn('Flag', (vessel) => vessel.flag),
+  textColumn('Call sign', (vessel) => vessel.callSign, { variant: 'figure' }),
+  textColumn('Status', (vessel) => VESSEL_STATUSES[vessel.status], {
+    width: 130,
+    render: ({ sync, status }) => (sync ? <SyncMark sync={sync} /> : <VesselStatusTag status={status} />),
+  }),
+];
+
+const rowOf = ({ name, type, flag, imo, status }) => ({
+  icon: 'boat-outline',
+  title: name,
+  subtitle: [VESSEL_TYPES[type], imo ? `IMO ${imo}` : flag].filter(Boolean).join(' · '),
+  status: <VesselStatusTag status={status} />,
+});
+
+export function VesselsTab({ adding, onAddClose }) {
+  const vessels = useVessels();
+  const openLink = useOpenLink();
+  const [editing, setEditing] = useState();
+  return (
+    <>
+      <AdminList
+        table="vessels"
+        label="Vessels"
+        records={vessels}
+        columns={COLUMNS}
+        rowOf={rowOf}
+        onPress={setEditing}
+        empty={
+          <EmptyState
+            icon="boat-outline"
+            title="No vessels yet"
+            text="Add a vessel, then her captain and crew."
+          />
+        }
+      />
+      {editing && <VesselForm vessel={editing} onClose={() => setEditing(undefined)} />}
+      {adding && (
+        <VesselForm onSaved={() => vessels.length === 0 && openLink('/fleet')} onClose={onAddClose} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { utcDate } from '@/domain/dates';
+import { coversDate, DELIVERY_DAYS } from '@/domain/reach';
+import { assignments } from '@/domain/tables/people';
+import { Button, confirm, DateField, FormSheet, Row, Text } from '@/src/components';
+import { usePeopleActions } from '@/src/hooks/account';
+import { useRecordActions } from '@/src/hooks/actions';
+import { useNow } from '@/src/hooks/clock';
+import { useRecord } from '@/src/hooks/records';
+import { useVesselScope } from '@/src/hooks/vessels';
+import { RankField, VesselField } from './fields';
+
+const END = {
+  title: 'End this assignment now?',
+  message: `Its last day becomes yesterday, and access to the vessel stops at once. For ${DELIVERY_DAYS} days they can still send their own records dated inside it.`,
+  confirmLabel: 'End assignment',
+};
+const REMOVE = {
+  title: 'Remove this assignment?',
+  message:
+    'This is for one entered by mistake. Access stops at once, and unsent work for the vessel is refused.',
+  confirmLabel: 'Remove assignment',
+};
+
+function Endings({ assignment, onDone }) {
+  const { remove } = useRecordActions();
+  const { endAssignmentNow } = usePeopleActions();
+  const current = coversDate(assignment, utcDate(useNow()));
+
+  async function ask(question, action) {
+    if (!(await confirm({ ...question, danger: true }))) return;
+    await action();
+    onDone();
+  }
+
+  return (
+    <Row>
+      {current && (
+        <Button grow label="End now" onPress={() => ask(END, () => endAssignmentNow(assignment))} />
+      )}
+      <Button
+        grow
+        kind="danger"
+        label="Remove"
+        onPress={() => ask(REMOVE, () => remove('assignments', assignment.id))}
+      />
+    </Row>
+  );
+}
+
+/** `assignment` is one to edit, or just `{ userId, personName }` for a new one. */
+export function AssignmentForm({ assignment, onClose }) {
+  const original = assignment.id ? assignment : undefined;
+  const { save } = useRecordActions();
+  const { startingToday } = usePeopleActions();
+  const inScope = useVesselScope().vessel;
+  const vessel = useRecord('vessels', assignment.vesselId);
+  return (
+    <FormSheet
+      overline={[assignment.personName, vessel?.name].filter(Boolean).join(' · ')}
+      title={original ? 'Edit assignment' : 'New assignment'}
+      schema={assignments.schema}
+      defaultValues={{
+        vesselId: inScope?.id ?? '',
+        rank: '',
+        startDate: startingToday(),
+        endDate: '',
+        ...assignment,
+      }}
+      submitLabel="Save assignment"
+      onSubmit={(values) => save('assignments', { ...values, id: assignment.id }, original)}
+      footer={original && <Endings assignment={original} onDone={onClose} />}
+      onClose={onClose}
+    >
+      {!original && <VesselField />}
+      <RankField />
+      <Row align="flex-start">
+        <DateField name="startDate" label="First day" grow />
+        <DateField name="endDate" label="Last day" optional grow />
+      </Row>
+      <Text variant="small">Access runs from the first day to the end of the last, in UTC.</Text>
+    </FormSheet>
+  );
+}

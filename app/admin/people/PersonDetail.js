@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { PersonHeading } from '@/app/account/PersonHeading';
+import { isCrew, managesPerson } from '@/domain/roles';
+import { Button, Detail, Facts, Loading, NotAvailable, Tag } from '@/src/components';
+import { useReceived, useRecord, useUser } from '@/src/hooks/records';
+import { AccountControls } from './AccountControls';
+import { Assignments } from './Assignments';
+import { PersonForm } from './PersonForm';
+
+export const ActiveTag = ({ active }) =>
+  active ? <Tag label="Active" tone="good" /> : <Tag label="Deactivated" />;
+
+export function PersonDetail({ id, onClose }) {
+  const user = useUser();
+  const person = useRecord('users', id);
+  const details = useRecord('personalDetails', id);
+  const received = useReceived('users');
+  const [editing, setEditing] = useState(false);
+
+  if (!person) {
+    return (
+      <Detail title="Person" onClose={onClose}>
+        {received ? <NotAvailable /> : <Loading />}
+      </Detail>
+    );
+  }
+  return (
+    <Detail overline="Person" title={person.displayName} onClose={onClose}>
+      <PersonHeading person={person}>
+        <ActiveTag active={person.active} />
+      </PersonHeading>
+      <Facts
+        items={[
+          ['E-mail', details?.email ?? 'None'],
+          ['May log expenses', isCrew(person) && (person.crewCanLogExpenses ? 'Yes' : 'No')],
+          ['Password', person.mustChangePassword && 'Temporary, not changed yet'],
+        ]}
+      />
+      {managesPerson(user, person) && (
+        <Button icon="create-outline" label="Edit person" onPress={() => setEditing(true)} />
+      )}
+      <Assignments person={person} />
+      <AccountControls person={person} />
+      {editing && <PersonForm person={person} onClose={() => setEditing(false)} />}
+    </Detail>
+  );
+}

@@ -1,0 +1,72 @@
+import { useWatch } from 'react-hook-form';
+import { AS_TYPED, UsernameField } from '@/app/account/fields';
+import { MIN_PASSWORD } from '@/domain/accounts';
+import { isManager, ROLES } from '@/domain/roles';
+import { ChoiceField, TextField, ToggleField } from '@/src/components';
+import { useUser } from '@/src/hooks/records';
+import { useVessels } from '@/src/hooks/vessels';
+
+const REACH = {
+  manager: 'Sees and manages the whole fleet.',
+  captain: 'Runs the vessels they are assigned to, and manages their crew.',
+  crew: 'Sees their own records, and what is shared aboard.',
+};
+const RANKS = [
+  'Captain',
+  'Deckhand',
+  'Steward',
+  'Chief officer',
+  'Second officer',
+  'Chief engineer',
+  'Second engineer',
+  'Bosun',
+  'Chef',
+  'Chief steward',
+  'Purser',
+];
+
+/** Name, username, role and permission. A captain sees the role but cannot choose another. */
+export function StandingFields({ autoFocus }) {
+  const mayChoose = isManager(useUser());
+  const role = useWatch({ name: 'role' });
+  return (
+    <>
+      <TextField name="displayName" label="Full name" autoCapitalize="words" autoFocus={autoFocus} />
+      <UsernameField autoComplete="off" />
+      <ChoiceField
+        name="role"
+        label="Role"
+        options={mayChoose ? ROLES : { [role]: ROLES[role] }}
+        hint={mayChoose ? REACH[role] : 'Only a manager can change a role.'}
+      />
+      {role === 'crew' && <ToggleField name="crewCanLogExpenses" label="May log expenses" />}
+    </>
+  );
+}
+
+/** `none` names a choice of no vessel. */
+export function VesselField({ none }) {
+  const options = useVessels().map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <ChoiceField
+      name="vesselId"
+      label="Vessel"
+      options={none ? [...options, { value: '', label: none }] : options}
+      most={5}
+    />
+  );
+}
+
+export const RankField = () => <TextField name="rank" label="Rank" suggestions={RANKS} />;
+
+// Shown as typed, since it has to be read out or written down.
+export const TemporaryPasswordField = (props) => (
+  <TextField
+    name="password"
+    label="Temporary password"
+    hint={`At least ${MIN_PASSWORD} characters. Note it now: they change it when they next sign in.`}
+    autoComplete="off"
+    {...AS_TYPED}
+    {...props}
+  />
+);
