@@ -1,0 +1,211 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, expect, it } from 'vitest';
+import { COMMANDS } from '../../domain/commands/index.js';
+import { filePath } from '../../domain/files.js';
+import { askAuth, call, command } from '../support/calls.js';
+import { createFleet } from '../support/fleet.js';
+import { newAddress } from '../support/standins.js';
+
+// Who gets their way with each function and command, written out from the specification.
+const OFFICERS = ['manager', 'captain'];
+const OFFICERS_AND_OWNER = [...OFFICERS, 'crew'];
+const ALL_ABOARD = [...OFFICERS_AND_OWNER, 'otherCrew'];
+const WHOLE_FLEET = ['manager', 'captain', 'otherCaptain', 'crew', 'otherCrew'];
+
+let fleet;
+let callers;
+
+beforeAll(async () => {
+  fleet = await createFleet();
+  const stranger = await askAuth('signUp', { email: newAddress(), password: randomUUID() });
+  callers = {
+    ...Object.fromEntries(WHOLE_FLEET.map((key) => [key, fleet[key]])),
+    deactivated: await fleet.addPerson({
+      username: 'gone',
+      displayName: 'Gone',
+      role: 'manager',
+      active: false,
+    }),
+    outsider: (await createFleet({ empty: true })).manager,
+    stranger: { idToken: stranger.idToken },
+    signedOut: undefined,
+  };
+});
+
+const newName = () => ({ username: randomUUID(), displayName: 'New Hand' });
+const newHand = () => fleet.addPerson({ ...newName(), vessel: fleet.halcyon });
+const onHalcyon = (fields) => ({ vesselId: fleet.halcyon.id, ...fields });
+const newPath = (table, id = randomUUID()) => filePath(table, id, randomUUID(), 'jpg');
+
+function crewExpense(fields) {
+  const id = randomUUID();
+  return fleet.put(
+    'expenses',
+    fleet.expense({ id, createdBy: fleet.crew.id, receiptPath: newPath('expenses', id), ...fields }),
+  );
+}
+function documentFor(visibility) {
+  const id = randomUUID();
+  const access = { visibility, allowedUserIds: [fleet.crew.id] };
+  return fleet.put(
+    'documents',
+    onHalcyon({ id, folder: 'Class', title: 'Survey', filePath: newPath('documents', id), ...access }),
+  );
+}
+const restDay = (fields) =>
+  fleet.put(
+    'restDays',
+    onHalcyon({ userId: fleet.crew.id, date: '2026-01-05', cells: '0'.repeat(48), ...fields }),
+  );
+const alert = () =>
+  fleet.put('alerts', onHalcyon({ level: 'info', text: 'Wet paint', raisedBy: fleet.crew.id, raisedAt: 1 }));
+
+const upload = async (caller, path) =>
+  (await call(caller, 'signUploads', { files: [{ path, size: 1 }] })).results[0];
+const download = (caller, path) => call(caller, 'signDownload', { path });
+const createUser = (caller, role) =>
+  call(
+    caller,
+    'createUser',
+    onHalcyon({
+      ...newName(),
+      role,
+      crewCanLogExpenses: false,
+      password: randomUUID(),
+      rank: 'Mate',
+      startDate: fleet.today,
+    }),
+  );
+
+const FUNCTIONS = [
+  // These two concern only the caller's own account, whichever fleet it is in.
+  [
+    'changePassword',
+    [...WHOLE_FLEET, 'outsider'],
+    (caller) => call(caller, 'changePassword', { password: caller?.password ?? randomUUID() }),
+  ],
+  ['checkIn', [...WHOLE_FLEET, 'deactivated', 'outsider'], (caller) => call(caller, 'checkIn')],
+  ['createUser for crew', OFFICERS, (caller) => createUser(caller, 'crew')],
+  ['createUser for a captain', ['manager'], (caller) => createUser(caller, 'captain')],
+  [
+    'inviteUser',
+    OFFICERS,
+    async (caller) => call(caller, 'inviteUser', { userId: (await newHand()).id, email: newAddress() }),
+  ],
+  [
+    'inviteUser for a captain',
+    ['manager'],
+    (caller) => call(caller, 'inviteUser', { userId: fleet.captain.id, email: newAddress() }),
+  ],
+  [
+    'setTemporaryPassword',
+    OFFICERS,
+    async (caller) =>
+      call(caller, 'setTemporaryPassword', { userId: (await newHand()).id, password: randomUUID() }),
+  ],
+  [
+    'signDownload for a receipt',
+    OFFICERS_AND_OWNER,
+    async (caller) => download(caller, (await crewExpense()).receiptPath),
+  ],
+  [
+    'signDownload for a deleted entry',
+    ['manager'],
+    async (caller) => download(caller, (await crewExpense({ deletedAt: 1 })).receiptPath),
+  ],
+  [
+    'signDownload for a document for all',
+    ALL_ABOARD,
+    async (caller) => download(caller, (await documentFor('all')).filePath),
+  ],
+  [
+    'signDownload for a listed document',
+    OFFICERS_AND_OWNER,
+    async (caller) => download(caller, (await documentFor('list')).filePath),
+  ],
+  [
+    'signDownload for a managers’ document',
+    ['manager'],
+    async (caller) => download(caller, (await documentFor('managers')).filePath),
+  ],
+  // An outsider's path names a record yet to be made, under their own fleet's part of the bucket.
+  [
+    'signUploads for an expense',
+    ['crew', 'outsider'],
+    async (caller) => upload(caller, newPath('expenses', (await crewExpense()).id)),
+  ],
+  [
+    'signUploads for a new expense',
+    ['manager', 'captain', 'otherCaptain', 'crew', 'outsider'],
+    (caller) => upload(caller, newPath('expenses')),
+  ],
+  [
+    'signUploads for a document',
+    [...OFFICERS, 'outsider'],
+    async (caller) => upload(caller, newPath('documents', (await documentFor('all')).id)),
+  ],
+  [
+    'signUploads for a portrait',
+    OFFICERS_AND_OWNER,
+    (caller) => upload(caller, newPath('users', fleet.crew.id)),
+  ],
+  [
+    'removeFile',
+    OFFICERS_AND_OWNER,
+    (caller) => call(caller, 'removeFile', { path: newPath('users', fleet.crew.id) }),
+  ],
+];
+
+const onExpense = (input, fields) => async () => ({ expenseId: (await crewExpense(fields)).id, ...input });
+
+const COMMAND_INPUTS = {
+  save: [
+    OFFICERS,
+    () => ({
+      table: 'procedures',
+      id: randomUUID(),
+      fields: onHalcyon({ title: 'Bunkering', body: 'Plug up.' }),
+    }),
+  ],
+  pay: [OFFICERS, onExpense({ paymentId: 'p', cents: 100, date: '2026-01-05' })],
+  voidPayment: [OFFICERS, onExpense({ paymentId: 'p' }, { payments: { p: { cents: 100 } } })],
+  recategorise: [OFFICERS, onExpense({ categoryId: 'deck' })],
+  deleteExpense: [OFFICERS, onExpense()],
+  restoreExpense: [['manager'], onExpense({}, { deletedAt: Date.now() })],
+  approveHours: [OFFICERS, async () => ({ userId: fleet.crew.id, days: [await restDay()] })],
+  reopenHours: [
+    OFFICERS,
+    async () => ({ userId: (await restDay({ approvedBy: 'someone' })).userId, month: '2026-01' }),
+  ],
+  acknowledgeAlert: [ALL_ABOARD, async () => ({ alertId: (await alert()).id })],
+  closeAlert: [OFFICERS, async () => ({ alertId: (await alert()).id })],
+  reportPosition: [['captain'], () => onHalcyon({ lat: 43.5, lon: 7.1, at: Date.now() })],
+  setDocumentAccess: [
+    OFFICERS,
+    async () => ({ documentId: (await documentFor('list')).id, grant: [fleet.otherCrew.id] }),
+  ],
+};
+
+async function whoSucceeds(attempt) {
+  const succeeded = [];
+  for (const [key, caller] of Object.entries(callers)) {
+    const { refused, error } = await attempt(caller).catch(({ status, message }) => {
+      expect(['UNAUTHENTICATED', 'PERMISSION_DENIED', 'FAILED_PRECONDITION'], `${key}: ${message}`).toContain(
+        status,
+      );
+      return { refused: message };
+    });
+    expect(error).toBeUndefined();
+    if (!refused) succeeded.push(key);
+  }
+  return succeeded;
+}
+
+it.each(FUNCTIONS)('%s serves %j', async (_, expected, attempt) => {
+  expect(await whoSucceeds(attempt)).toEqual(expected);
+});
+
+it.each(Object.keys(COMMANDS))('the command %s is for those with the right alone', async (name) => {
+  const [expected, inputFor] = COMMAND_INPUTS[name];
+  expect(await whoSucceeds(async (caller) => command(caller, name, await inputFor()))).toEqual(expected);
+});

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, expect, it } from 'vitest';
+import { filePath, MAX_FILE_BYTES } from '../../domain/files.js';
+import { call } from '../support/calls.js';
+import { createFleet } from '../support/fleet.js';
+
+const PHOTO = 'a receipt';
+let fleet;
+
+beforeAll(async () => {
+  fleet = await createFleet();
+});
+
+const sign = async (...files) => (await call(fleet.captain, 'signUploads', { files })).results;
+const put = async (url, body, type = 'image/jpeg') =>
+  (await fetch(url, { method: 'PUT', headers: { 'content-type': type }, body })).status;
+
+async function newReceipt() {
+  const id = randomUUID();
+  const path = filePath('expenses', id, randomUUID(), 'jpg');
+  const [{ url }] = await sign({ path, size: PHOTO.length });
+  return { path, url, point: (receiptPath) => fleet.put('expenses', fleet.expense({ id, receiptPath })) };
+}
+
+it('binds an upload to its key, type and length', async () => {
+  const { url } = await newReceipt();
+  expect(new URL(url).pathname).toContain(`/${fleet.orgId}/expenses/`);
+  expect(await put(url, `${PHOTO} and more`)).toBe(403);
+  expect(await put(url, PHOTO, 'text/html')).toBe(403);
+  expect(await put(url.replace('/expenses/', '/documents/'), PHOTO)).toBe(403);
+  expect(await put(url, PHOTO)).toBe(200);
+  expect((await fetch(url.split('?')[0])).status).toBe(403);
+});
+
+it('serves a file only while its record points at it, and then never replaces or removes it', async () => {
+  const { path, url, point } = await newReceipt();
+  const download = async () => fetch((await call(fleet.manager, 'signDownload', { path })).url);
+  await put(url, PHOTO);
+  await expect(download()).rejects.toThrow('not available');
+
+  await point(path);
+  expect(await (await download()).text()).toBe(PHOTO);
+  expect(await sign({ path, size: 1 })).toEqual([{ path, stored: true }]);
+  await expect(call(fleet.captain, 'removeFile', { path })).rejects.toThrow('still uses');
+
+  await point(undefined);
+  await call(fleet.captain, 'removeFile', { path });
+  await point(path);
+  expect((await download()).status).toBe(404);
+});
+
+it('refuses each bad file with its reason, and signs the rest', async () => {
+  const { path } = await newReceipt();
+  const results = await sign(
+    { path, size: MAX_FILE_BYTES + 1 },
+    { path, size: 0 },
+    { path: `../${path}`, size: 1 },
+    { path: path.replace('expenses', 'vessels'), size: 1 },
+    { path, size: MAX_FILE_BYTES },
+  );
+  expect(results.map(({ refused }) => refused)).toEqual([
+    'A file can be at most 25 MB.',
+    'This file is empty.',
+    expect.stringContaining('not the path'),
+    expect.stringContaining('not the path'),
+    undefined,
+  ]);
+});

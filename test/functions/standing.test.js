@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { describeAccessChange } from '../../domain/accessLog.js';
+import { addDays } from '../../domain/dates.js';
+import { call, save, signIn } from '../support/calls.js';
+import { createFleet } from '../support/fleet.js';
+import { newAddress, runSchedule } from '../support/standins.js';
+
+let fleet;
+
+beforeEach(async () => {
+  fleet = await createFleet();
+});
+
+const day = (offset) => addDays(fleet.today, offset);
+const assign = (caller, person, vessel, fields, id = randomUUID()) =>
+  save(caller, 'assignments', id, {
+    userId: person.id,
+    vesselId: vessel.id,
+    rank: 'Mate',
+    startDate: day(0),
+    ...fields,
+  });
+
+describe('assignments', () => {
+  it('move a person, and every personal record, to the new vessel at once', async () => {
+    const { manager, crew, halcyon, seaLark } = fleet;
+    const personal = { userId: crew.id, vesselIds: crew.vesselIds };
+    await fleet.putAll(
+      'restDays',
+      Array.from({ length: 450 }, (_, back) => ({ ...personal, date: day(-back) })),
+    );
+    await fleet.put('personalDetails', personal);
+
+    await save(manager, 'assignments', crew.assignment.id, { endDate: day(-1) });
+    await assign(manager, crew, seaLark);
+
+    const user = await fleet.get('users', crew.id);
+    expect(user).toMatchObject({ vesselIds: [seaLark.id], formerVessels: { [halcyon.id]: { to: day(-1) } } });
+    expect(user).not.toHaveProperty('restampDue');
+    const records = [...(await fleet.list('restDays')), ...(await fleet.list('personalDetails'))];
+    expect(records.map(({ vesselIds }) => vesselIds)).toEqual(Array(451).fill([seaLark.id]));
+    expect(await fleet.list('vessels')).toMatchObject([{ rosterVersion: 1 }, { rosterVersion: 1 }]);
+  });
+
+  it('start and end access by the daily function', async () => {
+    const { manager, crew, seaLark } = fleet;
+    await assign(manager, crew, seaLark, { startDate: day(1) }, 'next');
+    expect((await fleet.get('users', crew.id)).vesselIds).toEqual(crew.vesselIds);
+
+    // As they stand a day later.
+    await fleet.change('assignments', 'next', { startDate: day(0) });
+    await fleet.change('assignments', crew.assignment.id, { endDate: day(-1) });
+    await runSchedule('applyAssignmentDates');
+    expect((await fleet.get('users', crew.id)).vesselIds).toEqual([seaLark.id]);
+  });
+});
+
+describe('a captain', () => {
+  it('raises nobody’s role or reach, their own included', async () => {
+    const { captain, otherCaptain, crew, halcyon, seaLark } = fleet;
+    const attempts = [
+      await save(captain, 'users', captain.id, { role: 'manager' }),
+      await save(captain, 'users', crew.id, { role: 'captain' }),
+      await save(captain, 'users', crew.id, { vesselIds: [seaLark.id] }),
+      await save(captain, 'assignments', captain.assignment.id, { endDate: day(900) }),
+      await assign(captain, captain, seaLark),
+      await assign(captain, crew, seaLark),
+      await assign(captain, otherCaptain, halcyon),
+      await assign(otherCaptain, crew, seaLark),
+    ];
+    expect(attempts.filter(({ refused }) => !refused)).toEqual([]);
+  });
+
+  it('cannot take over the account of crew who also serve elsewhere', async () => {
+    const { manager, captain, crew, seaLark } = fleet;
+    await assign(manager, crew, seaLark);
+    const [userId, email, reason] = [crew.id, newAddress(), 'also serves on another vessel'];
+    await expect(call(captain, 'setTemporaryPassword', { userId, password: randomUUID() })).rejects.toThrow(
+      reason,
+    );
+    await expect(call(captain, 'inviteUser', { userId, email })).rejects.toThrow(reason);
+    expect((await save(captain, 'personalDetails', userId, { userId, email })).refused).toContain(reason);
+  });
+});
+
+describe('a manager', () => {
+  it('cannot be the last to go, even when two remove each other at once', async () => {
+    const { manager } = fleet;
+    for (const fields of [{ active: false }, { role: 'crew' }]) {
+      expect((await save(manager, 'users', manager.id, fields)).refused).toContain(
+        'at least one active manager',
+      );
+    }
+    const second = await fleet.addPerson({ username: 'second', displayName: 'Second', role: 'manager' });
+    await Promise.allSettled([
+      save(manager, 'users', second.id, { active: false }),
+      save(second, 'users', manager.id, { active: false }),
+    ]);
+    expect(
+      await fleet.list('users', [
+        ['role', '==', 'manager'],
+        ['active', '==', true],
+      ]),
+    ).toHaveLength(1);
+  });
+
+  it('leaves a log of who changed a role, an assignment or an active flag', async () => {
+    const { manager, captain, crew, otherCrew } = fleet;
+    await save(manager, 'users', crew.id, { role: 'captain' });
+    await save(captain, 'assignments', otherCrew.assignment.id, { rank: 'Bosun' });
+    await save(captain, 'users', otherCrew.id, { active: false });
+    const log = (await fleet.list('accessLog')).sort((a, b) => a.at - b.at);
+    expect(
+      log.map((line) => [line.byName, line.personName, describeAccessChange(line, () => 'Halcyon')]),
+    ).toEqual([
+      ['Maria Keel', 'Anna Bow', 'Role changed from crew to captain'],
+      ['Carl Helm', 'Ben Cleat', expect.stringMatching(/Halcyon is now Bosun.*was Deckhand/)],
+      ['Carl Helm', 'Ben Cleat', 'Deactivated'],
+    ]);
+  });
+
+  it('renames a person for sign-in and on their assignments, but not to a name in use', async () => {
+    const { manager, crew } = fleet;
+    expect((await save(manager, 'users', crew.id, { username: ' Captain ' })).refused).toBe(
+      'That username is taken.',
+    );
+    await save(manager, 'users', crew.id, { username: ' Anna.Stern ', displayName: 'Anna Stern' });
+    expect((await signIn({ ...crew, username: 'anna.stern' })).localId).toBe(crew.id);
+    await expect(signIn(crew)).rejects.toThrow();
+    expect((await fleet.get('assignments', crew.assignment.id)).personName).toBe('Anna Stern');
+  });
+});
+
+it('counts a vessel as heard from only when someone aboard checks in', async () => {
+  const { manager, captain, crew, halcyon } = fleet;
+  await fleet.put('presence', { userId: captain.id, vesselId: halcyon.id, state: 'leave', changedAt: 1 });
+  await call(manager, 'checkIn');
+  await call(captain, 'checkIn');
+  expect(await fleet.get('vessels', halcyon.id)).not.toHaveProperty('lastHeardAt');
+
+  const { now, user } = await call(crew, 'checkIn');
+  await call(crew, 'checkIn');
+  expect(user).toMatchObject({ id: crew.id, role: 'crew' });
+  expect((await fleet.get('vessels', halcyon.id)).lastHeardAt).toBe(now);
+});
