@@ -18,8 +18,13 @@ export const latestDate = (time) => utcDate(time + 14 * HOUR);
 
 export const monthOf = (date) => date.slice(0, 7);
 export const addDays = (date, days) => dayjs.utc(date).add(days, 'day').format(ISO);
-export const addMonths = (month, months) => dayjs.utc(month).add(months, 'month').format('YYYY-MM');
 export const daysBetween = (from, to) => dayjs.utc(to).diff(dayjs.utc(from), 'day');
+
+// Plain arithmetic, since sync and totals ask for this constantly.
+export function addMonths(month, months) {
+  const count = Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1 + months;
+  return `${Math.floor(count / 12)}-${String((count % 12) + 1).padStart(2, '0')}`;
+}
 
 /** `count` months ending with `last`, oldest first. */
 export const monthsEnding = (last, count) =>

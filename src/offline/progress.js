@@ -4,7 +4,7 @@ import { scopesFor } from '@/domain/policy';
 // vessel's counter when it was last listed; and for a monthly table `from`, the month from which on it is
 // whole, with the earlier `months` that are whole too.
 
-export const scopeKey = ({ table, id, where }) => `${table}:${id ?? where.flat(2).join(' ')}`;
+export const scopeKey = ({ table, id, where }) => `${table}:${id ?? where.join(' ')}`;
 
 export const noteProgress = (cache, key, fields) =>
   cache.setProgress({ ...cache.progress(), [key]: { ...cache.progress()[key], ...fields } });

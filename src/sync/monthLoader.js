@@ -20,8 +20,8 @@ export function createMonthLoader({ remote, cache, clock, link }, { scopes, onCh
     const thisMonth = monthOf(localDate(clock.now()));
     const jobs = scopes().flatMap((scope) => {
       const { monthsKept } = TABLES[scope.table];
-      const progress = cache.progress()[scopeKey(scope)];
-      if (!monthsKept || !progress) return [];
+      const progress = monthsKept && cache.progress()[scopeKey(scope)];
+      if (!progress) return [];
       // Open-ended, for entries that are dated ahead.
       if (!progress.from) return [{ scope, month: thisMonth, onwards: true, rank: -2 }];
       const onScreen = (asked.get(scope.table) ?? []).map((month) => ({ scope, month, rank: -1 }));

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { ServerFault } from '../../domain/faults.js';
+import { createMediaStore } from '../../src/services/mediaStore.js';
+import { createMemoryAuth, createMemoryBackend } from './memoryBackend.js';
+import { createMemoryLink } from './memoryLink.js';
+import { createMemoryTabs } from './memoryTabs.js';
+
+const FOR_EVER = () => new Promise(() => {});
+const WRITES = ['setMany', 'keep', 'download'];
+
+/** What a picker gives. The address carries the size, since there are no bytes. */
+export const pickedPhoto = (size = 90_000) => ({ uri: `picked://${size}`, type: 'jpg' });
+
+const storageOver = (values) => ({
+  getMany: (keys) => Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
+  setMany: (entries) => Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
+  removeMany: (keys) => keys.forEach((key) => values.delete(key)),
+  getAllKeys: () => [...values.keys()],
+  clear: () => values.clear(),
+});
+
+const fileStoreOver = (files, fetchFile) => ({
+  keep: (name, uri) =>
+    files.set(name, { size: Number(/^picked:\/\/(\d+)/.exec(uri)?.[1] ?? 90_000) }).get(name).size,
+  download: async (name, url) => files.set(name, await fetchFile(url)),
+  read: (name) => files.get(name),
+  size: (name) => files.get(name)?.size,
+  uri: (name) => `file:///${name}`,
+  list: () => [...files.keys()],
+  remove: (name) => files.delete(name),
+});
+
+/** A phone or browser in memory: its disk, clock, link and Auth outlast each run of the app. */
+export function createMemoryDevice(server, { latency } = {}) {
+  const link = createMemoryLink({ latency });
+  const auth = createMemoryAuth(server, link);
+  const hints = new Set();
+  const newRun = () => ({ alive: true, openTabs: createMemoryTabs(), onDeath: [] });
+  let run = newRun();
+
+  const device = {
+    link,
+    auth,
+    disk: new Map(),
+    clockError: 0,
+    /** 'full' fails writes; 'unreadable' fails everything. */
+    storageFault: undefined,
+    /** The app dies after this many more half-steps: each access to the disk has one before it and one after. */
+    fuse: Infinity,
+
+    kill() {
+      const dying = run;
+      dying.alive = false;
+      run = newRun();
+      device.fuse = Infinity;
+      dying.onDeath.forEach((tell) => tell());
+    },
+    onDeath: (tell) => run.onDeath.push(tell),
+    /** Changes the link and has the system tell the app so. */
+    connect(mode) {
+      link.set(mode);
+      hints.forEach((hint) => hint());
+    },
+    services,
+  };
+
+  function services() {
+    const own = run;
+    const area = (name) => device.disk.get(name) ?? device.disk.set(name, new Map()).get(name);
+
+    function survives() {
+      if (own.alive && (device.fuse -= 1) < 0) device.kill();
+      return own.alive;
+    }
+
+    const mortal = (methods) =>
+      Object.fromEntries(
+        Object.entries(methods).map(([name, method]) => [
+          name,
+          async (...args) => {
+            await Promise.resolve();
+            if (!survives()) return FOR_EVER();
+            if (device.storageFault === 'unreadable' || (device.storageFault && WRITES.includes(name))) {
+              throw new Error(`The disk is ${device.storageFault}.`);
+            }
+            const result = await method(...args);
+            return survives() ? result : FOR_EVER();
+          },
+        ]),
+      );
+
+    const fetchFile = (url) => link.carry('download', [url], (path) => server.bucket.get(path));
+    const putFile = (url, body) =>
+      link
+        .carry('upload', [url, body], (path, file) => server.bucket.set(path, file) && 200)
+        .catch((error) => (error instanceof ServerFault ? 503 : Promise.reject(error)));
+
+    return {
+      settings: {},
+      backend: createMemoryBackend({ server, link, auth }),
+      mediaStoreFor: ({ call }) => createMediaStore({ call, putFile }),
+      device: {
+        openStorage: (name) => mortal(storageOver(area(name))),
+        openFileStore: (name) => mortal(fileStoreOver(area(name), fetchFile)),
+        openTabs: own.openTabs,
+        onLinkHint: (hint) => hints.add(hint) && (() => hints.delete(hint)),
+        newId: randomUUID,
+        now: () => Date.now() + device.clockError,
+        uptime: () => Date.now(),
+      },
+    };
+  }
+
+  return device;
+}

@@ -1,0 +1,206 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { DAY, MINUTE } from '../../domain/dates.js';
+import { pickedPhoto } from '../fakes/memoryDevice.js';
+import { createMemoryFleet } from '../fakes/memoryFleet.js';
+import { boardAs, expense, launch, pass, restart, runInFakeTime } from './harness.js';
+
+runInFakeTime();
+
+let server;
+let captain;
+beforeEach(async () => {
+  server = createMemoryFleet();
+  server.put('expenses', expense({ id: 'wage', note: 'Secret wage', createdBy: 'manager' }));
+  captain = await boardAs(server, 'captain');
+});
+
+const log = (app, id, fields) => app.runtime.save('expenses', expense({ id, ...fields }));
+const logWithPhoto = async (app, id) =>
+  log(app, id, { receiptPath: await app.runtime.attach('expenses', id, pickedPhoto()) });
+const arrived = () => server.applied.map((write) => write.id);
+const stored = (area) => captain.device.disk.get(`middlewatch-${area}-captain`);
+const wholeDisk = () => JSON.stringify([...captain.device.disk.values()].map((area) => [...area]));
+
+test('killed at any point, a confirmed save arrives once, with its photo', async () => {
+  let kills = 0;
+  for (let fuse = 0; ; fuse += 1) {
+    const id = `e${fuse}`;
+    let confirmed = false;
+    captain.device.fuse = fuse;
+    logWithPhoto(captain, id).then(() => (confirmed = true));
+    await pass(10_000);
+    if (captain.alive) break;
+    kills += 1;
+    captain = await launch(captain.device);
+    await pass(MINUTE);
+    const writes = server.applied.filter((write) => write.id === id).map((write) => write.hasFiles);
+    expect(confirmed ? [[true]] : [[true], []]).toContainEqual(writes);
+    expect(captain.badge()).toBe('Up to date');
+  }
+  expect(kills).toBeGreaterThan(20);
+});
+
+test('a draft keeps its photo for as long as it lasts', async () => {
+  const receiptPath = await captain.runtime.attach('expenses', 'a', pickedPhoto());
+  await captain.runtime.attach('expenses', 'abandoned', pickedPhoto());
+  await captain.runtime.locals.set('draft/expense', { amount: '25', receiptPath });
+  for (const _day of [1, 2, 3]) {
+    await pass(DAY);
+    captain = await restart(captain);
+    await pass(MINUTE);
+  }
+  expect(captain.runtime.locals.get('draft/expense')).toEqual({ amount: '25', receiptPath });
+  expect([...stored('files').keys()]).toEqual([receiptPath.split('/').at(-1)]);
+});
+
+describe('two tabs', () => {
+  test('send each entry once and both stay current', async () => {
+    const second = await launch(captain.device);
+    await Promise.all([log(captain, 'a'), log(second, 'b'), log(captain, 'c'), log(second, 'd')]);
+    await pass();
+    expect(arrived()).toEqual(['a', 'b', 'c', 'd']);
+    for (const tab of [captain, second])
+      expect([tab.runtime.all('expenses').length, tab.badge()]).toEqual([5, 'Up to date']);
+    expect([captain, second].map((tab) => tab.runtime.isLeading())).toEqual([true, false]);
+  });
+
+  test('carry on when the sending one closes', async () => {
+    const second = await launch(captain.device);
+    await log(captain, 'a');
+    await pass(400);
+    captain.close();
+    await log(second, 'b');
+    await pass();
+    expect([arrived(), second.badge()]).toEqual([['a', 'b'], 'Up to date']);
+  });
+
+  test('sign out together', async () => {
+    await (await launch(captain.device)).signOut();
+    await pass();
+    expect(captain.session().state).toBe('signedOut');
+    expect(wholeDisk()).not.toContain('Secret wage');
+  });
+});
+
+describe('the end of a session', () => {
+  test('keeps unsent work for its owner and shows the next person none of it', async () => {
+    captain.link.set('down');
+    await logWithPhoto(captain, 'a');
+    await captain.signOut();
+    expect([stored('cache').size, stored('files').size]).toEqual([0, 1]);
+
+    captain.link.set('up');
+    await captain.signIn('chef');
+    await pass();
+    expect([captain.runtime.all('expenses'), captain.badge(), arrived()]).toEqual([[], 'Up to date', []]);
+    expect(wholeDisk()).not.toContain('Secret wage');
+
+    await captain.signOut();
+    await captain.signIn('captain');
+    await pass();
+    expect(server.applied).toMatchObject([{ id: 'a', hasFiles: true, fields: { createdBy: 'captain' } }]);
+  });
+
+  test('is finished at the next start if the app is killed half-way', async () => {
+    captain.device.fuse = 2;
+    captain.signOut();
+    await captain.death;
+    expect(wholeDisk()).toContain('Secret wage');
+    expect((await launch(captain.device)).session().state).toBe('signedOut');
+    expect(wholeDisk()).not.toContain('Secret wage');
+  });
+
+  test('follows a deactivation, which wipes the cache and keeps unsent work', async () => {
+    captain.device.connect('down');
+    await log(captain, 'unsent');
+    await pass();
+    server.put('users', { id: 'captain', active: false });
+    captain.device.connect('up');
+    await pass();
+    expect(captain.session()).toMatchObject({
+      state: 'signedOut',
+      notice: expect.stringContaining('deactivated'),
+    });
+    expect(stored('cache').size).toBe(0);
+
+    server.put('users', { id: 'captain', active: true });
+    await captain.signIn('captain');
+    await pass();
+    expect(arrived()).toEqual(['unsent']);
+  });
+});
+
+describe('a store that fails', () => {
+  test.each(['full', 'unreadable'])('refuses a save while it is %s, and says so', async (fault) => {
+    captain.device.storageFault = fault;
+    await expect(log(captain, 'a')).rejects.toThrow(
+      /Not saved: this device’s storage is full or cannot be read/,
+    );
+    await expect(captain.runtime.attach('expenses', 'a', pickedPhoto())).rejects.toThrow(/Not saved/);
+    expect(captain.runtime.get('expenses', 'a')).toBeUndefined();
+    captain.device.storageFault = undefined;
+    await log(captain, 'a');
+    await pass();
+    expect(arrived()).toEqual(['a']);
+  });
+
+  test('during an acknowledgement loses nothing', async () => {
+    await log(captain, 'a');
+    await pass(100);
+    captain.device.storageFault = 'full';
+    await pass(MINUTE);
+    captain.device.storageFault = undefined;
+    await pass(MINUTE);
+    expect([arrived(), captain.badge()]).toEqual([['a'], 'Up to date']);
+  });
+
+  test('is never taken for an empty queue', async () => {
+    captain.link.set('down');
+    await log(captain, 'a');
+    const [key, text] = [...stored('work')].find(([name]) => name.startsWith('change/'));
+    captain.device.kill();
+    stored('work').set(key, text.slice(0, 20));
+    expect((await launch(captain.device)).session().state).toBe('unreadable');
+    stored('work').set(key, text);
+    expect((await restart(captain)).runtime.changes()).toHaveLength(1);
+  });
+
+  test('in the cache resets the cache and leaves the queue alone', async () => {
+    captain.link.set('down');
+    await log(captain, 'a');
+    captain.device.kill();
+    stored('cache').set('cache', '{ torn');
+    captain = await launch(captain.device);
+    expect(captain.runtime.all('expenses')).toMatchObject([{ id: 'a', sync: 'pending' }]);
+    captain.link.set('up');
+    await pass(MINUTE);
+    expect(captain.runtime.all('expenses')).toHaveLength(2);
+  });
+});
+
+describe('Auth', () => {
+  test('that is slow to start holds up neither opening nor saving', async () => {
+    captain.device.auth.ready = new Promise((resolve) => setTimeout(resolve, 2 * MINUTE));
+    captain = await restart(captain);
+    expect(captain.runtime.get('expenses', 'wage')).toBeDefined();
+    await log(captain, 'a');
+    await pass();
+    expect(captain.badge()).toBe('Offline · 1 pending');
+    await pass(3 * MINUTE);
+    expect([arrived(), captain.badge()]).toEqual([['a'], 'Up to date']);
+  });
+
+  test('that has lost its user asks for the password and keeps everything', async () => {
+    captain.device.auth.become(undefined);
+    await log(captain, 'a');
+    await pass();
+    expect([captain.session().needsPassword, captain.runtime.all('expenses').length, arrived()]).toEqual([
+      true,
+      2,
+      [],
+    ]);
+    await captain.signIn('captain');
+    await pass();
+    expect([captain.session().needsPassword, arrived()]).toEqual([false, ['a']]);
+  });
+});

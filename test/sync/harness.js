@@ -1,0 +1,69 @@
+import { afterEach, beforeEach, vi } from 'vitest';
+import { createSession } from '../../src/runtime/session.js';
+import { passwordOf } from '../fakes/memoryBackend.js';
+import { createMemoryDevice } from '../fakes/memoryDevice.js';
+import { FLEET_CODE } from '../fakes/memoryFleet.js';
+
+export const START = Date.UTC(2027, 0, 15, 12);
+
+export const pass = (ms = 20_000) => vi.advanceTimersByTimeAsync(ms);
+
+export function runInFakeTime() {
+  beforeEach(() => vi.useFakeTimers({ now: START, toFake: ['setTimeout', 'clearTimeout', 'Date'] }));
+  afterEach(() => vi.useRealTimers());
+}
+
+export const expense = (fields) => ({
+  vesselId: 'halcyon',
+  kind: 'expense',
+  categoryId: 'fuel',
+  cents: 25_000,
+  currency: 'EUR',
+  date: '2027-01-15',
+  ...fields,
+});
+
+/** Starts the app, without its screens, as one more tab on the device. */
+export async function launch(device) {
+  const session = createSession(device.services());
+  const close = session.open();
+  const app = {
+    device,
+    link: device.link,
+    alive: true,
+    close,
+    session: session.state.getState,
+    signOut: () => Promise.all([session.actions.signOut(), pass(100)]),
+    async signIn(username) {
+      const credentials = { fleetCode: FLEET_CODE, username, password: passwordOf({ username }) };
+      await Promise.all([session.actions.signIn(credentials), pass(8 * device.link.latency)]);
+    },
+    get runtime() {
+      return session.state.getState().runtime;
+    },
+    badge: () => app.runtime.status().label,
+    failures: () => app.runtime.changes().filter((change) => change.failure),
+  };
+  app.death = new Promise((resolve) =>
+    device.onDeath(() => {
+      app.alive = false;
+      close();
+      resolve();
+    }),
+  );
+  await pass(0);
+  return app;
+}
+
+export function restart({ device }) {
+  device.kill();
+  return launch(device);
+}
+
+/** A new device on a satellite link, signed in and up to date. */
+export async function boardAs(server, username) {
+  const app = await launch(createMemoryDevice(server, { latency: 350 }));
+  await app.signIn(username);
+  await pass();
+  return app;
+}

@@ -1,0 +1,155 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { DAY, MINUTE, monthsEnding } from '../../domain/dates.js';
+import { createMemoryDevice, pickedPhoto } from '../fakes/memoryDevice.js';
+import { createMemoryFleet } from '../fakes/memoryFleet.js';
+import { boardAs, expense, launch, pass, restart, runInFakeTime } from './harness.js';
+
+runInFakeTime();
+
+let server;
+beforeEach(() => {
+  server = createMemoryFleet();
+});
+
+const entry = (id, fields) => expense({ id, createdBy: 'manager', updatedAt: 1, ...fields });
+const entries = (count, prefix, fields) =>
+  Array.from({ length: count }, (_, index) => entry(`${prefix}${index}`, fields));
+const ids = (app, table) =>
+  app.runtime
+    .all(table)
+    .map(({ id }) => id)
+    .sort();
+const filesOn = ({ device }, userId) => [...device.disk.get(`middlewatch-files-${userId}`).keys()];
+
+async function awayWhile(app, change) {
+  app.device.connect('down');
+  await pass(10 * MINUTE);
+  change();
+  await pass(10 * MINUTE);
+  app.device.connect('up');
+  await pass();
+}
+
+test('many records with one syncedAt are all received, and no stored value passes 1 MB', async () => {
+  server.put('expenses', entries(2500, 'old', { note: '€'.repeat(400) }), Date.now() - DAY);
+  const captain = await boardAs(server, 'captain');
+  await awayWhile(captain, () => server.put('expenses', entries(1500, 'new')));
+  captain.link.set('down');
+  expect((await restart(captain)).runtime.all('expenses')).toHaveLength(4000);
+  const sizes = [...captain.device.disk.get('middlewatch-cache-captain').values()].map((text) =>
+    Buffer.byteLength(text),
+  );
+  expect(Math.max(...sizes)).toBeLessThan(1_000_000);
+});
+
+test('a commit that lands minutes behind its syncedAt is received', async () => {
+  const captain = await boardAs(server, 'captain');
+  const beforeLastSync = Date.now() - 4 * MINUTE;
+  await awayWhile(captain, () => server.put('expenses', entry('late'), beforeLastSync));
+  expect(ids(captain, 'expenses')).toEqual(['late']);
+});
+
+test('a stream that stalls while calls still work is noticed, and nothing is skipped', async () => {
+  const captain = await boardAs(server, 'captain');
+  captain.link.streamStalled = true;
+  server.put('expenses', entry('unseen'));
+  await pass(6 * MINUTE);
+  captain.runtime.syncNow();
+  await pass(5_000);
+  expect(captain.badge()).toBe('Syncing');
+  await pass(3 * MINUTE);
+  expect([ids(captain, 'expenses'), captain.badge()]).toEqual([['unseen'], 'Up to date']);
+});
+
+test('a new device gets this month first, then the last 13, and older ones when asked', async () => {
+  const months = monthsEnding('2027-02', 16);
+  server.put(
+    'expenses',
+    months.map((month) => entry(month, { date: `${month}-01` })),
+    Date.now() - DAY,
+  );
+  const captain = await launch(createMemoryDevice(server, { latency: 350 }));
+  await captain.signIn('captain');
+  const missing = () => captain.runtime.missingMonths('expenses', months);
+  while (missing().includes('2027-01')) await pass(100);
+  expect([ids(captain, 'expenses'), captain.badge()]).toEqual([['2027-01', '2027-02'], 'Syncing']);
+
+  await pass();
+  expect([missing(), captain.badge()]).toEqual([['2025-11', '2025-12'], 'Up to date']);
+  captain.runtime.askForMonths('expenses', ['2025-11']);
+  await pass();
+  expect(ids(captain, 'expenses')).toEqual(months.filter((month) => month !== '2025-12'));
+});
+
+test('a receipt downloads when opened and then stays', async () => {
+  const [captain, manager] = [await boardAs(server, 'captain'), await boardAs(server, 'manager')];
+  const receiptPath = await captain.runtime.attach('expenses', 'a', pickedPhoto());
+  await captain.runtime.save('expenses', expense({ id: 'a', receiptPath }));
+  await pass();
+  expect(filesOn(manager, 'manager')).toEqual([]);
+  const [uri] = await Promise.all([manager.runtime.openFile(receiptPath), pass()]);
+  manager.link.set('down');
+  const reopened = await restart(manager);
+  await pass(MINUTE);
+  expect(await reopened.runtime.openFile(receiptPath)).toBe(uri);
+});
+
+describe('what leaves a user’s scope leaves their device', () => {
+  test('a vessel, with its files, while unsent work for it is still delivered', async () => {
+    const captain = await boardAs(server, 'captain');
+    const receiptPath = await captain.runtime.attach('expenses', 'a', pickedPhoto());
+    await captain.runtime.save('expenses', expense({ id: 'a', receiptPath }));
+    await pass();
+    await awayWhile(captain, () => {
+      captain.runtime.save('expenses', expense({ id: 'lastWeek', date: '2027-01-08' }));
+      const formerVessels = {
+        halcyon: { from: '2026-01-01', to: '2027-01-14', until: Date.now() + 59 * DAY },
+      };
+      server.put('users', { id: 'captain', vesselIds: ['tern'], formerVessels });
+    });
+    expect(server.get('expenses', 'lastWeek')).toBeDefined();
+    expect([ids(captain, 'vessels'), ids(captain, 'expenses'), filesOn(captain, 'captain')]).toEqual([
+      ['tern'],
+      [],
+      [],
+    ]);
+    expect(captain.badge()).toBe('Up to date');
+  });
+
+  test('the spending, when a captain becomes crew while listening', async () => {
+    server.put('expenses', entry('wage', { kind: 'wage' }));
+    const captain = await boardAs(server, 'captain');
+    server.put('users', { id: 'captain', role: 'crew' });
+    await pass();
+    expect([...captain.device.disk.get('middlewatch-cache-captain').values()].join()).not.toContain('wage');
+    expect(captain.badge()).toBe('Up to date');
+  });
+
+  test('a document whose access was withdrawn', async () => {
+    const paper = (id) => ({ id, vesselId: 'halcyon', visibility: 'list', allowedUserIds: ['chef'] });
+    server.put('documents', [paper('kept'), paper('withdrawn')]);
+    const chef = await boardAs(server, 'chef');
+    await awayWhile(chef, () => {
+      server.put('documents', { id: 'withdrawn', allowedUserIds: [] });
+      server.put('vessels', { id: 'halcyon', documentAccessVersion: 1 });
+    });
+    expect(ids(chef, 'documents')).toEqual(['kept']);
+  });
+
+  test('a shipmate who signed off, with their certificates', async () => {
+    server.put(
+      'certificates',
+      ['chef', 'deckhand'].map((id) => ({ id, userId: id, vesselIds: ['halcyon'] })),
+    );
+    const captain = await boardAs(server, 'captain');
+    await awayWhile(captain, () => {
+      server.put('users', { id: 'chef', vesselIds: [] });
+      server.put('certificates', { id: 'chef', vesselIds: [] });
+      server.put('vessels', { id: 'halcyon', rosterVersion: 1 });
+    });
+    expect([ids(captain, 'users'), ids(captain, 'certificates')]).toEqual([
+      ['captain', 'deckhand'],
+      ['deckhand'],
+    ]);
+  });
+});
