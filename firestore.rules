@@ -93,7 +93,8 @@ service cloud.firestore {
         && !('deletedAt' in resource.data)
         && isStamped(record)
         && record.updatedAt > resource.data.get('updatedAt', 0)
-        && record.diff(resource.data).affectedKeys().hasOnly(fields.concat(['updatedAt', 'syncedAt']));
+        && record.get('basedOn', 0) is int
+        && record.diff(resource.data).affectedKeys().hasOnly(fields.concat(['updatedAt', 'basedOn', 'syncedAt']));
     }
     function carriesMyVessels() {
       return request.resource.data.vesselIds == me().vesselIds;

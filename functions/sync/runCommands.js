@@ -17,6 +17,7 @@ const input = z.object({
         name: z.string().max(40),
         input: z.unknown(),
         stamp: time(),
+        basedOn: z.int().min(0).optional(),
       }),
     )
     .max(100, 'Send at most 100 commands at once.'),

@@ -142,6 +142,7 @@ describe('what sync relies on', () => {
   it.each([
     ['an older stamp', { stored: { updatedAt: now }, fields: { cents: 5, updatedAt: now - 1 } }],
     ['the same stamp', { stored: { updatedAt: now }, fields: { cents: 5, updatedAt: now } }],
+    ['a `basedOn` that is no stamp', { stored: {}, fields: { basedOn: 'x' } }],
     ['a stamp in the future', { fields: { updatedAt: now + 30 * MINUTE } }],
     ['a `syncedAt` that is not the server’s', { fields: { syncedAt: new Date(now) } }],
     ['a deletion dated back', { stored: {}, fields: { deletedAt: now - 31 * DAY } }],

@@ -12,6 +12,9 @@ export const WIDTHS = {
 // What Chromium and Firestore log when a test cuts the link or the server refuses something.
 const NETWORK_FAILURE = /Failed to load resource|net::ERR_|Could not reach Cloud Firestore backend/;
 
+// When its stream breaks, the Firestore SDK asks for this picture, and has no setting to stop it.
+const FIRESTORE_PROBE = 'https://www.google.com/images/cleardot.gif?';
+
 function watch(context, faults) {
   context.on('weberror', (event) => faults.push(`Uncaught: ${event.error().stack}`));
   context.on('console', (message) => {
@@ -20,7 +23,8 @@ function watch(context, faults) {
   context.on('request', (request) => {
     const { protocol, hostname } = new URL(request.url());
     const outside = protocol.startsWith('http') && !['127.0.0.1', 'localhost'].includes(hostname);
-    if (outside) faults.push(`Request to an outside host: ${request.url()}`);
+    if (outside && !request.url().startsWith(FIRESTORE_PROBE))
+      faults.push(`Request to an outside host: ${request.url()}`);
   });
 }
 

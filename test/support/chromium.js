@@ -5,10 +5,12 @@ import { findOnPath } from '../../dev/backend/preflight.js';
 export const APP_PORT = 8082;
 export const APP_URL = `http://${LOOPBACK}:${APP_PORT}`;
 
+const NO_OUTSIDE_HOSTS = `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}, EXCLUDE localhost`;
+
 export function launchOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     ['chromium', 'chromium-browser', 'google-chrome'].map(findOnPath).find(Boolean);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', NO_OUTSIDE_HOSTS] };
 }
