@@ -50,7 +50,7 @@ function fieldRefusal({ table, before, after, changed }) {
   );
 }
 
-const STAMPS = ['id', 'updatedAt', 'syncedAt'];
+const STAMPS = ['id', 'updatedAt', 'basedOn', 'syncedAt'];
 
 function changedNames(before, after) {
   const cleared = Object.fromEntries(Object.keys(before ?? {}).map((field) => [field, null]));

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Tag, Touchable } from '@/src/components';
-import { useSyncState } from '@/src/hooks/sync';
+import { Count, showToast, Tag, Touchable } from '@/src/components';
+import { useReplacedEdits, useSyncState } from '@/src/hooks/sync';
 import { TOUCH } from '@/src/theme';
 import { SyncSheet } from './SyncSheet';
 
@@ -12,7 +12,17 @@ const ICONS = {
   danger: 'alert-circle-outline',
 };
 
+// Each screen has its own badge, and a notice is announced only by the first to see it.
+const announced = new Set();
+
+function announce({ id, title }) {
+  if (!announced.has(id)) showToast('A later edit replaced yours', { tone: 'caution', detail: title });
+  announced.add(id);
+}
+
 export function SyncBadge() {
+  const replaced = useReplacedEdits();
+  useEffect(() => replaced.forEach(announce), [replaced]);
   const { label, tone } = useSyncState();
   const [open, setOpen] = useState(false);
   return (
@@ -24,6 +34,7 @@ export function SyncBadge() {
         hoverStyle={null}
       >
         <Tag label={label} tone={tone} icon={ICONS[tone]} style={styles.badge} />
+        <Count count={replaced.length} style={styles.count} />
       </Touchable>
       {open && <SyncSheet onClose={() => setOpen(false)} />}
     </>
@@ -32,5 +43,6 @@ export function SyncBadge() {
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH, justifyContent: 'center', flexShrink: 1 },
+  count: { position: 'absolute', top: 0, right: -6 },
   badge: { paddingVertical: 6 },
 });

@@ -1,11 +1,14 @@
 import { useState } from 'react';
+import { SESSION_ENDED, SignInAgainSheet } from '@/app/account/SignInAgainSheet';
 import { formatAge } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { formatBytes } from '@/domain/files';
-import { Button, Column, EmptyState, Row, Sheet, Text } from '@/src/components';
+import { Button, Column, EmptyState, Notice, Row, Sheet, Text } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
-import { useSyncActions, useSyncState, useUnsentChanges } from '@/src/hooks/sync';
+import { useSession } from '@/src/hooks/session';
+import { useReplacedEdits, useSyncActions, useSyncState, useUnsentChanges } from '@/src/hooks/sync';
 import { FailedChange } from './FailedChange';
+import { ReplacedEdit } from './ReplacedEdit';
 import { sizeOf, WaitingChange } from './WaitingChange';
 
 const PAGE = 30;
@@ -40,10 +43,24 @@ function NothingWaiting() {
   );
 }
 
+function SignInAgain() {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Notice action={<Button kind="quiet" label="Sign in" onPress={() => setAsking(true)} />}>
+        {SESSION_ENDED}
+      </Notice>
+      {asking && <SignInAgainSheet onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
 export function SyncSheet({ onClose }) {
   const { lastSyncedAt } = useSyncState();
   const { syncNow, retryAll } = useSyncActions();
   const changes = useUnsentChanges();
+  const replaced = useReplacedEdits();
+  const { needsPassword } = useSession();
   const now = useNow();
   const failed = changes.filter((change) => change.failure);
   const waiting = changes.filter((change) => !change.failure);
@@ -63,7 +80,9 @@ export function SyncSheet({ onClose }) {
         </Row>
       }
     >
-      {changes.length === 0 && <NothingWaiting />}
+      {needsPassword && <SignInAgain />}
+      {changes.length + replaced.length === 0 && <NothingWaiting />}
+      <FirstFew changes={replaced} draw={(edit) => <ReplacedEdit key={edit.id} edit={edit} />} />
       <FirstFew
         changes={failed}
         draw={(change) => <FailedChange key={change.id} change={change} onLeave={onClose} />}

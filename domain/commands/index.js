@@ -19,11 +19,14 @@ export const COMMANDS = {
   setDocumentAccess,
 };
 
-async function applyStamp({ stamped, ...write }, stamp, get) {
+async function applyStamp({ stamped, ...write }, { stamp, basedOn }, get) {
   if (!stamped) return write;
   const current = await get(write.table, write.id);
   if (current?.updatedAt >= stamp) throw new Refusal(LATER_EDIT_WON, { conflict: true });
-  return { ...write, fields: { ...write.fields, updatedAt: stamp } };
+  return {
+    ...write,
+    fields: { ...write.fields, updatedAt: stamp, ...(current && basedOn >= 0 && { basedOn }) },
+  };
 }
 
 /**
@@ -31,12 +34,12 @@ async function applyStamp({ stamped, ...write }, stamp, get) {
  * once; the server runs it again in a transaction and has the last word.
  * `context` is `{ user, now, get(table, id), list(table, where) }`, within the user's organisation.
  */
-export async function runCommand({ name, input, stamp }, context) {
+export async function runCommand({ name, input, ...stamps }, context) {
   refuseIf(!context.user.active && 'Your account is not active.');
   refuseIf(!Object.hasOwn(COMMANDS, name) && 'The server does not know this kind of change.');
   const parsed = COMMANDS[name].input.safeParse(input);
   refuseIf(parsed.error?.issues[0].message);
   const writes = await COMMANDS[name].run(parsed.data, context);
   const effective = writes.filter(({ fields }) => Object.keys(fields).length);
-  return Promise.all(effective.map((write) => applyStamp(write, stamp, context.get)));
+  return Promise.all(effective.map((write) => applyStamp(write, stamps, context.get)));
 }

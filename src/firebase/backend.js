@@ -22,7 +22,7 @@ export function createBackend(firebaseOptions, configure = {}) {
   };
   for (const [name, service] of Object.entries(sdk)) configure[name]?.(service);
   // At sea a failed request is routine, and each one is handled.
-  setLogLevel('error');
+  setLogLevel('silent');
   const auth = createAuth(sdk.auth);
   const stream = createStream(app, configure.stream);
 

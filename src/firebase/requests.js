@@ -1,6 +1,7 @@
 // The lite SDK makes one request per call. The full one would keep a second, hidden queue of writes.
 import {
   collection,
+  deleteField,
   doc,
   documentId,
   getDoc,
@@ -31,7 +32,8 @@ export function createRequests(database, { id: userId, orgId }) {
       const batch = writeBatch(database);
       const syncedAt = serverTimestamp();
       for (const { table, id, fields, creates } of writes) {
-        batch[creates ? 'set' : 'update'](refOf(table, id), { ...fields, syncedAt });
+        const values = Object.entries(fields).map(([name, value]) => [name, value ?? deleteField()]);
+        batch[creates ? 'set' : 'update'](refOf(table, id), { ...Object.fromEntries(values), syncedAt });
       }
       batch.set(receiptRef(deviceId), { userId, sequence, changeIds: changeIds.join(' '), syncedAt });
       await answered(batch.commit(), writes.length);

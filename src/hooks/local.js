@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { DRAFT } from '@/src/offline/waitingFiles';
+import { DRAFT } from '@/src/offline/locals';
 import { useFromRuntime, useRuntime } from './session';
 
 export function usePreference(key, fallback) {

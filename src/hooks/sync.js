@@ -1,4 +1,5 @@
-import { syncActions } from '@/src/services/sync';
+import { useShallow } from 'zustand/react/shallow';
+import { replacedEdits, syncActions } from '@/src/services/sync';
 import { useActions } from './actions';
 import { useFromRuntime } from './session';
 
@@ -11,5 +12,7 @@ export function useSyncState() {
 export const useOnline = () => useFromRuntime((runtime) => runtime.status().online);
 
 export const useUnsentChanges = () => useFromRuntime((runtime) => runtime.changes());
+
+export const useReplacedEdits = () => useFromRuntime(useShallow(replacedEdits));
 
 export const useSyncActions = () => useActions(syncActions);

@@ -18,6 +18,7 @@ function merge(earlier, later) {
   return {
     ...later,
     order: earlier.order,
+    basedOn: earlier.failure?.theirs?.updatedAt ?? earlier.basedOn,
     writes: [{ ...write, fields }],
     files: [...earlier.files, ...later.files].filter((file) => paths.includes(file.path)),
     ...(input && { command: { name: 'save', input } }),

@@ -1,4 +1,5 @@
 import { recordKeysOf } from './queue';
+import { stampFor } from './stamps';
 
 const DELAYS = [5_000, 30_000, 120_000];
 export const MAX_ATTEMPTS = 10;
@@ -27,13 +28,12 @@ export function retrying(changes, id, now) {
   const theirs = chain[0]?.failure.theirs;
   const revive = (change) => ({ ...change, failure: undefined, attempts: 0 });
   if (!theirs) return { put: chain.slice(0, 1).map(revive) };
-  const stamp = Math.max(now, theirs.updatedAt + 1);
+  const latest = Math.max(now, theirs.updatedAt);
   return {
     put: chain.map((change, index) => ({
       ...revive(change),
       sent: false,
-      stamp: stamp + index,
-      after: stamp + index - 1,
+      ...stampFor(now, latest + index),
     })),
   };
 }

@@ -1,21 +1,13 @@
-import { recordKeysOf } from './queue';
-
 /** An edit is later than the copy it was made on, whatever the device's clock says. */
-export const stampFor = (now, after) => ({ after, stamp: Math.max(now, after + 1) });
+export const stampFor = (now, after) => ({ basedOn: after, after, stamp: Math.max(now, after + 1) });
 
 /**
- * Fixes the stamps of changes that are about to be sent for the first time: none may pass the server's time,
- * and each stays later than the copy it was made on, whose own stamp may just have been capped.
+ * Fixes the stamp of a change as it is first sent: it may not pass the server's time, and it stays later
+ * than the copy it was made on, whose own stamp may have been capped since.
  */
-export function sealForSending(batch, serverTime, cache) {
-  const latest = new Map();
-  return batch.map((change) => {
-    const [key] = recordKeysOf(change);
-    const [{ table, id, stamped }] = change.writes;
-    const known = latest.get(key) ?? cache.get(table, id)?.updatedAt ?? 0;
-    const capped = Math.max(Math.min(change.stamp, serverTime), Math.min(change.after, known) + 1);
-    const sealed = change.sent ? change : { ...change, stamp: capped, sent: true };
-    if (stamped) latest.set(key, sealed.stamp);
-    return sealed;
-  });
+export function sealForSending(change, serverTime, cache) {
+  if (change.sent) return change;
+  const [{ table, id }] = change.writes;
+  const earliest = Math.min(change.after, cache.get(table, id)?.updatedAt ?? 0) + 1;
+  return { ...change, stamp: Math.max(Math.min(change.stamp, serverTime), earliest), sent: true };
 }

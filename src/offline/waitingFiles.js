@@ -3,9 +3,9 @@ import { StorageFault } from '@/domain/faults';
 import { filePath, MAX_FILE_BYTES, parseFilePath } from '@/domain/files';
 import { refuseIf } from '@/domain/refusal';
 import { filesOf, TABLES } from '@/domain/tables';
+import { DRAFT } from './locals';
 
 const ATTACHED = 'attached/';
-export const DRAFT = 'draft/';
 
 const TABLES_WITH_FILES = Object.keys(TABLES).filter((table) => TABLES[table].files);
 

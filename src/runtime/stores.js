@@ -1,7 +1,7 @@
 import { StorageFault } from '@/domain/faults';
 import { openCache } from '@/src/offline/cache';
 import { createClock } from '@/src/offline/clock';
-import { openLocals } from '@/src/offline/locals';
+import { DELIVERED, openLocals, REPLACED } from '@/src/offline/locals';
 import { openQueue } from '@/src/offline/queue';
 import { storedValues } from '@/src/offline/storedValues';
 import { createView } from '@/src/offline/view';
@@ -48,6 +48,7 @@ export async function openStores({ device, profile, tabs, onQueue, onCache, onLo
     async wipeCache() {
       await copies.clear();
       await cache.load();
+      for (const [key] of [DELIVERED, REPLACED].flatMap(locals.entries)) await locals.set(key, undefined);
       await files.sweep();
     },
   };

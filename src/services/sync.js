@@ -1,10 +1,14 @@
 import { fieldLabel, fieldText } from '@/domain/describe';
 import { applyFields } from '@/domain/records';
+import { REPLACED } from '@/src/offline/locals';
+
+export const replacedEdits = (runtime) => runtime.locals.entries(REPLACED).map(([, edit]) => edit);
 
 export const syncActions = (runtime) => ({
   syncNow: runtime.syncNow,
   retry: runtime.retry,
   discard: runtime.discard,
+  dismiss: (editId) => runtime.locals.set(REPLACED + editId, undefined),
 
   async retryAll() {
     // An edit that lost overrules someone, so that is decided one at a time.

@@ -1,5 +1,6 @@
 import { Refusal } from '@/domain/refusal';
-import { fetchRecord, lostEdit } from './refusals';
+import { confirmStanding, fetchRecord, lostEdit } from './refusals';
+import { watchDelivered } from './replacedEdits';
 
 async function failureOf(parts, change, { refused, conflict }) {
   const [write] = change.writes;
@@ -8,7 +9,7 @@ async function failureOf(parts, change, { refused, conflict }) {
 }
 
 async function callServer(remote, batch) {
-  const commands = batch.map(({ id, stamp, command }) => ({ id, stamp, ...command }));
+  const commands = batch.map(({ id, stamp, basedOn, command }) => ({ id, stamp, basedOn, ...command }));
   try {
     return (await remote.call('runCommands', { commands })).results;
   } catch (error) {
@@ -24,6 +25,7 @@ async function callServer(remote, batch) {
 export async function sendCommands(parts, batch) {
   const { remote, cache, queue } = parts;
   const results = await callServer(remote, batch);
+  if (results.some((result) => result.refused)) await confirmStanding(parts);
   const done = [];
   const failures = new Map();
   const faulted = [];
@@ -33,12 +35,13 @@ export async function sendCommands(parts, batch) {
     const failure = result.refused && (await failureOf(parts, change, result));
     if (result.error) faulted.push(change);
     else if (failure) failures.set(change.id, failure);
-    else done.push(change.id);
+    else done.push(change);
     for (const { table, record } of result.records ?? []) cache.receive(table, [record]);
   }
 
   await cache.persist();
   await queue.update([...failures.keys()], ({ id }) => ({ failure: failures.get(id) }));
-  await queue.remove(done);
+  watchDelivered(parts, done);
+  await queue.remove(done.map((change) => change.id));
   return faulted;
 }

@@ -4,6 +4,7 @@ import { Refusal } from '@/domain/refusal';
 import { TABLES } from '@/domain/tables';
 import { afterWrite } from '@/src/offline/view';
 import { explainRefusal } from './refusals';
+import { watchDelivered } from './replacedEdits';
 
 const SEQUENCE = 'commitSequence';
 
@@ -17,7 +18,7 @@ export function createOwnerWrites(parts) {
   const sequence = () => locals.get(SEQUENCE) ?? 0;
   let inDoubt = queue.changes().some((change) => change.sent && !change.command);
 
-  function onTheWire({ writes: [write], stamp }) {
+  function onTheWire({ writes: [write], stamp, basedOn }) {
     const fields = {
       ...write.fields,
       updatedAt: stamp,
@@ -25,7 +26,7 @@ export function createOwnerWrites(parts) {
       ...(write.fields.deletedAt && { deletedAt: clock.now() }),
       ...(write.creates && TABLES[write.table].personal && { vesselIds: cache.user().vesselIds }),
     };
-    return { ...write, fields: write.creates ? applyFields({}, fields) : fields };
+    return { ...write, fields: write.creates ? applyFields({}, fields) : { ...fields, basedOn } };
   }
 
   async function acknowledge(changes) {
@@ -37,6 +38,7 @@ export function createOwnerWrites(parts) {
       if (record) cache.put(write.table, [record]);
     }
     await cache.persist();
+    watchDelivered(parts, changes);
     await queue.remove(changes.map((change) => change.id));
   }
 

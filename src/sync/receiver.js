@@ -3,6 +3,7 @@ import { scopesFor } from '@/domain/policy';
 import { noteProgress, scopeKey } from '@/src/offline/progress';
 import { purgeOutOfScope } from '@/src/offline/purge';
 import { delayAfter } from '@/src/offline/retryPolicy';
+import { noticeReplaced } from './replacedEdits';
 import { subscribe } from './subscription';
 import { createTimer } from './timer';
 
@@ -63,6 +64,7 @@ export function createReceiver(parts, { onChange, onPurge }) {
     settling = undefined;
     reconcile();
     confirm();
+    noticeReplaced(parts);
     // With the store full, what arrived stays in memory and is asked for again after a restart.
     cache.persist().catch(() => {});
     onChange();

@@ -1,3 +1,4 @@
+import { NoAnswer } from '@/domain/faults';
 import { writeRefusal } from '@/domain/policy';
 import { changedFields } from '@/domain/records';
 import { LATER_EDIT_WON, NOT_AVAILABLE, Refusal } from '@/domain/refusal';
@@ -14,6 +15,14 @@ export async function fetchRecord({ remote, cache }, table, id) {
     if (error instanceof Refusal) return undefined;
     throw error;
   }
+}
+
+/** Call before failing a change. A deactivated user's work is not at fault, and waits for their return. */
+export async function confirmStanding(parts) {
+  const { cache } = parts;
+  await fetchRecord(parts, 'users', cache.user().id);
+  await cache.persist();
+  if (!cache.user().active) throw new NoAnswer();
 }
 
 /** The failure to show for an edit that lost, with the values that won; undefined if nothing of it was lost. */
@@ -35,7 +44,7 @@ export function lostEdit({ table, fields }, winner) {
 export async function explainRefusal(parts, change, sentAs) {
   const [write] = change.writes;
   const { table, id, creates, fields } = write;
-  const [stored] = await Promise.all([fetchRecord(parts, table, id), fetchRecord(parts, 'users', sentAs.id)]);
+  const [stored] = await Promise.all([fetchRecord(parts, table, id), confirmStanding(parts)]);
   const user = parts.cache.user();
   if (stored?.deletedAt && fields.deletedAt) return {};
 

@@ -48,7 +48,7 @@ export function createSender(parts) {
     // Stamps are capped at the server's time, which has to be known first.
     if (!clock.isTrusted()) return link.check();
     const { put: batch } = await queue.transact((changes) => ({
-      put: sealForSending(pick(changes), clock.now(), cache),
+      put: pick(changes).map((change) => sealForSending(change, clock.now(), cache)),
     }));
     if (!batch.length) return undefined;
     const faulted = await deliver(batch);

@@ -2,13 +2,15 @@ import { ServerFault } from '@/domain/faults';
 import { Refusal, refuseIf } from '@/domain/refusal';
 import { afterServerFault, delayAfter } from '@/src/offline/retryPolicy';
 import { localName } from '@/src/offline/waitingFiles';
+import { confirmStanding } from './refusals';
 import { createTimer } from './timer';
 
 const LANES = 3;
 const isLarge = (file) => file.size > 1_000_000;
 
 /** Sends waiting files, a few at a time. Large ones share one lane, so receipts always get past them. */
-export function createUploads({ queue, link, fileStore, mediaStore }) {
+export function createUploads(parts) {
+  const { queue, link, fileStore, mediaStore } = parts;
   const underWay = new Map();
   const setbacks = new Map();
 
@@ -34,8 +36,10 @@ export function createUploads({ queue, link, fileStore, mediaStore }) {
       refuseIf(!body && 'The attached file is no longer on this device. Edit the entry to attach it again.');
       await mediaStore.put({ path, size, body }, { signal, upcoming: [...underWay.values(), ...waiting()] });
     } catch (error) {
-      if (error instanceof Refusal)
+      if (error instanceof Refusal) {
+        await confirmStanding(parts);
         return reviseCarrier(path, () => ({ failure: { reason: error.message } }));
+      }
       if (error instanceof ServerFault) await reviseCarrier(path, afterServerFault);
       throw error;
     }

@@ -112,7 +112,10 @@ export function createMemoryServer() {
         }
         return { results };
       },
-      signUploads: ({ files }) => ({ results: files.map(({ path }) => ({ path, url: path })) }),
+      signUploads({ files }, userId) {
+        refuseIf(!get('users', userId).active && DENIED);
+        return { results: files.map(({ path }) => ({ path, url: path })) };
+      },
       signDownload: ({ path }) => ({ url: path }),
       removeFile: ({ path }) => bucket.delete(path),
     },

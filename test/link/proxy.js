@@ -34,6 +34,7 @@ export async function startLink(appPort) {
       const url = new URL(request.url);
       if (!isBackEnd(url)) return request.destroy();
       const meddling = link.meddle?.(request, url);
+      if (meddling === 'break off') return request.destroy();
       if (meddling?.status) {
         const headers = {
           'access-control-allow-origin': '*',
@@ -73,7 +74,7 @@ export async function startLink(appPort) {
       server: `http://${LOOPBACK}:${await listen(shaper)}`,
       bypass: `<-loopback>,localhost:${appPort},${LOOPBACK}:${appPort}`,
     },
-    /** `(request, url)` may give `{ status, body }` to answer in the server's place, or 'lose the reply'. */
+    /** `(request, url)` may give `{ status, body }` to answer in the server's place, 'break off' or 'lose the reply'. */
     meddle: undefined,
     bytes: () => ({ sent: up.bytes, received: down.bytes }),
     slow: (speed) => Object.assign(shape, speed),

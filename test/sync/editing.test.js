@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../domain/dates.js';
 import { countedCopy } from '../../domain/records.js';
-import { syncActions } from '../../src/services/sync.js';
+import { replacedEdits, syncActions } from '../../src/services/sync.js';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
 import { boardAs, expense, pass, restart, runInFakeTime } from './harness.js';
 
@@ -80,6 +80,35 @@ describe('two devices edit one record', () => {
     ]);
     expect(shown(phone)).toMatchObject({ cents: 100, sync: 'failed' });
     expect(countedCopy(shown(phone)).cents).toBe(200);
+  });
+
+  test('the loser is told even if their edit had arrived first', async () => {
+    tablet.device.connect('down');
+    await edit(phone, { cents: 100 });
+    await pass();
+    await edit(tablet, { cents: 200 });
+    tablet.device.connect('up');
+    await pass();
+    const { compare, dismiss } = syncActions(phone.runtime);
+    expect([shown(phone).cents, phone.badge()]).toEqual([200, 'Up to date']);
+    expect(replacedEdits(phone.runtime).map(compare)).toEqual([
+      [{ label: 'Amount', mine: '€1.00', theirs: '€2.00' }],
+    ]);
+    await dismiss(replacedEdits(phone.runtime)[0].id);
+    expect([phone, tablet].flatMap((app) => replacedEdits(app.runtime))).toEqual([]);
+  });
+
+  test('nobody has lost when each edit is made on the one before', async () => {
+    for (const [app, cents] of [
+      [phone, 1],
+      [phone, 2],
+      [tablet, 3],
+      [phone, 4],
+    ]) {
+      await edit(app, { cents });
+      await pass();
+    }
+    expect([phone, tablet].flatMap((app) => replacedEdits(app.runtime))).toEqual([]);
   });
 
   test('discarding restores the server’s copy', async () => {
