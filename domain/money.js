@@ -11,7 +11,7 @@ const MILLION = 1_000_000;
 const NOT_AN_AMOUNT = { error: 'Enter the amount in figures, like 1,250.00' };
 const NOT_POSITIVE = { error: 'The amount must be greater than 0' };
 
-function decimalMarkOf(locale) {
+export function decimalMarkOf(locale) {
   try {
     return (1.5).toLocaleString(locale?.replace('_', '-') || 'en-GB').includes(',') ? ',' : '.';
   } catch {

@@ -1,11 +1,13 @@
 const PLAIN_LETTERS = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', '’': "'" };
 
 /** Text without case or accents, as someone would type it on an English keyboard. */
-export const fold = (text) =>
-  text
-    .toLowerCase()
+export function fold(text) {
+  const lower = text.toLowerCase();
+  if (!/[^ -~]/.test(lower)) return lower;
+  return lower
     .normalize('NFD')
     .replace(/[\u0300-\u036f]|[łøđıßæœ’]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
+}
 
 export const searchWords = (query) => fold(query).split(/\s+/).filter(Boolean);
 

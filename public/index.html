@@ -31,7 +31,7 @@
         scrollbar-color: #243142 transparent;
         scrollbar-width: thin;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #62a8e8;
         outline-offset: -2px;
       }

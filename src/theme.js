@@ -31,7 +31,7 @@ export const vesselTones = {
   laid_up: 'secondary',
 };
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { tag: 4, control: 8, panel: 10, sheet: 16 };
 export const TOUCH = 44;
 export const OFFICE_WIDTH = 1024;

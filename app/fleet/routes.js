@@ -1,1 +1,11 @@
-export const routes = [];
+import { FleetScreen } from './FleetScreen';
+
+export const routes = [
+  {
+    name: 'fleet',
+    title: 'Fleet',
+    icon: 'boat',
+    component: FleetScreen,
+    order: { manager: 10, captain: 45 },
+  },
+];

@@ -1,18 +1,34 @@
 import { useIsFocused } from '@react-navigation/native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { ErrorBoundary, Loading, NotAvailable, Page } from '@/src/components';
+import { EmptyState, ErrorBoundary, Loading, NotAvailable, Page } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
-import { useReceived, useUser } from '@/src/hooks/records';
+import { useOrganisation, useReceived, useUser } from '@/src/hooks/records';
+import { useSyncState } from '@/src/hooks/sync';
 import { useVesselScope } from '@/src/hooks/vessels';
 import { Header } from './Header';
 import { NoVessels } from './NoVessels';
 import { mayOpen, settingOf, titleOf } from './routing';
 import { VesselSwitcher } from './VesselSwitcher';
 
+// The way to sign out has to stay open.
+const NEED_NO_RECORDS = ['more', 'account'];
+
+function FirstSync() {
+  if (useSyncState().online) return <Loading label="Receiving the fleet’s records" />;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="Waiting for a connection"
+      text="This device has to receive the fleet’s records once before it can work offline."
+    />
+  );
+}
+
 function OpenScreen({ screen }) {
   const user = useUser();
   const [params] = useParams();
-  const received = useReceived('vessels');
+  const organisation = useOrganisation();
+  const received = useReceived('vessels') && organisation;
   const { vessel: chosen, vessels, select } = useVesselScope();
   const scoping = settingOf(screen.vessel, user, params);
   const offerAll = scoping === 'any' && vessels.length > 1;
@@ -21,8 +37,13 @@ function OpenScreen({ screen }) {
 
   function content() {
     if (!mayOpen(screen, user)) return <NotAvailable />;
+    if (!received && !NEED_NO_RECORDS.includes(screen.name)) return <FirstSync />;
     if (scoping !== 'one' || vessel) return <Content vessel={scoping ? vessel : undefined} />;
-    return <Page title={titleOf(screen, user)}>{received ? <NoVessels /> : <Loading />}</Page>;
+    return (
+      <Page title={titleOf(screen, user)}>
+        <NoVessels />
+      </Page>
+    );
   }
 
   return (

@@ -8,7 +8,10 @@ import { edit, getLive, mark } from './writes.js';
 export const RESTORE_DAYS = 30;
 const MAX_PAYMENTS = 200;
 
-export const isRestorable = (entry, now) => Math.floor((now - entry.deletedAt) / DAY) <= RESTORE_DAYS;
+export const daysLeftToRestore = (entry, now) =>
+  RESTORE_DAYS - Math.floor(Math.max(0, now - entry.deletedAt) / DAY);
+
+export const isRestorable = (entry, now) => daysLeftToRestore(entry, now) >= 0;
 
 async function entryRunBy({ user, get }, expenseId, action) {
   const entry = await getLive(get, 'expenses', expenseId);

@@ -16,6 +16,12 @@ export const EXPENSE_KINDS = {
 };
 export const CREW_KINDS = ['expense', 'refund'];
 
+export const mayLogExpenses = (user) => !isCrew(user) || Boolean(user.crewCanLogExpenses);
+
+/** The types of entry that a user can record, with their names. */
+export const kindsFor = (user) =>
+  isCrew(user) ? Object.fromEntries(CREW_KINDS.map((kind) => [kind, EXPENSE_KINDS[kind]])) : EXPENSE_KINDS;
+
 // The server adds `payments`: { [id]: { cents, date, by, byName, voidedBy? } }.
 export const expenses = {
   schema: z.object({
@@ -41,7 +47,7 @@ export const expenses = {
   monthsKept: 13,
   reads: (user) => (isCrew(user) ? own(user, 'createdBy') : ownVessels(user)),
   refusal({ user, after, now }) {
-    if (isCrew(user) && !user.crewCanLogExpenses) return 'Ask your captain for permission to log expenses.';
+    if (!mayLogExpenses(user)) return 'Ask your captain for permission to log expenses.';
     if (isCrew(user) && !CREW_KINDS.includes(after.kind)) {
       return 'Only a captain or manager can record invoices, wages and fees.';
     }

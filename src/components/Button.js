@@ -41,12 +41,12 @@ export function Button({ label, icon, kind = 'secondary', onPress, disabled, bus
   );
 }
 
-export function IconButton({ icon, label, tone = 'secondary', count, framed, disabled, ...props }) {
+export function IconButton({ icon, label, tone = 'secondary', count, framed, disabled, style, ...props }) {
   return (
     <Touchable
       label={count ? `${label}, ${count} unread` : label}
       disabled={disabled}
-      style={[styles.icon, framed && outlined]}
+      style={[styles.icon, framed && outlined, style]}
       {...props}
     >
       <Icon name={icon} size={framed ? 18 : 22} tone={disabled ? 'line' : tone} />

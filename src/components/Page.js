@@ -18,11 +18,13 @@ export const usePagePadding = () => ({
 });
 
 export function Tabs({ options, value, onChange }) {
+  const tabs = toOptions(options);
+  const crowded = !useOffice() && tabs.length > 4;
   return (
     <View style={ruled}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Row gap="xl" role="tablist">
-          {toOptions(options).map((tab) => {
+        <Row gap={crowded ? 'md' : 'xl'} role="tablist">
+          {tabs.map((tab) => {
             const selected = tab.value === value;
             return (
               <Touchable

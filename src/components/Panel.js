@@ -7,8 +7,7 @@ import { Text, asText } from './Text';
 import { Touchable } from './Touchable';
 
 export function Panel({ title, aside, tone, onPress, label, grow, style, children }) {
-  const padding = useOffice() ? space.lg : space.md;
-  const look = [styles.panel, { padding }, tone && tinted(tone), grow && styles.grow, style];
+  const look = [styles.panel, useOffice() && styles.roomy, tone && tinted(tone), grow && styles.grow, style];
   const content = (
     <>
       {title && (
@@ -77,7 +76,8 @@ export function Facts({ items }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { ...outlined, borderRadius: radius.panel, gap: space.sm },
+  panel: { ...outlined, borderRadius: radius.panel, gap: space.sm, padding: space.md },
+  roomy: { padding: space.lg },
   grow: { flex: 1 },
   tile: { gap: 2, alignSelf: 'stretch' },
   notice: { ...outlined, paddingHorizontal: space.md },

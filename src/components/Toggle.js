@@ -13,7 +13,7 @@ export function Toggle({ label, hint, value, onChange, disabled, bare }) {
       aria-checked={Boolean(value)}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.toggle}
+      style={[styles.toggle, bare && styles.bare]}
       hoverStyle={null}
     >
       <Icon
@@ -33,5 +33,6 @@ export function Toggle({ label, hint, value, onChange, disabled, bare }) {
 
 const styles = StyleSheet.create({
   toggle: { minHeight: TOUCH, minWidth: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  bare: { justifyContent: 'center', marginHorizontal: -space.md },
   words: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ export { Chip, ChipBar, Chips, FilterChip, ToggleChip } from './Chips';
 export { ErrorBoundary } from './ErrorBoundary';
 export { FileSheet, FileView } from './files/FileView';
 export { useFilePicker } from './files/useFilePicker';
+export { useScanner } from './files/useScanner';
 export { ChoiceField, DateField, SelectField, ToggleField } from './form/choiceFields';
 export { Attachment, FileField } from './form/FileField';
 export { Field, Form, SubmitButton, useField, useSubmit, useZodForm } from './form/Form';

@@ -16,10 +16,10 @@ export function Column({ gap = 'md', align, grow, style, ...props }) {
   return <View style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} {...props} />;
 }
 
-/** As many equal columns as fit, each at least `min` wide. */
-export function Grid({ min, gap = 'md', children }) {
+/** As many equal columns as fit, each at least `min` wide, up to `most`. */
+export function Grid({ min, most = Infinity, gap = 'md', children }) {
   const [width, setWidth] = useState(0);
-  const columns = Math.max(1, Math.floor(width / (min + space[gap])));
+  const columns = Math.min(most, Math.max(1, Math.floor(width / (min + space[gap]))));
   const half = space[gap] / 2;
   return (
     <View

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { HAS_CAMERA } from '@/src/device/camera';
 import { useAttach, useFile } from '@/src/hooks/files';
 import { TOUCH, colours, radius, space } from '@/src/theme';
 import { IconButton } from '../Button';
@@ -99,7 +100,7 @@ export function FileField({
           disabled={busy}
           style={[inputFrame, styles.frame, styles.empty, error && styles.invalid]}
         >
-          <Icon name={pdf ? 'attach-outline' : 'camera-outline'} size={20} />
+          <Icon name={pdf && !HAS_CAMERA ? 'attach-outline' : 'camera-outline'} size={20} />
           <Text tone="secondary">{busy ? 'Preparing the file' : addLabel}</Text>
         </Touchable>
       )}

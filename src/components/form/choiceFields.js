@@ -7,6 +7,7 @@ import { Chip, Chips } from '../Chips';
 import { Icon } from '../Icon';
 import { inputFrame } from '../Input';
 import { toOptions } from '../options';
+import { lowerKeyboard } from '../overlay/keyboard';
 import { OptionSheet } from '../overlay/OptionSheet';
 import { Text } from '../Text';
 import { Toggle } from '../Toggle';
@@ -14,17 +15,21 @@ import { Touchable } from '../Touchable';
 import { Field, useField, useSubmit } from './Form';
 
 /** Chips. With `most`, the rest wait behind "More". Enter on the chosen chip saves the form. */
-export function ChoiceField({ name, label, hint, options, most = Infinity }) {
+export function ChoiceField({ name, label, hint, options, most = Infinity, unlabelled }) {
   const { value, onChange, error } = useField(name);
   const { submit } = useSubmit();
   const [open, setOpen] = useState(false);
   const all = toOptions(options);
   const chosenLater = all.slice(most).find((option) => option.value === value);
   const first = chosenLater ? [...all.slice(0, most - 1), chosenLater] : all.slice(0, most);
-  const choose = (chosen, event) =>
-    event?.key === 'Enter' && chosen === value ? submit() : void onChange(chosen);
+  function choose(chosen, event) {
+    // With the keyboard down, the Save button is in reach.
+    lowerKeyboard();
+    if (event?.key === 'Enter' && chosen === value) submit();
+    else onChange(chosen);
+  }
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={!unlabelled && label} hint={hint} error={error}>
       <Chips label={label} options={first} value={value} onChange={choose}>
         {all.length > most && <Chip label="More" icon="ellipsis-horizontal" onPress={() => setOpen(true)} />}
       </Chips>

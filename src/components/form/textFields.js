@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { searchFor } from '@/domain/search';
+import { space } from '@/src/theme';
 import { IconButton } from '../Button';
 import { Chip } from '../Chips';
 import { Input } from '../Input';
-import { Row } from '../layout';
-import { searchFor } from '@/domain/search';
 import { Field, useField, useSubmit } from './Form';
 
 const MOST_SUGGESTIONS = 3;
@@ -13,11 +14,16 @@ function Suggestions({ from, typed, onChoose }) {
   const matches = searchFor(typed);
   const found = from.filter((text) => matches(text)).slice(0, MOST_SUGGESTIONS);
   return (
-    <Row wrap gap="xs">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ gap: space.xs }}
+    >
       {found.map((text) => (
         <Chip key={text} label={text} onPress={() => onChoose(text)} />
       ))}
-    </Row>
+    </ScrollView>
   );
 }
 

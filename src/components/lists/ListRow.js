@@ -33,10 +33,12 @@ export function ListRow({
         {asText(title, { variant: 'strong', lines })}
         {asText(subtitle, { variant: 'small', lines })}
       </View>
-      <View style={styles.end}>
-        {asText(value, { variant: 'figure' })}
-        {sync ? <SyncMark sync={sync} /> : asText(status, { variant: 'small' })}
-      </View>
+      {Boolean(value || value === 0 || status || sync) && (
+        <View style={styles.end}>
+          {asText(value, { variant: 'figure' })}
+          {sync ? <SyncMark sync={sync} /> : asText(status, { variant: 'small' })}
+        </View>
+      )}
       {trailing}
     </Frame>
   );

@@ -76,11 +76,12 @@ function TableRow({ row, columns, onPress, style }) {
 
 /**
  * The office's list. A column is `{ key, title, width | flex, align, variant, tone, render(row), sortBy(row) }`.
+ * A column with `from` shows only from that width of the table.
  * It fills a page and draws only the rows in view; `inline` draws a few rows inside a Panel instead.
  */
 export function Table({
   label,
-  columns,
+  columns: allColumns,
   rows,
   keyOf = byId,
   onPress,
@@ -93,7 +94,9 @@ export function Table({
 }) {
   const [sort, setSort] = useState(initialSort);
   const padding = usePagePadding();
-  const sortBy = columns.find((column) => column.key === sort?.key)?.sortBy;
+  const [width, setWidth] = useState(Infinity);
+  const columns = allColumns.filter(({ from = 0 }) => width >= from);
+  const sortBy = allColumns.find((column) => column.key === sort?.key)?.sortBy;
   const sorted = useMemo(
     () => (sortBy ? sortRows(rows, sortBy, sort.descending) : rows),
     [rows, sortBy, sort],
@@ -129,7 +132,7 @@ export function Table({
   return (
     <Column grow style={padding}>
       {header}
-      <View style={styles.frame}>
+      <View style={styles.frame} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {rows.length === 0 && (loading ? <Loading /> : empty)}
         {rows.length > 0 && (
           <View role="table" aria-label={label} aria-rowcount={rows.length + 1} style={styles.fill}>

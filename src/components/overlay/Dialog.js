@@ -20,11 +20,15 @@ export function Dialog({ header, footer, width, docked, fill, onClose, children 
         {fill ? (
           <View style={[styles.body, styles.fill]}>{children}</View>
         ) : (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, footer && styles.aboveFooter]}
+          >
             {children}
           </ScrollView>
         )}
-        {footer && <View style={styles.body}>{footer}</View>}
+        {footer && <View style={[styles.body, styles.footer]}>{footer}</View>}
       </View>
       {/* After the box, so that the box is the first thing to take focus. */}
       <Scrim onPress={onClose} />
@@ -45,6 +49,8 @@ const styles = StyleSheet.create({
   },
   docked: { maxWidth: 640, borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   fill: { flex: 1 },
+  aboveFooter: { paddingBottom: space.xs },
+  footer: { paddingTop: space.md },
   header: { padding: space.lg, paddingBottom: space.sm },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
 });

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { Keyboard } from 'react-native';
 import { useOffice } from '@/src/hooks/layout';
 import { IconButton } from '../Button';
 import { ErrorBoundary } from '../ErrorBoundary';
@@ -34,10 +32,6 @@ export function Sheet({
   children,
 }) {
   const Frame = useOffice() ? Dialog : BottomPanel;
-  // A keyboard left open by the sheet beneath would cover this one.
-  useEffect(() => {
-    if (Keyboard.isVisible()) Keyboard.dismiss();
-  }, []);
 
   function close() {
     if (unsaved) confirm(DISCARD).then((agreed) => agreed && onClose());
@@ -75,7 +69,7 @@ export function SheetTitle({ overline, title, onClose }) {
           {title}
         </Text>
       </Column>
-      <IconButton icon="close" label="Close" onPress={onClose} />
+      <IconButton icon="close" label="Close" onPress={onClose} style={{ marginRight: -10 }} />
     </Row>
   );
 }

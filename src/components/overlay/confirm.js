@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { Button } from '../Button';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { Dialog } from './Dialog';
+import { lowerKeyboard } from './keyboard';
 import { Layer } from './Layer';
 
 const useQuestion = create(() => ({ question: undefined }));
@@ -18,7 +18,7 @@ const decline = () => answer(false);
 /** Asks `{ title, message, confirmLabel, cancelLabel, danger }` and resolves to whether the user agreed. */
 export function confirm(question) {
   decline();
-  if (Keyboard.isVisible()) Keyboard.dismiss();
+  lowerKeyboard();
   return new Promise((resolve) => useQuestion.setState({ question: { ...question, resolve } }));
 }
 

@@ -1,0 +1,130 @@
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { monthOf, monthsEnding } from '@/domain/dates';
+import { entryTitle, likelyDuplicate, mostUsed } from '@/domain/finance/entries';
+import { kindHas } from '@/domain/finance/forms';
+import { parseAmount } from '@/domain/money';
+import { date as dateField } from '@/domain/tables/fields';
+import { kindsFor } from '@/domain/tables/finance';
+import { USUAL_CATEGORIES } from '@/domain/usualCategories';
+import {
+  ChoiceField,
+  DateField,
+  FileField,
+  Notice,
+  Row,
+  SelectField,
+  TextField,
+  ToggleField,
+} from '@/src/components';
+import { deviceLocale } from '@/src/device/locale';
+import { useToday } from '@/src/hooks/clock';
+import { useNameOf } from '@/src/hooks/finance';
+import { useMonths, useRecords, useUser } from '@/src/hooks/records';
+import { useVessels } from '@/src/hooks/vessels';
+import { useCategoryOptions } from '../categories';
+import { AmountField } from './AmountField';
+
+const HABIT_MONTHS = 12;
+const CATEGORIES_SHOWN = 6;
+const DATE = dateField();
+
+/** The categories and suppliers that the vessel has used most for this type of entry. */
+function useHabits(vesselId, kind) {
+  const month = monthOf(useToday());
+  // Until a vessel is chosen, the whole fleet's last two months say enough.
+  const { groups } = useMonths('expenses', monthsEnding(month, vesselId ? HABIT_MONTHS : 2), vesselId);
+  return useMemo(() => {
+    const entries = groups.flatMap((group) => group.records);
+    const alike = entries.filter((entry) => entry.kind === kind);
+    const ranked = (field) => [...new Set([...mostUsed(alike, field), ...mostUsed(entries, field)])];
+    return { categories: ranked('categoryId'), suppliers: ranked('supplier') };
+  }, [groups, kind]);
+}
+
+function CategoryField({ ranked, current }) {
+  const order = [...ranked, ...USUAL_CATEGORIES.map(({ id }) => id)];
+  const place = ({ value }) => (order.includes(value) ? order.indexOf(value) : order.length);
+  const options = useCategoryOptions(({ id }) => id === current).sort((a, b) => place(a) - place(b));
+  return <ChoiceField name="categoryId" label="Category" options={options} most={CATEGORIES_SHOWN} />;
+}
+
+function CrewField({ vesselId }) {
+  const nameOf = useNameOf();
+  const posts = useRecords('assignments').filter((post) => post.vesselId === vesselId);
+  const people = new Map(
+    posts.map(({ userId, rank }) => [
+      userId,
+      { value: userId, label: nameOf('users', userId), detail: rank },
+    ]),
+  );
+  const options = [...people.values()].sort((a, b) => a.label.localeCompare(b.label));
+  return <SelectField name="crewUserId" label="Crew member" options={options} />;
+}
+
+function DuplicateWarning() {
+  const nameOf = useNameOf();
+  const { cents, ...draft } = useWatch();
+  const months = DATE.safeParse(draft.date).success ? [monthOf(draft.date)] : [];
+  const { groups } = useMonths('expenses', draft.vesselId ? months : [], draft.vesselId);
+  const twin = likelyDuplicate(groups[0]?.records ?? [], {
+    ...draft,
+    cents: parseAmount(cents, deviceLocale()).cents,
+  });
+  return twin ? (
+    <Notice>
+      Possible duplicate: “{entryTitle(twin, nameOf)}” has the same date and amount. You can still save.
+    </Notice>
+  ) : null;
+}
+
+export function EntryFields({ entry, askVessel, scanned }) {
+  const [id, kind, vesselId] = useWatch({ name: ['id', 'kind', 'vesselId'] });
+  const hasSupplier = useWatch({ name: 'supplier', compute: Boolean });
+  const kinds = kindsFor(useUser());
+  const vessels = useVessels().map((vessel) => ({ value: vessel.id, label: vessel.name }));
+  const habits = useHabits(vesselId, kind);
+  const has = (field) => kindHas(kind, field);
+  const billed = has('dueDate');
+  // The quick form stays short: there, the note says where the money went.
+  const askSupplier = has('supplier') && (kind !== 'expense' || scanned || entry || hasSupplier);
+
+  return (
+    <>
+      <ChoiceField name="kind" label="Type" unlabelled options={kinds} />
+      <AmountField key={id} autoFocus={!entry && !scanned} />
+      <DuplicateWarning />
+      {askVessel && <ChoiceField name="vesselId" label="Vessel" options={vessels} most={4} />}
+      {askSupplier && (
+        <TextField name="supplier" label="Supplier" suggestions={habits.suppliers} autoComplete="off" />
+      )}
+      {has('crewUserId') && <CrewField vesselId={vesselId} />}
+      <CategoryField ranked={habits.categories} current={entry?.categoryId} />
+      <Row align="flex-start">
+        <DateField name="date" label="Date" grow />
+        {billed ? (
+          <DateField name="dueDate" label="Due date" optional grow />
+        ) : (
+          <TextField name="note" label="Note" grow />
+        )}
+      </Row>
+      {billed && (
+        <Row align="flex-start">
+          {!entry && (
+            <TextField name="paid" label="Already paid" placeholder="Nothing" inputMode="decimal" grow />
+          )}
+          <TextField name="note" label="Note" grow />
+        </Row>
+      )}
+      <FileField
+        name="receiptPath"
+        label={billed ? 'Document' : 'Receipt'}
+        addLabel={billed ? 'Attach a photo or PDF' : 'Add receipt photo'}
+        table="expenses"
+        recordId={id}
+        pdf
+      />
+      {has('ownPocket') && <ToggleField name="ownPocket" label="Paid from my own pocket" />}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { newId } from '@/src/device/ids';
+import { useDraft } from '@/src/hooks/local';
+import { EntryForm } from './EntryForm';
+
+const useRequest = create(() => ({ request: undefined }));
+const hide = () => useRequest.setState({ request: undefined });
+
+/**
+ * Opens the form from any screen: `{ entry }` to edit, or `{ vesselId, values? }` for a new one.
+ * `scanned` shows the receipt beside the fields, and `onSaved(entry)` hears of each save.
+ */
+export const openEntryForm = (request) => useRequest.setState({ request: { id: newId(), ...request } });
+
+/** Stays mounted, so that a form outlives a change of screen, and a draft reopens after the app was killed. */
+export function EntryFormHost() {
+  const { request } = useRequest();
+  const drafts = useDraft('entry');
+  useEffect(() => {
+    if (drafts.draft) openEntryForm(drafts.draft);
+    return hide;
+  }, [drafts]);
+
+  function close() {
+    drafts.clear();
+    hide();
+  }
+  return request ? <EntryForm key={request.id} {...request} keep={drafts.keep} onClose={close} /> : null;
+}

@@ -1,0 +1,51 @@
+import { budgetUse } from '@/domain/finance/budgets';
+import { standingOf } from '@/domain/finance/payments';
+import { RATE_MISSING } from '@/domain/finance/rates';
+import { formatMoney } from '@/domain/money';
+import { Column, ProgressBar, Row, Tag, Text } from '@/src/components';
+import { space } from '@/src/theme';
+
+const STANDING_TONES = {
+  Paid: 'good',
+  Overdue: 'danger',
+  Overpaid: 'danger',
+  Unpaid: 'secondary',
+  'Part paid': 'caution',
+};
+
+export function StandingTag({ entry, today }) {
+  const standing = standingOf(entry, today);
+  return <Tag label={standing} tone={STANDING_TONES[standing]} />;
+}
+
+export const RateMissing = () => (
+  <Text variant="small" tone="caution">
+    {RATE_MISSING}
+  </Text>
+);
+
+/** A tally in the base currency, marked when lines were left out of it. */
+export function ConvertedSum({ tally, currency, align = 'flex-end' }) {
+  return (
+    <Column gap="none" align={align}>
+      <Text variant="figure">{formatMoney(tally?.converted ?? 0, currency)}</Text>
+      {tally?.gaps.length > 0 && <RateMissing />}
+    </Column>
+  );
+}
+
+/** A StatTile's note: the usual one, unless lines were left out of its figure. */
+export const noteFor = (tally, note, noteTone) =>
+  tally.gaps.length > 0 ? { note: RATE_MISSING, noteTone: 'caution' } : { note, noteTone };
+
+export function BudgetBar({ comparison, inTable }) {
+  const { share, over, label } = budgetUse(comparison);
+  return (
+    <Row grow={inTable} style={inTable && { paddingLeft: space.xxl }}>
+      <ProgressBar label="Budget used" value={share} tone={over ? 'danger' : 'accent'} style={{ flex: 1 }} />
+      <Text variant="figureSmall" tone={over ? 'danger' : 'text'} align="right" style={{ minWidth: 68 }}>
+        {label}
+      </Text>
+    </Row>
+  );
+}

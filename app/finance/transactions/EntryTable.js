@@ -1,0 +1,129 @@
+import { useMemo } from 'react';
+import { formatDate } from '@/domain/dates';
+import { entryTitle, payeeOf } from '@/domain/finance/entries';
+import { standingOf } from '@/domain/finance/payments';
+import { inBase, signedCents } from '@/domain/finance/totals';
+import { formatMoney } from '@/domain/money';
+import { EXPENSE_KINDS } from '@/domain/tables/finance';
+import { Icon, SyncMark, Table, Text, Toggle } from '@/src/components';
+import { useToday } from '@/src/hooks/clock';
+import { useNameOf, useRates } from '@/src/hooks/finance';
+import { RateMissing, StandingTag } from '../figures';
+
+const words = (read) => ({ render: read, sortBy: read, tone: 'secondary' });
+
+function columnsOf({ nameOf, rates, today, showVessel }) {
+  const description = (entry) => (
+    <>
+      <Text lines={1} shrink>
+        {entryTitle(entry, nameOf)}
+        {entry.note && payeeOf(entry, nameOf) && <Text tone="muted"> · {entry.note}</Text>}
+      </Text>
+      {entry.receiptPath && <Icon name="attach" size={16} tone="muted" />}
+    </>
+  );
+  const converted = (entry) =>
+    inBase(entry, rates) === undefined ? <RateMissing /> : formatMoney(inBase(entry, rates));
+  const payment = (entry) =>
+    entry.sync ? <SyncMark sync={entry.sync} /> : <StandingTag entry={entry} today={today} />;
+  const figure = { align: 'right', variant: 'figure' };
+
+  return [
+    {
+      key: 'date',
+      title: 'Date',
+      width: 68,
+      variant: 'figureSmall',
+      render: ({ date }) => formatDate(date, 'DD MMM YY'),
+      sortBy: ({ date }) => date,
+    },
+    {
+      key: 'title',
+      title: 'Description',
+      flex: 2.4,
+      render: description,
+      sortBy: (entry) => entryTitle(entry, nameOf),
+    },
+    showVessel && {
+      key: 'vessel',
+      title: 'Vessel',
+      from: 720,
+      ...words((entry) => nameOf('vessels', entry.vesselId)),
+    },
+    {
+      key: 'category',
+      title: 'Category',
+      flex: 1.3,
+      from: showVessel ? 900 : 720,
+      ...words((entry) => nameOf('categories', entry.categoryId)),
+    },
+    { key: 'kind', title: 'Type', width: 60, from: 1000, ...words((entry) => EXPENSE_KINDS[entry.kind]) },
+    {
+      key: 'payment',
+      title: 'Payment',
+      width: 84,
+      from: 560,
+      render: payment,
+      sortBy: (entry) => standingOf(entry, today),
+    },
+    {
+      key: 'amount',
+      title: 'Amount',
+      width: 132,
+      ...figure,
+      render: (entry) => formatMoney(signedCents(entry), entry.currency),
+      sortBy: signedCents,
+    },
+    {
+      key: 'converted',
+      title: `In ${rates.base}`,
+      width: 108,
+      from: 900,
+      ...figure,
+      render: converted,
+      sortBy: (entry) => inBase(entry, rates) ?? 0,
+    },
+  ].filter(Boolean);
+}
+
+export function EntryTable({ entries, showVessel, selection, openId, onOpen, header, empty }) {
+  const today = useToday();
+  const rates = useRates();
+  const nameOf = useNameOf();
+  const columns = useMemo(
+    () => columnsOf({ nameOf, rates, today, showVessel }),
+    [nameOf, rates, today, showVessel],
+  );
+  const allChosen = selection.chosen.length === entries.length;
+  const ticks = {
+    key: 'ticks',
+    width: 22,
+    title: (
+      <Toggle
+        bare
+        label="Select all"
+        value={allChosen}
+        onChange={allChosen ? selection.stop : selection.chooseAll}
+      />
+    ),
+    render: (entry) => (
+      <Toggle
+        bare
+        label={`Select ${entryTitle(entry, nameOf)}`}
+        value={selection.has(entry)}
+        onChange={() => selection.toggle(entry)}
+      />
+    ),
+  };
+  return (
+    <Table
+      label="Transactions"
+      columns={selection.allowed ? [ticks, ...columns] : columns}
+      rows={entries}
+      selectedKey={openId}
+      onPress={onOpen}
+      header={header}
+      empty={empty}
+    />
+  );
+}

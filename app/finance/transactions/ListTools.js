@@ -1,0 +1,55 @@
+import { entriesCsv } from '@/domain/finance/csv';
+import { describeTally } from '@/domain/finance/totals';
+import { Button, IconButton, Row, Text } from '@/src/components';
+import { deviceLocale } from '@/src/device/locale';
+import { shareFile } from '@/src/device/share';
+import { useNameOf, useRates } from '@/src/hooks/finance';
+import { useOffice } from '@/src/hooks/layout';
+import { RecategoriseButton } from '../entry/EntryActions';
+
+const MOST_AT_ONCE = 500;
+
+function SelectionTools({ selection: { chosen, stop } }) {
+  const tooMany = chosen.length > MOST_AT_ONCE && `Select ${MOST_AT_ONCE} or fewer`;
+  return (
+    <Row grow>
+      <Text variant="strong" grow>
+        {chosen.length} selected
+      </Text>
+      <Button kind="quiet" label="Cancel" onPress={stop} />
+      <RecategoriseButton
+        kind="primary"
+        entries={chosen}
+        disabled={tooMany || chosen.length === 0}
+        onDone={stop}
+      />
+    </Row>
+  );
+}
+
+/** What the entries in view come to in each currency, and what can be done with them. */
+export function ListTools({ entries, total, selection, name }) {
+  const office = useOffice();
+  const rates = useRates();
+  const nameOf = useNameOf();
+  if (selection.active) return <SelectionTools selection={selection} />;
+
+  const exportCsv = () =>
+    shareFile({
+      name: `${name}.csv`,
+      mimeType: 'text/csv',
+      text: entriesCsv(entries, { rates, nameOf, locale: deviceLocale() }),
+    });
+  const ExportButton = office ? Button : IconButton;
+  return (
+    <Row grow gap="none">
+      <Text variant="figureSmall" grow>
+        {describeTally(total)}
+      </Text>
+      {!office && selection.allowed && (
+        <IconButton icon="checkbox-outline" label="Select entries" onPress={selection.start} />
+      )}
+      <ExportButton icon="download-outline" label="Export CSV" onPress={exportCsv} />
+    </Row>
+  );
+}

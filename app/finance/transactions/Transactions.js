@@ -1,0 +1,110 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { filterEntries, newestFirst } from '@/domain/finance/entries';
+import { settlementOf } from '@/domain/finance/totals';
+import { mayLogExpenses } from '@/domain/tables/finance';
+import { EmptyState, ListWithDetail, SearchBox } from '@/src/components';
+import { deviceLocale } from '@/src/device/locale';
+import { useToday } from '@/src/hooks/clock';
+import { useNameOf, useRates } from '@/src/hooks/finance';
+import { useOffice } from '@/src/hooks/layout';
+import { useParams } from '@/src/hooks/navigation';
+import { useMonths, useUser } from '@/src/hooks/records';
+import { EntryDetail } from '../entry/EntryDetail';
+import { MissingMonths } from '../period';
+import { EntryList } from './EntryList';
+import { EntryTable } from './EntryTable';
+import { Filters, NO_FILTERS, useFilters } from './Filters';
+import { ListTools } from './ListTools';
+import { ShownTotals } from './ShownTotals';
+import { useSelection } from './useSelection';
+
+function NothingShown({ period, onClear }) {
+  const mayLog = mayLogExpenses(useUser());
+  if (onClear) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="Nothing matches"
+        text="Try a longer period, or fewer filters."
+        action={{ label: 'Clear filters', kind: 'secondary', onPress: onClear }}
+      />
+    );
+  }
+  const text = mayLog
+    ? 'Use + to add an expense. It works with no connection.'
+    : 'Ask your captain for permission to log expenses.';
+  return <EmptyState icon="receipt-outline" title={`Nothing logged for ${period.label}`} text={text} />;
+}
+
+export function Transactions({ vessel, period, searching }) {
+  const office = useOffice();
+  const today = useToday();
+  const rates = useRates();
+  const nameOf = useNameOf();
+  const [{ entry: openId }, setParams] = useParams();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(office || searching ? typed.trim() : '');
+  const filters = useFilters(vessel);
+  const filtered = Boolean(query) || Object.values(filters).some(Boolean);
+
+  const { groups, missing } = useMonths('expenses', period.months, vessel?.id);
+  const all = useMemo(() => newestFirst(groups), [groups]);
+  const entries = useMemo(
+    () => filterEntries(all, { ...filters, query }, { today, nameOf, locale: deviceLocale() }),
+    [all, filters, query, today, nameOf],
+  );
+  const sums = useMemo(() => settlementOf(entries, rates, today), [entries, rates, today]);
+  const selection = useSelection(entries);
+
+  function clear() {
+    setTyped('');
+    setParams(NO_FILTERS);
+  }
+
+  const search = (
+    <SearchBox
+      label="Search entries"
+      placeholder="Supplier, note or amount"
+      value={typed}
+      onChange={setTyped}
+      autoFocus={!office}
+      style={office && { width: 250 }}
+    />
+  );
+  const Entries = office ? EntryTable : EntryList;
+  return (
+    <ListWithDetail detail={openId && <EntryDetail key={openId} id={openId} />}>
+      <Entries
+        entries={entries}
+        showVessel={!vessel}
+        selection={selection}
+        openId={openId}
+        onOpen={({ id }) => setParams({ entry: id })}
+        empty={
+          missing.length > 0 && !filtered ? null : (
+            <NothingShown period={period} onClear={filtered && clear} />
+          )
+        }
+        header={
+          <>
+            {!office && searching && search}
+            <ShownTotals sums={sums} period={period} vessel={vessel} filtered={filtered} />
+            <Filters vessel={vessel} period={period} onClear={filtered && clear} />
+            <MissingMonths months={missing} />
+            <Row gap="md">
+              {office && search}
+              {entries.length > 0 && (
+                <ListTools
+                  entries={entries}
+                  total={sums.total}
+                  selection={selection}
+                  name={`${vessel?.name ?? 'Fleet'} ${period.label}`}
+                />
+              )}
+            </Row>
+          </>
+        }
+      />
+    </ListWithDetail>
+  );
+}

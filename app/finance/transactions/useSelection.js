@@ -1,0 +1,23 @@
+import { useMemo, useState } from 'react';
+import { isCrew } from '@/domain/roles';
+import { useUser } from '@/src/hooks/records';
+
+/** Which of the entries in view are ticked. One that a filter hides is not acted on. */
+export function useSelection(entries) {
+  const [ids, setIds] = useState();
+  const chosen = useMemo(() => (ids ? entries.filter(({ id }) => ids.has(id)) : []), [entries, ids]);
+  return {
+    allowed: !isCrew(useUser()),
+    active: Boolean(ids),
+    chosen,
+    has: ({ id }) => Boolean(ids?.has(id)),
+    start: () => setIds(new Set()),
+    stop: () => setIds(undefined),
+    chooseAll: () => setIds(new Set(entries.map(({ id }) => id))),
+    toggle({ id }) {
+      const next = new Set(ids);
+      if (!next.delete(id)) next.add(id);
+      setIds(next.size > 0 ? next : undefined);
+    },
+  };
+}

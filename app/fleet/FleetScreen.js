@@ -1,0 +1,43 @@
+import { NoVessels } from '@/app/shell/NoVessels';
+import { monthOf } from '@/domain/dates';
+import { countOf } from '@/domain/describe';
+import { Grid, Page, PageBody } from '@/src/components';
+import { useToday } from '@/src/hooks/clock';
+import { useSpending } from '@/src/hooks/finance';
+import { useOpenLink } from '@/src/hooks/navigation';
+import { useVesselScope } from '@/src/hooks/vessels';
+import { VesselCard } from './VesselCard';
+
+export function FleetScreen() {
+  const { vessels, select } = useVesselScope();
+  const openLink = useOpenLink();
+  const { byVessel, missing } = useSpending([monthOf(useToday())]);
+  const underway = vessels.filter(({ status }) => status === 'underway').length;
+
+  function open({ id }) {
+    select(id);
+    openLink('/home');
+  }
+
+  return (
+    <Page
+      overline={`${countOf(vessels.length, 'vessel')}${underway ? ` · ${underway} underway` : ''}`}
+      title="Fleet"
+    >
+      <PageBody>
+        {vessels.length === 0 && <NoVessels />}
+        <Grid min={340}>
+          {vessels.map((vessel) => (
+            <VesselCard
+              key={vessel.id}
+              vessel={vessel}
+              spent={byVessel.get(vessel.id)}
+              spentKnown={missing.length === 0}
+              onPress={() => open(vessel)}
+            />
+          ))}
+        </Grid>
+      </PageBody>
+    </Page>
+  );
+}

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { monthOf } from '../dates.js';
+import { currencyIn, parseAmount, plainAmount } from '../money.js';
+import { date, optional } from '../tables/fields.js';
+import { expenses, fxRates } from '../tables/finance.js';
+import { lastOpenMonth } from './periods.js';
+import { parseRate } from './rates.js';
+
+/** Typed text to cents. Where the `currency` is already settled, text that names another is refused. */
+const typedAmount = (locale, currency) =>
+  z.string().transform((text, context) => {
+    const { cents, error } = parseAmount(text, locale);
+    const foreign = currency && (currencyIn(text) ?? currency) !== currency;
+    if (error || foreign)
+      context.addIssue({ code: 'custom', message: error ?? `Enter the amount in ${currency}` });
+    return cents;
+  });
+
+const FIELDS_OF_KIND = {
+  expense: ['supplier', 'ownPocket'],
+  invoice: ['supplier', 'dueDate', 'paid'],
+  wage: ['crewUserId', 'dueDate', 'paid'],
+  fee: ['supplier', 'dueDate', 'paid'],
+  refund: ['supplier'],
+};
+const BLANKS = { supplier: '', crewUserId: '', dueDate: '', paid: '', ownPocket: false };
+
+export const kindHas = (kind, field) => FIELDS_OF_KIND[kind].includes(field);
+
+/** An entry, or part of one, as its form holds it. */
+export function entryFormValues({ id, cents, ...entry }) {
+  const known = Object.entries(entry).filter(
+    ([field, value]) => field in expenses.schema.shape && value !== undefined,
+  );
+  const blank = { ...BLANKS, vesselId: '', categoryId: '', note: '', receiptPath: '' };
+  return { ...blank, ...Object.fromEntries(known), id, cents: cents ? plainAmount(cents) : '' };
+}
+
+// What was typed under another type stays in the form, in case the user turns back, but is not saved.
+const forItsKind = (values) => ({
+  ...values,
+  ...Object.fromEntries(
+    Object.keys(BLANKS).map((field) => [field, (kindHas(values.kind, field) && values[field]) || null]),
+  ),
+});
+
+/** Gives an entry's fields, its `id`, and `paid`: what has been paid on it already. */
+export const entryForm = ({ locale, today }) =>
+  z.preprocess(
+    forItsKind,
+    expenses.schema
+      .omit({ createdBy: true })
+      .extend({
+        id: z.string(),
+        cents: typedAmount(locale),
+        paid: optional(typedAmount(locale)),
+        date: date().refine((day) => monthOf(day) <= lastOpenMonth(today), 'That is later than next month'),
+      })
+      .refine(({ kind, crewUserId }) => kind !== 'wage' || crewUserId, {
+        path: ['crewUserId'],
+        error: 'Choose a crew member',
+      })
+      .refine((entry) => !(entry.dueDate < entry.date), {
+        path: ['dueDate'],
+        error: 'That is before the entry’s date',
+      }),
+  );
+
+export const paymentForm = ({ locale, currency }) =>
+  z.object({ cents: typedAmount(locale, currency), date: date() });
+
+export const budgetForm = ({ locale, currency }) =>
+  z.object({ cents: typedAmount(locale, currency), months: z.int() });
+
+export const rateForm = z.object({
+  toBase: z
+    .string()
+    .transform(parseRate)
+    .pipe(z.number('Enter the rate in figures, like 0.92'))
+    .pipe(fxRates.schema.shape.toBase),
+});

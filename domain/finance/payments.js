@@ -1,0 +1,33 @@
+export const PAYMENT_STATES = { unpaid: 'Unpaid', part_paid: 'Part paid', paid: 'Paid' };
+
+/** A quick expense was paid at the till, unless from the person's own pocket. A refund leaves nothing to pay. */
+export const isPaidOnEntry = ({ kind, ownPocket }) => kind === 'refund' || (kind === 'expense' && !ownPocket);
+
+/** Oldest first, voided ones included. */
+export const paymentsOf = ({ payments = {} }) =>
+  Object.entries(payments)
+    .map(([id, payment]) => ({ ...payment, id }))
+    .sort((a, b) => `${a.date}${a.id}`.localeCompare(`${b.date}${b.id}`));
+
+export function paidAmount(entry) {
+  let cents = isPaidOnEntry(entry) ? entry.cents : 0;
+  for (const id in entry.payments) if (!entry.payments[id].voidedBy) cents += entry.payments[id].cents;
+  return cents;
+}
+
+export const owedAmount = (entry) => Math.max(0, entry.cents - paidAmount(entry));
+export const overpaidAmount = (entry) => Math.max(0, paidAmount(entry) - entry.cents);
+
+export function paymentState(entry) {
+  const paid = paidAmount(entry);
+  if (paid >= entry.cents) return 'paid';
+  return paid > 0 ? 'part_paid' : 'unpaid';
+}
+
+export const isOverdue = (entry, today) => entry.dueDate < today && owedAmount(entry) > 0;
+
+/** The one word that matters most about an entry's payment. */
+export function standingOf(entry, today) {
+  if (isOverdue(entry, today)) return 'Overdue';
+  return overpaidAmount(entry) > 0 ? 'Overpaid' : PAYMENT_STATES[paymentState(entry)];
+}

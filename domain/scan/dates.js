@@ -1,0 +1,89 @@
+import { addDays } from '../dates.js';
+import { fold } from '../search.js';
+
+// English, French, Italian, Spanish, German and Dutch, without accents.
+const MONTHS = [
+  'january janvier gennaio enero januar januari',
+  'february fevrier febbraio febrero februar februari',
+  'march mars marzo marz maerz mrz maart mrt',
+  'april avril aprile abril',
+  'may mai maggio mayo mei',
+  'june juin giugno junio juni',
+  'july juillet luglio julio juli',
+  'august aout agosto augustus',
+  'september septembre settembre septiembre',
+  'october octobre ottobre octubre oktober',
+  'november novembre noviembre',
+  'december decembre dicembre diciembre dezember',
+].map((names) => names.split(' '));
+
+const monthNamed = (word) => MONTHS.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
+
+const YEAR = String.raw`((?:19|20)\d\d|\d\d(?![:.,]\d))(?!\d)`;
+const IN_FIGURES = new RegExp(
+  String.raw`(?<![\d/]|\d[.-])(\d\d?) ?([./-]) ?(\d\d?) ?\2 ?${YEAR}(?![/-]\d\d(?![:./\d]))`,
+  'g',
+);
+
+// Each spelling, with how its match gives [year, month, day].
+const SPELLINGS = [
+  [
+    /(?<![\d/])((?:19|20)\d\d)([./-])(\d\d?)\2(\d\d?)(?![\d/])/g,
+    ([, year, , month, day]) => [year, month, day],
+  ],
+  [
+    IN_FIGURES,
+    ([, a, mark, b, year], monthFirst) =>
+      mark !== '.' && (b > 12 || (monthFirst && a <= 12)) ? [year, a, b] : [year, b, a],
+  ],
+  [
+    new RegExp(
+      String.raw`(?<!\d)(\d\d?)(?:st|nd|rd|th|er|[°º])?[ ./-]*(?:de |(?:day )?of )?([a-z]{3,10})(?: ?/ ?[a-z]{3,10})?[ .,'/-]*(?:del? )?${YEAR}`,
+      'g',
+    ),
+    ([, day, name, year]) => [year, monthNamed(name), day],
+  ],
+  [
+    /\b([a-z]{3,10})[ .-]*(\d\d?)(?:st|nd|rd|th)?[ .,'-]+((?:19|20)\d\d|(?<=')\d\d)(?!\d)/g,
+    ([, name, day, year]) => [year, monthNamed(name), day],
+  ],
+];
+
+function toDate([year, month, day]) {
+  const century = { 2: year < 70 ? '20' : '19', 4: '' }[year.length];
+  const date = `${century}${year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return addDays(date, 0) === date ? date : undefined;
+}
+
+/** A date such as 8/31/2026 shows which way round the document writes them all. */
+function showsMonthFirst(text) {
+  const telling = [...text.matchAll(IN_FIGURES)].find(
+    ([, a, mark, b]) => mark !== '.' && a > 12 !== b > 12 && Math.max(a, b) <= 31,
+  );
+  return telling && telling[3] > 12;
+}
+
+/**
+ * Every date in a text, in reading order, as `{ date, line, before }`: the index of its line, and the words
+ * that lead up to it there, in lower case without accents. `monthFirst` settles 04/05/2026 if the text does not.
+ */
+export function findDates(text, { monthFirst = false } = {}) {
+  const plain = fold(text);
+  const order = showsMonthFirst(plain) ?? monthFirst;
+  return plain.split('\n').flatMap((words, line) =>
+    SPELLINGS.flatMap(([pattern, read]) =>
+      [...words.matchAll(pattern)].map((match) => ({
+        date: toDate(read(match, order)),
+        start: match.index,
+        end: match.index + match[0].length,
+      })),
+    )
+      .filter(({ date }) => date)
+      .sort((a, b) => a.start - b.start)
+      .map(({ date, start }, index, found) => ({
+        date,
+        line,
+        before: words.slice(found[index - 1]?.end ?? 0, start),
+      })),
+  );
+}

@@ -1,0 +1,84 @@
+import { useCallback, useMemo } from 'react';
+import { againstBudget } from '@/domain/finance/budgets';
+import { rateBook } from '@/domain/finance/rates';
+import { spendingOf } from '@/domain/finance/totals';
+import { countedCopy } from '@/domain/records';
+import { financeActions } from '@/src/services/finance';
+import { useActions } from './actions';
+import { useMonths, useOrganisation, useRecords, useRecordsById } from './records';
+import { useFromRuntime } from './session';
+
+export const useFinanceActions = () => useActions(financeActions);
+
+// Totals are remembered for each rate book, so every screen has to be given the same one.
+const books = new WeakMap();
+
+function sharedBook(fxRates, base) {
+  if (books.get(fxRates)?.base !== base)
+    books.set(fxRates, rateBook(fxRates.map(countedCopy).filter(Boolean), base));
+  return books.get(fxRates);
+}
+
+export const useRates = () => sharedBook(useRecords('fxRates'), useOrganisation().baseCurrency);
+
+/** `{ total, byVessel, byCategory, byMonth }`, and the months that are still `missing` from the device. */
+export function useSpending(months, vesselId) {
+  const { groups, missing } = useMonths('expenses', months, vesselId);
+  const rates = useRates();
+  return useMemo(() => ({ ...spendingOf(groups, rates), missing }), [groups, rates, missing]);
+}
+
+/** The budgets that apply under the present base currency. */
+export function useBudgets(months, vesselId) {
+  const budgets = useRecords('budgets');
+  const { base } = useRates();
+  const [first, last] = [months[0], months.at(-1)];
+  return useMemo(() => {
+    const applies = (budget) =>
+      budget.month >= first &&
+      budget.month <= last &&
+      budget.baseCurrency === base &&
+      (!vesselId || budget.vesselId === vesselId);
+    return budgets.filter(applies).map(countedCopy).filter(Boolean);
+  }, [budgets, base, first, last, vesselId]);
+}
+
+export function useAgainstBudget(months, vesselId) {
+  const { groups } = useMonths('expenses', months, vesselId);
+  const budgets = useBudgets(months, vesselId);
+  const rates = useRates();
+  return useMemo(() => againstBudget(budgets, groups, rates), [budgets, groups, rates]);
+}
+
+/** Every deleted entry on the device, whatever its month, the last deleted first. */
+export function useDeletedEntries() {
+  const groups = useFromRuntime((runtime) => runtime.groups('expenses'));
+  return useMemo(
+    () =>
+      groups
+        .flatMap(({ records }) => records.filter((entry) => entry.deletedAt))
+        .sort((a, b) => b.deletedAt - a.deletedAt),
+    [groups],
+  );
+}
+
+/** `nameOf(table, id)` for vessels, categories and users. */
+export function useNameOf() {
+  const vessels = useRecordsById('vessels');
+  const categories = useRecordsById('categories');
+  const users = useRecordsById('users');
+  const assignments = useRecords('assignments');
+  // A captain cannot read the User of a manager, or of someone who has left.
+  const formerCrew = useMemo(
+    () => new Map(assignments.map((post) => [post.userId, post.personName])),
+    [assignments],
+  );
+  return useCallback(
+    (table, id) => {
+      if (table === 'vessels') return vessels.get(id)?.name ?? 'A former vessel';
+      if (table === 'categories') return categories.get(id)?.name ?? 'No category';
+      return users.get(id)?.displayName ?? formerCrew.get(id) ?? 'The office';
+    },
+    [vessels, categories, users, formerCrew],
+  );
+}
