@@ -1,1 +1,2 @@
+export { exportRecap } from './exportRecap.js';
 export { recordHistory } from './recordHistory.js';

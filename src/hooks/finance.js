@@ -1,11 +1,12 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { againstBudget } from '@/domain/finance/budgets';
+import { namesFrom } from '@/domain/finance/names';
 import { rateBook } from '@/domain/finance/rates';
 import { spendingOf } from '@/domain/finance/totals';
 import { countedCopy } from '@/domain/records';
 import { financeActions } from '@/src/services/finance';
 import { useActions } from './actions';
-import { useMonths, useOrganisation, useRecords, useRecordsById } from './records';
+import { useMonths, useOrganisation, useRecords } from './records';
 import { useFromRuntime } from './session';
 
 export const useFinanceActions = () => useActions(financeActions);
@@ -64,21 +65,12 @@ export function useDeletedEntries() {
 
 /** `nameOf(table, id)` for vessels, categories and users. */
 export function useNameOf() {
-  const vessels = useRecordsById('vessels');
-  const categories = useRecordsById('categories');
-  const users = useRecordsById('users');
+  const vessels = useRecords('vessels');
+  const categories = useRecords('categories');
+  const users = useRecords('users');
   const assignments = useRecords('assignments');
-  // A captain cannot read the User of a manager, or of someone who has left.
-  const formerCrew = useMemo(
-    () => new Map(assignments.map((post) => [post.userId, post.personName])),
-    [assignments],
-  );
-  return useCallback(
-    (table, id) => {
-      if (table === 'vessels') return vessels.get(id)?.name ?? 'A former vessel';
-      if (table === 'categories') return categories.get(id)?.name ?? 'No category';
-      return users.get(id)?.displayName ?? formerCrew.get(id) ?? 'The office';
-    },
-    [vessels, categories, users, formerCrew],
+  return useMemo(
+    () => namesFrom({ vessels, categories, users, assignments }),
+    [vessels, categories, users, assignments],
   );
 }

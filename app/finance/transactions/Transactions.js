@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { filterEntries, newestFirst } from '@/domain/finance/entries';
 import { settlementOf } from '@/domain/finance/totals';
 import { mayLogExpenses } from '@/domain/tables/finance';
-import { EmptyState, ListWithDetail, SearchBox } from '@/src/components';
+import { EmptyState, ListWithDetail, Row, SearchBox } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
 import { useNameOf, useRates } from '@/src/hooks/finance';

@@ -1,0 +1,165 @@
+import Papa from 'papaparse';
+import { describe, expect, it } from 'vitest';
+import { entriesCsv } from './csv.js';
+import { filterEntries, likelyDuplicate, mostUsed, newestFirst } from './entries.js';
+import { entryForm, entryFormValues, paymentForm, rateForm } from './forms.js';
+import { historyOf } from './history.js';
+import { paymentState, standingOf } from './payments.js';
+import { rateBook } from './rates.js';
+
+const today = '2026-03-20';
+const nameOf = (table, id) => ({ halcyon: 'Halcyon', fuel: 'Fuel', deck: 'Deck', lukasz: 'Łukasz' })[id];
+const entry = (id, fields) => ({
+  id,
+  vesselId: 'halcyon',
+  kind: 'expense',
+  categoryId: 'fuel',
+  cents: 25_000,
+  currency: 'EUR',
+  date: '2026-03-02',
+  ...fields,
+});
+const paid = (...amounts) => Object.fromEntries(amounts.map((cents, index) => [index, { cents }]));
+
+describe('payment', () => {
+  const invoice = (fields) => entry('a', { kind: 'invoice', cents: 100_000, ...fields });
+  it.each([
+    [invoice(), 'unpaid', 'Unpaid'],
+    [invoice({ payments: paid(40_000), dueDate: today }), 'part_paid', 'Part paid'],
+    [invoice({ payments: paid(40_000), dueDate: '2026-03-19' }), 'part_paid', 'Overdue'],
+    [invoice({ payments: paid(40_000, 60_000), dueDate: '2026-03-19' }), 'paid', 'Paid'],
+    [invoice({ payments: paid(100_001) }), 'paid', 'Overpaid'],
+    [invoice({ payments: { a: { cents: 100_000, voidedBy: 'x' } } }), 'unpaid', 'Unpaid'],
+    [entry('a'), 'paid', 'Paid'],
+    [entry('a', { ownPocket: true }), 'unpaid', 'Unpaid'],
+  ])('follows from what was paid and when it was due (%#)', (record, state, standing) => {
+    expect([paymentState(record), standingOf(record, today)]).toEqual([state, standing]);
+  });
+});
+
+describe('the list', () => {
+  const entries = [
+    entry('cafe', { supplier: 'Café du Port', cents: 165_984, receiptPath: 'x' }),
+    entry('wage', { kind: 'wage', crewUserId: 'lukasz', currency: 'GBP', dueDate: '2026-03-05' }),
+    entry('wax', { note: 'Polish (and wax)', categoryId: 'deck', ownPocket: true, cents: 8640 }),
+  ];
+
+  it.each([
+    [{ query: 'port cafe' }, 'cafe'],
+    [{ query: '1 659,84' }, 'cafe'],
+    [{ query: '€1,659.84' }, 'cafe'],
+    [{ query: '86' }, 'wax'],
+    [{ query: '(and' }, 'wax'],
+    [{ query: 'lukasz' }, 'wage'],
+    [{ receipt: 'none' }, 'wage wax'],
+    [{ payment: 'overdue' }, 'wage'],
+    [{ payment: 'reimburse' }, 'wax'],
+    [{ payment: 'paid' }, 'cafe'],
+    [{ category: 'fuel', currency: 'GBP', kind: 'wage', vessel: 'halcyon' }, 'wage'],
+  ])('is narrowed by %o', (filters, ids) => {
+    expect(
+      filterEntries(entries, filters, { today, nameOf, locale: 'en-GB' })
+        .map(({ id }) => id)
+        .join(' '),
+    ).toBe(ids);
+  });
+
+  it('runs from the latest date, and within a day from the last saved', () => {
+    const records = [
+      entry('c', { updatedAt: 1 }),
+      entry('a', { date: today }),
+      entry('b', { updatedAt: 2 }),
+      entry('x', { deletedAt: 1 }),
+    ];
+    expect(newestFirst([{ records }]).map(({ id }) => id)).toEqual(['a', 'b', 'c']);
+  });
+
+  it('ranks categories by use', () => {
+    expect(mostUsed([...entries].reverse(), 'categoryId')).toEqual(['fuel', 'deck']);
+  });
+
+  it('finds a likely duplicate, but not the entry itself or its refund', () => {
+    expect(likelyDuplicate([entry('a')], entry('b')).id).toBe('a');
+    for (const other of [
+      entry('a'),
+      entry('b', { kind: 'refund' }),
+      entry('b', { currency: 'USD' }),
+      entry('b', { date: today }),
+    ]) {
+      expect(likelyDuplicate([entry('a')], other)).toBeUndefined();
+    }
+  });
+});
+
+describe('the CSV', () => {
+  const rates = rateBook([{ month: '2026-03', currency: 'USD', baseCurrency: 'EUR', toBase: 0.92 }], 'EUR');
+  const entries = [
+    entry('a', { kind: 'refund', currency: 'USD', note: '=1+1\nand more', supplier: 'Say "hi", Łukasz' }),
+    entry('b', { currency: 'GBP', note: '-2+3' }),
+  ];
+
+  it('has amount, rate and converted amount, and keeps a formula as text', () => {
+    const csv = entriesCsv(entries, { rates, nameOf, locale: 'en-GB' });
+    expect(csv[0]).toBe('\uFEFF');
+    expect(Papa.parse(csv, { header: true }).data).toMatchObject([
+      {
+        Amount: '-250.00',
+        'Rate to EUR': '0.92',
+        'Amount in EUR': '-230.00',
+        Note: "'=1+1\nand more",
+        'Supplier or crew member': 'Say "hi", Łukasz',
+      },
+      { 'Rate to EUR': 'rate missing', 'Amount in EUR': '', Note: "'-2+3" },
+    ]);
+  });
+
+  it('uses semicolons and decimal commas where Excel expects them', () => {
+    expect(entriesCsv(entries, { rates, nameOf, locale: 'fr-FR' })).toContain(';USD;-250,00;0,92;-230,00;');
+  });
+});
+
+describe('the forms', () => {
+  const read = (fields) =>
+    entryForm({ locale: 'en-GB', today }).safeParse({ ...entryFormValues(entry('a')), ...fields });
+
+  it.each([
+    [{ cents: '10,000,000.01' }, 'cents'],
+    [{ kind: 'wage' }, 'crewUserId'],
+    [{ kind: 'invoice', dueDate: '2026-03-01' }, 'dueDate'],
+    [{ date: '2062-03-01' }, 'date'],
+  ])('refuse %o at its field', (fields, field) => {
+    expect(read(fields).error.issues.map(({ path }) => path.join())).toEqual([field]);
+  });
+
+  it('clear what belongs to another type', () => {
+    const { data } = read({ cents: '10,000,000.00', dueDate: today, paid: '5', crewUserId: 'lukasz' });
+    expect(data).toMatchObject({ cents: 1e9, dueDate: undefined, paid: undefined, crewUserId: undefined });
+  });
+
+  it('refuse a payment typed in another currency', () => {
+    expect(
+      paymentForm({ currency: 'GBP' }).safeParse({ cents: '€400', date: today }).error.issues[0].message,
+    ).toBe('Enter the amount in GBP');
+  });
+
+  it('read a rate with either decimal mark, to six decimals', () => {
+    const rates = ['1,185', '.92', '0.1234567', '0', 'one'].map(
+      (toBase) => rateForm.safeParse({ toBase }).data?.toBase,
+    );
+    expect(rates).toEqual([1.185, 0.92, undefined, undefined, undefined]);
+  });
+});
+
+it('tells an entry’s history in the currency of its time', () => {
+  const lines = [
+    { expenseId: 'a', at: 1, changes: [{ field: 'cents', from: 100, to: 200 }] },
+    { expenseId: 'a', at: 2, changes: [{ field: 'currency', from: 'GBP', to: 'EUR' }] },
+    { expenseId: 'a', at: 3, changes: [{ field: 'payment', from: 200 }] },
+    { expenseId: 'b', at: 4, changes: [{ field: 'deletedAt', to: 4 }] },
+  ];
+  expect(historyOf(entry('a'), lines, nameOf).flatMap((line) => line.sentences)).toEqual([
+    'Voided a payment of €2.00',
+    'Currency: GBP → EUR',
+    'Amount: £1.00 → £2.00',
+  ]);
+});

@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { findDates } from './dates.js';
+import { readInvoice } from './invoice.js';
+import { joinRows } from './rows.js';
+
+const read = (text) => readInvoice(text.replaceAll(' | ', '\n'));
+
+describe('readInvoice', () => {
+  it.each([
+    [
+      'INVOICE | Quay Pumps Ltd | Bill to: | Blue Hull Ltd | Due date 03/05/2026 | Invoice date 03/04/2026 | Subtotal £1,383.20 | VAT 20% £276.64 | Total £1,659.84',
+      'Quay Pumps Ltd',
+      'GBP',
+    ],
+    [
+      'Keel Supply Inc. | Miami, FL 33101 | 04/03/26 14:20 | Tax $93.95 | TOTAL $1,659.84 | Cash $1,700.00 | Change $40.16',
+      'Keel Supply Inc.',
+      'USD',
+    ],
+    [
+      'Voilerie du Quai SARL | Facture du 3 avril 2026 | Total HT 1 383,20 € | Total TVA 276,64 € | Total TTC 1 659,84 €',
+      'Voilerie du Quai SARL',
+      'EUR',
+    ],
+    [
+      'Cantiere Azzurro S.r.l. | Fattura n. 12 del 3 aprile 2026 | Totale imponibile 1.360,52 | IVA 22% 299,32 | Totale da pagare € 1.659,84',
+      'Cantiere Azzurro S.r.l.',
+      'EUR',
+    ],
+    [
+      'Náutica del Muelle, S.L. | Fecha: 3 de abril de 2026 | Base imponible 1.371,77 | Importe total 1.659,84 EUR',
+      'Náutica del Muelle, S.L.',
+      'EUR',
+    ],
+    [
+      'Hafenwerft GmbH | Lieferdatum 01.04.2026 | Rechnungsdatum 03.04.2026 | Summe netto 1.394,82 | Gesamtbetrag | 1.659,84 €',
+      'Hafenwerft GmbH',
+      'EUR',
+    ],
+    [
+      'Scheepswerf Noord B.V. | Factuurdatum 3-4-2026 | Subtotaal € 1.371,77 | BTW 21% € 288,07 | Te betalen € 1.659,84',
+      'Scheepswerf Noord B.V.',
+      'EUR',
+    ],
+  ])('reads %s', (text, supplier, currency) => {
+    expect(read(text)).toEqual({ supplier, currency, date: '2026-04-03', cents: 165_984 });
+  });
+
+  it('names no currency for a bill in one that the app does not keep', () => {
+    expect(read('Total CHF 120.00 | MwSt 8.99')).toEqual({ cents: 12_000 });
+  });
+
+  it('finds nothing in nothing, and survives any text', () => {
+    expect(readInvoice('')).toEqual({});
+    expect(read('~~ ,. | i l ! | 3 8')).toEqual({});
+    fc.assert(
+      fc.property(fc.string({ unit: 'binary' }), (text) => Object.values(readInvoice(text)).every(Boolean)),
+    );
+  });
+});
+
+describe('findDates', () => {
+  it.each([
+    '2026-08-01',
+    '1er août 2026',
+    '1. August 2026',
+    '01-AUG-26',
+    "1 Aug'26",
+    'Aug 1st, 2026',
+    '01 AUG/AOÛT 2026',
+    '1 de agosto de 2026',
+    '1. 8. 2026',
+  ])('reads %s', (text) => {
+    expect(findDates(`Issued: ${text}`)).toEqual([{ date: '2026-08-01', line: 0, before: 'issued: ' }]);
+  });
+
+  it('skips telephone numbers and days that do not exist', () => {
+    expect(findDates('Tel 04.12.10.22.33\n31/02/2026')).toEqual([]);
+  });
+
+  it('reads every date the way round that one of them shows', () => {
+    expect(findDates('03/04/2026 to 03/28/2026').map(({ date }) => date)).toEqual([
+      '2026-03-04',
+      '2026-03-28',
+    ]);
+  });
+});
+
+it.each([0, 0.08])('joins the two ends of each row at a tilt of %d', (tilt) => {
+  function line(text, left, row) {
+    const top = row * 30 + left * tilt;
+    return {
+      text,
+      frame: { left, top, width: 100, height: 20 + 100 * tilt },
+      cornerPoints: [
+        { x: left, y: top },
+        { x: left + 100, y: top + 100 * tilt },
+      ],
+    };
+  }
+  expect(
+    joinRows([line('12.00', 500, 1), line('VAT', 0, 0), line('Total', 0, 1), line('2.00', 500, 0)]),
+  ).toBe('VAT 2.00\nTotal 12.00');
+});

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { formatMonth } from '../../domain/dates.js';
+import { namesFrom } from '../../domain/finance/names.js';
+import { rateBook } from '../../domain/finance/rates.js';
+import { recapOf } from '../../domain/finance/recap.js';
+import { NOT_YOUR_VESSEL } from '../../domain/refusal.js';
+import { isCrew } from '../../domain/roles.js';
+import { date, id, month, optional } from '../../domain/tables/fields.js';
+import { TABLES } from '../../domain/tables/index.js';
+import { onVessel } from '../../domain/tables/scopes.js';
+import { denyIf, memberCall } from '../shared/callable.js';
+import { recordsOf } from '../shared/store.js';
+
+// `today` is the caller's, so that what is overdue on their screen is overdue on paper.
+const input = z.object({ month: month(), today: date(), vesselId: optional(id()) });
+
+/** Reads a table with the queries that the user's own device makes, narrowed by `filters`. */
+function readerFor(user) {
+  const { get, list } = recordsOf(user.orgId);
+  return async (table, filters = [], scopes = TABLES[table].reads(user)) => {
+    const found = await Promise.all(
+      scopes.map((scope) => (scope.id ? get(table, scope.id) : list(table, [...scope.where, ...filters]))),
+    );
+    return found.flat().filter((record) => record && !record.deletedAt);
+  };
+}
+
+/** The month's recap, for one vessel or all that the caller runs, as `{ name, base64 }`. */
+export const exportRecap = memberCall(
+  { input, memory: '1GiB', concurrency: 2, timeoutSeconds: 120 },
+  async ({ month, today, vesselId }, { user }) => {
+    denyIf(isCrew(user) && 'Only a captain or manager can export a recap.');
+    const read = readerFor(user);
+    const reached = await read('vessels');
+    const vessels = reached.filter((vessel) => !vesselId || vessel.id === vesselId);
+    denyIf(vessels.length === 0 && NOT_YOUR_VESSEL);
+
+    const inMonth = [
+      ['date', '>=', `${month}-01`],
+      ['date', '<=', `${month}-31`],
+    ];
+    const [{ recapPdf }, [organisation], entries, fxRates, categories, users, assignments] =
+      await Promise.all([
+        import('./recapPdf.js'),
+        read('organisations'),
+        read('expenses', inMonth, vesselId && [{ where: [onVessel(vesselId)] }]),
+        read('fxRates', [['month', '==', month]]),
+        read('categories'),
+        read('users'),
+        read('assignments'),
+      ]);
+
+    const rates = rateBook(fxRates, organisation.baseCurrency);
+    const title = `${vessels.length === 1 ? vessels[0].name : organisation.name} recap, ${formatMonth(month)}`;
+    const nameOf = namesFrom({ vessels, categories, users, assignments });
+    const pdf = await recapPdf(recapOf(entries, { month, rates, today }), {
+      title,
+      vessels,
+      rates,
+      today,
+      nameOf,
+    });
+    return { name: `${title}.pdf`, base64: pdf.toString('base64') };
+  },
+);

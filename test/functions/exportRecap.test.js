@@ -1,0 +1,80 @@
+import { beforeAll, expect, it } from 'vitest';
+import { createFleet } from '../support/fleet.js';
+import { call } from '../support/calls.js';
+import { pagesOf } from '../support/pdfText.js';
+
+let fleet;
+
+async function recap(caller, request) {
+  const { base64 } = await call(caller, 'exportRecap', { month: '2026-03', today: '2026-04-02', ...request });
+  return pagesOf(Buffer.from(base64, 'base64'));
+}
+
+beforeAll(async () => {
+  fleet = await createFleet();
+  const entry = (fields) => fleet.expense({ date: '2026-03-01', ...fields });
+  const payments = { first: { cents: 40_000, date: '2026-03-05' } };
+  await fleet.putAll(
+    'fxRates',
+    ['2026-03', '2026-05'].map((month) => ({ month, currency: 'GBP', baseCurrency: 'EUR', toBase: 1.185 })),
+  );
+  await fleet.putAll('expenses', [
+    entry({
+      kind: 'invoice',
+      supplier: 'Łukasz & Сын',
+      note: '<b>',
+      cents: 100_000,
+      currency: 'GBP',
+      dueDate: '2026-03-31',
+      payments,
+    }),
+    entry({ kind: 'wage', crewUserId: fleet.crew.id, cents: 300_000, date: '2026-03-31' }),
+    entry({ kind: 'refund', cents: 5_000 }),
+    entry({ cents: 12_345, currency: 'USD' }),
+    entry({ note: 'Deleted', deletedAt: 1 }),
+    entry({ note: 'Next month', date: '2026-04-01' }),
+    entry({ note: 'Another vessel', vesselId: fleet.seaLark.id }),
+  ]);
+});
+
+it('prints the month’s totals and rates, and text as it was typed', async () => {
+  const [page] = await recap(fleet.manager, { vesselId: fleet.halcyon.id });
+  expect(page).toContain('Halcyon recap, March 2026');
+  expect(page).toContain('Invoices (1) GBP 400.00 600.00 1,000.00 In EUR 474.00 711.00 1,185.00');
+  expect(page).toContain('In EUR, rate missing 424.00 3,711.00 4,135.00');
+  expect(page).toContain('Rates used: USD rate missing for March 2026 · 1 GBP = 1.185 EUR');
+  expect(page).toContain('Łukasz & Сын · <b> · Fuel Overdue £600.00 £1,000.00 1,185.00');
+  expect(page).toContain('Anna Bow');
+  expect(page).not.toMatch(/Deleted|Next month|Another vessel/);
+});
+
+it('keeps to the caller’s vessels', async () => {
+  expect((await recap(fleet.manager)).join()).toContain('Another vessel');
+  expect((await recap(fleet.captain)).join()).not.toMatch(/Another vessel|Sea Lark/);
+  const refused = { status: 'PERMISSION_DENIED' };
+  await expect(recap(fleet.captain, { vesselId: fleet.seaLark.id })).rejects.toMatchObject(refused);
+  await expect(recap(fleet.crew)).rejects.toMatchObject(refused);
+  const { manager: stranger } = await createFleet({ empty: true });
+  await expect(recap(stranger, { vesselId: fleet.halcyon.id })).rejects.toMatchObject(refused);
+});
+
+it('adds 2,000 lines to the cent, with the table’s head and a number on every page', async () => {
+  const invoice = (_, index) =>
+    fleet.expense({
+      kind: 'invoice',
+      supplier: `Yard ${index}`,
+      date: '2026-05-09',
+      cents: 100,
+      currency: 'GBP',
+    });
+  await fleet.putAll('expenses', Array.from({ length: 2000 }, invoice));
+  const pages = await recap(fleet.manager, { month: '2026-05' });
+
+  // Each £1.00 is €1.185, which rounds up: converting the sum instead would give 2,370.00.
+  expect(pages[0]).toContain('Whole month (2000) GBP 0.00 2,000.00 2,000.00 In EUR 0.00 2,380.00 2,380.00');
+  expect(new Set(pages.join().match(/Yard \d+/g)).size).toBe(2000);
+  for (const [index, page] of pages.entries()) {
+    expect(page).toContain('Invoices Date Details Payment Unpaid Amount In EUR');
+    expect(page).toContain(`Page ${index + 1} of ${pages.length}`);
+  }
+});
