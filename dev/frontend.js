@@ -10,6 +10,8 @@ import { serveWeb } from './serveWeb.js';
 
 /** A web build with its service worker, so that a reload works offline as it does in production. */
 export async function startBuiltApp({ outputDir = 'dist', port = PORTS.app } = {}) {
+  // Metro caches this value, so a handset's setting must not reach a build for this machine.
+  process.env.EXPO_PUBLIC_DEV_HOST = LOOPBACK;
   return serveWeb(await exportWeb({ project: 'dev', outputDir }), port);
 }
 

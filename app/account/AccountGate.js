@@ -28,7 +28,7 @@ export function AccountGate({ children }) {
     return (
       <FrontPage
         title="Accept an invitation"
-        intro={`This invitation is for ${invitation.username}. To accept it, ${displayName} has to sign out of this device first.`}
+        intro={`This invitation is for the username “${invitation.username}”. To accept it, ${displayName} has to sign out of this device first.`}
       >
         <SignOutButton kind="primary" label="Sign out and continue" />
         <Button label="Stay signed in" onPress={dismiss} />

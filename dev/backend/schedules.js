@@ -7,9 +7,13 @@ export async function runSchedule(name) {
   if (!response.ok) throw new Error(`The scheduled function ${name} answered ${response.status}.`);
 }
 
-export async function runAllSchedules() {
+export async function listFunctions() {
   const { backends } = await (await fetch(`${addressOf('functions')}/backends`)).json();
-  for (const trigger of backends.flatMap((backend) => backend.functionTriggers)) {
+  return backends.flatMap((backend) => backend.functionTriggers);
+}
+
+export async function runAllSchedules() {
+  for (const trigger of await listFunctions()) {
     if (trigger.schedule) await runSchedule(trigger.name);
   }
 }

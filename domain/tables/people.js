@@ -132,7 +132,8 @@ export const assignments = {
   async check({ user, before, after, now, get }) {
     const person = await get('users', after.userId);
     // Crew who are yet to join are that captain's too, though only the server can see their User.
-    if (before?.startDate > utcDate(now) && (!person || isCrew(person))) return undefined;
+    const ashore = !person || (isCrew(person) && person.vesselIds.length === 0);
+    if (ashore && before?.startDate > utcDate(now)) return undefined;
     if (!person) return NOT_AVAILABLE;
     return !managesPerson(user, person) && OWN_CREW_ONLY;
   },

@@ -4,15 +4,18 @@ import { memberCall } from '../shared/callable.js';
 import { transact } from '../shared/store.js';
 import { logAccess } from './logAccess.js';
 import { managedPerson } from './members.js';
+import { unlinkWorkAccount } from './workAccounts.js';
 import { writeSignIn } from './writeSignIn.js';
 
+/** This is also how an account is taken back, so it closes the way in by a work account too. */
 export const setTemporaryPassword = memberCall(
   { input: temporaryPassword },
   async ({ userId, password }, { user, now }) => {
     const person = await managedPerson(user, userId);
     refuseIf(person.id === user.id && 'Change your own password under Account.');
     await writeSignIn(person, password);
-    await transact(user.orgId, async ({ write }) => {
+    await transact(user.orgId, async ({ write, transaction }) => {
+      await unlinkWorkAccount(transaction, person.id);
       write('users', person.id, { mustChangePassword: true });
       logAccess(write, { user, person, now }, { what: 'password' });
     });

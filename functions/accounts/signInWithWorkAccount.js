@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { workAccountSignIn } from '../../domain/accounts.js';
 import { refuseIf } from '../../domain/refusal.js';
-import { auth, db } from '../shared/admin.js';
+import { auth } from '../shared/admin.js';
 import { denyIf, openCall, readUser } from '../shared/callable.js';
-import { privateDoc } from '../shared/privateDoc.js';
 import { transact } from '../shared/store.js';
 import { logAccess } from './logAccess.js';
 import { findMailbox, redeemMemberCode } from './members.js';
 import { replacePassword } from './replacePassword.js';
 import { verifyWorkToken } from './verifyWorkToken.js';
+import { unlinkWorkAccount, workAccountLink } from './workAccounts.js';
 
 const limit = { name: 'signInWithWorkAccount', calls: 120, minutes: 5 };
 
@@ -18,8 +18,7 @@ async function acceptInvitation(invitation, { link, holder, now }) {
 
   const user = await redeemMemberCode('invitation', invitation);
   await transact(user.orgId, async ({ write, transaction }) => {
-    const earlier = await transaction.get(db.collection('workAccounts').where('userId', '==', user.id));
-    for (const { ref } of earlier.docs) if (!ref.isEqual(link)) transaction.delete(ref);
+    await unlinkWorkAccount(transaction, user.id);
     transaction.set(link, { userId: user.id });
     logAccess(write, { user, person: user, now }, { what: 'workAccount' });
   });
@@ -32,8 +31,7 @@ async function acceptInvitation(invitation, { link, holder, now }) {
 export const signInWithWorkAccount = openCall(
   { input: workAccountSignIn, limit },
   async ({ idToken, invitation }, { now }) => {
-    const { tid, oid } = await verifyWorkToken(idToken);
-    const link = privateDoc('workAccounts', tid, oid);
+    const link = workAccountLink(await verifyWorkToken(idToken));
     const holderId = (await link.get()).get('userId');
     const holder = holderId && (await readUser(holderId));
 

@@ -22,13 +22,15 @@ const dismiss = () => useOpened.setState({ invitation: undefined });
 
 /** `[invitation, dismiss]` for the invitation whose link opened the app. Its code leaves the address bar. */
 export function useInvitation() {
+  const { setFleetCode } = useSessionActions();
   useEffect(() => {
     openingLink().then((link) => {
       const invitation = readInvitationLink(link);
       if (!invitation) return;
       forgetAddress();
+      setFleetCode(invitation.fleetCode);
       useOpened.setState({ invitation });
     });
-  }, []);
+  }, [setFleetCode]);
   return [useOpened((state) => state.invitation), dismiss];
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
+import { listFunctions } from '../../dev/backend/schedules.js';
 import { COMMANDS } from '../../domain/commands/index.js';
 import { filePath } from '../../domain/files.js';
 import { askAuth, call, command } from '../support/calls.js';
@@ -85,6 +86,11 @@ const FUNCTIONS = [
     (caller) => call(caller, 'changePassword', { password: caller?.password ?? randomUUID() }),
   ],
   ['checkIn', [...WHOLE_FLEET, 'deactivated', 'outsider'], (caller) => call(caller, 'checkIn')],
+  [
+    'exportRecap',
+    OFFICERS,
+    (caller) => call(caller, 'exportRecap', onHalcyon({ month: '2026-01', today: fleet.today })),
+  ],
   ['createUser for crew', OFFICERS, (caller) => createUser(caller, 'crew')],
   ['createUser for a captain', ['manager'], (caller) => createUser(caller, 'captain')],
   [
@@ -200,6 +206,22 @@ async function whoSucceeds(attempt) {
   }
   return succeeded;
 }
+
+// These take no notice of who is signed in. A code or a token is the proof, and other files test those.
+const OPEN = [
+  'findFleet',
+  'requestSetUp',
+  'setUpFleet',
+  'requestReset',
+  'setPasswordByCode',
+  'signInWithWorkAccount',
+];
+
+it('has a row for every function that can be called', async () => {
+  const covered = [...FUNCTIONS.map(([name]) => name.split(' ')[0]), ...OPEN, 'runCommands'];
+  const callable = (await listFunctions()).filter(({ httpsTrigger }) => httpsTrigger);
+  expect(new Set(callable.map(({ name }) => name))).toEqual(new Set(covered));
+});
 
 it.each(FUNCTIONS)('%s serves %j', async (_, expected, attempt) => {
   expect(await whoSucceeds(attempt)).toEqual(expected);

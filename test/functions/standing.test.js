@@ -72,6 +72,17 @@ describe('a captain', () => {
     expect(attempts.filter(({ refused }) => !refused)).toEqual([]);
   });
 
+  it('moves the first day of crew who are due to join, unless they still serve elsewhere', async () => {
+    const { manager, otherCaptain, crew, seaLark } = fleet;
+    const joiner = await fleet.addPerson({ username: 'joiner', displayName: 'Joiner' });
+    async function bringForward(person) {
+      await assign(manager, person, seaLark, { startDate: day(9) }, person.id);
+      return save(otherCaptain, 'assignments', person.id, { startDate: day(0) });
+    }
+    expect(await bringForward(joiner)).toHaveProperty('records');
+    expect(await bringForward(crew)).toHaveProperty('refused');
+  });
+
   it('cannot take over the account of crew who also serve elsewhere', async () => {
     const { manager, captain, crew, seaLark } = fleet;
     await assign(manager, crew, seaLark);

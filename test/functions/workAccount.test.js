@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { decodeJwt, decodeProtectedHeader, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
 import { beforeAll, expect, it } from 'vitest';
-import { askAuth, call } from '../support/calls.js';
+import { askAuth, call, signIn } from '../support/calls.js';
 import { createFleet } from '../support/fleet.js';
 import { codeSentTo, newAddress, workToken } from '../support/standins.js';
 
@@ -63,4 +63,16 @@ it('keeps one work account to one member, and one member to one work account', a
 
   await fleet.change('users', fleet.crew.id, { active: false });
   await expect(enter(workToken(second))).rejects.toThrow('not active');
+});
+
+it('has a link and a temporary password each end the other', async () => {
+  const { manager, otherCrew } = fleet;
+  const theirs = { oid: randomUUID() };
+  const temporary = { userId: otherCrew.id, password: randomUUID() };
+  await call(manager, 'setTemporaryPassword', temporary);
+  expect(await enter(workToken(theirs), await invite(otherCrew))).not.toHaveProperty('mustChangePassword');
+  await expect(signIn({ ...otherCrew, ...temporary })).rejects.toThrow();
+
+  await call(manager, 'setTemporaryPassword', temporary);
+  await expect(enter(workToken(theirs))).rejects.toThrow('not linked');
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { EmailField } from '@/app/account/fields';
 import { invitation, temporaryPassword } from '@/domain/accounts';
 import { accountRefusal } from '@/domain/tables/people';
-import { Button, Column, confirm, FormSheet, Notice } from '@/src/components';
+import { Button, Column, confirm, FormSheet, Notice, Text } from '@/src/components';
 import { usePeopleActions } from '@/src/hooks/account';
 import { useRecordActions } from '@/src/hooks/actions';
 import { useRecord, useUser } from '@/src/hooks/records';
@@ -90,6 +90,7 @@ export function AccountControls({ person }) {
           done="Temporary password set"
           onSubmit={setTemporaryPassword}
         >
+          <Text tone="secondary">Their present password, and any work account, will stop working.</Text>
           <TemporaryPasswordField autoFocus />
         </OnlineSheet>
       )}

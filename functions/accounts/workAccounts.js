@@ -1,0 +1,10 @@
+import { db } from '../shared/admin.js';
+import { privateDoc } from '../shared/privateDoc.js';
+
+export const workAccountLink = ({ tid, oid }) => privateDoc('workAccounts', tid, oid);
+
+/** It reads, so it comes before the transaction's other writes. */
+export async function unlinkWorkAccount(transaction, userId) {
+  const links = await transaction.get(db.collection('workAccounts').where('userId', '==', userId));
+  for (const { ref } of links.docs) transaction.delete(ref);
+}
