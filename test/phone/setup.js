@@ -3,6 +3,10 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// Every sheet says this, since views have no native handle here.
+const { warn } = console;
+console.warn = (message, ...rest) => /scrollable node handle/.test(message) || warn(message, ...rest);
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

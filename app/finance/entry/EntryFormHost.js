@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { newId } from '@/src/device/ids';
+import { useFinanceActions } from '@/src/hooks/finance';
 import { useDraft } from '@/src/hooks/local';
 import { EntryForm } from './EntryForm';
 
@@ -17,10 +18,14 @@ export const openEntryForm = (request) => useRequest.setState({ request: { id: n
 export function EntryFormHost() {
   const { request } = useRequest();
   const drafts = useDraft('entry');
+  const { isSaved } = useFinanceActions();
   useEffect(() => {
-    if (drafts.draft) openEntryForm(drafts.draft);
+    const { draft } = drafts;
+    // The app may have stopped between saving an entry and clearing its draft.
+    if (draft && !draft.entry && isSaved(draft.typed.id)) drafts.clear();
+    else if (draft) openEntryForm(draft);
     return hide;
-  }, [drafts]);
+  }, [drafts, isSaved]);
 
   function close() {
     drafts.clear();

@@ -44,7 +44,7 @@ function PaymentForm({ entry, today, onClose }) {
       <TextField
         name="cents"
         label={`Amount in ${entry.currency}`}
-        hint={balanceOf(entry)}
+        hint={`Still to pay: ${formatMoney(owedAmount(entry), entry.currency)}`}
         inputMode="decimal"
         autoFocus
       />

@@ -6,7 +6,7 @@ import { CURRENCIES } from '@/domain/money';
 import { kindsFor } from '@/domain/tables/finance';
 import { Chip, ChipBar, FilterChip, ToggleChip } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { useParams, usePushParams } from '@/src/hooks/navigation';
+import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
 import { useCategoryOptions } from '../categories';
@@ -34,8 +34,8 @@ export function useFilters(vesselInScope) {
 
 /** Gives a function that opens the transactions behind a figure. */
 export function useShowEntries() {
-  const pushParams = usePushParams();
-  return (filters) => pushParams({ ...NO_FILTERS, tab: 'transactions', ...filters });
+  const [, setParams] = useParams();
+  return (filters) => setParams({ ...NO_FILTERS, tab: 'transactions', ...filters });
 }
 
 function PeriodChip({ period }) {

@@ -8,7 +8,7 @@ import { SectionTitle } from './ListRow';
 export const byId = (item) => item.id;
 
 // A row added at the top has to come into view, rather than push the list's start out of it.
-export const STAY_AT_TOP = { disabled: true };
+const STAY_AT_TOP = { disabled: true };
 
 function withSections(items, sectionOf) {
   const rows = [];

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { fold } from '@/domain/search';
 import { TOUCH, colours, outlined, radius, ruled, space } from '@/src/theme';
 import { Icon } from '../Icon';
@@ -9,7 +8,7 @@ import { usePagePadding } from '../Page';
 import { Loading } from '../states';
 import { asText } from '../Text';
 import { Touchable } from '../Touchable';
-import { STAY_AT_TOP, byId } from './List';
+import { byId } from './List';
 
 const sizeOf = ({ width, flex = 1, align }) => [
   styles.cell,
@@ -93,6 +92,7 @@ export function Table({
   inline,
 }) {
   const [sort, setSort] = useState(initialSort);
+  const height = Math.ceil(TOUCH * Math.max(1, useWindowDimensions().fontScale)) + 1;
   const padding = usePagePadding();
   const [width, setWidth] = useState(Infinity);
   const columns = allColumns.filter(({ from = 0 }) => width >= from);
@@ -137,11 +137,16 @@ export function Table({
         {rows.length > 0 && (
           <View role="table" aria-label={label} aria-rowcount={rows.length + 1} style={styles.fill}>
             {head}
-            <FlashList
+            {/* Not FlashList: its recycled rows fall out of order for the Tab key and screen readers. */}
+            <FlatList
               data={sorted}
               keyExtractor={keyOf}
-              renderItem={({ item }) => draw(item)}
-              maintainVisibleContentPosition={STAY_AT_TOP}
+              renderItem={({ item }) => draw(item, { height })}
+              getItemLayout={(_, index) => ({ index, length: height, offset: height * index })}
+              initialNumToRender={12}
+              maxToRenderPerBatch={6}
+              windowSize={3}
+              tabIndex={0}
             />
           </View>
         )}

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { outlined, radius, space } from '@/src/theme';
 import { Scrim } from './Scrim';
@@ -7,7 +7,7 @@ import { Scrim } from './Scrim';
 export function Dialog({ header, footer, width, docked, fill, onClose, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.place, docked && styles.atBottom]}>
+    <KeyboardAvoidingView behavior="height" style={[styles.place, docked && styles.atBottom]}>
       <View
         tabIndex={-1}
         style={[
@@ -32,7 +32,7 @@ export function Dialog({ header, footer, width, docked, fill, onClose, children 
       </View>
       {/* After the box, so that the box is the first thing to take focus. */}
       <Scrim onPress={onClose} />
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

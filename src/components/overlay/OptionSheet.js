@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { searchFor } from '@/domain/search';
 import { Icon } from '../Icon';
@@ -7,7 +7,6 @@ import { toOptions } from '../options';
 import { SearchBox } from '../SearchBox';
 import { Dot } from '../Tag';
 import { Text } from '../Text';
-import { lowerKeyboard } from './keyboard';
 import { Sheet } from './Sheet';
 
 const SEARCH_FROM = 13;
@@ -16,8 +15,6 @@ const MOST_SHOWN = 60;
 /** Picks one of a list, and closes. */
 export function OptionSheet({ title, overline, options, value, onChange, onClose }) {
   const [query, setQuery] = useState('');
-  // A keyboard left up by the form beneath would cover the choices.
-  useEffect(() => lowerKeyboard(), []);
   const all = toOptions(options);
   const matches = searchFor(query);
   const found = all.filter((option) => matches(option.label));

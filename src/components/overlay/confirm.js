@@ -4,7 +4,6 @@ import { Button } from '../Button';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { Dialog } from './Dialog';
-import { lowerKeyboard } from './keyboard';
 import { Layer } from './Layer';
 
 const useQuestion = create(() => ({ question: undefined }));
@@ -18,7 +17,6 @@ const decline = () => answer(false);
 /** Asks `{ title, message, confirmLabel, cancelLabel, danger }` and resolves to whether the user agreed. */
 export function confirm(question) {
   decline();
-  lowerKeyboard();
   return new Promise((resolve) => useQuestion.setState({ question: { ...question, resolve } }));
 }
 
