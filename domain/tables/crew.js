@@ -6,6 +6,10 @@ import { date, file, id, optional, text } from './fields.js';
 import { officersOnly } from './refusals.js';
 import { ownAndCrews, vesselsRun } from './scopes.js';
 
+export const APPROVED_DAY = 'Approved by captain; ask to reopen';
+export const FUTURE_DAY = 'Days in the future cannot be edited.';
+export const LONGEST_REMINDER = 365;
+
 const personalTable = { owner: 'userId', personal: true, reads: ownAndCrews };
 
 // The server adds `approvedBy`, `approverName` and `approvedAt`.
@@ -15,14 +19,14 @@ export const restDays = {
   idOf: (day) => `${day.userId}_${day.date}`,
   monthsKept: 3,
   refusal({ user, before, after, now }) {
-    if (before?.approvedBy) return 'Approved by captain; ask to reopen';
-    if (after.date > latestDate(now)) return 'Days in the future cannot be edited.';
+    if (before?.approvedBy) return APPROVED_DAY;
+    if (after.date > latestDate(now)) return FUTURE_DAY;
     return !deliversTo(user, after, now) && NOT_YOUR_VESSEL;
   },
   title: (day) => `Hours of rest · ${formatDate(day.date, 'D MMM')}`,
 };
 
-const REMIND_RANGE = 'Enter 1 to 365 days';
+const REMIND_RANGE = `Enter 1 to ${LONGEST_REMINDER} days`;
 
 const certificateTable = (holder) => ({
   schema: z
@@ -36,7 +40,7 @@ const certificateTable = (holder) => ({
         .number(REMIND_RANGE)
         .int(REMIND_RANGE)
         .min(1, REMIND_RANGE)
-        .max(365, REMIND_RANGE)
+        .max(LONGEST_REMINDER, REMIND_RANGE)
         .default(30),
       filePath: optional(file()),
     })

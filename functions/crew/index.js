@@ -1,1 +1,2 @@
-export {};
+export { remindOfExpiries } from './remindOfExpiries.js';
+export { remindOnCertificateSave, remindOnVesselCertificateSave } from './remindOnSave.js';

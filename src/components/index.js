@@ -33,3 +33,4 @@ export { Count, Dot, SyncMark, Tag, VesselStatusTag } from './Tag';
 export { Text } from './Text';
 export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';
+export { Section } from './lists/Section';

@@ -126,7 +126,6 @@ test('one refused change among 500 and a file that keeps breaking off hold up no
   expect(stored).toEqual([...stored].sort((a, b) => a - b));
   await expect(bridge.getByText('You are not assigned to this vessel.')).toBeVisible();
   await expectAccessible(bridge);
-  await bridge.screenshot({ path: '/tmp/lead/sheet.png' });
 
   await bridge.getByRole('button', { name: 'Discard' }).click();
   await bridge
@@ -164,4 +163,44 @@ test('two tabs send each entry once, stay current, and carry on when one closes'
   await bridge.close();
   await logExpense(second, '33');
   await expect.poll(() => storedCents(fleet)).toEqual([1100, 2200, 3300, 4400]);
+});
+
+test('of two devices’ edits the later wins; the loser sees both, edits again and deletes', async ({
+  bridge,
+  link,
+  fleet,
+  openAs,
+}) => {
+  const { id } = await fleet.put('expenses', fleet.expense({ note: 'Tender fuel' }));
+  const office = await openAs(fleet.captain, { width: 'office' });
+  async function edit(page, label, text) {
+    await page.getByRole('textbox', { name: label }).fill(text);
+    await page.getByRole('button', { name: 'Save expense' }).click();
+    await expect(page.getByRole('dialog', { name: 'Edit expense' })).toBeHidden();
+  }
+
+  link.cut();
+  for (const [page, amount] of [
+    [bridge, '100'],
+    [office, '200'],
+  ]) {
+    await page.goto(`/finance?entry=${id}&edit=1`);
+    await edit(page, 'Amount', amount);
+  }
+  await expectUpToDate(office);
+  link.restore();
+  await bridge.goto('/home');
+  await badge(bridge, '1 failed').click();
+  const sheet = bridge.getByRole('dialog', { name: 'Pending changes' });
+  await expect(sheet).toContainText('Amount, yours€100.00Amount, kept€200.00');
+
+  await sheet.getByRole('button', { name: 'Edit' }).click();
+  await edit(bridge, 'Note', '');
+  await expect
+    .poll(() => fleet.get('expenses', id).then(({ cents, note }) => [cents, note]))
+    .toEqual([10_000, undefined]);
+
+  await bridge.getByRole('button', { name: 'Delete entry' }).click();
+  await bridge.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect.poll(() => fleet.get('expenses', id)).toHaveProperty('deletedAt');
 });

@@ -44,7 +44,7 @@ test('a draft keeps its photo for as long as it lasts', async () => {
   const receiptPath = await captain.runtime.attach('expenses', 'a', pickedPhoto());
   await captain.runtime.attach('expenses', 'abandoned', pickedPhoto());
   await captain.runtime.locals.set('draft/expense', { amount: '25', receiptPath });
-  for (const _day of [1, 2, 3]) {
+  for (let day = 0; day < 3; day += 1) {
     await pass(DAY);
     captain = await restart(captain);
     await pass(MINUTE);

@@ -1,0 +1,105 @@
+import { approvalRefusal } from '@/domain/commands/hours';
+import { certificateStatus } from '@/domain/crew/certificates';
+import { RECENT_DAYS } from '@/domain/crew/restStanding';
+import { formatDate, formatMonth, monthOf } from '@/domain/dates';
+import { recordLink } from '@/domain/links';
+import { REST_RULES } from '@/domain/rest';
+import { certificateRow } from '@/app/crew/certificates/CertificateRow';
+import { RestTag } from '@/app/crew/hours/RestTag';
+import { Avatar, Column, EmptyState, List, ListRow, Notice, Row, StatTile, Tag } from '@/src/components';
+import { useToday } from '@/src/hooks/clock';
+import { useCertificates, useCrew, useRestStandings } from '@/src/hooks/crew';
+import { useOffice } from '@/src/hooks/layout';
+import { useOpenLink } from '@/src/hooks/navigation';
+import { useReceived, useUser } from '@/src/hooks/records';
+
+const personRow = (person, month) => ({
+  link: `/hours?person=${person.id}&month=${month}`,
+  leading: <Avatar name={person.displayName} photoPath={person.photoPath} />,
+  title: person.displayName,
+});
+
+function useConcerns(vesselId) {
+  const user = useUser();
+  const today = useToday();
+  const { standings, complete } = useRestStandings();
+  const crew = useCrew(vesselId).filter((person) => standings.has(person.id));
+
+  const certificates = useCertificates(vesselId)
+    .filter((held) => certificateStatus(held, today) !== 'valid')
+    .map((held) => ({ link: recordLink(held.table, held.id), ...certificateRow(held, true) }));
+
+  const violations = crew.flatMap((person) => {
+    const standing = standings.get(person.id);
+    return standing.violations.slice(-1).map(({ date, rule }) => ({
+      ...personRow(person, monthOf(date)),
+      subtitle: `${formatDate(date, 'D MMM')} · ${REST_RULES[rule]}`,
+      status: <RestTag standing={standing} />,
+    }));
+  });
+
+  const months = crew
+    .filter((person) => !approvalRefusal(user, person))
+    .flatMap((person) =>
+      standings.get(person.id).monthsDue.map((month) => ({
+        ...personRow(person, month),
+        subtitle: formatMonth(month),
+        status: <Tag label="To approve" tone="accent" />,
+      })),
+    );
+
+  const concerns = [
+    { label: 'Expiring', title: 'Certificates expiring or expired', tone: 'caution', rows: certificates },
+    {
+      label: 'Violations',
+      title: `Rest violations, last ${RECENT_DAYS} days`,
+      tone: 'danger',
+      rows: violations,
+    },
+    { label: 'To approve', title: 'Months to approve', tone: 'accent', rows: months },
+  ];
+  return { concerns, complete: useReceived('certificates') && complete };
+}
+
+function ConcernList({ concerns, complete }) {
+  const openLink = useOpenLink();
+  return (
+    <List
+      items={concerns.flatMap(({ title, rows }) =>
+        rows.map(({ link, ...row }) => ({ id: title + link, section: title, link, row })),
+      )}
+      sectionOf={(item) => item.section}
+      renderItem={({ row, link }) => <ListRow {...row} onPress={() => openLink(link)} />}
+      header={
+        <>
+          <Row>
+            {concerns.map(({ label, tone, rows }) => (
+              <StatTile key={label} label={label} value={rows.length} tone={rows.length ? tone : 'muted'} />
+            ))}
+          </Row>
+          {!complete && <Notice>Not all records are on this device yet.</Notice>}
+        </>
+      }
+      empty={
+        complete ? (
+          <EmptyState icon="checkmark-circle-outline" tone="good" title="Nothing to see to" />
+        ) : undefined
+      }
+    />
+  );
+}
+
+/** What a captain or manager has to see to: side by side in the office, in one list on a phone. */
+export function Overview({ vessel }) {
+  const { concerns, complete } = useConcerns(vessel?.id);
+  if (!useOffice()) return <ConcernList concerns={concerns} complete={complete} />;
+  return (
+    <Row grow gap="none" align="stretch">
+      {concerns.map((concern, index) => (
+        <Column key={concern.label} grow style={index > 0 && { marginLeft: -24 }}>
+          <ConcernList concerns={[concern]} complete={complete} />
+        </Column>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,148 @@
+import { useMemo, useState } from 'react';
+import { calendarEvents, eventsOn } from '@/domain/crew/calendar';
+import { formatDate, formatMonth, monthOf } from '@/domain/dates';
+import { recordLink } from '@/domain/links';
+import { isCrew } from '@/domain/roles';
+import {
+  Column,
+  Dot,
+  EmptyState,
+  List,
+  ListRow,
+  MonthStepper,
+  PageBody,
+  Row,
+  SectionTitle,
+  Text,
+} from '@/src/components';
+import { useToday } from '@/src/hooks/clock';
+import { useCertificates } from '@/src/hooks/crew';
+import { useOffice } from '@/src/hooks/layout';
+import { useOpenLink, useParams } from '@/src/hooks/navigation';
+import { useRecord, useRecords, useRecordsById, useUser } from '@/src/hooks/records';
+import { CrewPage } from '../CrewPage';
+import { EVENT_KINDS } from './kinds';
+import { MonthGrid } from './MonthGrid';
+import { tripDates, TripForm, TripSheet } from './TripSheet';
+
+const LEGEND = { trip: 'Visa trip', expiry: 'Certificate expiry', joins: 'Rotation' };
+const AGENDA = { width: 380, marginLeft: -24 };
+
+function useEvents(vesselId, month) {
+  const [trips, assignments] = [useRecords('visaTrips'), useRecords('assignments')];
+  const [users, vessels] = [useRecordsById('users'), useRecordsById('vessels')];
+  const certificates = useCertificates(vesselId);
+  return useMemo(() => {
+    const sources = {
+      certificates,
+      trips: trips.filter(({ userId }) => !vesselId || users.get(userId)?.vesselIds.includes(vesselId)),
+      assignments: assignments.filter((post) => !vesselId || post.vesselId === vesselId),
+      nameOf: (table, id) =>
+        table === 'users' ? users.get(id)?.displayName : (vessels.get(id)?.name ?? 'a vessel'),
+    };
+    return calendarEvents(sources, month);
+  }, [certificates, trips, assignments, users, vessels, vesselId, month]);
+}
+
+export function CalendarScreen({ vessel }) {
+  const user = useUser();
+  const today = useToday();
+  const office = useOffice();
+  const openLink = useOpenLink();
+  const [{ trip: tripId }, setParams] = useParams();
+  const [month, setMonth] = useState(monthOf(useRecord('visaTrips', tripId)?.entryDate ?? today));
+  const [picked, setPicked] = useState();
+  const [newTripOn, setNewTripOn] = useState();
+  const events = useEvents(vessel?.id, month);
+  const selected = picked && monthOf(picked) === month ? picked : undefined;
+
+  function opener({ kind, record }) {
+    if (kind === 'trip') return () => setParams({ trip: record.id });
+    if (kind === 'expiry') return () => openLink(recordLink(record.table, record.id));
+    return isCrew(user) ? undefined : () => openLink(recordLink('users', record.userId));
+  }
+
+  const grid = (
+    <>
+      <MonthGrid
+        month={month}
+        events={events}
+        named={!isCrew(user)}
+        selected={selected}
+        onPress={(date) => setPicked(date === selected ? undefined : date)}
+        onLongPress={setNewTripOn}
+      />
+      <Row gap="lg" wrap>
+        {Object.entries(LEGEND).map(([kind, label]) => (
+          <Row key={kind} gap="xs">
+            <Dot tone={EVENT_KINDS[kind].tone} />
+            <Text variant="small">{label}</Text>
+          </Row>
+        ))}
+      </Row>
+    </>
+  );
+
+  const agenda = (
+    <List
+      items={selected ? eventsOn(events, selected) : events}
+      keyOf={(event) => event.key}
+      header={
+        <>
+          {!office && grid}
+          <SectionTitle>
+            {selected ? formatDate(selected, 'dddd D MMMM') : `All of ${formatMonth(month, 'MMMM')}`}
+          </SectionTitle>
+        </>
+      }
+      renderItem={(event) => (
+        <ListRow
+          icon={EVENT_KINDS[event.kind].icon}
+          iconTone={EVENT_KINDS[event.kind].tone}
+          title={event.title}
+          subtitle={[
+            !isCrew(user) && event.who,
+            event.kind === 'trip' ? tripDates(event.record) : formatDate(event.from),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          sync={event.record.sync}
+          onPress={opener(event)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="calendar-outline"
+          title="Nothing planned"
+          text="Press and hold a date to add a visa trip."
+        />
+      }
+    />
+  );
+
+  return (
+    <CrewPage
+      tab="calendar"
+      overline={formatMonth(month)}
+      title="Calendar"
+      actions={<MonthStepper month={month} onChange={setMonth} />}
+      main={{
+        label: 'Add trip',
+        onPress: () => setNewTripOn(selected ?? (month === monthOf(today) ? today : `${month}-01`)),
+      }}
+    >
+      {office ? (
+        <Row grow gap="none" align="stretch">
+          <PageBody>{grid}</PageBody>
+          <Column style={AGENDA}>{agenda}</Column>
+        </Row>
+      ) : (
+        agenda
+      )}
+      {tripId && (
+        <TripSheet key={tripId} id={tripId} onClose={() => setParams({ trip: undefined, edit: undefined })} />
+      )}
+      {newTripOn && <TripForm date={newTripOn} onClose={() => setNewTripOn()} />}
+    </CrewPage>
+  );
+}

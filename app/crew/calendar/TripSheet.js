@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { overlappingTrip } from '@/domain/crew/calendar';
+import { formatDate } from '@/domain/dates';
+import { visaTrips } from '@/domain/tables/crew';
+import {
+  Button,
+  confirm,
+  DateField,
+  Facts,
+  FormSheet,
+  Loading,
+  NotAvailable,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+  TextField,
+} from '@/src/components';
+import { newId } from '@/src/device/ids';
+import { useRecordActions } from '@/src/hooks/actions';
+import { useReceived, useRecord, useRecords, useUser } from '@/src/hooks/records';
+
+const USUAL_VISAS = ['Schengen', 'B1/B2', 'C1/D', 'Visa-free'];
+
+export const tripDates = (trip) => `${formatDate(trip.entryDate, 'D MMM')} – ${formatDate(trip.exitDate)}`;
+
+function OverlapWarning({ id }) {
+  const other = overlappingTrip({ ...useWatch(), id }, useRecords('visaTrips'));
+  return other ? (
+    <Notice>{`This overlaps your trip to ${other.country}, ${tripDates(other)}. You can still save.`}</Notice>
+  ) : null;
+}
+
+/** Edits `trip`, or makes a new one that starts on `date`. */
+export function TripForm({ trip, date, onClose }) {
+  const { save, remove } = useRecordActions();
+  const [opened] = useState(trip);
+  const [id] = useState(() => trip?.id ?? newId());
+
+  async function askToDelete() {
+    if (
+      !(await confirm({
+        title: 'Delete this trip?',
+        message: `${opened.country}, ${tripDates(opened)}`,
+        confirmLabel: 'Delete',
+        danger: true,
+      }))
+    )
+      return;
+    await remove('visaTrips', id);
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={opened ? 'Edit visa trip' : 'New visa trip'}
+      schema={visaTrips.schema}
+      defaultValues={{
+        userId: useUser().id,
+        country: '',
+        visaType: '',
+        entryDate: date,
+        exitDate: date,
+        note: '',
+        ...opened,
+      }}
+      submitLabel="Save trip"
+      footer={opened && <Button kind="danger" label="Delete trip" onPress={askToDelete} />}
+      onSubmit={(values) => save('visaTrips', { ...values, id }, opened)}
+      onClose={onClose}
+    >
+      <TextField name="country" label="Country" />
+      <TextField name="visaType" label="Visa type" suggestions={USUAL_VISAS} />
+      <Row align="flex-start">
+        <DateField name="entryDate" label="Entry" grow />
+        <DateField name="exitDate" label="Exit" grow />
+      </Row>
+      <OverlapWarning id={id} />
+      <TextField name="note" label="Note" />
+    </FormSheet>
+  );
+}
+
+/** One's own trip opens to be edited; anyone else's only to be read. */
+export function TripSheet({ id, onClose }) {
+  const user = useUser();
+  const trip = useRecords('visaTrips').find((each) => each.id === id);
+  const name = useRecord('users', trip?.userId)?.displayName;
+  const received = useReceived('visaTrips');
+  if (trip?.userId === user.id) return <TripForm trip={trip} onClose={onClose} />;
+  return (
+    <Sheet overline={name} title={trip?.country ?? 'Visa trip'} onClose={onClose}>
+      {!trip && (received ? <NotAvailable /> : <Loading />)}
+      {trip && (
+        <Facts
+          items={[
+            ['Visa type', trip.visaType],
+            ['Dates', tripDates(trip)],
+            ['Note', trip.note],
+          ]}
+        />
+      )}
+      {trip && <Text variant="small">Only {name} can change this trip.</Text>}
+    </Sheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { AdminList, textColumn } from '@/app/admin/AdminList';
+import { countOf } from '@/domain/describe';
+import { isCrew } from '@/domain/roles';
+import { searchFor } from '@/domain/search';
+import { EmptyState, ListWithDetail, SearchBox, SyncMark } from '@/src/components';
+import { useCertificates } from '@/src/hooks/crew';
+import { useParams } from '@/src/hooks/navigation';
+import { useUser } from '@/src/hooks/records';
+import { CrewPage } from '../CrewPage';
+import { CertificateDetail } from './CertificateDetail';
+import { certificateRow, CertificateTag, expiryOf } from './CertificateRow';
+import { useAddCertificate } from './useAddCertificate';
+
+const COLUMNS = [
+  textColumn('Certificate', (held) => held.type, { flex: 1.5, variant: 'strong' }),
+  textColumn('Holder', (held) => held.holder),
+  textColumn('Number', (held) => held.number, { tone: 'secondary', from: 800 }),
+  textColumn('Expires', (held) => held.expiresOn ?? 'never', { width: 110, render: expiryOf }),
+  {
+    key: 'status',
+    title: 'Status',
+    width: 100,
+    render: (held) => (held.sync ? <SyncMark sync={held.sync} /> : <CertificateTag certificate={held} />),
+  },
+];
+
+export function CertificatesScreen({ vessel }) {
+  const officer = !isCrew(useUser());
+  const [{ certificate: id }, setParams] = useParams();
+  const [query, setQuery] = useState('');
+  const certificates = useCertificates(vessel?.id);
+  const adding = useAddCertificate();
+  const matches = searchFor(query);
+  const open = (certificate) => setParams({ certificate: certificate?.id, edit: undefined });
+
+  return (
+    <CrewPage
+      tab="certificates"
+      overline={countOf(certificates.length, 'certificate')}
+      title="My Certificates"
+      main={{ label: 'Add certificate', onPress: adding.start }}
+    >
+      <ListWithDetail detail={id && <CertificateDetail key={id} id={id} onClose={() => open()} />}>
+        <AdminList
+          table="certificates"
+          label="Certificates"
+          records={
+            query ? certificates.filter((held) => matches(held.type, held.holder, held.number)) : certificates
+          }
+          columns={COLUMNS}
+          rowOf={(held) => certificateRow(held, officer)}
+          selectedId={id}
+          onPress={open}
+          header={officer && <SearchBox label="Search certificates" value={query} onChange={setQuery} />}
+          empty={
+            <EmptyState
+              icon="ribbon-outline"
+              title={query ? 'Nothing matches' : 'No certificates yet'}
+              text={
+                query ? 'Try a type, a name or a number.' : 'Add one, and a reminder comes before it expires.'
+              }
+            />
+          }
+        />
+      </ListWithDetail>
+      {adding.sheets}
+    </CrewPage>
+  );
+}

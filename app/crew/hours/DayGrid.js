@@ -1,0 +1,85 @@
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { CELLS, cellTime, flipCells } from '@/domain/rest';
+import { Row, Text, Touchable } from '@/src/components';
+import { DragArea } from '@/src/device/DragArea';
+import { colours, radius, TOUCH } from '@/src/theme';
+
+// One four-hour watch to a row, which leaves each cell the width of a thumb.
+const COLUMNS = 8;
+const ROWS = CELLS / COLUMNS;
+const upTo = (count) => Array.from({ length: count }, (_, index) => index);
+const slot = (position, size, count) =>
+  Math.min(count - 1, Math.max(0, Math.floor((position / size) * count)));
+
+/** A tap flips one cell; a drag flips the stretch of time from where it began. */
+export function DayGrid({ cells, flagged, disabled, onChange }) {
+  const [width, setWidth] = useState(COLUMNS * TOUCH);
+  const drag = useRef();
+  const cellAt = ({ x, y }) => slot(y, ROWS * TOUCH, ROWS) * COLUMNS + slot(x, width, COLUMNS);
+
+  function land(place) {
+    drag.current = { from: cellAt(place), cells };
+  }
+
+  function extend(place) {
+    if (disabled || !drag.current) return;
+    const { from, cells: before } = drag.current;
+    onChange(flipCells(before, from, cellAt(place)));
+  }
+
+  // A finger that slid a little has flipped its cell already, so the tap starts from the same day as the drag.
+  function tap(cell) {
+    onChange(flipCells(drag.current?.from === cell ? drag.current.cells : cells, cell));
+    drag.current = undefined;
+  }
+
+  function drawCell(cell) {
+    const work = cells[cell] === '1';
+    return (
+      <Touchable
+        key={cell}
+        role="checkbox"
+        label={`Work at ${cellTime(cell)}`}
+        aria-checked={work}
+        disabled={disabled}
+        onPress={() => tap(cell)}
+        style={[styles.cell, work && { backgroundColor: flagged ? colours.danger : colours.accent }]}
+        hoverStyle={null}
+      >
+        <Text
+          variant="figureSmall"
+          tone={work ? 'ground' : 'secondary'}
+          allowFontScaling={false}
+          style={styles.time}
+        >
+          {cellTime(cell)}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <DragArea onLand={land} onDrag={extend} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      {upTo(ROWS).map((row) => (
+        <Row key={row} gap="none">
+          {upTo(COLUMNS).map((column) => drawCell(row * COLUMNS + column))}
+        </Row>
+      ))}
+    </DragArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colours.panel,
+    borderRadius: radius.tag,
+    backgroundColor: colours.ground,
+  },
+  time: { fontSize: 11 },
+});

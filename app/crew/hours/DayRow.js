@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '@/domain/dates';
+import { CELLS, REST_RULES, restHours } from '@/domain/rest';
+import { Icon, Row, SyncMark, Text, Touchable } from '@/src/components';
+import { colours, radius, ruled, space, TOUCH } from '@/src/theme';
+
+const share = (cells) => `${(100 * cells) / CELLS}%`;
+
+const WorkBar = ({ cells, tone }) => (
+  <View style={styles.bar}>
+    {[...cells.matchAll(/1+/g)].map(({ 0: spell, index }) => (
+      <View
+        key={index}
+        style={[
+          styles.spell,
+          { left: share(index), width: share(spell.length), backgroundColor: colours[tone] },
+        ]}
+      />
+    ))}
+  </View>
+);
+
+export const HourScale = () => (
+  <Row aria-hidden>
+    <Text variant="overline" style={styles.date}>
+      Work
+    </Text>
+    <Row grow between>
+      {['00', '06', '12', '18', '24'].map((hour) => (
+        <Text key={hour} variant="figureSmall" tone="muted">
+          {hour}
+        </Text>
+      ))}
+    </Row>
+    {['Rest', 'Week'].map((title) => (
+      <Text key={title} variant="overline" style={styles.total}>
+        {title}
+      </Text>
+    ))}
+  </Row>
+);
+
+export function DayRow({ row: { date, day, sync, weekRest, rules }, onPress }) {
+  const tone = rules.length ? 'danger' : undefined;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Row>
+        <Row gap="xs" style={styles.date}>
+          <Text variant="strong" tone={tone}>
+            {formatDate(date, 'ddd D')}
+          </Text>
+          {day?.approvedBy && <Icon name="lock-closed" size={11} tone="muted" />}
+        </Row>
+        {day ? (
+          <WorkBar cells={day.cells} tone={tone ?? 'accent'} />
+        ) : (
+          <Text tone="muted" grow>
+            Not recorded
+          </Text>
+        )}
+        <Text variant="figure" tone={tone} style={styles.total}>
+          {day ? `${restHours(day.cells)} h` : ''}
+        </Text>
+        <Text variant="figureSmall" style={styles.total}>{`${weekRest} h`}</Text>
+      </Row>
+      {rules.map((rule) => (
+        <Text key={rule} variant="small" tone="danger">
+          {REST_RULES[rule]}
+        </Text>
+      ))}
+      <SyncMark sync={sync} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...ruled, minHeight: TOUCH, justifyContent: 'center', paddingVertical: space.sm },
+  date: { minWidth: 68 },
+  total: { minWidth: 52, textAlign: 'right' },
+  bar: { flex: 1, height: 16, borderRadius: radius.tag, overflow: 'hidden', backgroundColor: colours.raised },
+  spell: { position: 'absolute', top: 0, bottom: 0 },
+});

@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import { restMonth } from '@/domain/crew/restMonth';
+import { formatMonth, monthOf } from '@/domain/dates';
+import { isCrew, isManager } from '@/domain/roles';
+import { restDays } from '@/domain/tables/crew';
+import { date as dateField, month as monthField } from '@/domain/tables/fields';
+import { EmptyState, List, MonthStepper, NotAvailable } from '@/src/components';
+import { useToday } from '@/src/hooks/clock';
+import { useRestDays } from '@/src/hooks/crew';
+import { useParams } from '@/src/hooks/navigation';
+import { useRecord, useUser } from '@/src/hooks/records';
+import { CrewPage } from '../CrewPage';
+import { DayRow } from './DayRow';
+import { DaySheet } from './DaySheet';
+import { MonthSummary } from './MonthSummary';
+
+const [DATE, MONTH] = [dateField(), monthField()];
+
+function Hours({ person, own, date, chosenMonth }) {
+  const [, setParams] = useParams();
+  const today = useToday();
+  const month = date ? monthOf(date) : (chosenMonth ?? monthOf(today));
+  const { days, complete } = useRestDays(person.id, month);
+  const record = useMemo(() => restMonth(days, month, today), [days, month, today]);
+
+  const show = (params) =>
+    setParams({ person: own ? undefined : person.id, month, day: undefined, edit: undefined, ...params });
+  const openDay = (opened) => show({ day: restDays.idOf({ userId: person.id, date: opened }) });
+
+  return (
+    <CrewPage
+      tab={own && 'hours'}
+      overline={own ? formatMonth(month) : 'Hours of rest'}
+      title={own ? 'My Hours' : person.displayName}
+      actions={<MonthStepper month={month} max={monthOf(today)} onChange={(next) => show({ month: next })} />}
+      main={own && { label: 'Record today', icon: 'create-outline', onPress: () => openDay(today) }}
+    >
+      <List
+        items={[...record.rows].reverse()}
+        keyOf={(row) => row.date}
+        header={<MonthSummary person={person} record={record} complete={complete} />}
+        renderItem={(row) => <DayRow row={row} onPress={() => openDay(row.date)} />}
+        empty={
+          <EmptyState
+            icon="time-outline"
+            title="This month has not begun"
+            text="Go back to an earlier month."
+          />
+        }
+      />
+      {date && (
+        <DaySheet key={date} person={person} own={own} date={date} days={days} onClose={() => show()} />
+      )}
+    </CrewPage>
+  );
+}
+
+export function HoursScreen() {
+  const user = useUser();
+  const [params] = useParams();
+  const [dayOwner, date] = params.day?.split('_') ?? [];
+  const person = useRecord('users', dayOwner ?? params.person ?? user.id);
+  const own = person?.id === user.id;
+  // Crew can see a shipmate's name, but not their hours.
+  if (!person || (own ? isManager(user) : isCrew(user))) return <NotAvailable />;
+  return (
+    <Hours
+      person={person}
+      own={own}
+      date={DATE.safeParse(date).data}
+      chosenMonth={MONTH.safeParse(params.month).data}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { approvalRefusal } from '@/domain/commands/hours';
+import { formatDate, formatMonth } from '@/domain/dates';
+import { countOf } from '@/domain/describe';
+import { restRecordPage } from '@/domain/print/restRecord';
+import { isCrew } from '@/domain/roles';
+import { Button, confirm, Notice, Row, StatTile, Tag, Text } from '@/src/components';
+import { printPage } from '@/src/device/print';
+import { useHoursActions } from '@/src/hooks/crew';
+import { useRecords, useRecordsById, useUser } from '@/src/hooks/records';
+import { HourScale } from './DayRow';
+
+const APPROVALS = {
+  empty: { label: 'Nothing recorded' },
+  open: { label: 'Not approved' },
+  partly: { label: 'Needs approval again', tone: 'caution' },
+  approved: { label: 'Approved', tone: 'good' },
+};
+
+function PrintButton({ person, record, disabled }) {
+  const vessels = useRecordsById('vessels');
+  const posts = useRecords('assignments').filter(
+    ({ userId, startDate, endDate = '9999' }) =>
+      userId === person.id && startDate <= `${record.month}-31` && endDate >= record.month,
+  );
+  const distinct = (records, field) => [...new Set(records.map((each) => each[field]))];
+  const print = () =>
+    printPage(
+      restRecordPage({
+        name: person.displayName,
+        rank: distinct(posts, 'rank').join(', '),
+        vessels: distinct(record.recorded.length ? record.recorded : posts, 'vesselId').map(
+          (id) => vessels.get(id) ?? { name: 'Another vessel' },
+        ),
+        record,
+      }),
+    );
+  return <Button icon="print-outline" label="Monthly PDF" disabled={disabled} onPress={print} />;
+}
+
+function ApprovalButtons({ person, record }) {
+  const { approveMonth, reopenMonth } = useHoursActions();
+  const { approval, recorded, unrecorded, flagged, month } = record;
+
+  async function approve() {
+    const message = [
+      `This locks ${countOf(recorded.length, 'recorded day')}${flagged.length ? `, ${flagged.length} with a violation` : ''}.`,
+      unrecorded.length &&
+        `Not recorded, and counted as rest: ${unrecorded.map((date) => formatDate(date, 'D')).join(', ')} ${formatMonth(month, 'MMMM')}.`,
+    ];
+    const question = {
+      title: `Approve ${formatMonth(month)}?`,
+      message: message.filter(Boolean).join(' '),
+      confirmLabel: 'Approve',
+    };
+    if (await confirm(question)) await approveMonth(person.id, record);
+  }
+
+  return (
+    <>
+      {['approved', 'partly'].includes(approval) && (
+        <Button
+          icon="lock-open-outline"
+          label="Reopen month"
+          onPress={() => reopenMonth(person.id, record)}
+        />
+      )}
+      {['open', 'partly'].includes(approval) && (
+        <Button kind="primary" icon="checkmark" label="Approve month" onPress={approve} />
+      )}
+    </>
+  );
+}
+
+export function MonthSummary({ person, record, complete }) {
+  const user = useUser();
+  const refusal = approvalRefusal(user, person);
+  const { rows, recorded, flagged } = record;
+  const last = rows.at(-1);
+  return (
+    <>
+      {!complete && (
+        <Notice>This month is not all on this device yet, so days and violations may be missing.</Notice>
+      )}
+      <Row>
+        <StatTile
+          label="Rest in 7 days"
+          value={last ? `${last.weekRest} h` : '–'}
+          note={last && `To ${formatDate(last.date, 'D MMM')} · 77 h needed`}
+        />
+        <StatTile
+          label="Days flagged"
+          value={flagged.length}
+          tone={flagged.length ? 'danger' : undefined}
+          note={`${recorded.length} of ${countOf(rows.length, 'day')} recorded`}
+        />
+      </Row>
+      <Row wrap between>
+        <Tag {...APPROVALS[record.approval]} />
+        <Row wrap>
+          <PrintButton person={person} record={record} disabled={!complete} />
+          {!refusal && complete && <ApprovalButtons person={person} record={record} />}
+        </Row>
+      </Row>
+      {refusal && !isCrew(user) && <Text variant="small">{refusal}</Text>}
+      <HourScale />
+    </>
+  );
+}

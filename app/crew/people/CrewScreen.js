@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { AdminList, textColumn } from '@/app/admin/AdminList';
+import { NewPersonForm } from '@/app/admin/people/NewPersonForm';
+import { countOf } from '@/domain/describe';
+import { searchFor } from '@/domain/search';
+import { Avatar, Button, EmptyState, ListWithDetail, SearchBox, Tag, Text } from '@/src/components';
+import { useCrew, useRestStandings } from '@/src/hooks/crew';
+import { useParams } from '@/src/hooks/navigation';
+import { CrewPage } from '../CrewPage';
+import { RestTag } from '../hours/RestTag';
+import { CrewListForm } from './CrewListForm';
+import { Profile } from './Profile';
+
+const standingOf = (person) =>
+  person.active ? <RestTag standing={person.standing} /> : <Tag label="Deactivated" />;
+
+const COLUMNS = [
+  textColumn('Name', (person) => person.displayName, {
+    flex: 1.5,
+    render: ({ displayName, photoPath }) => (
+      <>
+        <Avatar name={displayName} photoPath={photoPath} size={28} />
+        <Text variant="strong" lines={1} shrink>
+          {displayName}
+        </Text>
+      </>
+    ),
+  }),
+  textColumn('Rank', (person) => person.rank),
+  textColumn('Vessel', (person) => person.vesselNames || 'No vessel', { tone: 'secondary' }),
+  textColumn('Hours of rest', (person) => -(person.standing?.violations.length ?? 0), {
+    width: 140,
+    render: standingOf,
+  }),
+];
+
+const rowOf = (person) => ({
+  leading: <Avatar name={person.displayName} photoPath={person.photoPath} />,
+  title: person.displayName,
+  subtitle: person.rank ? `${person.rank} · ${person.vesselNames}` : 'No vessel',
+  status: standingOf(person),
+});
+
+export function CrewScreen({ vessel }) {
+  const [{ person: id }, setParams] = useParams();
+  const [query, setQuery] = useState('');
+  const [form, setForm] = useState();
+  const crew = useCrew(vessel?.id);
+  const { standings } = useRestStandings();
+  const matches = searchFor(query);
+  const shown = crew
+    .filter((person) => matches(person.displayName, person.rank, person.vesselNames))
+    .map((person) => ({ ...person, standing: standings.get(person.id) }));
+  const open = (person) => setParams({ person: person?.id });
+
+  return (
+    <CrewPage
+      tab="crew"
+      overline={countOf(crew.filter(({ active }) => active).length, 'person', 'people')}
+      actions={
+        crew.length > 0 && <Button icon="print-outline" label="Crew list" onPress={() => setForm('list')} />
+      }
+      main={{ label: 'Add crew', onPress: () => setForm('person') }}
+    >
+      <ListWithDetail
+        detail={id && <Profile key={id} id={id} standing={standings.get(id)} onClose={() => open()} />}
+      >
+        <AdminList
+          table="users"
+          label="Crew"
+          records={shown}
+          columns={COLUMNS}
+          rowOf={rowOf}
+          selectedId={id}
+          onPress={open}
+          header={<SearchBox label="Search crew" value={query} onChange={setQuery} />}
+          empty={
+            <EmptyState
+              icon="people-outline"
+              title={query ? 'Nobody matches' : 'No crew yet'}
+              text={
+                query
+                  ? 'Try a name, a rank or a vessel.'
+                  : 'Add a captain or a crew member, and assign them to a vessel.'
+              }
+            />
+          }
+        />
+      </ListWithDetail>
+      {form === 'person' && <NewPersonForm onClose={() => setForm()} />}
+      {form === 'list' && <CrewListForm vesselId={vessel?.id} onClose={() => setForm()} />}
+    </CrewPage>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { AccountControls } from '@/app/admin/people/AccountControls';
+import { Assignments } from '@/app/admin/people/Assignments';
+import { ActiveTag } from '@/app/admin/people/PersonDetail';
+import { PersonForm } from '@/app/admin/people/PersonForm';
+import { PersonHeading } from '@/app/account/PersonHeading';
+import { formatDate } from '@/domain/dates';
+import { recordLink } from '@/domain/links';
+import { managesPerson } from '@/domain/roles';
+import { Button, Detail, ListRow, Loading, NotAvailable, Section } from '@/src/components';
+import { useCertificates } from '@/src/hooks/crew';
+import { useOpenLink } from '@/src/hooks/navigation';
+import { useReceived, useRecord, useRecords, useUser } from '@/src/hooks/records';
+import { tripDates } from '../calendar/TripSheet';
+import { CertificateRow } from '../certificates/CertificateRow';
+import { RestTag } from '../hours/RestTag';
+import { PersonalDetails } from './PersonalDetails';
+
+export function Profile({ id, standing, onClose }) {
+  const user = useUser();
+  const person = useRecord('users', id);
+  const received = useReceived('users');
+  const certificates = useCertificates().filter(({ userId }) => userId === id);
+  const trips = useRecords('visaTrips')
+    .filter(({ userId }) => userId === id)
+    .sort((a, b) => b.entryDate.localeCompare(a.entryDate));
+  const openLink = useOpenLink();
+  const [editing, setEditing] = useState(false);
+
+  if (!person) {
+    return (
+      <Detail title="Profile" onClose={onClose}>
+        {received ? <NotAvailable /> : <Loading />}
+      </Detail>
+    );
+  }
+  return (
+    <Detail overline="Profile" title={person.displayName} width={440} onClose={onClose}>
+      <PersonHeading person={person}>
+        <ActiveTag active={person.active} />
+      </PersonHeading>
+      {managesPerson(user, person) && (
+        <Button icon="create-outline" label="Edit person" onPress={() => setEditing(true)} />
+      )}
+      <ListRow
+        icon="time-outline"
+        title="Hours of rest"
+        subtitle={standing ? `Last recorded ${formatDate(standing.lastRecorded)}` : 'Nothing recorded lately'}
+        status={<RestTag standing={standing} />}
+        onPress={() => openLink(`/hours?person=${id}`)}
+      />
+      <PersonalDetails person={person} />
+      <Assignments person={person} />
+      <Section title="Certificates" empty="None yet. Each person adds their own.">
+        {certificates.map((held) => (
+          <CertificateRow
+            key={held.id}
+            certificate={held}
+            onPress={() => openLink(recordLink(held.table, held.id))}
+          />
+        ))}
+      </Section>
+      <Section title="Visa trips" empty="None yet. Each person adds their own.">
+        {trips.map((trip) => (
+          <ListRow
+            key={trip.id}
+            icon="airplane-outline"
+            title={`${trip.country} · ${trip.visaType}`}
+            subtitle={tripDates(trip)}
+            sync={trip.sync}
+            onPress={() => openLink(recordLink('visaTrips', trip.id))}
+          />
+        ))}
+      </Section>
+      <AccountControls person={person} />
+      {editing && <PersonForm person={person} onClose={() => setEditing(false)} />}
+    </Detail>
+  );
+}

@@ -1,0 +1,28 @@
+import { dueReminder, expiryInWords } from '../../domain/crew/certificates.js';
+import { formatDate, utcDate } from '../../domain/dates.js';
+import { recordLink } from '../../domain/links.js';
+import { canRead } from '../../domain/policy.js';
+import { sendPush } from '../shared/push.js';
+import { recordsOf } from '../shared/store.js';
+
+/** Sends the reminder that is due on each of these certificates to its holder, their captains and the managers. */
+export async function remind(orgId, table, certificates) {
+  const today = utcDate(Date.now());
+  const due = certificates.filter((held) => !held.deletedAt && dueReminder(held, today) !== undefined);
+  if (!due.length) return;
+
+  const { get, list } = recordsOf(orgId);
+  const officers = await list('users', [['role', 'in', ['manager', 'captain']]]);
+  for (const held of due) {
+    const holder = await (held.userId ? get('users', held.userId) : get('vessels', held.vesselId));
+    if (!holder || holder.active === false) continue;
+    const readers = officers.filter((officer) => canRead(officer, table, held)).map(({ id }) => id);
+    await sendPush(orgId, held.userId ? [held.userId, ...readers] : readers, {
+      // With the date in it, a renewed certificate is reminded of afresh.
+      key: `${held.id}_${held.expiresOn}_${dueReminder(held, today)}`,
+      title: `${held.type} ${expiryInWords(held, today)}`,
+      body: `${holder.displayName ?? holder.name} · ${formatDate(held.expiresOn)}`,
+      link: recordLink(table, held.id),
+    });
+  }
+}

@@ -1,0 +1,86 @@
+import { describe, expect, test } from 'vitest';
+import { addDays } from '../../domain/dates.js';
+import { cellsOf } from '../../domain/rest.js';
+import { command } from '../support/calls.js';
+import { createFleet } from '../support/fleet.js';
+import { runSchedule } from '../support/standins.js';
+
+const ownedBy = ({ id, vesselIds }) => ({ userId: id, vesselIds });
+
+describe('reminders', () => {
+  async function fleetWith(table, holderOf, daysLeft) {
+    const fleet = await createFleet();
+    const fields = {
+      type: 'ENG1',
+      issuedOn: '2020-01-01',
+      remindDays: 30,
+      expiresOn: addDays(fleet.today, daysLeft),
+    };
+    const held = await fleet.put(table, { ...fields, ...holderOf(fleet) });
+    const told = async () => (await fleet.list('notifications')).map(({ userId }) => userId).sort();
+    return { fleet, held, told };
+  }
+
+  test('reach the holder, their captain and the manager once, however often the schedule runs', async () => {
+    const { fleet, held, told } = await fleetWith('certificates', ({ crew }) => ownedBy(crew), 29);
+    await Promise.all([runSchedule('remindOfExpiries'), runSchedule('remindOfExpiries')]);
+    expect(await told()).toEqual([fleet.crew.id, fleet.captain.id, fleet.manager.id].sort());
+    expect((await fleet.list('notifications'))[0]).toMatchObject({
+      title: 'ENG1 expires in 29 days',
+      link: `/certificates?certificate=${held.id}`,
+    });
+  });
+
+  test('of a vessel’s certificate go to its captain and the manager, even a day late', async () => {
+    const { fleet, told } = await fleetWith(
+      'vesselCertificates',
+      ({ seaLark }) => ({ vesselId: seaLark.id }),
+      -1,
+    );
+    await runSchedule('remindOfExpiries');
+    expect(await told()).toEqual([fleet.otherCaptain.id, fleet.manager.id].sort());
+  });
+
+  test('are not sent early', async () => {
+    const { told } = await fleetWith('certificates', ({ crew }) => ownedBy(crew), 31);
+    await runSchedule('remindOfExpiries');
+    expect(await told()).toEqual([]);
+  });
+});
+
+describe('approving hours', () => {
+  const seen = ['2026-03-02', '2026-03-03'].map((date) => ({ date, cells: cellsOf([8, 17]) }));
+  const record = (fleet, person) =>
+    fleet.putAll(
+      'restDays',
+      seen.map((day) => ({ ...day, ...ownedBy(person), vesselId: fleet.halcyon.id })),
+    );
+  const approve = (caller, person) => command(caller, 'approveHours', { userId: person.id, days: seen });
+  const approvers = async (fleet) => (await fleet.list('restDays')).map(({ approvedBy }) => approvedBy);
+
+  test('locks the days as the captain saw them, until the month is reopened', async () => {
+    const fleet = await createFleet();
+    const [, second] = await record(fleet, fleet.crew);
+    await fleet.change('restDays', second.id, { cells: cellsOf([6, 22]) });
+    await approve(fleet.captain, fleet.crew);
+    expect(await approvers(fleet)).toEqual([fleet.captain.id, undefined]);
+
+    const reopen = (caller) => command(caller, 'reopenHours', { userId: fleet.crew.id, month: '2026-03' });
+    expect(await reopen(fleet.crew)).toHaveProperty('refused');
+    await reopen(fleet.captain);
+    expect(await approvers(fleet)).toEqual([undefined, undefined]);
+  });
+
+  test('is refused to crew and other captains, and a captain’s own take a manager', async () => {
+    const fleet = await createFleet();
+    await record(fleet, fleet.captain);
+    for (const caller of [fleet.crew, fleet.otherCrew, fleet.otherCaptain]) {
+      expect(await approve(caller, fleet.crew)).toHaveProperty('refused');
+    }
+    expect((await approve(fleet.captain, fleet.captain)).refused).toBe(
+      'A manager approves a captain’s hours.',
+    );
+    await approve(fleet.manager, fleet.captain);
+    expect(await approvers(fleet)).toEqual([fleet.manager.id, fleet.manager.id]);
+  });
+});
