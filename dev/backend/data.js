@@ -2,16 +2,16 @@ import './environment.js';
 import { contentTypeOf } from '../../domain/files.js';
 import { signInAddress } from '../../domain/usernames.js';
 import { presign } from '../../functions/files/presign.js';
-import { auth, db } from '../../functions/shared/admin.js';
-import { collectionOf } from '../../functions/shared/store.js';
+import { auth, db } from '../../functions/common/admin.js';
+import { collectionOf } from '../../functions/common/store.js';
 import { addressOf } from '../addresses.js';
 import { BUCKET } from '../standins/bucket.js';
 
 // Writes to the local back end from outside the app, past the rules.
 
 export { auth, db };
-export { privateDoc } from '../../functions/shared/privateDoc.js';
-export { recordsOf, transact } from '../../functions/shared/store.js';
+export { privateDoc } from '../../functions/common/privateDoc.js';
+export { recordsOf, transact } from '../../functions/common/store.js';
 
 const PER_COMMIT = 500;
 

@@ -1,8 +1,8 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { reachOf } from '../../domain/reach.js';
 import { changedFields } from '../../domain/records.js';
-import { forEachFleet } from '../shared/forEachFleet.js';
-import { recordsOf } from '../shared/store.js';
+import { forEachFleet } from '../common/forEachFleet.js';
+import { recordsOf } from '../common/store.js';
 import { refreshReach } from './refreshReach.js';
 
 async function refreshFleet(orgId) {

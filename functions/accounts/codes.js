@@ -3,8 +3,8 @@ import { promisify } from 'node:util';
 import { CODE_DIGITS } from '../../domain/accounts.js';
 import { DAY, MINUTE } from '../../domain/dates.js';
 import { refuseIf } from '../../domain/refusal.js';
-import { db } from '../shared/admin.js';
-import { privateDoc } from '../shared/privateDoc.js';
+import { db } from '../common/admin.js';
+import { privateDoc } from '../common/privateDoc.js';
 
 const MAX_TRIES = 5;
 const SHORT = { ms: 30 * MINUTE, words: '30 minutes' };

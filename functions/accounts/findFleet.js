@@ -1,5 +1,5 @@
 import { fleetLookup } from '../../domain/accounts.js';
-import { openCall } from '../shared/callable.js';
+import { openCall } from '../common/callable.js';
 import { fleetByCode } from './members.js';
 
 // A whole ship's company shares one network address.

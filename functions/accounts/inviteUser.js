@@ -1,8 +1,8 @@
 import { invitation } from '../../domain/accounts.js';
 import { refuseIf } from '../../domain/refusal.js';
-import { memberCall } from '../shared/callable.js';
-import { MAIL_SECRETS } from '../shared/mail.js';
-import { transact } from '../shared/store.js';
+import { memberCall } from '../common/callable.js';
+import { MAIL_SECRETS } from '../common/mail.js';
+import { transact } from '../common/store.js';
 import { managedPerson } from './members.js';
 import { sendInvitation } from './sendInvitation.js';
 

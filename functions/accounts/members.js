@@ -1,8 +1,8 @@
 import { NOT_AVAILABLE, refuseIf } from '../../domain/refusal.js';
 import { accountRefusal } from '../../domain/tables/people.js';
-import { db } from '../shared/admin.js';
-import { denyIf } from '../shared/callable.js';
-import { recordsOf, toRecord } from '../shared/store.js';
+import { db } from '../common/admin.js';
+import { denyIf } from '../common/callable.js';
+import { recordsOf, toRecord } from '../common/store.js';
 import { BAD_CODE, issueCode, redeemCode } from './codes.js';
 
 export const fleetsWithCode = (fleetCode) =>

@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { reachOf } from '../../domain/reach.js';
 import { changedFields } from '../../domain/records.js';
 import { TABLES } from '../../domain/tables/index.js';
-import { recordsOf, transact } from '../shared/store.js';
+import { recordsOf, transact } from '../common/store.js';
 
 const PERSONAL_TABLES = Object.keys(TABLES).filter((table) => TABLES[table].personal);
 const WRITES_PER_COMMIT = 400;

@@ -1,4 +1,4 @@
-import { transact } from '../shared/store.js';
+import { transact } from '../common/store.js';
 import { writeSignIn } from './writeSignIn.js';
 
 /** Sets a password that is not temporary. Auth then ends the sessions begun with the old one. */

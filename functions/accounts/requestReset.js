@@ -1,7 +1,7 @@
 import { resetRequest } from '../../domain/accounts.js';
-import { openCall } from '../shared/callable.js';
-import { MAIL_SECRETS, sendMail } from '../shared/mail.js';
-import { limitRate } from '../shared/rateLimit.js';
+import { openCall } from '../common/callable.js';
+import { MAIL_SECRETS, sendMail } from '../common/mail.js';
+import { limitRate } from '../common/rateLimit.js';
 import { CODES_SENT } from './codes.js';
 import { findMailbox, issueMemberCode } from './members.js';
 

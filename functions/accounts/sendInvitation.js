@@ -1,8 +1,8 @@
 import { invitationLink } from '../../domain/invitationLink.js';
 import { APP_URL } from '../settings.js';
-import { sendMail } from '../shared/mail.js';
-import { limitRate } from '../shared/rateLimit.js';
-import { recordsOf, transact } from '../shared/store.js';
+import { sendMail } from '../common/mail.js';
+import { limitRate } from '../common/rateLimit.js';
+import { recordsOf, transact } from '../common/store.js';
 import { CODES_SENT } from './codes.js';
 import { logAccess } from './logAccess.js';
 import { issueMemberCode } from './members.js';

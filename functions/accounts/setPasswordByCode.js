@@ -1,5 +1,5 @@
 import { passwordByCode } from '../../domain/accounts.js';
-import { openCall } from '../shared/callable.js';
+import { openCall } from '../common/callable.js';
 import { redeemMemberCode } from './members.js';
 import { replacePassword } from './replacePassword.js';
 

@@ -1,7 +1,7 @@
 import { temporaryPassword } from '../../domain/accounts.js';
 import { refuseIf } from '../../domain/refusal.js';
-import { memberCall } from '../shared/callable.js';
-import { transact } from '../shared/store.js';
+import { memberCall } from '../common/callable.js';
+import { transact } from '../common/store.js';
 import { logAccess } from './logAccess.js';
 import { managedPerson } from './members.js';
 import { unlinkWorkAccount } from './workAccounts.js';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { workAccountSignIn } from '../../domain/accounts.js';
 import { refuseIf } from '../../domain/refusal.js';
-import { auth } from '../shared/admin.js';
-import { denyIf, openCall, readUser } from '../shared/callable.js';
-import { transact } from '../shared/store.js';
+import { auth } from '../common/admin.js';
+import { denyIf, openCall, readUser } from '../common/callable.js';
+import { transact } from '../common/store.js';
 import { logAccess } from './logAccess.js';
 import { findMailbox, redeemMemberCode } from './members.js';
 import { replacePassword } from './replacePassword.js';

@@ -1,5 +1,5 @@
-import { db } from '../shared/admin.js';
-import { privateDoc } from '../shared/privateDoc.js';
+import { db } from '../common/admin.js';
+import { privateDoc } from '../common/privateDoc.js';
 
 export const workAccountLink = ({ tid, oid }) => privateDoc('workAccounts', tid, oid);
 

@@ -1,6 +1,6 @@
 import { signInAddress } from '../../domain/usernames.js';
-import { auth } from '../shared/admin.js';
-import { readUser } from '../shared/callable.js';
+import { auth } from '../common/admin.js';
+import { readUser } from '../common/callable.js';
 
 const addressOf = (user) => signInAddress(user.username, user.orgId);
 

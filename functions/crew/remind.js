@@ -2,8 +2,8 @@ import { dueReminder, expiryInWords } from '../../domain/crew/certificates.js';
 import { formatDate, utcDate } from '../../domain/dates.js';
 import { recordLink } from '../../domain/links.js';
 import { canRead } from '../../domain/policy.js';
-import { sendPush } from '../shared/push.js';
-import { recordsOf } from '../shared/store.js';
+import { sendPush } from '../common/push.js';
+import { recordsOf } from '../common/store.js';
 
 /** Sends the reminder that is due on each of these certificates to its holder, their captains and the managers. */
 export async function remind(orgId, table, certificates) {

@@ -1,8 +1,8 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { addDays, utcDate } from '../../domain/dates.js';
 import { LONGEST_REMINDER } from '../../domain/tables/crew.js';
-import { forEachFleet } from '../shared/forEachFleet.js';
-import { recordsOf } from '../shared/store.js';
+import { forEachFleet } from '../common/forEachFleet.js';
+import { recordsOf } from '../common/store.js';
 import { remind } from './remind.js';
 
 // How long the schedule can have been down with no reminder lost.

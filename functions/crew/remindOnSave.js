@@ -1,5 +1,5 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { toRecord } from '../shared/store.js';
+import { toRecord } from '../common/store.js';
 import { remind } from './remind.js';
 
 /** A certificate that is already expiring when it is saved need not wait for the daily round. */

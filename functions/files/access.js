@@ -3,7 +3,7 @@ import { filePath, parseFilePath } from '../../domain/files.js';
 import { canRead, writeRefusal } from '../../domain/policy.js';
 import { isCrew, isManager } from '../../domain/roles.js';
 import { filesOf, TABLES } from '../../domain/tables/index.js';
-import { recordsOf } from '../shared/store.js';
+import { recordsOf } from '../common/store.js';
 
 const NOT_A_PATH = 'That is not the path of a JPEG photo or a PDF.';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { refuseIf } from '../../domain/refusal.js';
-import { denyIf, memberCall } from '../shared/callable.js';
+import { denyIf, memberCall } from '../common/callable.js';
 import { fileAccess, pathInput } from './access.js';
 import { BUCKET_SECRETS, fileUrl } from './bucket.js';
 

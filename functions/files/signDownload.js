@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { denyIf, memberCall } from '../shared/callable.js';
+import { denyIf, memberCall } from '../common/callable.js';
 import { fileAccess, pathInput } from './access.js';
 import { BUCKET_SECRETS, fileUrl } from './bucket.js';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { contentTypeOf, MAX_FILE_BYTES } from '../../domain/files.js';
-import { memberCall } from '../shared/callable.js';
+import { memberCall } from '../common/callable.js';
 import { fileAccess, pathInput } from './access.js';
 import { BUCKET_SECRETS, fileUrl } from './bucket.js';
 

@@ -8,8 +8,8 @@ import { isCrew } from '../../domain/roles.js';
 import { date, id, month, optional } from '../../domain/tables/fields.js';
 import { TABLES } from '../../domain/tables/index.js';
 import { onVessel } from '../../domain/tables/scopes.js';
-import { denyIf, memberCall } from '../shared/callable.js';
-import { recordsOf } from '../shared/store.js';
+import { denyIf, memberCall } from '../common/callable.js';
+import { recordsOf } from '../common/store.js';
 
 // `today` is the caller's, so that what is overdue on their screen is overdue on paper.
 const input = z.object({ month: month(), today: date(), vesselId: optional(id()) });

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { expenses } from '../../domain/tables/finance.js';
-import { toRecord, transact } from '../shared/store.js';
+import { toRecord, transact } from '../common/store.js';
 
 const change = (field, from, to) => ({
   field,

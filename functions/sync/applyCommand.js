@@ -3,7 +3,7 @@ import { runCommand } from '../../domain/commands/index.js';
 import { MINUTE } from '../../domain/dates.js';
 import { applyFields } from '../../domain/records.js';
 import { logAccess } from '../accounts/logAccess.js';
-import { transact } from '../shared/store.js';
+import { transact } from '../common/store.js';
 
 async function accessChangesOf(writes, get) {
   const found = [];

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { MINUTE } from '../../domain/dates.js';
 import { isManager } from '../../domain/roles.js';
 import { presence } from '../../domain/tables/vessel.js';
-import { memberCall } from '../shared/callable.js';
-import { recordsOf, transact } from '../shared/store.js';
+import { memberCall } from '../common/callable.js';
+import { recordsOf, transact } from '../common/store.js';
 
 // Each change to a vessel is sent to everyone who can see it.
 const HEARD_EVERY = 10 * MINUTE;

@@ -1,6 +1,6 @@
 import { refreshReach } from '../accounts/refreshReach.js';
 import { writeSignIn } from '../accounts/writeSignIn.js';
-import { transact } from '../shared/store.js';
+import { transact } from '../common/store.js';
 
 const renameOnAssignments = ({ id, orgId, displayName }) =>
   transact(orgId, async ({ list, write }) => {

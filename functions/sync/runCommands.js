@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { canRead } from '../../domain/policy.js';
 import { Refusal } from '../../domain/refusal.js';
 import { id, time } from '../../domain/tables/fields.js';
-import { memberCall } from '../shared/callable.js';
-import { recordsOf } from '../shared/store.js';
+import { memberCall } from '../common/callable.js';
+import { recordsOf } from '../common/store.js';
 import { applyCommand } from './applyCommand.js';
 import { followUp } from './followUp.js';
 
