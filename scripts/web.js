@@ -47,6 +47,7 @@ async function writeServiceWorker(folder) {
     navigateFallback: '/index.html',
     cleanupOutdatedCaches: true,
     clientsClaim: true,
+    skipWaiting: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,
     swDest: path.join(folder, 'sw.js'),

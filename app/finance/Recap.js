@@ -1,30 +1,17 @@
 import { useMemo } from 'react';
-import { countOf } from '@/domain/describe';
 import { RECAP_COLUMNS, recapOf } from '@/domain/finance/recap';
 import { formatMoney } from '@/domain/money';
-import {
-  Button,
-  Column,
-  EmptyState,
-  Grid,
-  PageBody,
-  Panel,
-  Row,
-  StatTile,
-  Table,
-  Tag,
-  Text,
-} from '@/src/components';
+import { Button, Column, EmptyState, Grid, PageBody, Panel, Row, StatTile, Text } from '@/src/components';
 import { shareFile } from '@/src/device/share';
 import { useToday } from '@/src/hooks/clock';
 import { useFinanceActions, useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useMonths } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
-import { RateMissing, noteFor } from './figures';
+import { noteFor } from './figures';
 import { MissingMonths, PeriodStepper } from './period';
 import { MissingRates } from './rates/MissingRates';
-import { useShowEntries } from './transactions/Filters';
+import { RecapSection } from './RecapSection';
 
 function ExportButton({ request }) {
   const { online } = useSyncState();
@@ -37,54 +24,6 @@ function ExportButton({ request }) {
       disabled={!online && 'Connect to export'}
       onPress={save}
     />
-  );
-}
-
-function Section({ section: { kind, title, entries, sums, overpaid, rows } }) {
-  const office = useOffice();
-  const showEntries = useShowEntries();
-  const figure = (row, column) => (
-    <Text variant={office ? 'figure' : 'figureSmall'} tone={row.converted ? 'text' : 'secondary'}>
-      {formatMoney(row[column])}
-    </Text>
-  );
-  const columns = [
-    {
-      key: 'label',
-      title: office ? 'Currency' : 'Cur.',
-      width: office ? 90 : 48,
-      render: (row) => <Text variant={row.converted ? 'strong' : 'body'}>{row.label}</Text>,
-    },
-    ...Object.entries(RECAP_COLUMNS).map(([key, heading]) => ({
-      key,
-      title: heading,
-      align: 'right',
-      render: (row) => figure(row, key),
-    })),
-  ];
-  const aside = (
-    <Row>
-      {sums.total.gaps.length > 0 && <RateMissing />}
-      {sums.overdue > 0 && <Tag tone="danger" label={`${sums.overdue} overdue`} />}
-      {overpaid > 0 && <Tag tone="danger" label={`${overpaid} overpaid`} />}
-      <Text variant="small">{countOf(entries.length, 'entry', 'entries')}</Text>
-    </Row>
-  );
-  return (
-    <Panel title={title} aside={aside} style={{ flexGrow: 1 }}>
-      {entries.length > 0 && (
-        <Table
-          inline
-          label={title}
-          columns={columns}
-          rows={rows}
-          keyOf={({ label }) => label}
-          onPress={(row) =>
-            showEntries({ kind, span: undefined, currency: row.converted ? undefined : row.currency })
-          }
-        />
-      )}
-    </Panel>
   );
 }
 
@@ -142,7 +81,7 @@ export function Recap({ vessel, period: { month, months, label } }) {
           </Column>
           <Grid min={440} most={2}>
             {[...sections, whole].map((section) => (
-              <Section key={section.title} section={section} />
+              <RecapSection key={section.title} section={section} />
             ))}
           </Grid>
           {!office && ratesLine}

@@ -3,7 +3,7 @@ import { standingOf } from '@/domain/finance/payments';
 import { RATE_MISSING } from '@/domain/finance/rates';
 import { formatMoney } from '@/domain/money';
 import { Column, ProgressBar, Row, Tag, Text } from '@/src/components';
-import { space } from '@/src/theme';
+import { TOUCH, colours, space } from '@/src/theme';
 
 const STANDING_TONES = {
   Paid: 'good',
@@ -49,3 +49,13 @@ export function BudgetBar({ comparison, inTable }) {
     </Row>
   );
 }
+
+/** A pressable row of figures inside a Panel, on a phone. */
+export const figuresRow = {
+  minHeight: TOUCH,
+  justifyContent: 'center',
+  gap: 2,
+  paddingVertical: space.sm,
+  borderTopWidth: 1,
+  borderTopColor: colours.line,
+};

@@ -10,7 +10,7 @@ export function UpdateOffer() {
   if (!update) return null;
   return (
     <Notice tone="accent" action={<Button kind="quiet" label="Update now" onPress={update.restart} />}>
-      A new version of Middlewatch is ready. Your drafts and pending changes are kept.
+      A new version is ready. Unsent work is kept.
     </Notice>
   );
 }

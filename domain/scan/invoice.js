@@ -84,6 +84,8 @@ export function readInvoice(text) {
   const inAmerica = printed.some((line) => US_ADDRESS.test(line));
   const currency = findCurrency(lines, cents, inAmerica);
   const american = currency ? currency === 'USD' : inAmerica;
-  const found = { supplier: findSupplier(printed), date: findIssueDate(lines, american), cents, currency };
+  const date = findIssueDate(lines, american);
+  // With neither a total nor a date, the first line is more likely noise than a name.
+  const found = { supplier: (cents || date) && findSupplier(printed), date, cents, currency };
   return Object.fromEntries(Object.entries(found).filter(([, value]) => value));
 }

@@ -7,7 +7,7 @@ const WEB_NAME =
 const CUSTOMER =
   /^(to|for|an|aan)(:|$| {2})|^(attn|herrn?|frau)\b|\b(bill(ed)?|ship|sold|invoiced?) to\b|billing (address|contact)|^(customer|client|cliente|kunde|klant|kaufer)\b(?!.*\d)|destinatari|spett|adresse de (fact|livr)|(factuur|aflever)adres|(rechnungs|liefer)(adresse|anschrift)|^[ms]\/[yv]\b/;
 const NOT_A_NAME =
-  /invoice|factu|fattura|rechnung|receipt|ticket|beleg|quittung|scontrino|ricevuta|documento|kassa?bon|\b(original|copy|copie|copia|kopie|duplicat\w*|page|seite|date|datum|fecha|data|tel|phone|fax|total\w*|summary|order|table|sale|vente|thanks?|vat|iban|bic|bank|banque|description|survey|feedback|number)\b|www|http|\.com|[@:=]/;
+  /invoice|factu|fattura|rechnung|receipt|ticket|beleg|quittung|scontrino|ricevuta|documento|kassa?bon|\b(original|copy|copie|copia|kopie|duplicat\w*|page|seite|date|datum|fecha|data|tel|phone|fax|total\w*|summary|order|table|sale|vente|thanks?|vat|iban|bic|bank|banque|description|survey|feedback|number)\b|^(eur|usd|gbp)$|www|http|\.com|[@:=]/;
 const ADDRESS =
   /^\d+[a-z]?,? |\d{4}|\d[.,]\d\d|\b(street|road|avenue|rue|calle|via|piazza)\b|(stra(ss|at)e?|str\.|weg) ?\d/;
 const GREETING =

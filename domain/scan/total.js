@@ -50,7 +50,7 @@ export function findTotal(lines) {
   const all = new Set(amounts.flat());
   const candidates = lines
     .map((line, index) => {
-      const underHeading = index > 0 && amounts[index - 1].length === 0 && !/[a-z]{4}/.test(line);
+      const underHeading = index > 0 && amounts[index - 1].length === 0 && !/[a-z]{4}|%/.test(line);
       // The last figure of a row stands under the last words of its heading.
       const weight = weightOf(underHeading ? `${lines[index - 1].slice(-18)} ${line}` : line);
       const row = amounts[index].filter(Boolean);

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useOffice } from '@/src/hooks/layout';
 import { outlined, radius, space, tinted } from '@/src/theme';
 import { Icon } from './Icon';
@@ -29,14 +30,25 @@ export function Panel({ title, aside, tone, onPress, label, grow, style, childre
   );
 }
 
+const MONO_ADVANCE = 0.6;
+
 /** One figure. Tiles in a Row share its width. */
 export function StatTile({ label, value, tone, note, noteTone, onPress }) {
-  const [fontSize, fits] = useOffice() ? [26, 13] : [19, 12];
-  const size = { fontSize: fontSize * Math.min(1, fits / String(value).length), lineHeight: fontSize + 8 };
+  const [width, setWidth] = useState(Infinity);
+  const usual = (useOffice() ? 26 : 19) * useWindowDimensions().fontScale;
+  // A figure shrinks to fit: it must never wrap or be cut short.
+  const fitting = Math.floor((Math.floor(width / String(value).length) || 1) / MONO_ADVANCE);
+  const size = { fontSize: Math.min(usual, fitting), lineHeight: usual + 8 };
   return (
     <Panel grow onPress={onPress} style={styles.tile}>
       <Text variant="overline">{label}</Text>
-      <Text variant="figureLarge" tone={tone} style={size}>
+      <Text
+        variant="figureLarge"
+        tone={tone}
+        allowFontScaling={false}
+        style={size}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
         {value}
       </Text>
       {asText(note, { variant: 'small', tone: noteTone })}

@@ -3,7 +3,8 @@ import { colours, type } from '@/src/theme';
 
 const variants = StyleSheet.create({ ...type });
 const styles = StyleSheet.create({
-  base: { color: colours.text },
+  // Without the minimum, a browser lets one long word widen its row.
+  base: { color: colours.text, minWidth: 0 },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
 });

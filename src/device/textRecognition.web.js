@@ -1,6 +1,24 @@
 const FOLDER = '/vendor/ocr';
 const NOT_LOADED = 'This browser needs a connection for its first scan.';
 
+const CONFIDENT = 50;
+const WORTH_KEEPING = 35;
+
+// A till roll is often photographed on its side, which the recogniser does not notice by itself.
+async function readUpright(worker, uri) {
+  let best = { text: '', confidence: WORTH_KEEPING };
+  for (const turn of [
+    { rotateAuto: true },
+    { rotateRadians: Math.PI / 2 },
+    { rotateRadians: -Math.PI / 2 },
+  ]) {
+    const { data } = await worker.recognize(uri, turn);
+    if (data.confidence > best.confidence) best = data;
+    if (best.confidence >= CONFIDENT) break;
+  }
+  return best.text;
+}
+
 /** The text in a picture, one printed row to a line. `onProgress` hears a share from 0 to 1. */
 export function recogniseText(uri, onProgress) {
   // Loading the recogniser fills the first third of the bar.
@@ -21,7 +39,7 @@ export function recogniseText(uri, onProgress) {
     });
     try {
       await worker.setParameters({ debug_file: '/dev/null' });
-      return (await worker.recognize(uri, { rotateAuto: true })).data.text;
+      return await readUpright(worker, uri);
     } finally {
       worker.terminate();
     }

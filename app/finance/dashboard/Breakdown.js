@@ -4,8 +4,8 @@ import { formatMoney } from '@/domain/money';
 import { Column, Panel, Row, Table, Text, Touchable } from '@/src/components';
 import { useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
-import { TOUCH, colours, space } from '@/src/theme';
-import { BudgetBar, ConvertedSum } from '../figures';
+import { TOUCH, space } from '@/src/theme';
+import { BudgetBar, ConvertedSum, figuresRow } from '../figures';
 
 const RowName = ({ row }) => (
   <Column grow gap="none">
@@ -71,7 +71,7 @@ function BreakdownList({ rows, onOpen }) {
   return (
     <Column gap="none">
       {rows.map((row) => (
-        <Touchable key={row.id} onPress={() => onOpen(row.filters)} style={styles.row}>
+        <Touchable key={row.id} onPress={() => onOpen(row.filters)} style={figuresRow}>
           <Row>
             <RowName row={row} />
             <ConvertedSum tally={row.tally} currency={base} />
@@ -104,12 +104,4 @@ export function Breakdown({ title, rows, total, budget, onOpen }) {
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, paddingTop: space.md, paddingBottom: space.xs },
   figure: { minHeight: TOUCH, justifyContent: 'center' },
-  row: {
-    minHeight: TOUCH,
-    justifyContent: 'center',
-    gap: 2,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colours.line,
-  },
 });

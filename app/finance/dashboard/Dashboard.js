@@ -46,7 +46,7 @@ function Tiles({ total, period, onOpen }) {
     );
   }
   return (
-    <Grid min={office ? 240 : 130} most={4} gap={office ? 'md' : 'sm'}>
+    <Grid min={office ? 170 : 130} most={4} gap={office ? 'md' : 'sm'}>
       <StatTile
         label={`Total in ${base}`}
         value={formatMoney(total.converted, base)}

@@ -73,7 +73,8 @@ function DuplicateWarning() {
   });
   return twin ? (
     <Notice>
-      Possible duplicate: “{entryTitle(twin, nameOf)}” has the same date and amount. You can still save.
+      Possible duplicate: “{entryTitle(twin, nameOf).replace(/(.{40}).+/su, '$1…')}” has the same date and
+      amount. You can still save.
     </Notice>
   ) : null;
 }

@@ -4,11 +4,13 @@ import { entryTitle } from '@/domain/finance/entries';
 import { paidAmount } from '@/domain/finance/payments';
 import { inBase, signedCents } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';
-import { List, ListRow, Text } from '@/src/components';
+import { List, ListRow, Row, Text } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useNameOf, useRates } from '@/src/hooks/finance';
+import { ruled, space } from '@/src/theme';
 import { categoryIcon } from '../categories';
 import { RateMissing, StandingTag } from '../figures';
+import { SelectionTools } from './ListTools';
 
 function dayTitles(today) {
   const titles = { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' };
@@ -66,5 +68,20 @@ export function EntryList({ entries, showVessel, selection, onOpen, header, empt
       />
     );
   }
-  return <List items={entries} sectionOf={sectionOf} renderItem={draw} header={header} empty={empty} />;
+  return (
+    <>
+      {selection.active && (
+        <Row style={[ruled, { paddingHorizontal: space.lg, paddingVertical: space.sm }]}>
+          <SelectionTools selection={selection} />
+        </Row>
+      )}
+      <List
+        items={entries}
+        sectionOf={sectionOf}
+        renderItem={draw}
+        header={!selection.active && header}
+        empty={empty}
+      />
+    </>
+  );
 }

@@ -8,11 +8,12 @@ import { useOffice } from '@/src/hooks/layout';
 import { RecategoriseButton } from '../entry/EntryActions';
 
 const MOST_AT_ONCE = 500;
+const ROOMY = { minWidth: 280 };
 
-function SelectionTools({ selection: { chosen, stop } }) {
+export function SelectionTools({ selection: { chosen, stop } }) {
   const tooMany = chosen.length > MOST_AT_ONCE && `Select ${MOST_AT_ONCE} or fewer`;
   return (
-    <Row grow>
+    <Row grow style={ROOMY}>
       <Text variant="strong" grow>
         {chosen.length} selected
       </Text>
@@ -32,7 +33,7 @@ export function ListTools({ entries, total, selection, name }) {
   const office = useOffice();
   const rates = useRates();
   const nameOf = useNameOf();
-  if (selection.active) return <SelectionTools selection={selection} />;
+  if (office && selection.active) return <SelectionTools selection={selection} />;
 
   const exportCsv = () =>
     shareFile({
@@ -42,7 +43,7 @@ export function ListTools({ entries, total, selection, name }) {
     });
   const ExportButton = office ? Button : IconButton;
   return (
-    <Row grow gap="none">
+    <Row grow gap="none" style={ROOMY}>
       <Text variant="figureSmall" grow>
         {describeTally(total)}
       </Text>

@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { filterEntries, newestFirst } from '@/domain/finance/entries';
 import { settlementOf } from '@/domain/finance/totals';
 import { mayLogExpenses } from '@/domain/tables/finance';
@@ -17,6 +18,9 @@ import { Filters, NO_FILTERS, useFilters } from './Filters';
 import { ListTools } from './ListTools';
 import { ShownTotals } from './ShownTotals';
 import { useSelection } from './useSelection';
+
+// In a narrower office, an open entry takes the place of the totals.
+const ROOM_FOR_ALL = 1280;
 
 function NothingShown({ period, onClear }) {
   const mayLog = mayLogExpenses(useUser());
@@ -42,6 +46,7 @@ export function Transactions({ vessel, period, searching }) {
   const rates = useRates();
   const nameOf = useNameOf();
   const [{ entry: openId }, setParams] = useParams();
+  const cramped = useWindowDimensions().width < ROOM_FOR_ALL && office && openId;
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(office || searching ? typed.trim() : '');
   const filters = useFilters(vessel);
@@ -88,10 +93,10 @@ export function Transactions({ vessel, period, searching }) {
         header={
           <>
             {!office && searching && search}
-            <ShownTotals sums={sums} period={period} vessel={vessel} filtered={filtered} />
+            {!cramped && <ShownTotals sums={sums} period={period} vessel={vessel} filtered={filtered} />}
             <Filters vessel={vessel} period={period} onClear={filtered && clear} />
             <MissingMonths months={missing} />
-            <Row gap="md">
+            <Row gap="md" wrap>
               {office && search}
               {entries.length > 0 && (
                 <ListTools

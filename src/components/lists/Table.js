@@ -146,6 +146,7 @@ export function Table({
               initialNumToRender={12}
               maxToRenderPerBatch={6}
               windowSize={3}
+              role="rowgroup"
               tabIndex={0}
             />
           </View>

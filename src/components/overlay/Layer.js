@@ -1,17 +1,14 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useEffect, useId } from 'react';
+import { useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { create } from 'zustand';
 import { useEscapeKey } from '@/src/device/keys';
 import { lowerKeyboard } from './keyboard';
-
-// The open layers, oldest first. Screen readers are given only the last.
-const useLayers = create(() => ({ ids: [] }));
+import { useAnyLayer, useCovered } from './stack';
 
 export function LayerHost({ children }) {
-  const covered = useLayers(({ ids }) => ids.length > 0);
+  const covered = useAnyLayer();
   return (
     <GestureHandlerRootView>
       <PortalProvider>
@@ -29,15 +26,10 @@ export const AboveLayers = ({ children }) => children;
 export function Layer({ label, onClose, children }) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  const id = useId();
-  const onTop = useLayers(({ ids }) => ids.at(-1) === id || !ids.includes(id));
+  const covered = useCovered();
   useEscapeKey(onClose);
-  useEffect(() => {
-    // A keyboard left up by what lies beneath would cover this layer.
-    lowerKeyboard();
-    useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
+  // A keyboard left up by what lies beneath would cover this layer.
+  useEffect(() => lowerKeyboard(), []);
 
   return (
     <Portal>
@@ -46,8 +38,8 @@ export function Layer({ label, onClose, children }) {
           <View
             role="dialog"
             aria-label={label}
-            aria-modal={onTop}
-            aria-hidden={!onTop}
+            aria-modal={!covered}
+            aria-hidden={covered}
             onAccessibilityEscape={onClose}
             style={StyleSheet.absoluteFill}
           >

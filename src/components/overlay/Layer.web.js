@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Modal } from 'react-native';
+import { useCovered } from './stack';
 
 const DOUBLE_CLICK_MS = 500;
 
@@ -14,16 +15,18 @@ export const AboveLayers = ({ children }) =>
 
 // The second half of a double click must not land on whatever has just appeared under the pointer.
 function ignoreSecondClick() {
-  const swallow = (event) => event.detail > 1 && event.stopPropagation();
-  window.addEventListener('click', swallow, {
-    capture: true,
-    once: true,
-    signal: AbortSignal.timeout(DOUBLE_CLICK_MS),
-  });
+  function swallow(event) {
+    if (event.detail < 2) return;
+    event.preventDefault();
+    event.stopPropagation();
+  }
+  const briefly = { capture: true, once: true, signal: AbortSignal.timeout(DOUBLE_CLICK_MS) };
+  for (const type of ['mousedown', 'click']) window.addEventListener(type, swallow, briefly);
 }
 
 /** Covers the app, and any earlier layer, until it is unmounted. Escape asks it to close. */
 export function Layer({ label, onClose, children }) {
+  const covered = useCovered();
   const [opener] = useState(() => document.activeElement);
   useEffect(() => {
     ignoreSecondClick();
@@ -34,7 +37,7 @@ export function Layer({ label, onClose, children }) {
   }, [opener]);
 
   return (
-    <Modal transparent aria-label={label} onRequestClose={onClose}>
+    <Modal transparent aria-label={label} aria-hidden={covered} onRequestClose={onClose}>
       {children}
     </Modal>
   );
