@@ -7,6 +7,7 @@ import { App } from '@/app/App';
 import { createServices } from '@/src/runtime/services';
 import accounts from './accounts.json';
 import { addressOf, LOOPBACK, PORTS, PROJECT_ID } from './addresses.js';
+import { toastNotifier } from './toastNotifier.js';
 import { localWorkAccount } from './workAccount.js';
 
 const host = process.env.EXPO_PUBLIC_DEV_HOST || LOOPBACK;
@@ -22,6 +23,7 @@ const services = {
     },
   ),
   fleetCode: accounts.fleetCode,
+  notifier: toastNotifier,
   workAccount: localWorkAccount(host),
 };
 

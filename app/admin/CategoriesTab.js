@@ -1,9 +1,17 @@
 import { useMemo, useState } from 'react';
 import { categories } from '@/domain/tables/fleet';
-import { EmptyState, FormSheet, SyncMark, Tag, TextField, ToggleField } from '@/src/components';
+import {
+  EmptyState,
+  FormSheet,
+  RecordList,
+  SyncMark,
+  Tag,
+  textColumn,
+  TextField,
+  ToggleField,
+} from '@/src/components';
 import { useRecordActions } from '@/src/hooks/actions';
 import { useRecords } from '@/src/hooks/records';
-import { AdminList, textColumn } from './AdminList';
 
 const stateOf = ({ archived }) => (archived ? <Tag label="Archived" /> : 'In use');
 
@@ -48,7 +56,7 @@ export function CategoriesTab({ adding, onAddClose }) {
   const [editing, setEditing] = useState();
   return (
     <>
-      <AdminList
+      <RecordList
         table="categories"
         label="Categories"
         records={sorted}

@@ -2,9 +2,8 @@ import { useMemo, useState } from 'react';
 import { describeAccessChange } from '@/domain/accessLog';
 import { formatTime } from '@/domain/dates';
 import { searchFor } from '@/domain/search';
-import { EmptyState, SearchBox, Text } from '@/src/components';
+import { EmptyState, RecordList, SearchBox, Text, textColumn } from '@/src/components';
 import { useRecords, useRecordsById } from '@/src/hooks/records';
-import { AdminList, textColumn } from './AdminList';
 
 const COLUMNS = [
   textColumn('When', (line) => line.at, {
@@ -36,7 +35,7 @@ export function LogTab() {
   const matches = searchFor(query);
 
   return (
-    <AdminList
+    <RecordList
       table="accessLog"
       label="Access log"
       records={lines.filter((line) => matches(line.personName, line.byName, line.words))}

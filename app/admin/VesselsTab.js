@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { VESSEL_STATUSES, VESSEL_TYPES } from '@/domain/tables/fleet';
-import { EmptyState, SyncMark, VesselStatusTag } from '@/src/components';
+import { EmptyState, RecordList, SyncMark, textColumn, VesselStatusTag } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useVessels } from '@/src/hooks/vessels';
-import { AdminList, textColumn } from './AdminList';
 import { VesselForm } from './VesselForm';
 
 const COLUMNS = [
@@ -31,7 +30,7 @@ export function VesselsTab({ adding, onAddClose }) {
   const [editing, setEditing] = useState();
   return (
     <>
-      <AdminList
+      <RecordList
         table="vessels"
         label="Vessels"
         records={vessels}

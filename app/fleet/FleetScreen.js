@@ -3,6 +3,7 @@ import { monthOf } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { Grid, Page, PageBody } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
+import { useExpiringCount } from '@/src/hooks/crew';
 import { useSpending } from '@/src/hooks/finance';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useVesselScope } from '@/src/hooks/vessels';
@@ -12,6 +13,7 @@ export function FleetScreen() {
   const { vessels, select } = useVesselScope();
   const openLink = useOpenLink();
   const { byVessel, missing } = useSpending([monthOf(useToday())]);
+  const expiringOn = useExpiringCount();
   const underway = vessels.filter(({ status }) => status === 'underway').length;
 
   function open({ id }) {
@@ -33,6 +35,7 @@ export function FleetScreen() {
               vessel={vessel}
               spent={byVessel.get(vessel.id)}
               spentKnown={missing.length === 0}
+              expiring={expiringOn(vessel.id)}
               onPress={() => open(vessel)}
             />
           ))}

@@ -1,10 +1,54 @@
 import { ConvertedSum } from '@/app/finance/figures';
-import { VESSEL_TYPES } from '@/domain/tables/fleet';
-import { Column, Divider, Panel, Row, SyncMark, Text, VesselStatusTag } from '@/src/components';
+import { NO_WEATHER, PositionLine, WEATHER_PARTS } from '@/app/vessel/Conditions';
+import { formatAge } from '@/domain/dates';
+import { isUnresolved } from '@/domain/vessel/alerts';
+import { isWeatherStale, weatherInWords } from '@/domain/vessel/weather';
+import { Column, Divider, Icon, Panel, Row, SyncMark, Text, VesselStatusTag } from '@/src/components';
+import { useNow } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
+import { useRecord } from '@/src/hooks/records';
+import { useVesselRecords } from '@/src/hooks/vessel';
 
-export function VesselCard({ vessel, spent, spentKnown, onPress }) {
+function WeatherLine({ vesselId }) {
+  const snapshot = useRecord('weather', vesselId);
+  const now = useNow();
+  if (!snapshot) return <Text variant="small">{NO_WEATHER}</Text>;
+  const words = weatherInWords(snapshot);
+  return (
+    <Row gap="md" wrap>
+      {WEATHER_PARTS.map(({ part, icon }) => (
+        <Row key={part} gap="xs">
+          <Icon name={icon} size={14} />
+          <Text variant="small">{words[part]}</Text>
+        </Row>
+      ))}
+      {isWeatherStale(snapshot, now) && (
+        <Text variant="small" tone="muted" align="right" grow>
+          {formatAge(snapshot.fetchedAt, now)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const Figure = ({ label, flex = 1, children }) => (
+  <Column gap="none" style={{ flex }}>
+    <Text variant="overline">{label}</Text>
+    {children}
+  </Column>
+);
+
+const Tally = ({ label, count, tone }) => (
+  <Figure label={label}>
+    <Text variant="figure" tone={count ? tone : 'muted'}>
+      {count}
+    </Text>
+  </Figure>
+);
+
+export function VesselCard({ vessel, spent, spentKnown, expiring, onPress }) {
   const { base } = useRates();
+  const alerts = useVesselRecords('alerts', vessel.id).filter(isUnresolved);
   return (
     <Panel onPress={onPress} style={{ flexGrow: 1 }}>
       <Row>
@@ -14,16 +58,20 @@ export function VesselCard({ vessel, spent, spentKnown, onPress }) {
         <SyncMark sync={vessel.sync} />
         <VesselStatusTag status={vessel.status} />
       </Row>
-      <Text variant="small">{[VESSEL_TYPES[vessel.type], vessel.flag].filter(Boolean).join(' · ')}</Text>
+      <PositionLine vessel={vessel} />
+      <WeatherLine vesselId={vessel.id} />
       <Divider />
-      <Column gap="none">
-        <Text variant="overline">Month to date</Text>
-        {spentKnown ? (
-          <ConvertedSum tally={spent} currency={base} align="flex-start" />
-        ) : (
-          <Text tone="muted">Not received yet</Text>
-        )}
-      </Column>
+      <Row align="flex-start">
+        <Figure label="Month to date" flex={1.7}>
+          {spentKnown ? (
+            <ConvertedSum tally={spent} currency={base} align="flex-start" />
+          ) : (
+            <Text tone="muted">Not received yet</Text>
+          )}
+        </Figure>
+        <Tally label="Alerts" count={alerts.length} tone="danger" />
+        <Tally label="Expiring" count={expiring} tone="caution" />
+      </Row>
     </Panel>
   );
 }

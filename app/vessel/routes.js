@@ -1,5 +1,13 @@
-import { isManager } from '@/domain/roles';
-import { HomeScreen } from './HomeScreen';
+import { isCaptain, isManager } from '@/domain/roles';
+import { useUser } from '@/src/hooks/records';
+import { usePositionReports } from '@/src/hooks/vessel';
+import { HomeScreen } from './home/HomeScreen';
+import { PresenceScreen } from './PresenceScreen';
+
+function PositionReporter() {
+  usePositionReports();
+  return null;
+}
 
 export const routes = [
   {
@@ -8,6 +16,17 @@ export const routes = [
     icon: 'compass',
     component: HomeScreen,
     order: { manager: 15, captain: 5, crew: 5 },
+    vessel: 'one',
+    listed: (user) => !isManager(user),
+    under: 'fleet',
+    Background: () => isCaptain(useUser()) && <PositionReporter />,
+  },
+  {
+    name: 'presence',
+    title: 'Presence',
+    icon: 'people-circle',
+    component: PresenceScreen,
+    order: { manager: 16, captain: 46, crew: 20 },
     vessel: 'one',
     listed: (user) => !isManager(user),
     under: 'fleet',

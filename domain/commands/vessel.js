@@ -3,7 +3,7 @@ import { refuseIf } from '../refusal.js';
 import { isCaptain, reachesVessel } from '../roles.js';
 import { choice, id, time } from '../tables/fields.js';
 import { officersOnly, shipsCompanyOnly } from '../tables/refusals.js';
-import { documents, VISIBILITIES } from '../tables/vessel.js';
+import { documents, VISIBILITIES, withAccessChange } from '../tables/vessel.js';
 import { edit, getLive, mark } from './writes.js';
 
 export const acknowledgeAlert = {
@@ -48,7 +48,6 @@ export const reportPosition = {
 
 const people = () => z.array(id()).max(300).default([]);
 
-/** People are granted and revoked by name, so that a stale list cannot restore anyone's access. */
 export const setDocumentAccess = {
   verb: 'Access',
   input: z.object({
@@ -57,19 +56,15 @@ export const setDocumentAccess = {
     grant: people(),
     revoke: people(),
   }),
-  async run({ documentId, visibility, grant, revoke }, { user, get }) {
+  async run({ documentId, ...change }, { user, get }) {
     const before = await getLive(get, 'documents', documentId);
-    const allowedUserIds = [...new Set([...before.allowedUserIds, ...grant])].filter(
-      (userId) => !revoke.includes(userId),
-    );
-    const after = { ...before, allowedUserIds, visibility: visibility ?? before.visibility };
+    const access = withAccessChange(before, change);
+    const after = { ...before, ...access };
     refuseIf(documents.refusal({ user, before, after }));
     refuseIf(documents.schema.safeParse(after).error?.issues[0].message);
     const { documentAccessVersion = 0 } = await getLive(get, 'vessels', before.vesselId);
     return [
-      visibility
-        ? edit('documents', documentId, { allowedUserIds, visibility })
-        : mark('documents', documentId, { allowedUserIds }),
+      (change.visibility ? edit : mark)('documents', documentId, access),
       mark('vessels', before.vesselId, { documentAccessVersion: documentAccessVersion + 1 }),
     ];
   },

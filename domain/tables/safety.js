@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { riskBand, riskScore } from '../risk.js';
+import { riskBand, riskScore } from '../vessel/risk.js';
 import { choice, date, file, id, optional, text, time } from './fields.js';
 import { officersOnly, shipsCompanyOnly } from './refusals.js';
 import { ownVessels } from './scopes.js';

@@ -7,6 +7,14 @@ import { onVessel, own, ownVessels, wholeFleet } from './scopes.js';
 export const VISIBILITIES = { all: 'Everyone aboard', list: 'Chosen members', managers: 'Managers only' };
 export const PRESENCE_STATES = { aboard: 'Aboard', ashore: 'Ashore', leave: 'On leave' };
 
+/** People are granted and revoked by name, so that a stale list cannot restore anyone's access. */
+export const withAccessChange = (paper, { visibility = paper.visibility, grant = [], revoke = [] }) => ({
+  visibility,
+  allowedUserIds: [...new Set([...paper.allowedUserIds, ...grant])].filter(
+    (userId) => !revoke.includes(userId),
+  ),
+});
+
 export const documents = {
   schema: z.object({
     vesselId: id('Choose a vessel'),

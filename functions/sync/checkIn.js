@@ -2,27 +2,27 @@ import { z } from 'zod';
 import { MINUTE } from '../../domain/dates.js';
 import { isManager } from '../../domain/roles.js';
 import { presence } from '../../domain/tables/vessel.js';
+import { vesselAboard } from '../../domain/vessel/position.js';
 import { memberCall } from '../common/callable.js';
 import { recordsOf, transact } from '../common/store.js';
 
 // Each change to a vessel is sent to everyone who can see it.
 const HEARD_EVERY = 10 * MINUTE;
 
-async function vesselAboard(user) {
+async function vesselOf(user) {
   if (isManager(user)) return undefined;
   const { get } = recordsOf(user.orgId);
   const tiles = await Promise.all(
     user.vesselIds.map((vesselId) => get('presence', presence.idOf({ userId: user.id, vesselId }))),
   );
-  const [latest] = tiles.filter((tile) => tile?.state === 'aboard').sort((a, b) => b.changedAt - a.changedAt);
-  const vesselId = tiles.length === 1 && !tiles[0] ? user.vesselIds[0] : latest?.vesselId;
+  const vesselId = tiles.length === 1 && !tiles[0] ? user.vesselIds[0] : vesselAboard(tiles);
   return vesselId && get('vessels', vesselId);
 }
 
 /** Gives a device the server's clock and its user's standing, and notes that the vessel was heard from. */
 export const checkIn = memberCall({ input: z.object({}), evenIfInactive: true }, async (_, { user, now }) => {
   if (user.active) {
-    const vessel = await vesselAboard(user);
+    const vessel = await vesselOf(user);
     await transact(user.orgId, async ({ write }) => {
       write('checkIns', user.id, { at: now });
       if (vessel && now - (vessel.lastHeardAt ?? 0) >= HEARD_EVERY)

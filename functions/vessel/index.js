@@ -1,1 +1,2 @@
-export {};
+export { announceAlert } from './announceAlert.js';
+export { refreshWeather } from './refreshWeather.js';

@@ -25,7 +25,9 @@ export function useCrew(vesselId) {
         posts.get(post.userId)?.push(post);
     }
     return users
-      .filter((person) => posts.get(person.id).length || (!vesselId && !isManager(person)))
+      .filter((person) =>
+        vesselId ? person.vesselIds.includes(vesselId) : person.vesselIds.length || !isManager(person),
+      )
       .map((person) => ({
         ...person,
         rank: posts.get(person.id)[0]?.rank,

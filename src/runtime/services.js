@@ -1,6 +1,7 @@
 import { openFileStore, putFile } from '@/src/device/files';
 import { newId } from '@/src/device/ids';
 import { onLinkHint } from '@/src/device/network';
+import { systemNotifier } from '@/src/device/notifier';
 import { openStorage } from '@/src/device/storage';
 import { openTabs } from '@/src/device/tabs';
 import { createBackend } from '@/src/firebase/backend';
@@ -13,6 +14,7 @@ export const createServices = (settings, configureFirebase) => ({
   backend: createBackend(settings.firebase, configureFirebase),
   mediaStoreFor: ({ call }) => createMediaStore({ call, putFile }),
   workAccount: settings.workAccountClientId ? createWorkAccount(settings) : undefined,
+  notifier: systemNotifier,
   device: {
     openStorage,
     openFileStore,

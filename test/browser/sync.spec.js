@@ -1,12 +1,11 @@
 import { startLink } from '../link/proxy.js';
 import { test as base, expect, expectAccessible, expectUpToDate } from '../support/browser.js';
 import { command } from '../support/calls.js';
-import { APP_PORT } from '../support/chromium.js';
 import { addToQueue, queuedExpense } from '../support/storedQueue.js';
 
 const test = base.extend({
-  async link({}, provide) {
-    const link = await startLink(APP_PORT);
+  async link({ baseURL }, provide) {
+    const link = await startLink(new URL(baseURL).port);
     await provide(link);
     link.stop();
   },

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { toastNotifier } from '../../dev/toastNotifier.js';
 import { ServerFault } from '../../domain/faults.js';
 import { createMediaStore } from '../../src/services/mediaStore.js';
 import { createMemoryAuth, createMemoryBackend } from './memoryBackend.js';
@@ -97,6 +98,7 @@ export function createMemoryDevice(server, { latency } = {}) {
 
     return {
       settings: {},
+      notifier: toastNotifier,
       backend: createMemoryBackend({ server, link, auth }),
       mediaStoreFor: ({ call }) => createMediaStore({ call, putFile }),
       device: {

@@ -37,7 +37,8 @@ export async function startLink(appPort) {
       if (meddling === 'break off') return request.destroy();
       if (meddling?.status) {
         const headers = {
-          'access-control-allow-origin': '*',
+          'access-control-allow-origin': request.headers.origin ?? '*',
+          'access-control-allow-credentials': 'true',
           'access-control-allow-headers': '*, authorization',
         };
         return request

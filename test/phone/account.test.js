@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { passwordOf } from '../fakes/memoryBackend.js';
 import { createMemoryFleet, FLEET_CODE } from '../fakes/memoryFleet.js';
+import { type } from './gestures.js';
 import { renderApp } from './renderApp.js';
 
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('setting up a fleet names a bad address, then asks for the code', async () => {
   const { server } = await renderApp();

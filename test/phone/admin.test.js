@@ -1,8 +1,6 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { press, type } from './gestures.js';
 import { renderApp } from './renderApp.js';
-
-const press = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a vessel is added offline, but a person needs a connection', async () => {
   const { server, connect } = await renderApp({ as: 'manager', path: '/admin' });

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { addDays, localDate } from '@/domain/dates';
 import { cellsOf } from '@/domain/rest';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
+import { press, type } from './gestures.js';
 import { renderApp } from './renderApp.js';
 
 jest.mock('expo-print', () => ({
@@ -15,9 +16,6 @@ jest.mock('expo-print', () => ({
     return { uri: file.uri };
   }),
 }));
-
-const press = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const today = localDate(Date.now());
 const chefs = { userId: 'chef', vesselIds: ['halcyon'], updatedAt: 1 };

@@ -1,10 +1,19 @@
 import { useMemo, useState } from 'react';
 import { isManager, ROLES } from '@/domain/roles';
 import { searchFor } from '@/domain/search';
-import { Avatar, EmptyState, ListWithDetail, Row, SearchBox, SyncMark, Text } from '@/src/components';
+import {
+  Avatar,
+  EmptyState,
+  ListWithDetail,
+  RecordList,
+  Row,
+  SearchBox,
+  SyncMark,
+  Text,
+  textColumn,
+} from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
 import { useRecords, useRecordsById } from '@/src/hooks/records';
-import { AdminList, textColumn } from '../AdminList';
 import { Joiners } from './Assignments';
 import { NewPersonForm } from './NewPersonForm';
 import { ActiveTag, PersonDetail } from './PersonDetail';
@@ -65,7 +74,7 @@ export function PeopleTab({ adding, onAddClose }) {
   const open = (person) => setParams({ person: person?.id });
   return (
     <ListWithDetail detail={id && <PersonDetail key={id} id={id} onClose={() => open()} />}>
-      <AdminList
+      <RecordList
         table="users"
         label="People"
         records={people}

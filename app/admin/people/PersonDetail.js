@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { PersonHeading } from '@/app/account/PersonHeading';
 import { isCrew, managesPerson } from '@/domain/roles';
-import { Button, Detail, Facts, Loading, NotAvailable, Tag } from '@/src/components';
-import { useReceived, useRecord, useUser } from '@/src/hooks/records';
+import { Button, Detail, Facts, MissingDetail, Tag } from '@/src/components';
+import { useRecord, useUser } from '@/src/hooks/records';
 import { AccountControls } from './AccountControls';
 import { Assignments } from './Assignments';
 import { PersonForm } from './PersonForm';
@@ -14,16 +14,9 @@ export function PersonDetail({ id, onClose }) {
   const user = useUser();
   const person = useRecord('users', id);
   const details = useRecord('personalDetails', id);
-  const received = useReceived('users');
   const [editing, setEditing] = useState(false);
 
-  if (!person) {
-    return (
-      <Detail title="Person" onClose={onClose}>
-        {received ? <NotAvailable /> : <Loading />}
-      </Detail>
-    );
-  }
+  if (!person) return <MissingDetail table="users" title="Person" onClose={onClose} />;
   return (
     <Detail overline="Person" title={person.displayName} onClose={onClose}>
       <PersonHeading person={person}>

@@ -1,24 +1,19 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { overlappingTrip } from '@/domain/crew/calendar';
 import { formatDate } from '@/domain/dates';
-import { visaTrips } from '@/domain/tables/crew';
 import {
-  Button,
-  confirm,
   DateField,
+  EditOrDelete,
   Facts,
-  FormSheet,
   Loading,
   NotAvailable,
   Notice,
+  RecordForm,
   Row,
   Sheet,
   Text,
   TextField,
 } from '@/src/components';
-import { newId } from '@/src/device/ids';
-import { useRecordActions } from '@/src/hooks/actions';
 import { useReceived, useRecord, useRecords, useUser } from '@/src/hooks/records';
 
 const USUAL_VISAS = ['Schengen', 'B1/B2', 'C1/D', 'Visa-free'];
@@ -34,51 +29,40 @@ function OverlapWarning({ id }) {
 
 /** Edits `trip`, or makes a new one that starts on `date`. */
 export function TripForm({ trip, date, onClose }) {
-  const { save, remove } = useRecordActions();
-  const [opened] = useState(trip);
-  const [id] = useState(() => trip?.id ?? newId());
-
-  async function askToDelete() {
-    if (
-      !(await confirm({
-        title: 'Delete this trip?',
-        message: `${opened.country}, ${tripDates(opened)}`,
-        confirmLabel: 'Delete',
-        danger: true,
-      }))
-    )
-      return;
-    await remove('visaTrips', id);
-    onClose();
-  }
-
+  const blank = {
+    userId: useUser().id,
+    country: '',
+    visaType: '',
+    entryDate: date,
+    exitDate: date,
+    note: '',
+  };
+  const footer = trip && (
+    <EditOrDelete table="visaTrips" id={trip.id} noun="trip" name={trip.country} onDeleted={onClose} />
+  );
   return (
-    <FormSheet
-      title={opened ? 'Edit visa trip' : 'New visa trip'}
-      schema={visaTrips.schema}
-      defaultValues={{
-        userId: useUser().id,
-        country: '',
-        visaType: '',
-        entryDate: date,
-        exitDate: date,
-        note: '',
-        ...opened,
-      }}
-      submitLabel="Save trip"
-      footer={opened && <Button kind="danger" label="Delete trip" onPress={askToDelete} />}
-      onSubmit={(values) => save('visaTrips', { ...values, id }, opened)}
+    <RecordForm
+      table="visaTrips"
+      noun="trip"
+      overline="Visa"
+      record={trip}
+      blank={blank}
+      footer={footer}
       onClose={onClose}
     >
-      <TextField name="country" label="Country" />
-      <TextField name="visaType" label="Visa type" suggestions={USUAL_VISAS} />
-      <Row align="flex-start">
-        <DateField name="entryDate" label="Entry" grow />
-        <DateField name="exitDate" label="Exit" grow />
-      </Row>
-      <OverlapWarning id={id} />
-      <TextField name="note" label="Note" />
-    </FormSheet>
+      {(id) => (
+        <>
+          <TextField name="country" label="Country" />
+          <TextField name="visaType" label="Visa type" suggestions={USUAL_VISAS} />
+          <Row align="flex-start">
+            <DateField name="entryDate" label="Entry" grow />
+            <DateField name="exitDate" label="Exit" grow />
+          </Row>
+          <OverlapWarning id={id} />
+          <TextField name="note" label="Note" />
+        </>
+      )}
+    </RecordForm>
   );
 }
 

@@ -1,61 +1,31 @@
 import { formatDate } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
-import {
-  Button,
-  confirm,
-  Detail,
-  Facts,
-  FileView,
-  Loading,
-  NotAvailable,
-  Row,
-  SyncMark,
-  Text,
-} from '@/src/components';
-import { useRecordActions } from '@/src/hooks/actions';
+import { Detail, EditOrDelete, Facts, FileView, MissingDetail, Row, SyncMark, Text } from '@/src/components';
 import { useCertificates } from '@/src/hooks/crew';
 import { useParams } from '@/src/hooks/navigation';
-import { useReceived, useUser } from '@/src/hooks/records';
+import { useUser } from '@/src/hooks/records';
 import { CertificateForm } from './CertificateForm';
 import { CertificateTag, expiryOf } from './CertificateRow';
 
 export function CertificateDetail({ id, onClose }) {
   const user = useUser();
   const certificate = useCertificates().find((held) => held.id === id);
-  const received = useReceived('certificates');
   const [{ edit }, setParams] = useParams();
-  const { remove } = useRecordActions();
 
-  if (!certificate) {
-    return (
-      <Detail title="Certificate" onClose={onClose}>
-        {received ? <NotAvailable /> : <Loading />}
-      </Detail>
-    );
-  }
+  if (!certificate) return <MissingDetail table="certificates" title="Certificate" onClose={onClose} />;
 
   const { table, type, holder, userId, filePath } = certificate;
   const mayChange = !userId || userId === user.id;
 
-  async function askToDelete() {
-    if (
-      !(await confirm({
-        title: 'Delete this certificate?',
-        message: `“${type}” and its copy will be removed.`,
-        confirmLabel: 'Delete',
-        danger: true,
-      }))
-    )
-      return;
-    await remove(table, id);
-    onClose();
-  }
-
   const footer = mayChange ? (
-    <Row>
-      <Button grow icon="create-outline" label="Edit" onPress={() => setParams({ edit: '1' })} />
-      <Button grow kind="danger" icon="trash-outline" label="Delete" onPress={askToDelete} />
-    </Row>
+    <EditOrDelete
+      table={table}
+      id={id}
+      noun="certificate"
+      name={type}
+      onEdit={() => setParams({ edit: '1' })}
+      onDeleted={onClose}
+    />
   ) : (
     <Text variant="small">Only {holder} can change this certificate.</Text>
   );
@@ -76,12 +46,7 @@ export function CertificateDetail({ id, onClose }) {
       />
       {filePath && <FileView path={filePath} title={type} height={300} />}
       {edit && mayChange && (
-        <CertificateForm
-          table={table}
-          id={id}
-          certificate={certificate}
-          onClose={() => setParams({ edit: undefined })}
-        />
+        <CertificateForm table={table} record={certificate} onClose={() => setParams({ edit: undefined })} />
       )}
     </Detail>
   );

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { AdminList, textColumn } from '@/app/admin/AdminList';
 import { countOf } from '@/domain/describe';
 import { isCrew } from '@/domain/roles';
 import { searchFor } from '@/domain/search';
-import { EmptyState, ListWithDetail, SearchBox, SyncMark } from '@/src/components';
+import { EmptyState, ListWithDetail, orSyncMark, RecordList, SearchBox, textColumn } from '@/src/components';
 import { useCertificates } from '@/src/hooks/crew';
 import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
@@ -21,7 +20,7 @@ const COLUMNS = [
     key: 'status',
     title: 'Status',
     width: 100,
-    render: (held) => (held.sync ? <SyncMark sync={held.sync} /> : <CertificateTag certificate={held} />),
+    render: orSyncMark((held) => <CertificateTag certificate={held} />),
   },
 ];
 
@@ -42,7 +41,7 @@ export function CertificatesScreen({ vessel }) {
       main={{ label: 'Add certificate', onPress: adding.start }}
     >
       <ListWithDetail detail={id && <CertificateDetail key={id} id={id} onClose={() => open()} />}>
-        <AdminList
+        <RecordList
           table="certificates"
           label="Certificates"
           records={

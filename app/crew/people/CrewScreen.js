@@ -1,9 +1,18 @@
 import { useState } from 'react';
-import { AdminList, textColumn } from '@/app/admin/AdminList';
 import { NewPersonForm } from '@/app/admin/people/NewPersonForm';
 import { countOf } from '@/domain/describe';
 import { searchFor } from '@/domain/search';
-import { Avatar, Button, EmptyState, ListWithDetail, SearchBox, Tag, Text } from '@/src/components';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  ListWithDetail,
+  RecordList,
+  SearchBox,
+  Tag,
+  Text,
+  textColumn,
+} from '@/src/components';
 import { useCrew, useRestStandings } from '@/src/hooks/crew';
 import { useParams } from '@/src/hooks/navigation';
 import { CrewPage } from '../CrewPage';
@@ -65,7 +74,7 @@ export function CrewScreen({ vessel }) {
       <ListWithDetail
         detail={id && <Profile key={id} id={id} standing={standings.get(id)} onClose={() => open()} />}
       >
-        <AdminList
+        <RecordList
           table="users"
           label="Crew"
           records={shown}

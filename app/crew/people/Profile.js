@@ -7,10 +7,10 @@ import { PersonHeading } from '@/app/account/PersonHeading';
 import { formatDate } from '@/domain/dates';
 import { recordLink } from '@/domain/links';
 import { managesPerson } from '@/domain/roles';
-import { Button, Detail, ListRow, Loading, NotAvailable, Section } from '@/src/components';
+import { Button, Detail, ListRow, MissingDetail, Section } from '@/src/components';
 import { useCertificates } from '@/src/hooks/crew';
 import { useOpenLink } from '@/src/hooks/navigation';
-import { useReceived, useRecord, useRecords, useUser } from '@/src/hooks/records';
+import { useRecord, useRecords, useUser } from '@/src/hooks/records';
 import { tripDates } from '../calendar/TripSheet';
 import { CertificateRow } from '../certificates/CertificateRow';
 import { RestTag } from '../hours/RestTag';
@@ -19,7 +19,6 @@ import { PersonalDetails } from './PersonalDetails';
 export function Profile({ id, standing, onClose }) {
   const user = useUser();
   const person = useRecord('users', id);
-  const received = useReceived('users');
   const certificates = useCertificates().filter(({ userId }) => userId === id);
   const trips = useRecords('visaTrips')
     .filter(({ userId }) => userId === id)
@@ -27,13 +26,7 @@ export function Profile({ id, standing, onClose }) {
   const openLink = useOpenLink();
   const [editing, setEditing] = useState(false);
 
-  if (!person) {
-    return (
-      <Detail title="Profile" onClose={onClose}>
-        {received ? <NotAvailable /> : <Loading />}
-      </Detail>
-    );
-  }
+  if (!person) return <MissingDetail table="users" title="Profile" onClose={onClose} />;
   return (
     <Detail overline="Profile" title={person.displayName} width={440} onClose={onClose}>
       <PersonHeading person={person}>

@@ -1,0 +1,55 @@
+import { isCrew } from '@/domain/roles';
+import { byUrgency, isUnresolved } from '@/domain/vessel/alerts';
+import { Page, VesselRecords } from '@/src/components';
+import { useParams } from '@/src/hooks/navigation';
+import { useUser } from '@/src/hooks/records';
+import { useVesselRecords } from '@/src/hooks/vessel';
+import { ALERTS } from './alerts/kind';
+import { UnsentAlertNotice } from './alerts/UnsentAlertNotice';
+import { Overview } from './Overview';
+import { PROCEDURES } from './procedures/kind';
+import { RISKS } from './risks/kind';
+
+const KINDS = { alerts: ALERTS, risks: RISKS, procedures: PROCEDURES };
+const NOTHING_OPEN = { alert: undefined, risk: undefined, procedure: undefined, edit: undefined };
+
+export const complianceTitle = (user) => (isCrew(user) ? 'Safety hub' : 'Compliance');
+
+export function ComplianceScreen({ vessel }) {
+  const user = useUser();
+  const [params, setParams] = useParams();
+  const officer = !isCrew(user);
+  const options = [
+    officer && { value: 'overview', label: 'Overview' },
+    {
+      value: 'alerts',
+      label: 'Alerts',
+      count: useVesselRecords('alerts', vessel?.id, byUrgency).filter(isUnresolved).length,
+    },
+    { value: 'risks', label: 'Risks' },
+    { value: 'procedures', label: 'Procedures' },
+  ].filter(Boolean);
+  const { value: tab } = options.find(({ value }) => value === params.tab) ?? options[0];
+  const page = {
+    title: complianceTitle(user),
+    tabs: { options, value: tab, onChange: (next) => setParams({ ...NOTHING_OPEN, tab: next }) },
+  };
+
+  if (tab === 'overview') {
+    return (
+      <Page overline={vessel?.name ?? 'All vessels'} {...page}>
+        <Overview vessel={vessel} />
+      </Page>
+    );
+  }
+  return (
+    <VesselRecords
+      key={tab}
+      kind={KINDS[tab]}
+      vessel={vessel}
+      mayWrite={officer || tab === 'alerts'}
+      header={<UnsentAlertNotice />}
+      {...page}
+    />
+  );
+}

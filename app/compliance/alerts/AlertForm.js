@@ -1,0 +1,31 @@
+import { ALERT_LEVELS, alerts } from '@/domain/tables/safety';
+import { ChoiceField, FormSheet, Notice, TextField, VesselField } from '@/src/components';
+import { useOnline } from '@/src/hooks/sync';
+import { useVesselActions } from '@/src/hooks/vessel';
+
+const schema = alerts.schema.pick({ vesselId: true, level: true, text: true });
+
+/** An alert is never edited. Given a `record`, this raises a new one that starts with its words. */
+export function AlertForm({ record, vesselId, onClose }) {
+  const { raiseAlert } = useVesselActions();
+  return (
+    <FormSheet
+      title="New alert"
+      schema={schema}
+      defaultValues={{ vesselId: vesselId ?? '', level: 'warning', text: '', ...record }}
+      submitLabel="Send alert"
+      onSubmit={raiseAlert}
+      onClose={onClose}
+    >
+      {!useOnline() && <Notice>There is no link. Nobody will be told until it returns.</Notice>}
+      {!vesselId && <VesselField />}
+      <ChoiceField
+        name="level"
+        label="Level"
+        options={ALERT_LEVELS}
+        hint="A critical alert is pushed to everyone on the vessel and to the managers."
+      />
+      <TextField name="text" label="What is wrong" multiline />
+    </FormSheet>
+  );
+}

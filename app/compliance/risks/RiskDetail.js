@@ -1,0 +1,34 @@
+import { formatDate } from '@/domain/dates';
+import { Detail, EditOrDelete, Facts, Section, Text } from '@/src/components';
+import { RiskTag } from './RiskTag';
+
+export function RiskDetail({ record: risk, overline, onEdit, onClose }) {
+  const footer = onEdit && (
+    <EditOrDelete
+      table="riskAssessments"
+      id={risk.id}
+      noun="risk assessment"
+      name={risk.task}
+      onEdit={onEdit}
+      onDeleted={onClose}
+    />
+  );
+  return (
+    <Detail overline={overline} title={risk.task} footer={footer} onClose={onClose}>
+      <Facts
+        items={[
+          ['Score', <RiskTag key="score" risk={risk} />],
+          ['Likelihood', `${risk.likelihood} of 5`],
+          ['Severity', `${risk.severity} of 5`],
+          ['Review by', formatDate(risk.reviewDate)],
+        ]}
+      />
+      <Section title="Hazards">
+        <Text selectable>{risk.hazards}</Text>
+      </Section>
+      <Section title="Controls" empty="None recorded.">
+        {risk.controls && <Text selectable>{risk.controls}</Text>}
+      </Section>
+    </Detail>
+  );
+}

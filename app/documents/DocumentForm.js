@@ -1,0 +1,43 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { withAccessChange } from '@/domain/tables/vessel';
+import { FileField, RecordForm, TextField } from '@/src/components';
+import { useRecords } from '@/src/hooks/records';
+import { AccessPanel } from './AccessPanel';
+
+const USUAL_FOLDERS = ['Ship’s papers', 'Manuals', 'Plans'];
+
+function Fields({ id, isNew }) {
+  const { setValue, getValues } = useFormContext();
+  const values = useWatch();
+  const folders = [...new Set([...useRecords('documents').map(({ folder }) => folder), ...USUAL_FOLDERS])];
+  const nameAfter = ({ name }) =>
+    name && !getValues('title') && setValue('title', name.replace(/\.\w+$/, ''));
+  const changeAccess = (change) =>
+    Object.entries(withAccessChange(values, change)).forEach(([field, value]) => setValue(field, value));
+  return (
+    <>
+      <FileField
+        name="filePath"
+        label="File"
+        addLabel="Attach a photo or PDF"
+        hint="Up to 25 MB."
+        table="documents"
+        recordId={id}
+        pdf
+        onPick={nameAfter}
+      />
+      <TextField name="title" label="Title" />
+      <TextField name="folder" label="Folder" suggestions={folders} />
+      {isNew && <AccessPanel {...values} onChange={changeAccess} />}
+    </>
+  );
+}
+
+export function DocumentForm({ vesselId, ...form }) {
+  const blank = { vesselId, folder: '', title: '', filePath: '', visibility: 'list', allowedUserIds: [] };
+  return (
+    <RecordForm table="documents" noun="document" blank={blank} {...form}>
+      {(id) => <Fields id={id} isNew={!form.record} />}
+    </RecordForm>
+  );
+}

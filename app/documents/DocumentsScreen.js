@@ -1,0 +1,48 @@
+import { formatTime } from '@/domain/dates';
+import { isCrew } from '@/domain/roles';
+import { VISIBILITIES } from '@/domain/tables/vessel';
+import { orSyncMark, textColumn, VesselRecords } from '@/src/components';
+import { useUser } from '@/src/hooks/records';
+import { DocumentDetail } from './DocumentDetail';
+import { DocumentForm } from './DocumentForm';
+
+// Headings are in capitals anyway, so "manuals" and "Manuals" are one folder.
+const folderOf = (paper) => paper.folder.toUpperCase();
+
+const DOCUMENTS = {
+  table: 'documents',
+  label: 'Documents',
+  parameter: 'document',
+  compare: (a, b) => folderOf(a).localeCompare(folderOf(b)) || a.title.localeCompare(b.title),
+  sectionOf: folderOf,
+  columns: [
+    textColumn('Folder', (paper) => paper.folder, { tone: 'secondary' }),
+    textColumn('Title', (paper) => paper.title, { flex: 2, variant: 'strong' }),
+    textColumn('Changed', (paper) => paper.updatedAt, {
+      width: 110,
+      from: 800,
+      render: (paper) => formatTime(paper.updatedAt, 'D MMM YYYY'),
+    }),
+    textColumn('Access', (paper) => paper.visibility, {
+      width: 130,
+      render: orSyncMark((paper) => VISIBILITIES[paper.visibility]),
+    }),
+  ],
+  rowOf: (paper) => ({
+    icon: paper.filePath.endsWith('.pdf') ? 'document-text-outline' : 'image-outline',
+    title: paper.title,
+    subtitle: VISIBILITIES[paper.visibility],
+  }),
+  empty: {
+    icon: 'folder-outline',
+    title: 'No documents yet',
+    text: 'Add the vessel’s papers, plans and manuals.',
+  },
+  addLabel: 'Add document',
+  Detail: DocumentDetail,
+  Form: DocumentForm,
+};
+
+export const DocumentsScreen = ({ vessel }) => (
+  <VesselRecords kind={DOCUMENTS} title="Documents" vessel={vessel} mayWrite={!isCrew(useUser())} />
+);

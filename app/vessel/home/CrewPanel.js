@@ -1,0 +1,26 @@
+import { Avatar, Button, Column, ListRow, Panel, Text } from '@/src/components';
+import { useOpenLink } from '@/src/hooks/navigation';
+import { useShipsCompany } from '@/src/hooks/vessel';
+import { headCount, PresenceTag } from '../PresenceSheet';
+
+export function CrewPanel({ vessel }) {
+  const company = useShipsCompany(vessel.id);
+  const openLink = useOpenLink();
+  return (
+    <Panel title="Today’s crew" aside={<Text variant="small">{headCount(company)}</Text>}>
+      <Column gap="none">
+        {company.length === 0 && <Text tone="muted">Nobody is assigned. Assign people in Admin.</Text>}
+        {company.map(({ id, displayName, photoPath, rank, tile }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={displayName} photoPath={photoPath} />}
+            title={displayName}
+            subtitle={rank}
+            status={<PresenceTag tile={tile} />}
+          />
+        ))}
+      </Column>
+      <Button icon="people-outline" label="Presence board" onPress={() => openLink('/presence')} />
+    </Panel>
+  );
+}

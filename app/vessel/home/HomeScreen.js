@@ -1,0 +1,85 @@
+import { openEntryForm } from '@/app/finance/entry/EntryFormHost';
+import { isCrew } from '@/domain/roles';
+import { mayLogExpenses } from '@/domain/tables/finance';
+import { VESSEL_STATUSES, VESSEL_TYPES } from '@/domain/tables/fleet';
+import {
+  Button,
+  Column,
+  FilterChip,
+  Page,
+  PageBody,
+  Row,
+  SyncMark,
+  Text,
+  VesselStatusTag,
+} from '@/src/components';
+import { useRecordActions } from '@/src/hooks/actions';
+import { useOffice } from '@/src/hooks/layout';
+import { useUser } from '@/src/hooks/records';
+import { vesselTones } from '@/src/theme';
+import { AlertsPanel } from './AlertsPanel';
+import { CrewPanel } from './CrewPanel';
+import { PositionPanel } from './PositionPanel';
+import { WeatherPanel } from './WeatherPanel';
+
+const STATUSES = Object.entries(VESSEL_STATUSES).map(([value, label]) => ({
+  value,
+  label,
+  tone: vesselTones[value],
+}));
+
+function StatusLine({ vessel: { id, status, sync, flag, imo, callSign } }) {
+  const { save } = useRecordActions();
+  return (
+    <Row>
+      {isCrew(useUser()) ? (
+        <VesselStatusTag status={status} />
+      ) : (
+        <FilterChip
+          label="Status"
+          options={STATUSES}
+          value={status}
+          onChange={(chosen) => save('vessels', { id, status: chosen })}
+        />
+      )}
+      <SyncMark sync={sync} />
+      <Text variant="small" align="right" lines={2} grow>
+        {[flag, imo && `IMO ${imo}`, callSign].filter(Boolean).join(' · ')}
+      </Text>
+    </Row>
+  );
+}
+
+export function HomeScreen({ vessel }) {
+  const office = useOffice();
+  const Layout = office ? Row : Column;
+  const logExpense = (
+    <Button
+      kind="primary"
+      icon="add"
+      label="Log expense"
+      onPress={() => openEntryForm({ vesselId: vessel.id })}
+    />
+  );
+  return (
+    <Page
+      overline={VESSEL_TYPES[vessel.type]}
+      title={vessel.name}
+      actions={mayLogExpenses(useUser()) && logExpense}
+    >
+      <PageBody>
+        <StatusLine vessel={vessel} />
+        <Layout gap="md" align={office ? 'flex-start' : 'stretch'}>
+          <Column grow={office}>
+            <PositionPanel vessel={vessel} />
+            <WeatherPanel vessel={vessel} />
+          </Column>
+          <Column grow={office}>
+            <AlertsPanel vessel={vessel} />
+            <CrewPanel vessel={vessel} />
+          </Column>
+        </Layout>
+      </PageBody>
+    </Page>
+  );
+}

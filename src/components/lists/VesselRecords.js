@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useParams } from '@/src/hooks/navigation';
+import { useRecordsById } from '@/src/hooks/records';
+import { useVesselRecords } from '@/src/hooks/vessel';
+import { Page } from '../Page';
+import { EmptyState } from '../states';
+import { ListWithDetail } from './ListWithDetail';
+import { MissingDetail } from './MissingDetail';
+import { RecordList, textColumn } from './RecordList';
+
+/**
+ * A page of one vessel's records, or the whole fleet's: the list, the record that the URL names, and its form.
+ * `kind` is `{ table, label, parameter, compare, columns, rowOf, sectionOf, empty, addLabel, Detail, Form }`.
+ */
+export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
+  const { table, label, parameter, compare, columns, rowOf, sectionOf, empty, addLabel, Detail, Form } = kind;
+  const [{ [parameter]: id, edit }, setParams] = useParams();
+  const [adding, setAdding] = useState(false);
+  const vessels = useRecordsById('vessels');
+  // A link may name a record of another vessel than the one in view.
+  const record = useRecordsById(table).get(id);
+  const vesselOf = ({ vesselId }) => vessels.get(vesselId)?.name;
+  const open = (opened) => setParams({ [parameter]: opened?.id, edit: undefined });
+  const withVessel = (row, each) => ({ ...row, subtitle: `${vesselOf(each)} · ${row.subtitle}` });
+
+  const detail = record ? (
+    <Detail
+      key={id}
+      record={record}
+      overline={vesselOf(record)}
+      onEdit={mayWrite && (() => setParams({ edit: '1' }))}
+      onClose={() => open()}
+    />
+  ) : (
+    <MissingDetail table={table} title={label} onClose={() => open()} />
+  );
+
+  return (
+    <Page
+      overline={vessel?.name ?? 'All vessels'}
+      main={mayWrite && vessels.size > 0 && { label: addLabel, onPress: () => setAdding(true) }}
+      {...page}
+    >
+      <ListWithDetail detail={id && detail}>
+        <RecordList
+          table={table}
+          label={label}
+          records={useVesselRecords(table, vessel?.id, compare)}
+          columns={
+            vessel
+              ? columns
+              : [columns[0], textColumn('Vessel', vesselOf, { tone: 'secondary' }), ...columns.slice(1)]
+          }
+          rowOf={(each) => (vessel ? rowOf(each) : withVessel(rowOf(each), each))}
+          sectionOf={sectionOf}
+          selectedId={id}
+          onPress={open}
+          header={header}
+          empty={
+            <EmptyState {...empty} text={mayWrite ? empty.text : 'Your captain or manager adds these.'} />
+          }
+        />
+      </ListWithDetail>
+      {adding && <Form vesselId={vessel?.id} onClose={() => setAdding(false)} />}
+      {edit && record && mayWrite && (
+        <Form record={record} vesselId={record.vesselId} onClose={() => open(record)} />
+      )}
+    </Page>
+  );
+}

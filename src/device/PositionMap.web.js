@@ -1,0 +1,9 @@
+import { lazy, Suspense } from 'react';
+
+const Coastline = lazy(() => import('./Coastline'));
+
+export const PositionMap = ({ lat, lon }) => (
+  <Suspense>
+    <Coastline lat={lat} lon={lon} />
+  </Suspense>
+);

@@ -1,0 +1,102 @@
+import { describe, expect, test } from 'vitest';
+import { HOUR, MINUTE } from '../../domain/dates.js';
+import { call, command, save } from '../support/calls.js';
+import { createFleet } from '../support/fleet.js';
+import { mailTo, newAddress, setWeatherFault } from '../support/standins.js';
+
+describe('weather', () => {
+  let places = 0;
+
+  async function fleetAt(fault, age) {
+    const fleet = await createFleet();
+    const [vesselId, lastLat] = [fleet.halcyon.id, -40 - ++places];
+    await fleet.change('vessels', vesselId, { lastLat, lastLon: 10, positionAt: Date.now() });
+    await fleet.put('weather', { id: vesselId, vesselId, fetchedAt: Date.now() - age, tempC: 99, waveM: 9 });
+    await setWeatherFault(lastLat, 10, fault);
+    return {
+      refresh: () => call(fleet.crew, 'refreshWeather', { vesselId }),
+      snapshot: () => fleet.get('weather', vesselId),
+    };
+  }
+
+  test('is left alone until it is an hour old', async () => {
+    const { refresh, snapshot } = await fleetAt(undefined, 59 * MINUTE);
+    await refresh();
+    expect(await snapshot()).toMatchObject({ tempC: 99 });
+  });
+
+  test.each([
+    [undefined, 'number'],
+    ['noWaves', 'undefined'],
+  ])('is then replaced whole (fault: %s)', async (fault, waves) => {
+    const { refresh, snapshot } = await fleetAt(fault, 61 * MINUTE);
+    await refresh();
+    const { tempC, windKn, waveM } = await snapshot();
+    expect([tempC < 40, windKn <= 21, typeof waveM]).toEqual([true, true, waves]);
+  });
+
+  test.each(['error', 'silence'])('stays as it was when the source answers with %s', async (fault) => {
+    const { refresh, snapshot } = await fleetAt(fault, 3 * HOUR);
+    await expect(refresh()).rejects.toThrow('Weather unavailable');
+    expect(await snapshot()).toMatchObject({ tempC: 99, waveM: 9 });
+  });
+});
+
+test('only a critical alert reaches the vessel’s active people and the managers, and these by mail too', async () => {
+  const fleet = await createFleet();
+  const email = newAddress();
+  await fleet.put('personalDetails', { userId: fleet.manager.id, vesselIds: [], email });
+  await fleet.change('users', fleet.otherCrew.id, { active: false });
+  const raised = { vesselId: fleet.halcyon.id, raisedBy: fleet.captain.id, raisedAt: Date.now() };
+  await fleet.put('alerts', { ...raised, level: 'warning', text: 'Loose rail' });
+  const { id } = await fleet.put('alerts', { ...raised, level: 'critical', text: '<b>Fire</b>' });
+
+  await expect
+    .poll(() => mailTo(email))
+    .toMatchObject([
+      {
+        subject: 'Critical alert on Halcyon',
+        text: expect.stringMatching(new RegExp(`^<b>Fire</b>.*alert=${id}`, 's')),
+      },
+    ]);
+  const told = (await fleet.list('notifications')).map(({ userId }) => userId);
+  expect(told.sort()).toEqual([fleet.manager.id, fleet.captain.id, fleet.crew.id].sort());
+
+  const act = async (person, name) =>
+    (await command(person, name, { alertId: id })).records?.[0].record.state;
+  expect(await act(fleet.otherCaptain, 'acknowledgeAlert')).toBeUndefined();
+  expect(await act(fleet.crew, 'acknowledgeAlert')).toBe('acknowledged');
+  expect(await act(fleet.crew, 'closeAlert')).toBeUndefined();
+  expect(await act(fleet.captain, 'closeAlert')).toBe('closed');
+});
+
+test('the server refuses a high risk without controls, also when an edit makes it so', async () => {
+  const fleet = await createFleet();
+  const risk = {
+    vesselId: fleet.halcyon.id,
+    task: 'Aloft',
+    hazards: 'A fall',
+    severity: 4,
+    reviewDate: '2030-01-01',
+  };
+  const refusal = async (fields) => (await save(fleet.captain, 'riskAssessments', 'aloft', fields)).refused;
+  expect(await refusal({ ...risk, likelihood: 5, controls: '  ' })).toBe('Controls required for high risk');
+  expect(await refusal({ ...risk, likelihood: 3 })).toBeUndefined();
+  expect(await refusal({ likelihood: 4 })).toBe('Controls required for high risk');
+});
+
+test('a grant from a device with a stale list does not undo a revocation', async () => {
+  const { put, get, halcyon, crew, otherCrew, captain, manager } = await createFleet();
+  const fields = { vesselId: halcyon.id, folder: 'Plans', title: 'Fire plan', filePath: 'plan' };
+  const { id: documentId } = await put('documents', {
+    ...fields,
+    visibility: 'list',
+    allowedUserIds: [crew.id],
+  });
+  await command(manager, 'setDocumentAccess', { documentId, revoke: [crew.id] });
+  await command(captain, 'setDocumentAccess', { documentId, grant: [otherCrew.id] });
+  expect(await command(crew, 'setDocumentAccess', { documentId, grant: [crew.id] })).toHaveProperty(
+    'refused',
+  );
+  expect((await get('documents', documentId)).allowedUserIds).toEqual([otherCrew.id]);
+});
