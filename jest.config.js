@@ -22,6 +22,8 @@ export default {
     '^@/(.*)$': '<rootDir>/$1',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/lib/module',
   },
+  // d3 ships only .mjs files, which the preset does not transform.
+  transform: { '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

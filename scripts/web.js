@@ -37,8 +37,8 @@ async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
-    // The vendor files weigh megabytes, so they are kept once used rather than sent to every ship.
-    globIgnores: ['vendor/**', 'metadata.json'],
+    // Text recognition weighs megabytes, so it is kept once used rather than sent to every ship.
+    globIgnores: ['vendor/ocr/**', 'vendor/pdf/standard_fonts/**', 'metadata.json'],
     runtimeCaching: [
       { urlPattern: /\/vendor\//, handler: 'StaleWhileRevalidate', options: { cacheName: 'vendor' } },
     ],

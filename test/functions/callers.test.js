@@ -91,6 +91,7 @@ const FUNCTIONS = [
     OFFICERS,
     (caller) => call(caller, 'exportRecap', onHalcyon({ month: '2026-01', today: fleet.today })),
   ],
+  ['refreshWeather', ALL_ABOARD, (caller) => call(caller, 'refreshWeather', onHalcyon())],
   ['createUser for crew', OFFICERS, (caller) => createUser(caller, 'crew')],
   ['createUser for a captain', ['manager'], (caller) => createUser(caller, 'captain')],
   [
