@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { RECAP_COLUMNS, recapOf } from '@/domain/finance/recap';
 import { formatMoney } from '@/domain/money';
-import { Button, Column, EmptyState, Grid, PageBody, Panel, Row, StatTile, Text } from '@/src/components';
+import { Button, Column, EmptyState, Grid, PageBody, Row, StatTile, Text } from '@/src/components';
 import { shareFile } from '@/src/device/share';
 import { useToday } from '@/src/hooks/clock';
 import { useFinanceActions, useRates } from '@/src/hooks/finance';

@@ -3,13 +3,17 @@ import { VESSEL_STATUSES } from '@/domain/tables/fleet';
 import { colours, radius, space, tinted, vesselTones } from '@/src/theme';
 import { Icon } from './Icon';
 import { Row } from './layout';
+import { stylesFor } from './stylesFor';
 import { Text } from './Text';
 
-export const Dot = ({ tone }) => <View style={[styles.dot, { backgroundColor: colours[tone] }]} />;
+const fills = stylesFor(colours, (backgroundColor) => ({ backgroundColor }));
+const tints = stylesFor(colours, (colour, tone) => (colour.startsWith('#') ? tinted(tone) : {}));
+
+export const Dot = ({ tone }) => <View style={[styles.dot, fills[tone]]} />;
 
 export function Tag({ label, tone = 'secondary', icon, style }) {
   return (
-    <Row style={[styles.tag, tinted(tone), style]}>
+    <Row style={[styles.tag, tints[tone], style]}>
       {icon ? <Icon name={icon} size={14} tone={tone} /> : <Dot tone={tone} />}
       <Text variant="tag" tone={tone} lines={1} shrink>
         {label}

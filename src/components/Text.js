@@ -1,7 +1,9 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { colours, type } from '@/src/theme';
+import { stylesFor } from './stylesFor';
 
 const variants = StyleSheet.create({ ...type });
+const tones = stylesFor(colours, (color) => ({ color }));
 const styles = StyleSheet.create({
   // Without the minimum, a browser lets one long word widen its row.
   base: { color: colours.text, minWidth: 0 },
@@ -17,7 +19,7 @@ export function Text({ variant = 'body', tone, align, lines, grow, shrink, style
       style={[
         styles.base,
         variants[variant],
-        tone && { color: colours[tone] },
+        tones[tone],
         align && { textAlign: align },
         grow && styles.grow,
         shrink && styles.shrink,

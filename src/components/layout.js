@@ -1,9 +1,16 @@
 import { Children, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ruled, space } from '@/src/theme';
+import { stylesFor } from './stylesFor';
+
+const ALIGNMENTS = ['flex-start', 'center', 'flex-end', 'stretch', 'baseline'];
+const gaps = stylesFor(space, (gap) => ({ gap }));
+const alignments = stylesFor(Object.fromEntries(ALIGNMENTS.map((name) => [name, name])), (alignItems) => ({
+  alignItems,
+}));
 
 export function Row({ gap = 'sm', align = 'center', between, wrap, grow, style, ...props }) {
-  const layout = { gap: space[gap], alignItems: align };
+  const layout = [gaps[gap], alignments[align]];
   return (
     <View
       style={[styles.row, layout, between && styles.between, wrap && styles.wrap, grow && styles.grow, style]}
@@ -13,7 +20,7 @@ export function Row({ gap = 'sm', align = 'center', between, wrap, grow, style, 
 }
 
 export function Column({ gap = 'md', align, grow, style, ...props }) {
-  return <View style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} {...props} />;
+  return <View style={[gaps[gap], alignments[align], grow && styles.grow, style]} {...props} />;
 }
 
 /** As many equal columns as fit, each at least `min` wide, up to `most`. */

@@ -83,42 +83,42 @@ function columnsOf({ nameOf, rates, today, showVessel }) {
       render: converted,
       sortBy: (entry) => inBase(entry, rates) ?? 0,
     },
-  ].filter(Boolean);
+  ];
 }
+
+const tickColumn = ({ allChosen, onAll, has, toggle, nameOf }) => ({
+  key: 'ticks',
+  width: 22,
+  title: <Toggle bare label="Select all" value={allChosen} onChange={onAll} />,
+  render: (entry) => (
+    <Toggle
+      bare
+      label={`Select ${entryTitle(entry, nameOf)}`}
+      value={has(entry)}
+      onChange={() => toggle(entry)}
+    />
+  ),
+});
 
 export function EntryTable({ entries, showVessel, selection, openId, onOpen, header, empty }) {
   const today = useToday();
   const rates = useRates();
   const nameOf = useNameOf();
-  const columns = useMemo(
-    () => columnsOf({ nameOf, rates, today, showVessel }),
-    [nameOf, rates, today, showVessel],
-  );
+  const { allowed, has, toggle } = selection;
   const allChosen = selection.chosen.length === entries.length;
-  const ticks = {
-    key: 'ticks',
-    width: 22,
-    title: (
-      <Toggle
-        bare
-        label="Select all"
-        value={allChosen}
-        onChange={allChosen ? selection.stop : selection.chooseAll}
-      />
-    ),
-    render: (entry) => (
-      <Toggle
-        bare
-        label={`Select ${entryTitle(entry, nameOf)}`}
-        value={selection.has(entry)}
-        onChange={() => selection.toggle(entry)}
-      />
-    ),
-  };
+  const onAll = allChosen ? selection.stop : selection.chooseAll;
+  const columns = useMemo(
+    () =>
+      [
+        allowed && tickColumn({ allChosen, onAll, has, toggle, nameOf }),
+        ...columnsOf({ nameOf, rates, today, showVessel }),
+      ].filter(Boolean),
+    [allowed, allChosen, onAll, has, toggle, nameOf, rates, today, showVessel],
+  );
   return (
     <Table
       label="Transactions"
-      columns={selection.allowed ? [ticks, ...columns] : columns}
+      columns={columns}
       rows={entries}
       selectedKey={openId}
       onPress={onOpen}

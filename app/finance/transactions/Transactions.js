@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { filterEntries, newestFirst } from '@/domain/finance/entries';
 import { settlementOf } from '@/domain/finance/totals';
@@ -48,7 +48,7 @@ export function Transactions({ vessel, period, searching }) {
   const [{ entry: openId }, setParams] = useParams();
   const cramped = useWindowDimensions().width < ROOM_FOR_ALL && office && openId;
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(office || searching ? typed.trim() : '');
+  const query = office || searching ? typed.trim() : '';
   const filters = useFilters(vessel);
   const filtered = Boolean(query) || Object.values(filters).some(Boolean);
 
@@ -60,6 +60,8 @@ export function Transactions({ vessel, period, searching }) {
   );
   const sums = useMemo(() => settlementOf(entries, rates, today), [entries, rates, today]);
   const selection = useSelection(entries);
+
+  const open = useCallback(({ id }) => setParams({ entry: id }), [setParams]);
 
   function clear() {
     setTyped('');
@@ -84,7 +86,7 @@ export function Transactions({ vessel, period, searching }) {
         showVessel={!vessel}
         selection={selection}
         openId={openId}
-        onOpen={({ id }) => setParams({ entry: id })}
+        onOpen={open}
         empty={
           missing.length > 0 && !filtered ? null : (
             <NothingShown period={period} onClear={filtered && clear} />

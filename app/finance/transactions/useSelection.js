@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { isCrew } from '@/domain/roles';
 import { useUser } from '@/src/hooks/records';
 
@@ -10,14 +10,17 @@ export function useSelection(entries) {
     allowed: !isCrew(useUser()),
     active: Boolean(ids),
     chosen,
-    has: ({ id }) => Boolean(ids?.has(id)),
+    has: useCallback(({ id }) => Boolean(ids?.has(id)), [ids]),
     start: () => setIds(new Set()),
-    stop: () => setIds(undefined),
-    chooseAll: () => setIds(new Set(entries.map(({ id }) => id))),
-    toggle({ id }) {
-      const next = new Set(ids);
-      if (!next.delete(id)) next.add(id);
-      setIds(next.size > 0 ? next : undefined);
-    },
+    stop: useCallback(() => setIds(undefined), []),
+    chooseAll: useCallback(() => setIds(new Set(entries.map(({ id }) => id))), [entries]),
+    toggle: useCallback(
+      ({ id }) => {
+        const next = new Set(ids);
+        if (!next.delete(id)) next.add(id);
+        setIds(next.size > 0 ? next : undefined);
+      },
+      [ids],
+    ),
   };
 }

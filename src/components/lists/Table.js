@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { fold } from '@/domain/search';
 import { TOUCH, colours, outlined, radius, ruled, space } from '@/src/theme';
@@ -55,10 +55,14 @@ function ColumnHead({ column, sort, onSort }) {
   );
 }
 
-function TableRow({ row, columns, onPress, style }) {
+const TableRow = memo(function TableRow({ row, columns, onPress, selected, height, style }) {
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame role="row" onPress={onPress && (() => onPress(row))} style={[styles.row, style]}>
+    <Frame
+      role="row"
+      onPress={onPress && (() => onPress(row))}
+      style={[styles.row, style, selected && styles.selected, height && { height }]}
+    >
       {columns.map((column) => (
         <View key={column.key} role="cell" style={sizeOf(column)}>
           {asText(column.render ? column.render(row) : row[column.key], {
@@ -71,7 +75,7 @@ function TableRow({ row, columns, onPress, style }) {
       ))}
     </Frame>
   );
-}
+});
 
 /**
  * The office's list. A column is `{ key, title, width | flex, align, variant, tone, render(row), sortBy(row) }`.
@@ -95,7 +99,8 @@ export function Table({
   const height = Math.ceil(TOUCH * Math.max(1, useWindowDimensions().fontScale)) + 1;
   const padding = usePagePadding();
   const [width, setWidth] = useState(Infinity);
-  const columns = allColumns.filter(({ from = 0 }) => width >= from);
+  const room = Math.max(0, ...allColumns.map(({ from = 0 }) => (from <= width ? from : 0)));
+  const columns = useMemo(() => allColumns.filter(({ from = 0 }) => room >= from), [allColumns, room]);
   const sortBy = allColumns.find((column) => column.key === sort?.key)?.sortBy;
   const sorted = useMemo(
     () => (sortBy ? sortRows(rows, sortBy, sort.descending) : rows),
@@ -108,7 +113,9 @@ export function Table({
       row={row}
       columns={columns}
       onPress={onPress}
-      style={[inset, keyOf(row) === selectedKey && styles.selected, style]}
+      selected={keyOf(row) === selectedKey}
+      height={inline ? undefined : height}
+      style={style}
     />
   );
   const head = (
@@ -141,11 +148,12 @@ export function Table({
             <FlatList
               data={sorted}
               keyExtractor={keyOf}
-              renderItem={({ item }) => draw(item, { height })}
+              renderItem={({ item }) => draw(item, inset)}
               getItemLayout={(_, index) => ({ index, length: height, offset: height * index })}
               initialNumToRender={12}
-              maxToRenderPerBatch={6}
-              windowSize={3}
+              maxToRenderPerBatch={3}
+              updateCellsBatchingPeriod={16}
+              windowSize={2}
               role="rowgroup"
               tabIndex={0}
             />
