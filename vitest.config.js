@@ -2,17 +2,19 @@ import { fileURLToPath } from 'node:url';
 import { configDefaults, defineConfig } from 'vitest/config';
 
 const ON_THE_BACK_END = ['test/rules/**/*.test.js', 'test/functions/**/*.test.js'];
+const BUNDLES = ['test/release/bundles.test.js'];
 
 export default defineConfig({
   resolve: { alias: [{ find: /^@\//, replacement: fileURLToPath(new URL('./', import.meta.url)) }] },
   test: {
     projects: [
+      { test: { name: 'bundles', include: BUNDLES, testTimeout: 30_000 } },
       {
         extends: true,
         test: {
           name: 'unit',
           include: ['**/*.test.js'],
-          exclude: [...configDefaults.exclude, ...ON_THE_BACK_END, 'test/phone/**'],
+          exclude: [...configDefaults.exclude, ...ON_THE_BACK_END, ...BUNDLES, 'test/phone/**'],
           testTimeout: 30_000,
         },
       },

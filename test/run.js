@@ -23,19 +23,9 @@ const WITHOUT_BACK_END = [
     counts: jestCounts,
   },
   {
-    name: 'Android and iOS bundles',
-    command: [
-      'npx',
-      'expo',
-      'export',
-      '-p',
-      'android',
-      '-p',
-      'ios',
-      '--no-bytecode',
-      '--output-dir',
-      'test-results/bundles',
-    ],
+    name: 'Web, Android and iOS bundles',
+    command: script('test:bundles', ...vitestReport),
+    counts: jestCounts,
   },
 ];
 const WITH_BACK_END = [
