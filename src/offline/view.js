@@ -49,7 +49,8 @@ function groupsByShard(table, cache, rows, previous) {
     row,
     sources: [base],
   } of rows.values()) {
-    add(laid, shardOf(table, row), row);
+    // A failed change of date leaves the row in the month whose total counts it.
+    add(laid, shardOf(table, row.accepted ?? row), row);
     if (base) add(covered, shardOf(table, base), base);
   }
 

@@ -1,8 +1,8 @@
-/** `values` holds each setting under its name in .env.example. A missing one is named. */
+/** `values` holds each setting under its name in .env.example. `missing` names the required ones that are empty. */
 export function readSettings(values) {
   const missing = Object.keys(values).filter((name) => name.includes('FIREBASE') && !values[name]);
-  if (missing.length) throw new Error(`Missing setting: ${missing.join(', ')}. See .env.example.`);
   return {
+    missing,
     firebase: {
       apiKey: values.EXPO_PUBLIC_FIREBASE_API_KEY,
       projectId: values.EXPO_PUBLIC_FIREBASE_PROJECT_ID,

@@ -1,6 +1,6 @@
 import { recordKeysOf } from '@/src/offline/queue';
 
-export const MAX_WRITES = 499; // With the device's receipt, a commit of 500.
+export const MAX_WRITES = 500;
 const MAX_COMMANDS = 100;
 
 const waitsForFile = (change) => change.files.some((file) => !file.uploaded);

@@ -19,7 +19,7 @@ export function createSender(parts) {
 
   function pick(changes) {
     if (!backoff.isRunning()) return nextBatch(changes, limit);
-    return nextBatch(changes, limit, { urgentOnly: true }).filter((change) => !change.sent);
+    return nextBatch(changes, limit, { urgentOnly: true }).filter((change) => !change.attempts);
   }
 
   /** Halving finds the one change that the server cannot take; only that one uses up attempts. */

@@ -61,9 +61,9 @@ test('an edit carries only the fields that the form changed', async () => {
 });
 
 describe('two devices edit one record', () => {
-  async function crossEdits() {
+  async function crossEdits(losing = { cents: 100 }) {
     phone.device.connect('down');
-    await edit(phone, { cents: 100 });
+    await edit(phone, losing);
     await pass(MINUTE);
     await edit(tablet, { cents: 200 });
     await pass();
@@ -109,6 +109,13 @@ describe('two devices edit one record', () => {
       await pass();
     }
     expect([phone, tablet].flatMap((app) => replacedEdits(app.runtime))).toEqual([]);
+  });
+
+  test('a change of month that lost leaves the entry in its month’s total', async () => {
+    await crossEdits({ date: '2026-12-31' });
+    expect(phone.runtime.groups('expenses')).toMatchObject([
+      { month: '2027-01', records: [{ sync: 'failed' }] },
+    ]);
   });
 
   test('discarding restores the server’s copy', async () => {
