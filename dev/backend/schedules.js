@@ -2,8 +2,9 @@ import { addressOf, functionUrl } from '../addresses.js';
 
 // The emulator never fires a schedule, but runs a scheduled function when it is posted to.
 
-export async function runSchedule(name) {
-  const response = await fetch(functionUrl(`${name}-0`), { method: 'POST' });
+export async function runSchedule(name, generation = 0) {
+  // The number counts how often triggers have been switched off and on again.
+  const response = await fetch(functionUrl(`${name}-${generation}`), { method: 'POST' });
   if (!response.ok) throw new Error(`The scheduled function ${name} answered ${response.status}.`);
 }
 
