@@ -7,7 +7,7 @@ const overTheWire = (value) => (value === undefined ? value : JSON.parse(JSON.st
 /**
  * A device's link. Its mode is one of:
  * up; down (requests fail at once); silent (they vanish); deaf (they arrive, but the reply is lost);
- * late (they arrive only after the device has given up on them).
+ * mute (the same, but the device waits for it in vain); late (they arrive only after the device has given up on them).
  */
 export function createMemoryLink({ latency = 0 } = {}) {
   const watchers = new Set();
@@ -29,10 +29,11 @@ export function createMemoryLink({ latency = 0 } = {}) {
       await pause(link.latency);
       const mode = (link.mode === 'up' && link.intercept?.(name, ...sent)) || link.mode;
       const unheard = async () => Promise.allSettled([(async () => serve(...sent))()]);
-      if (mode === 'deaf') await unheard();
+      if (mode === 'deaf' || mode === 'mute') await unheard();
       if (mode === 'late') setTimeout(unheard, timeFor() + 1_000 + 5 * link.latency);
-      if (mode === 'late' || mode === 'silent') await pause(timeFor());
-      if (mode !== 'up') throw new NoAnswer({ silent: mode === 'late' || mode === 'silent' });
+      const silent = ['silent', 'mute', 'late'].includes(mode);
+      if (silent) await pause(timeFor());
+      if (mode !== 'up') throw new NoAnswer({ silent });
 
       const reply = overTheWire(await serve(...sent));
       await pause(link.latency);

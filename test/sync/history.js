@@ -31,7 +31,7 @@ export const histories = fc.array(
     step(2, 'pay'),
     step(2, 'recategorise'),
     step(3, 'link', { mode: fc.constantFrom('up', 'up', 'down', 'silent', 'deaf') }),
-    step(3, 'trouble', { mode: fc.constantFrom('deaf', 'late', 'down', 'fault') }),
+    step(3, 'trouble', { mode: fc.constantFrom('deaf', 'mute', 'mute', 'late', 'down', 'fault') }),
     step(2, 'kill', { fuse: fc.nat(24) }),
     step(1, 'skew', { error: fc.constantFrom(-DAY, 0, DAY, 90_000) }),
     step(8, 'wait', { ms: fc.constantFrom(100, 400, 800, 3_000, 20_000, 82_000, 7 * MINUTE) }),

@@ -55,6 +55,18 @@ describe('a reply that is lost', () => {
     expect(captain.runtime.get('expenses', 'a').categoryId).toBe('deck');
   });
 
+  test('does not cover a newer copy that arrived while the device waited for it', async () => {
+    captain.link.intercept = (name) => name === 'commit' && 'mute';
+    await log('a');
+    await pass();
+    server.put('expenses', { id: 'a', categoryId: 'deck', updatedAt: Date.now() });
+    await pass(2 * MINUTE);
+    expect([captain.runtime.get('expenses', 'a').categoryId, captain.badge()]).toEqual([
+      'deck',
+      'Up to date',
+    ]);
+  });
+
   test('does not apply a command twice', async () => {
     loseNextReply('runCommands');
     await captain.runtime.save('vessels', { id: 'halcyon', status: 'at_anchor' });
