@@ -14,10 +14,11 @@ const emptyTables = () =>
  * The device's copy of the server's records, with how far each scope has been received.
  * It takes only what its user may read. Changes are made in memory, and `persist` stores them together.
  */
-export async function openCache({ store, profile, onChange }) {
+export async function openCache({ store, profile, leads, onChange }) {
   const disk = createCacheStore(store);
   let tables = emptyTables();
   let progress = {};
+  let inStep = false;
   let unsaved;
   let unannounced = false;
   let writing = Promise.resolve();
@@ -30,14 +31,21 @@ export async function openCache({ store, profile, onChange }) {
     for (const shard of shards) unsaved.add(shard);
   }
 
-  async function load(names) {
+  /** Reads the shards that another tab has stored. After a read that failed, it reads them all. */
+  async function load(changed) {
+    const names = inStep ? changed : undefined;
+    inStep = false;
     const head = await disk.readHead();
     const shards = await disk.readShards(names);
     if (!names) tables = emptyTables();
     for (const [shard, records] of shards) tables[parseShard(shard).table].replaceShard(shard, records);
     progress = head.progress;
+    inStep = true;
     onChange({});
   }
+
+  /** Only for the tab that writes the cache. All of it can be fetched again, and the queue is in another store. */
+  const loadOrReset = () => load().catch(() => disk.clear().then(() => load()));
 
   async function write() {
     if (!unsaved) return;
@@ -59,15 +67,12 @@ export async function openCache({ store, profile, onChange }) {
     for (const record of records.filter(readableBy(user(), table))) touch(tables[table].put(record));
   }
 
-  // All of it can be fetched again, so an unreadable cache starts afresh. The queue is in another store.
-  await load().catch(async () => {
-    await disk.clear();
-    await load();
-  });
+  await (leads ? loadOrReset() : load());
 
   return {
     user,
     load,
+    loadOrReset,
     put,
     get: (table, id) => tables[table].get(id),
     all: (table) => tables[table].values(),

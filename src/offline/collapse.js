@@ -1,6 +1,6 @@
 import { COMMANDS } from '@/domain/commands';
 import { filesOf, TABLES } from '@/domain/tables';
-import { recordKeysOf } from './queue';
+import { subjectOf } from './queue';
 
 const isSave = (change) => !change.command || change.command.name === 'save';
 
@@ -27,12 +27,9 @@ function merge(earlier, later) {
 
 /** How a new change joins the queue: at its end, or in place of an unsent one that it supersedes. */
 export function collapseInto(changes, change) {
-  const [key] = recordKeysOf(change);
-  const related = changes.filter((other) => recordKeysOf(other).includes(key));
-
-  if (COMMANDS[change.command?.name]?.keepsNewestOnly) {
-    return { put: [change], drop: related.filter((other) => other.command?.name === change.command.name) };
-  }
+  const subject = subjectOf(change);
+  const related = changes.filter((other) => subjectOf(other) === subject);
+  if (COMMANDS[change.command?.name]?.keepsNewestOnly) return { put: [change], drop: related };
 
   const earlier = related.at(-1);
   if (!earlier || !isOpen(earlier) || !isSave(earlier) || !isSave(change)) return { put: [change] };

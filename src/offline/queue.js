@@ -1,3 +1,4 @@
+import { COMMANDS } from '@/domain/commands';
 import { StorageFault } from '@/domain/faults';
 import { FORMAT_VERSION } from './storedValues';
 
@@ -5,7 +6,10 @@ const HEAD = 'queue';
 const PREFIX = 'change/';
 const keyOf = (change) => PREFIX + change.order;
 
-export const recordKeysOf = (change) => change.writes.map(({ table, id }) => `${table}/${id}`);
+/** Changes with the same subject keep their order. A position is its own subject, apart from its vessel. */
+export function subjectOf({ command, writes: [{ table, id }] }) {
+  return `${COMMANDS[command?.name]?.keepsNewestOnly ? command.name : table}/${id}`;
+}
 
 /**
  * The durable list of one user's unsent changes, each under its own key.

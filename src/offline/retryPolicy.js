@@ -1,4 +1,4 @@
-import { recordKeysOf } from './queue';
+import { subjectOf } from './queue';
 import { stampFor } from './stamps';
 
 const DELAYS = [5_000, 30_000, 120_000];
@@ -16,10 +16,7 @@ export function afterServerFault({ attempts = 0 }) {
 function withDependants(changes, id) {
   const first = changes.find((change) => change.id === id && change.failure);
   if (!first) return [];
-  const keys = recordKeysOf(first);
-  return changes.filter(
-    (change) => change.order >= first.order && recordKeysOf(change).some((key) => keys.includes(key)),
-  );
+  return changes.filter((change) => change.order >= first.order && subjectOf(change) === subjectOf(first));
 }
 
 /** Retrying an edit that lost is a new decision, made after seeing the other value, so it is stamped afresh. */

@@ -2,6 +2,7 @@ import { DAY } from '@/domain/dates';
 import { StorageFault } from '@/domain/faults';
 import { filePath, MAX_FILE_BYTES, parseFilePath } from '@/domain/files';
 import { refuseIf } from '@/domain/refusal';
+import { isManager } from '@/domain/roles';
 import { filesOf, TABLES } from '@/domain/tables';
 import { DRAFT } from './locals';
 
@@ -13,6 +14,9 @@ export const localName = (path) => parseFilePath(path).name;
 
 /** Files on the device: those that wait to be sent, and those that were opened once and stay for offline use. */
 export function createWaitingFiles({ fileStore, cache, queue, locals, clock, newId }) {
+  // A manager looks at what was deleted before restoring it.
+  const isOpenable = (record) => !record.deletedAt || isManager(cache.user());
+
   return {
     /** Keeps a picked file durably and gives the path that its record will carry. */
     async attach(table, recordId, { uri, type }) {
@@ -51,7 +55,12 @@ export function createWaitingFiles({ fileStore, cache, queue, locals, clock, new
       const paths = [
         ...notes.map(([key]) => key.slice(ATTACHED.length)),
         ...queue.changes().flatMap((change) => change.files.map((file) => file.path)),
-        ...TABLES_WITH_FILES.flatMap((table) => cache.all(table).flatMap((record) => filesOf(table, record))),
+        ...TABLES_WITH_FILES.flatMap((table) =>
+          cache
+            .all(table)
+            .filter(isOpenable)
+            .flatMap((record) => filesOf(table, record)),
+        ),
       ];
       const needed = new Set(paths.map((path) => path.slice(path.lastIndexOf('/') + 1)));
       const drafts = JSON.stringify(locals.entries(DRAFT));

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import pLimit from 'p-limit';
+import { delayAfter } from '@/src/offline/retryPolicy';
 import { startEngine } from '@/src/sync/engine';
 import { createTimer } from '@/src/sync/timer';
 import { openStores } from './stores';
@@ -58,10 +59,12 @@ export async function openSharedSync({ device, profile, remote, mediaStore, onCh
 
   // The last leader may have been closed between storing something and telling of it.
   const takeOver = () =>
-    inTurn(async () => {
-      await Promise.allSettled([stores.cache.load(), stores.queue.refresh()]);
-      if (!closed) lead();
-    });
+    inTurn(() =>
+      Promise.all([stores.cache.loadOrReset(), stores.queue.refresh()]).then(
+        () => closed || lead(),
+        () => void setTimeout(takeOver, delayAfter(1)),
+      ),
+    );
 
   const whenChanged = (type, react) => (event) => {
     if (!stores || closed) return;
@@ -84,6 +87,7 @@ export async function openSharedSync({ device, profile, remote, mediaStore, onCh
       device,
       profile,
       tabs,
+      leads,
       onQueue: whenChanged('queue', ({ own }) => {
         engine?.queueChanged();
         return own && {};
@@ -124,6 +128,7 @@ export async function wipeCacheOf(profile, device) {
       device,
       profile,
       tabs,
+      leads: true,
       onQueue: ignore,
       onCache: ignore,
       onLocals: ignore,

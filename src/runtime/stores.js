@@ -11,7 +11,7 @@ import { createWaitingFiles } from '@/src/offline/waitingFiles';
  * Opens what the device holds for one user. Their work (queue and drafts) and their cache are separate stores,
  * so that nothing that empties the cache can touch the work.
  */
-export async function openStores({ device, profile, tabs, onQueue, onCache, onLocals }) {
+export async function openStores({ device, profile, tabs, leads, onQueue, onCache, onLocals }) {
   const { newId } = device;
   const work = storedValues(device.openStorage(`middlewatch-work-${profile.id}`));
   const copies = storedValues(device.openStorage(`middlewatch-cache-${profile.id}`));
@@ -26,7 +26,7 @@ export async function openStores({ device, profile, tabs, onQueue, onCache, onLo
   const [queue, locals, cache] = await Promise.all([
     openQueue({ store: work, exclusive: tabs.exclusive, newId, onChange: onQueue }),
     openLocals({ store: work, onChange: onLocals }),
-    openCache({ store: guardedCopies, profile, onChange: onCache }),
+    openCache({ store: guardedCopies, profile, leads, onChange: onCache }),
   ]);
   const clock = createClock({ locals, deviceTime: device.now, uptime: device.uptime });
   const files = createWaitingFiles({ fileStore, cache, queue, locals, clock, newId });

@@ -1,4 +1,4 @@
-import { recordKeysOf } from '@/src/offline/queue';
+import { subjectOf } from '@/src/offline/queue';
 
 export const MAX_WRITES = 500;
 const MAX_COMMANDS = 100;
@@ -7,15 +7,13 @@ const waitsForFile = (change) => change.files.some((file) => !file.uploaded);
 
 /** The changes that are stuck, with the later ones to the same records. All others may pass them. */
 function heldBack(changes, isStuck) {
-  const records = new Set();
-  const held = new Set();
-  for (const change of changes) {
-    const keys = recordKeysOf(change);
-    if (!isStuck(change) && !keys.some((key) => records.has(key))) continue;
-    keys.forEach((key) => records.add(key));
-    held.add(change);
-  }
-  return held;
+  const subjects = new Set();
+  return new Set(
+    changes.filter((change) => {
+      if (isStuck(change)) subjects.add(subjectOf(change));
+      return subjects.has(subjectOf(change));
+    }),
+  );
 }
 
 export const heldByFailure = (changes) => heldBack(changes, (change) => change.failure);
@@ -30,10 +28,10 @@ export function nextBatch(changes, limit, { urgentOnly = false } = {}) {
   const seen = new Set();
   const batch = [];
   for (const change of line.slice(0, Math.min(limit, asCommands ? MAX_COMMANDS : MAX_WRITES))) {
-    const [key] = recordKeysOf(change);
+    const subject = subjectOf(change);
     // A second change to a record waits to hear what became of the first.
-    if (Boolean(change.command) !== asCommands || seen.has(key)) break;
-    seen.add(key);
+    if (Boolean(change.command) !== asCommands || seen.has(subject)) break;
+    seen.add(subject);
     batch.push(change);
   }
   return batch;

@@ -1,7 +1,7 @@
 import { DAY } from '@/domain/dates';
 import { TABLES } from '@/domain/tables';
 import { DELIVERED, REPLACED } from '@/src/offline/locals';
-import { recordKeysOf } from '@/src/offline/queue';
+import { subjectOf } from '@/src/offline/queue';
 import { lostEdit } from './refusals';
 
 // Long enough for the other device to finish an ocean crossing.
@@ -18,7 +18,7 @@ export function watchDelivered({ locals }, changes) {
     } = change;
     const contested =
       write.stamped && (!write.creates || TABLES[write.table].idOf) && !TABLES[write.table].losesQuietly;
-    if (contested) locals.note(DELIVERED + recordKeysOf(change)[0], { id, title, stamp, writes: [write] });
+    if (contested) locals.note(DELIVERED + subjectOf(change), { id, title, stamp, writes: [write] });
   }
 }
 
@@ -31,7 +31,7 @@ export function noticeReplaced({ locals, cache, queue, clock }) {
     locals.note(key, undefined);
 
     const crossed = held?.updatedAt > edit.stamp && (held.basedOn ?? 0) < edit.stamp;
-    const isOwn = crossed && queue.changes().some((change) => DELIVERED + recordKeysOf(change)[0] === key);
+    const isOwn = crossed && queue.changes().some((change) => DELIVERED + subjectOf(change) === key);
     const failure = crossed && !isOwn && lostEdit(write, held);
     if (failure) locals.note(REPLACED + edit.id, { ...edit, failure });
   }

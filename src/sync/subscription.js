@@ -35,7 +35,7 @@ export function subscribe({ remote, cache }, { scope, epoch, serverTime, onEvent
       }
       const dropped = !current && subscription.state === 'live';
       if (current || dropped) subscription.state = current ? 'live' : 'behind';
-      onEvent({ dropped, purged: departed.length > 0 });
+      onEvent({ dropped, purged: departed.length > 0 || records.some((record) => record.deletedAt) });
     },
     error() {
       subscription.state = 'refused';

@@ -74,6 +74,16 @@ describe('two tabs', () => {
     expect([arrived(), second.badge()]).toEqual([['a', 'b'], 'Up to date']);
   });
 
+  test('keep the cache whole when the second fails to read it', async () => {
+    const [key, text] = [...stored('cache')].find(([name]) => name.includes('expenses'));
+    stored('cache').set(key, '{ torn');
+    expect((await launch(captain.device)).session().state).toBe('unreadable');
+    stored('cache').set(key, text);
+    await log(captain, 'a', { date: '2026-12-01' });
+    await pass();
+    expect((await restart(captain)).runtime.all('categories')).toHaveLength(3);
+  });
+
   test('sign out together', async () => {
     await (await launch(captain.device)).signOut();
     await pass();

@@ -116,6 +116,17 @@ describe('what leaves a user’s scope leaves their device', () => {
     expect(captain.badge()).toBe('Up to date');
   });
 
+  test('the file of a record that was deleted', async () => {
+    const captain = await boardAs(server, 'captain');
+    const receiptPath = await captain.runtime.attach('expenses', 'a', pickedPhoto());
+    await captain.runtime.save('expenses', expense({ id: 'a', receiptPath }));
+    await pass(MINUTE);
+    expect(filesOn(captain, 'captain')).toHaveLength(1);
+    server.put('expenses', { id: 'a', deletedAt: Date.now(), updatedAt: Date.now() });
+    await pass();
+    expect(filesOn(captain, 'captain')).toEqual([]);
+  });
+
   test('the spending, when a captain becomes crew while listening', async () => {
     server.put('expenses', entry('wage', { kind: 'wage' }));
     const captain = await boardAs(server, 'captain');

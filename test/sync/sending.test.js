@@ -178,6 +178,29 @@ describe('one stuck change', () => {
     expect(captain.badge()).toBe('Up to date');
   });
 
+  test('to a vessel’s status holds back neither its position nor a revocation', async () => {
+    const filePath = 'documents/plan/file';
+    server.put('documents', {
+      id: 'plan',
+      vesselId: 'halcyon',
+      folder: 'Plans',
+      title: 'Plan',
+      filePath,
+      visibility: 'list',
+      allowedUserIds: ['chef'],
+    });
+    await pass();
+    await offline(async () => {
+      await captain.runtime.save('vessels', { id: 'halcyon', status: 'in_port' });
+      server.put('vessels', { id: 'halcyon', status: 'in_yard', updatedAt: Date.now() + 1 });
+    });
+    await pass();
+    await captain.runtime.command('reportPosition', { vesselId: 'halcyon', lat: 1, lon: 2, at: Date.now() });
+    await captain.runtime.command('setDocumentAccess', { documentId: 'plan', revoke: ['chef'] });
+    await pass();
+    expect([captain.badge(), server.get('documents', 'plan').allowedUserIds]).toEqual(['1 failed', []]);
+  });
+
   test('with a large file that keeps breaking off holds up nothing else', async () => {
     captain.link.intercept = (name, _, file) => name === 'upload' && file.size > 1e6 && 'silent';
     for (const id of ['big1', 'big2', 'big3']) await logWithPhoto(id, 20e6);
