@@ -2,6 +2,17 @@ const GROUND = '#0A0F16';
 const IDENTIFIER = process.env.APP_IDENTIFIER || 'app.middlewatch';
 const MAPS_KEY = process.env.ANDROID_MAPS_KEY;
 
+// Libraries ask for these. What stays: the network and its state, the camera (with WRITE_EXTERNAL_STORAGE, which
+// it needs before Android 10), location while the app is open, and notifications with their vibration.
+const UNUSED_PERMISSIONS = [
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'READ_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'WAKE_LOCK',
+];
+
 /** `assets` is the way from the Expo project to the folder of pictures. */
 export const appConfig = (assets) => ({
   name: 'Middlewatch',
@@ -21,7 +32,7 @@ export const appConfig = (assets) => ({
       monochromeImage: `${assets}/mark.png`,
       backgroundColor: GROUND,
     },
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single' },
   extra: { hasAndroidMapsKey: Boolean(MAPS_KEY) },

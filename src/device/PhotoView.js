@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { Picture } from './Picture';
 
 /** A photo to pinch and drag. */
 export function PhotoView({ uri, label, zoom, maxZoom, onZoom, onError }) {
@@ -34,8 +34,8 @@ export function PhotoView({ uri, label, zoom, maxZoom, onZoom, onError }) {
     <GestureDetector gesture={Gesture.Simultaneous(pinch, drag)}>
       <View collapsable={false} style={styles.fill} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
         <Animated.View style={[styles.fill, moved]}>
-          <Image
-            source={{ uri }}
+          <Picture
+            uri={uri}
             alt={label}
             contentFit="contain"
             allowDownscaling={false}

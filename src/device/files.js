@@ -31,6 +31,9 @@ export function openFileStore(folderName) {
   };
 }
 
+// iOS's background session would wait out a dead link and retry by itself, behind the queue's back.
+const UPLOAD = { httpMethod: 'PUT', sessionType: 'foreground' };
+
 /** PUTs what `read` gave, and gives the HTTP status. */
 export const putFile = async (url, body, { headers, signal }) =>
-  (await body.upload(url, { httpMethod: 'PUT', headers, signal })).status;
+  (await body.upload(url, { ...UPLOAD, headers, signal })).status;

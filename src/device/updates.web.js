@@ -16,5 +16,8 @@ export async function watchForUpdate(onReady) {
   });
   // Private windows may refuse, and the app then works only while the page stays open.
   const registration = await serviceWorker.register(script).catch(() => undefined);
-  setInterval(() => registration?.update().catch(() => undefined), HOUR);
+  const check = () => registration?.update().catch(() => undefined);
+  setInterval(check, HOUR);
+  // At sea a link may not last until the hour is up.
+  window.addEventListener('online', check);
 }

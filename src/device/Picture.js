@@ -1,0 +1,4 @@
+import { Image } from 'expo-image';
+
+/** A picture on the device. The library's disk cache would keep a copy after its reader had lost access. */
+export const Picture = ({ uri, ...props }) => <Image source={{ uri }} cachePolicy="memory" {...props} />;

@@ -1,0 +1,2 @@
+/** A phone never evicts an app's documents, so there is nothing to ask. */
+export function askToKeepStorage() {}
