@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { PersonalDetails } from '@/app/crew/people/PersonalDetails';
 import { isManager } from '@/domain/roles';
-import { Button, Facts, Grid, Notice, Page, PageBody, Panel, Text } from '@/src/components';
+import { Button, Column, Facts, Grid, Notice, Page, PageBody, Panel, Text } from '@/src/components';
 import { useOrganisation, useRecord, useUser } from '@/src/hooks/records';
 import { useSession } from '@/src/hooks/session';
 import { useVessels } from '@/src/hooks/vessels';
@@ -28,26 +29,33 @@ export function AccountScreen() {
           </Notice>
         )}
         <Grid min={420}>
-          <Panel title="Profile">
-            <PersonHeading person={user} />
-            <Facts
-              items={[
-                ['Fleet', fleet?.name],
-                ['Fleet code', fleet?.fleetCode],
-                ['Vessels', isManager(user) ? 'All vessels' : vesselNames.join(', ') || 'None'],
-                ['E-mail', details?.email ?? 'None'],
-              ]}
-            />
-            <Button icon="create-outline" label="Edit photo and e-mail" onPress={() => setSheet('profile')} />
-          </Panel>
-          <Panel title="Signing in">
-            <Text tone="secondary">
-              Signing out removes the fleet’s records from this device. Work that has not been sent is kept
-              for your next sign-in here.
-            </Text>
-            <Button icon="key-outline" label="Change password" onPress={() => setSheet('password')} />
-            <SignOutButton />
-          </Panel>
+          <Column>
+            <Panel title="Profile">
+              <PersonHeading person={user} />
+              <Facts
+                items={[
+                  ['Fleet', fleet?.name],
+                  ['Fleet code', fleet?.fleetCode],
+                  ['Vessels', isManager(user) ? 'All vessels' : vesselNames.join(', ') || 'None'],
+                  ['E-mail', details?.email ?? 'None'],
+                ]}
+              />
+              <Button
+                icon="create-outline"
+                label="Edit photo and e-mail"
+                onPress={() => setSheet('profile')}
+              />
+            </Panel>
+            <Panel title="Signing in">
+              <Text tone="secondary">
+                Signing out removes the fleet’s records from this device. Work that has not been sent is kept
+                for your next sign-in here.
+              </Text>
+              <Button icon="key-outline" label="Change password" onPress={() => setSheet('password')} />
+              <SignOutButton />
+            </Panel>
+          </Column>
+          <PersonalDetails person={user} />
         </Grid>
       </PageBody>
       {sheet === 'profile' && <ProfileSheet user={user} details={details} onClose={close} />}

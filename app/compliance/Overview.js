@@ -49,14 +49,30 @@ function useConcerns(vesselId) {
     );
 
   const concerns = [
-    { label: 'Expiring', title: 'Certificates expiring or expired', tone: 'caution', rows: certificates },
+    {
+      label: 'Expiring',
+      title: 'Certificates expiring or expired',
+      tone: 'caution',
+      unit: ['certificate'],
+      none: 'No certificate is about to expire.',
+      rows: certificates,
+    },
     {
       label: 'Violations',
       title: `Rest violations, last ${RECENT_DAYS} days`,
       tone: 'danger',
+      unit: ['person', 'people'],
+      none: 'No recorded day is short of rest.',
       rows: violations,
     },
-    { label: 'To approve', title: 'Months to approve', tone: 'accent', rows: months },
+    {
+      label: 'To approve',
+      title: 'Months to approve',
+      tone: 'accent',
+      unit: ['month'],
+      none: 'No month awaits approval.',
+      rows: months,
+    },
   ];
   return { concerns, complete: useReceived('certificates') && complete };
 }
@@ -73,8 +89,14 @@ function ConcernList({ concerns, complete }) {
       header={
         <>
           <Row>
-            {concerns.map(({ label, tone, rows }) => (
-              <StatTile key={label} label={label} value={rows.length} tone={rows.length ? tone : 'muted'} />
+            {concerns.map(({ label, tone, unit: [one, many = `${one}s`], rows }) => (
+              <StatTile
+                key={label}
+                label={label}
+                value={rows.length}
+                note={rows.length === 1 ? one : many}
+                tone={rows.length ? tone : 'muted'}
+              />
             ))}
           </Row>
           {!complete && <Notice>Not all records are on this device yet.</Notice>}
@@ -82,7 +104,12 @@ function ConcernList({ concerns, complete }) {
       }
       empty={
         complete ? (
-          <EmptyState icon="checkmark-circle-outline" tone="good" title="Nothing to see to" />
+          <EmptyState
+            icon="checkmark-circle-outline"
+            tone="good"
+            title="All in order"
+            text={concerns.map(({ none }) => none).join(' ')}
+          />
         ) : undefined
       }
     />

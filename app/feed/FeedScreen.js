@@ -1,16 +1,54 @@
 import { formatAge } from '@/domain/dates';
-import { Button, EmptyState, List, ListRow, Page, Tag, Text } from '@/src/components';
+import { Button, EmptyState, Icon, Page, RecordList, Tag, Text, textColumn } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
 import { useFeedActions, useUnreadCount } from '@/src/hooks/feed';
 import { useOpenLink } from '@/src/hooks/navigation';
-import { useReceived, useRecords } from '@/src/hooks/records';
+import { useRecords } from '@/src/hooks/records';
+
+const iconOf = ({ critical }) =>
+  critical ? { name: 'warning-outline', tone: 'danger' } : { name: 'ribbon-outline' };
+const Title = ({ item, lines }) => (
+  <Text variant={item.readAt ? 'body' : 'strong'} lines={lines} shrink>
+    {item.title}
+  </Text>
+);
+const Age = ({ item }) => <Text variant="small">{formatAge(item.createdAt, useNow())}</Text>;
+const unreadTag = (item) => !item.readAt && <Tag label="Unread" tone="accent" />;
+
+const COLUMNS = [
+  textColumn('Notification', (item) => item.title, {
+    render: (item) => (
+      <>
+        <Icon {...iconOf(item)} />
+        <Title item={item} lines={1} />
+      </>
+    ),
+  }),
+  textColumn('Detail', (item) => item.body, { tone: 'secondary' }),
+  textColumn('Received', (item) => item.createdAt, { width: 110, render: (item) => <Age item={item} /> }),
+  textColumn('State', (item) => item.readAt ?? 0, {
+    width: 90,
+    tone: 'muted',
+    render: (item) => unreadTag(item) || 'Read',
+  }),
+];
+
+const rowOf = (item) => ({
+  icon: iconOf(item).name,
+  iconTone: iconOf(item).tone,
+  title: <Title item={item} />,
+  subtitle: item.body,
+  lines: 2,
+  value: <Age item={item} />,
+  status: unreadTag(item),
+  sync: undefined,
+});
 
 export function FeedScreen() {
   const notifications = [...useRecords('notifications')].sort((a, b) => b.createdAt - a.createdAt);
   const unread = useUnreadCount();
   const { markRead } = useFeedActions();
   const openLink = useOpenLink();
-  const now = useNow();
 
   function open(item) {
     openLink(item.link);
@@ -31,21 +69,13 @@ export function FeedScreen() {
         )
       }
     >
-      <List
-        items={notifications}
-        loading={!useReceived('notifications')}
-        renderItem={(item) => (
-          <ListRow
-            icon={item.critical ? 'warning-outline' : 'ribbon-outline'}
-            iconTone={item.critical ? 'danger' : undefined}
-            title={<Text variant={item.readAt ? 'body' : 'strong'}>{item.title}</Text>}
-            subtitle={item.body}
-            lines={2}
-            value={<Text variant="small">{formatAge(item.createdAt, now)}</Text>}
-            status={!item.readAt && <Tag label="Unread" tone="accent" />}
-            onPress={() => open(item)}
-          />
-        )}
+      <RecordList
+        table="notifications"
+        label="Feed"
+        records={notifications}
+        columns={COLUMNS}
+        rowOf={rowOf}
+        onPress={open}
         empty={
           <EmptyState
             icon="notifications-outline"

@@ -57,7 +57,11 @@ export function RecapSection({ section: { kind, title, entries, sums, overpaid, 
   );
   return (
     <Panel title={title} aside={aside} style={{ flexGrow: 1 }}>
-      {entries.length > 0 && <Figures label={title} rows={rows} onPress={open} />}
+      {entries.length > 0 ? (
+        <Figures label={title} rows={rows} onPress={open} />
+      ) : (
+        <Text tone="muted">None in this month.</Text>
+      )}
     </Panel>
   );
 }

@@ -2,11 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccountGate } from '@/app/account/AccountGate';
 import { ROUTES } from '@/app/routes';
 import { NotAvailable, Overlays } from '@/src/components';
 import { openingLink } from '@/src/device/address';
+import { askToKeepStorage } from '@/src/device/eviction';
 import { useOffice } from '@/src/hooks/layout';
 import { useUser } from '@/src/hooks/records';
 import { colours } from '@/src/theme';
@@ -54,26 +55,28 @@ function Screens() {
   const office = useOffice();
   const Menu = office ? Sidebar : TabBar;
   return (
-    <>
-      <Tabs.Navigator
-        initialRouteName={menuOf(user)[0].name}
-        backBehavior="history"
-        tabBar={({ state, navigation }) => (
-          <Menu current={state.routes[state.index].name} onOpen={(name) => navigation.navigate(name)} />
-        )}
-        screenOptions={{ headerShown: false, tabBarPosition: office ? 'left' : 'bottom' }}
-      >
-        {SCREENS.map((screen) => (
-          <Tabs.Screen key={screen.name} name={screen.name} options={{ title: titleOf(screen, user) }}>
-            {() => <ScreenFrame screen={screen} />}
-          </Tabs.Screen>
-        ))}
-      </Tabs.Navigator>
-      {ROUTES.filter((route) => route.Background && mayOpen(route, user)).map(({ name, Background }) => (
-        <Background key={name} />
+    <Tabs.Navigator
+      initialRouteName={menuOf(user)[0].name}
+      backBehavior="history"
+      tabBar={({ state, navigation }) => (
+        <Menu current={state.routes[state.index].name} onOpen={(name) => navigation.navigate(name)} />
+      )}
+      screenOptions={{ headerShown: false, tabBarPosition: office ? 'left' : 'bottom' }}
+    >
+      {SCREENS.map((screen) => (
+        <Tabs.Screen key={screen.name} name={screen.name} options={{ title: titleOf(screen, user) }}>
+          {() => <ScreenFrame screen={screen} />}
+        </Tabs.Screen>
       ))}
-    </>
+    </Tabs.Navigator>
   );
+}
+
+function Backgrounds() {
+  const user = useUser();
+  return ROUTES.filter((route) => route.Background && mayOpen(route, user)).map(({ name, Background }) => (
+    <Background key={name} />
+  ));
 }
 
 const Unknown = ({ navigation }) => (
@@ -82,14 +85,23 @@ const Unknown = ({ navigation }) => (
 
 export function Shell() {
   const [linking] = useState(linkingOptions);
+  // A notification that started the app opens its record at once, so the navigator has to be there first.
+  const [ready, setReady] = useState(false);
+  useEffect(askToKeepStorage, []);
   return (
-    <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={THEME}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={() => setReady(true)}
+    >
       <Overlays>
         <AccountGate>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="app" component={Screens} />
             <Stack.Screen name="unknown" component={Unknown} />
           </Stack.Navigator>
+          {ready && <Backgrounds />}
         </AccountGate>
       </Overlays>
     </NavigationContainer>

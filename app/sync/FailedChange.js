@@ -1,18 +1,17 @@
-import { recordLink } from '@/domain/links';
 import { Button, confirm, Panel, Row, Tag, Text } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useSyncActions } from '@/src/hooks/sync';
 import { BothValues } from './BothValues';
 
 export function FailedChange({ change, onLeave }) {
-  const { retry, discard } = useSyncActions();
+  const { retry, discard, editLink } = useSyncActions();
   const openLink = useOpenLink();
-  const [{ table, id, creates }] = change.writes;
-  const link = recordLink(table, id);
+  const [{ creates }] = change.writes;
+  const link = editLink(change);
 
   function edit() {
     onLeave();
-    openLink(`${link}&edit=1`);
+    openLink(link);
   }
 
   async function askToDiscard() {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatAge } from '@/domain/dates';
+import { isManager } from '@/domain/roles';
 import {
   Avatar,
   Column,
@@ -57,7 +58,7 @@ export function PresenceScreen({ vessel }) {
     />
   );
   return (
-    <Page overline={headCount(company)} title="Presence">
+    <Page overline={headCount(company)} title="Presence" back={isManager(user)}>
       <PageBody>
         {company.length === 0 && (received ? empty : <Loading />)}
         <Grid min={useOffice() ? 180 : 150}>

@@ -1,5 +1,5 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
+import { Picture } from '@/src/device/Picture';
 import { useFile } from '@/src/hooks/files';
 import { colours } from '@/src/theme';
 import { Text } from './Text';
@@ -14,7 +14,7 @@ function initialsOf(name) {
 
 function Portrait({ path }) {
   const { uri } = useFile(path);
-  return uri ? <Image source={{ uri }} alt="" recyclingKey={path} style={StyleSheet.absoluteFill} /> : null;
+  return uri ? <Picture uri={uri} alt="" recyclingKey={path} style={StyleSheet.absoluteFill} /> : null;
 }
 
 /** A person's photo, or their initials. It stands beside their name, so screen readers skip it. */

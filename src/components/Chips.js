@@ -6,13 +6,15 @@ import { Icon } from './Icon';
 import { Row } from './layout';
 import { toOptions } from './options';
 import { OptionSheet } from './overlay/OptionSheet';
+import { Dot } from './Tag';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, icon, trailingIcon, selected, ...props }) {
+export function Chip({ label, icon, dot, trailingIcon, selected, ...props }) {
   const tone = selected ? 'accent' : 'secondary';
   return (
     <Touchable style={[styles.chip, selected && styles.selected]} {...props}>
+      {dot && <Dot tone={dot} />}
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <Text tone={tone} lines={1} shrink style={styles.label}>
         {label}
@@ -64,7 +66,8 @@ export function FilterChip({ label, any, options, value, onChange }) {
       <Chip
         label={chosen?.label ?? label}
         aria-label={chosen ? `${label}: ${chosen.label}` : label}
-        selected={Boolean(chosen)}
+        selected={Boolean(chosen) && !chosen.tone}
+        dot={chosen?.tone}
         trailingIcon="chevron-down"
         onPress={() => setOpen(true)}
       />

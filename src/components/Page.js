@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useGutter, useOffice } from '@/src/hooks/layout';
+import { useGoBack } from '@/src/hooks/navigation';
 import { TOUCH, colours, ruled, space } from '@/src/theme';
-import { Button, FloatingButton } from './Button';
+import { Button, FloatingButton, IconButton } from './Button';
 import { Row } from './layout';
 import { toOptions } from './options';
 import { Count } from './Tag';
@@ -62,13 +63,22 @@ export function PageBody({ children }) {
   );
 }
 
-/** `main` is the main action, `{ label, icon, onPress }`: a button in the office, under the thumb on a phone. */
-export function Page({ overline, title, actions, main, tabs, children }) {
+function BackButton() {
+  const goBack = useGoBack();
+  return goBack ? <IconButton icon="arrow-back" label="Back" onPress={goBack} style={styles.back} /> : null;
+}
+
+/**
+ * `main` is the main action, `{ label, icon, onPress }`: a button in the office, under the thumb on a phone.
+ * A page that no menu leads to asks for a `back` button.
+ */
+export function Page({ overline, title, actions, main, tabs, back, children }) {
   const office = useOffice();
   return (
     <View style={styles.page} role="main">
       <View style={{ paddingHorizontal: useGutter(), paddingTop: office ? space.lg : space.md }}>
-        <Row>
+        <Row style={!tabs && styles.aboveContent}>
+          {back && <BackButton />}
           <View style={styles.page}>
             <Text variant="overline" lines={1}>
               {overline}
@@ -90,6 +100,8 @@ export function Page({ overline, title, actions, main, tabs, children }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  aboveContent: { paddingBottom: space.xs },
+  back: { marginLeft: -space.md, marginRight: -space.xs },
   body: { gap: space.md, flexGrow: 1 },
   tab: {
     minHeight: TOUCH,

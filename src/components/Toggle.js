@@ -34,5 +34,5 @@ export function Toggle({ label, hint, value, onChange, disabled, bare }) {
 const styles = StyleSheet.create({
   toggle: { minHeight: TOUCH, minWidth: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   bare: { justifyContent: 'center', marginHorizontal: -space.md },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, paddingVertical: 6 },
 });

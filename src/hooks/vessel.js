@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { MINUTE } from '@/domain/dates';
+import { ROLES } from '@/domain/roles';
 import { presence } from '@/domain/tables/vessel';
 import { vesselActions } from '@/src/services/vessel';
 import { useActions } from './actions';
@@ -23,7 +24,12 @@ export function useShipsCompany(vesselId) {
   const tiles = useRecordsById('presence');
   return useCrew(vesselId)
     .filter(({ active }) => active)
-    .map((person) => ({ ...person, tile: tiles.get(presence.idOf({ userId: person.id, vesselId })) }));
+    .map((person) => ({
+      ...person,
+      // Crew cannot read their shipmates' assignments.
+      rank: person.rank ?? ROLES[person.role],
+      tile: tiles.get(presence.idOf({ userId: person.id, vesselId })),
+    }));
 }
 
 /** The vessel's last weather, refreshed if it is stale. Whatever goes wrong, the last one stays. */

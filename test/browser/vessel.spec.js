@@ -103,7 +103,7 @@ test('acceptance 11: going ashore shows on another device within 10 s', async ({
   await expect(ben.getByRole('button', { name: 'Anna Bow' })).toHaveCount(0);
   await anna.getByRole('button', { name: 'Anna Bow' }).click();
   await radio(anna, 'Ashore').click();
-  await expect(ben.getByRole('main')).toContainText('Anna BowAshorejust now', { timeout: 10_000 });
+  await expect(ben.getByRole('main')).toContainText('Anna BowCrewAshorejust now', { timeout: 10_000 });
 });
 
 test('acceptance 12: with the weather service down, the last snapshot shows its age and Home still works', async ({

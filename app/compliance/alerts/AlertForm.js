@@ -5,14 +5,13 @@ import { useVesselActions } from '@/src/hooks/vessel';
 
 const schema = alerts.schema.pick({ vesselId: true, level: true, text: true });
 
-/** An alert is never edited. Given a `record`, this raises a new one that starts with its words. */
-export function AlertForm({ record, vesselId, onClose }) {
+export function AlertForm({ vesselId, onClose }) {
   const { raiseAlert } = useVesselActions();
   return (
     <FormSheet
       title="New alert"
       schema={schema}
-      defaultValues={{ vesselId: vesselId ?? '', level: 'warning', text: '', ...record }}
+      defaultValues={{ vesselId: vesselId ?? '', level: 'warning', text: '' }}
       submitLabel="Send alert"
       onSubmit={raiseAlert}
       onClose={onClose}

@@ -46,4 +46,5 @@ export const ALERTS = {
   addLabel: 'Raise alert',
   Detail: AlertDetail,
   Form: AlertForm,
+  addOnly: true,
 };

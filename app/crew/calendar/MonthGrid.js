@@ -11,6 +11,7 @@ import { EVENT_KINDS } from './kinds';
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const LABELS_PER_DAY = 3;
 const toneOf = (event) => EVENT_KINDS[event.kind].tone;
+const shortName = ({ who, record }) => (record.userId ? who.split(' ')[0] : who);
 
 function weeksOf(month) {
   const dates = datesOfMonth(month);
@@ -33,7 +34,7 @@ function Labels({ events, named }) {
           lines={1}
           style={[styles.label, tinted(toneOf(event))]}
         >
-          {named ? `${event.who?.split(' ')[0]} · ${event.title}` : event.title}
+          {named && event.who ? `${shortName(event)} · ${event.title}` : event.title}
         </Text>
       ))}
       {events.length > first.length && <Text variant="small">{`+${events.length - first.length} more`}</Text>}

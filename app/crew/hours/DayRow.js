@@ -61,7 +61,9 @@ export function DayRow({ row: { date, day, sync, weekRest, rules }, onPress }) {
         <Text variant="figure" tone={tone} style={styles.total}>
           {day ? `${restHours(day.cells)} h` : ''}
         </Text>
-        <Text variant="figureSmall" style={styles.total}>{`${weekRest} h`}</Text>
+        <Text variant="figureSmall" style={styles.total}>
+          {day ? `${weekRest} h` : ''}
+        </Text>
       </Row>
       {rules.map((rule) => (
         <Text key={rule} variant="small" tone="danger">

@@ -30,6 +30,7 @@ function Hours({ person, own, date, chosenMonth }) {
   return (
     <CrewPage
       tab={own && 'hours'}
+      back={!own}
       overline={own ? formatMonth(month) : 'Hours of rest'}
       title={own ? 'My Hours' : person.displayName}
       actions={<MonthStepper month={month} max={monthOf(today)} onChange={(next) => show({ month: next })} />}

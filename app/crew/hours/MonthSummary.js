@@ -75,7 +75,7 @@ export function MonthSummary({ person, record, complete }) {
   const user = useUser();
   const refusal = approvalRefusal(user, person);
   const { rows, recorded, flagged } = record;
-  const last = rows.at(-1);
+  const last = rows.filter(({ day }) => day).at(-1);
   return (
     <>
       {!complete && (
@@ -85,7 +85,7 @@ export function MonthSummary({ person, record, complete }) {
         <StatTile
           label="Rest in 7 days"
           value={last ? `${last.weekRest} h` : '–'}
-          note={last && `To ${formatDate(last.date, 'D MMM')} · 77 h needed`}
+          note={`${last ? `To ${formatDate(last.date, 'D MMM')} · ` : ''}77 h needed`}
         />
         <StatTile
           label="Days flagged"
@@ -96,7 +96,7 @@ export function MonthSummary({ person, record, complete }) {
       </Row>
       <Row wrap between>
         <Tag {...APPROVALS[record.approval]} />
-        <Row wrap>
+        <Row wrap style={{ flexShrink: 1 }}>
           <PrintButton person={person} record={record} disabled={!complete} />
           {!refusal && complete && <ApprovalButtons person={person} record={record} />}
         </Row>

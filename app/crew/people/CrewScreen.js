@@ -60,7 +60,7 @@ export function CrewScreen({ vessel }) {
   const shown = crew
     .filter((person) => matches(person.displayName, person.rank, person.vesselNames))
     .map((person) => ({ ...person, standing: standings.get(person.id) }));
-  const open = (person) => setParams({ person: person?.id });
+  const open = (person) => setParams({ person: person?.id, edit: undefined });
 
   return (
     <CrewPage

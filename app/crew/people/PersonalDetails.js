@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { fieldText } from '@/domain/describe';
 import { managesPerson } from '@/domain/roles';
 import { GENDERS, personalDetails } from '@/domain/tables/people';
-import { Button, ChoiceField, DateField, Facts, FormSheet, Section, TextField } from '@/src/components';
+import { Button, ChoiceField, DateField, Facts, FormSheet, Panel, Text, TextField } from '@/src/components';
 import { useRecordActions } from '@/src/hooks/actions';
 import { useRecord, useUser } from '@/src/hooks/records';
 
@@ -56,14 +56,16 @@ export function PersonalDetails({ person }) {
     fieldText('personalDetails', details, name),
   ]);
   return (
-    <>
-      <Section title="Personal details" empty="None yet. The crew list is printed from these.">
-        {facts.length ? <Facts items={facts} /> : undefined}
-      </Section>
+    <Panel title="Personal details">
+      {facts.length ? (
+        <Facts items={facts} />
+      ) : (
+        <Text tone="secondary">None yet. The crew list is printed from these.</Text>
+      )}
       {(person.id === user.id || managesPerson(user, person)) && (
         <Button icon="id-card-outline" label="Edit details" onPress={() => setEditing(true)} />
       )}
       {editing && <DetailsForm person={person} details={details} onClose={() => setEditing(false)} />}
-    </>
+    </Panel>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { AccountControls } from '@/app/admin/people/AccountControls';
 import { Assignments } from '@/app/admin/people/Assignments';
 import { ActiveTag } from '@/app/admin/people/PersonDetail';
@@ -9,7 +8,7 @@ import { recordLink } from '@/domain/links';
 import { managesPerson } from '@/domain/roles';
 import { Button, Detail, ListRow, MissingDetail, Section } from '@/src/components';
 import { useCertificates } from '@/src/hooks/crew';
-import { useOpenLink } from '@/src/hooks/navigation';
+import { useOpenLink, useParams } from '@/src/hooks/navigation';
 import { useRecord, useRecords, useUser } from '@/src/hooks/records';
 import { tripDates } from '../calendar/TripSheet';
 import { CertificateRow } from '../certificates/CertificateRow';
@@ -24,16 +23,17 @@ export function Profile({ id, standing, onClose }) {
     .filter(({ userId }) => userId === id)
     .sort((a, b) => b.entryDate.localeCompare(a.entryDate));
   const openLink = useOpenLink();
-  const [editing, setEditing] = useState(false);
+  const [{ edit }, setParams] = useParams();
 
   if (!person) return <MissingDetail table="users" title="Profile" onClose={onClose} />;
+  const manages = managesPerson(user, person);
   return (
     <Detail overline="Profile" title={person.displayName} width={440} onClose={onClose}>
       <PersonHeading person={person}>
         <ActiveTag active={person.active} />
       </PersonHeading>
-      {managesPerson(user, person) && (
-        <Button icon="create-outline" label="Edit person" onPress={() => setEditing(true)} />
+      {manages && (
+        <Button icon="create-outline" label="Edit person" onPress={() => setParams({ edit: '1' })} />
       )}
       <ListRow
         icon="time-outline"
@@ -66,7 +66,7 @@ export function Profile({ id, standing, onClose }) {
         ))}
       </Section>
       <AccountControls person={person} />
-      {editing && <PersonForm person={person} onClose={() => setEditing(false)} />}
+      {edit && manages && <PersonForm person={person} onClose={() => setParams({ edit: undefined })} />}
     </Detail>
   );
 }

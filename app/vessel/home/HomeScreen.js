@@ -50,9 +50,27 @@ function StatusLine({ vessel: { id, status, sync, flag, imo, callSign } }) {
   );
 }
 
+const OfficePanels = ({ vessel }) => (
+  <Row gap="md" align="flex-start">
+    <Column grow>
+      <PositionPanel vessel={vessel} />
+      <WeatherPanel vessel={vessel} />
+    </Column>
+    <Column grow>
+      <AlertsPanel vessel={vessel} />
+      <CrewPanel vessel={vessel} />
+    </Column>
+  </Row>
+);
+
+// Alerts come first, so that nobody has to scroll to see or raise one.
+const PhonePanels = ({ vessel }) =>
+  [AlertsPanel, PositionPanel, WeatherPanel, CrewPanel].map((Panel, index) => (
+    <Panel key={index} vessel={vessel} />
+  ));
+
 export function HomeScreen({ vessel }) {
-  const office = useOffice();
-  const Layout = office ? Row : Column;
+  const Panels = useOffice() ? OfficePanels : PhonePanels;
   const logExpense = (
     <Button
       kind="primary"
@@ -69,16 +87,7 @@ export function HomeScreen({ vessel }) {
     >
       <PageBody>
         <StatusLine vessel={vessel} />
-        <Layout gap="md" align={office ? 'flex-start' : 'stretch'}>
-          <Column grow={office}>
-            <PositionPanel vessel={vessel} />
-            <WeatherPanel vessel={vessel} />
-          </Column>
-          <Column grow={office}>
-            <AlertsPanel vessel={vessel} />
-            <CrewPanel vessel={vessel} />
-          </Column>
-        </Layout>
+        <Panels vessel={vessel} />
       </PageBody>
     </Page>
   );

@@ -26,7 +26,7 @@ function Viewer({ path, title, height }) {
   if (!uri) return <Loading label="Fetching the file" />;
   return (
     <>
-      <View style={styles.content}>
+      <View style={[styles.content, !unreadable && styles.dimmed]}>
         {unreadable ? (
           <ErrorState title="This file cannot be shown here" text="Save a copy to open it in another app." />
         ) : (
@@ -76,5 +76,7 @@ export const FileSheet = ({ path, title, ...sheet }) => (
 const styles = StyleSheet.create({
   frame: { ...outlined, backgroundColor: colours.ground, overflow: 'hidden' },
   content: { flex: 1, overflow: 'hidden' },
+  // White paper would dazzle on a dark bridge.
+  dimmed: { opacity: 0.75 },
   tools: { justifyContent: 'center', borderTopWidth: 1, borderTopColor: colours.line },
 });

@@ -1,5 +1,5 @@
-import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
+import { Picture } from '@/src/device/Picture';
 import { recogniseText } from '@/src/device/textRecognition';
 import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
@@ -45,8 +45,8 @@ export function useScanner({ title, onRead }) {
       footer={<Button label="Fill it in by hand" onPress={() => reading.finish('')} />}
       onClose={() => reading.finish()}
     >
-      <Image
-        source={{ uri: reading.photo.uri }}
+      <Picture
+        uri={reading.photo.uri}
         alt="The picture being read"
         contentFit="contain"
         style={{ height: 260 }}

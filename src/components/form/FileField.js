@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { HAS_CAMERA } from '@/src/device/camera';
+import { Picture } from '@/src/device/Picture';
 import { useAttach, useFile } from '@/src/hooks/files';
 import { TOUCH, colours, radius, space } from '@/src/theme';
 import { IconButton } from '../Button';
@@ -17,7 +17,7 @@ import { Field, useField, useSubmit } from './Form';
 function Thumbnail({ path }) {
   const { uri } = useFile(path);
   return uri ? (
-    <Image source={{ uri }} alt="" aria-hidden style={styles.thumbnail} />
+    <Picture uri={uri} alt="" aria-hidden style={styles.thumbnail} />
   ) : (
     <Icon name="image-outline" size={24} />
   );

@@ -5,8 +5,8 @@ import { SectionTitle } from './ListRow';
 
 /** A heading over a few rows, or over the sentence `empty` when there are none. */
 export const Section = ({ title, empty, children }) => (
-  <Column gap={Children.count(children) ? 'none' : 'sm'}>
+  <Column gap="xs">
     <SectionTitle>{title}</SectionTitle>
-    {Children.count(children) ? children : <Text tone="muted">{empty}</Text>}
+    {Children.count(children) ? <Column gap="none">{children}</Column> : <Text tone="muted">{empty}</Text>}
   </Column>
 );

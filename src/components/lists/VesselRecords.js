@@ -10,7 +10,8 @@ import { RecordList, textColumn } from './RecordList';
 
 /**
  * A page of one vessel's records, or the whole fleet's: the list, the record that the URL names, and its form.
- * `kind` is `{ table, label, parameter, compare, columns, rowOf, sectionOf, empty, addLabel, Detail, Form }`.
+ * `kind` is `{ table, label, parameter, compare, columns, rowOf, sectionOf, empty, addLabel, Detail, Form }`,
+ * with `addOnly` if its records are never edited.
  */
 export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
   const { table, label, parameter, compare, columns, rowOf, sectionOf, empty, addLabel, Detail, Form } = kind;
@@ -19,6 +20,7 @@ export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
   const vessels = useRecordsById('vessels');
   // A link may name a record of another vessel than the one in view.
   const record = useRecordsById(table).get(id);
+  const mayEdit = mayWrite && !kind.addOnly;
   const vesselOf = ({ vesselId }) => vessels.get(vesselId)?.name;
   const open = (opened) => setParams({ [parameter]: opened?.id, edit: undefined });
   const withVessel = (row, each) => ({ ...row, subtitle: `${vesselOf(each)} · ${row.subtitle}` });
@@ -28,7 +30,7 @@ export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
       key={id}
       record={record}
       overline={vesselOf(record)}
-      onEdit={mayWrite && (() => setParams({ edit: '1' }))}
+      onEdit={mayEdit && (() => setParams({ edit: '1' }))}
       onClose={() => open()}
     />
   ) : (
@@ -62,7 +64,7 @@ export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
         />
       </ListWithDetail>
       {adding && <Form vesselId={vessel?.id} onClose={() => setAdding(false)} />}
-      {edit && record && mayWrite && (
+      {edit && record && mayEdit && (
         <Form record={record} vesselId={record.vesselId} onClose={() => open(record)} />
       )}
     </Page>

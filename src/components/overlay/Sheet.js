@@ -56,7 +56,10 @@ export function Sheet({
   );
 }
 
+const LONG_TITLE = 50;
+
 export function SheetTitle({ overline, title, onClose }) {
+  const long = title.length > LONG_TITLE;
   return (
     <Row>
       <Column grow gap="none">
@@ -65,7 +68,13 @@ export function SheetTitle({ overline, title, onClose }) {
             {overline}
           </Text>
         ) : null}
-        <Text variant="title" role="heading" aria-level={2} lines={3} style={{ fontSize: 22 }}>
+        <Text
+          variant={long ? 'heading' : 'title'}
+          role="heading"
+          aria-level={2}
+          lines={5}
+          style={!long && { fontSize: 22 }}
+        >
           {title}
         </Text>
       </Column>
