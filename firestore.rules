@@ -53,7 +53,7 @@ service cloud.firestore {
       return value is string && value.size() <= max && value.trim() != '';
     }
     function isId(value) {
-      return value.matches('[A-Za-z0-9_-]{1,160}');
+      return value.size() <= 160 && value.matches('[A-Za-z0-9_-]+');
     }
     function isTime(value) {
       return value is int && value > 0 && value <= 9007199254740991;
@@ -71,42 +71,42 @@ service cloud.firestore {
       return path.matches(table + '/' + id + '/[0-9a-f-]{36}[.](jpg|pdf)');
     }
 
-    // Writes by a record's owner
+    // Writes by a record's owner. A commit holds up to 500, so each looks up its `record` and the caller's
+    // `user` once and hands them on.
 
-    function isStamped(record) {
-      return record.syncedAt == request.time
+    function ownerWrites(record, user, orgId, owner) {
+      return user.orgId == orgId
+        && user.active == true
+        && record[owner] == request.auth.uid
+        && record.syncedAt == request.time
         && record.updatedAt is int
         && record.updatedAt <= request.time.toMillis() + 60000;
     }
-    function ownerCreates(orgId, id, owner, fields) {
-      let record = request.resource.data;
-      return activeIn(orgId)
-        && isId(id)
-        && isMe(record[owner])
-        && isStamped(record)
-        && record.keys().hasOnly(fields.concat([owner, 'updatedAt', 'syncedAt']));
+    function creates(record, id, fields) {
+      return isId(id) && record.keys().hasOnly(fields.concat(['updatedAt', 'syncedAt']));
     }
-    function ownerUpdates(orgId, owner, fields) {
-      let record = request.resource.data;
-      return activeIn(orgId)
-        && isMe(resource.data[owner])
-        && !('deletedAt' in resource.data)
-        && isStamped(record)
-        && record.updatedAt > resource.data.get('updatedAt', 0)
+    // The owner is never among the `fields`, so the stored record is the caller's too.
+    function updates(record, stored, fields) {
+      return !('deletedAt' in stored)
+        && record.updatedAt > stored.get('updatedAt', 0)
         && record.get('basedOn', 0) is int
-        && record.diff(resource.data).affectedKeys().hasOnly(fields.concat(['updatedAt', 'basedOn', 'syncedAt']));
+        && record.diff(stored).affectedKeys().hasOnly(fields.concat(['updatedAt', 'basedOn', 'syncedAt']));
     }
-    function carriesMyVessels() {
-      return request.resource.data.vesselIds == me().vesselIds;
+    // `stored` is null for a new record. The `fixed` fields are set then, and never change.
+    function touchesOnly(record, stored, id, fixed, editable) {
+      return stored == null ? creates(record, id, fixed.concat(editable)) : updates(record, stored, editable);
     }
-    function reaches(vesselId) {
-      return isManager() || serves(vesselId);
+    function carriesOwnVessels(record, stored, user) {
+      return stored != null || record.vesselIds == user.vesselIds;
+    }
+    function reaches(user, vesselId) {
+      return vesselId in user.vesselIds || user.role == 'manager';
     }
     function wasAboard(spell, date) {
       return spell.from <= date && date <= spell.to && request.time.toMillis() <= spell.until;
     }
-    function delivers(record) {
-      return reaches(record.vesselId) || wasAboard(me().formerVessels[record.vesselId], record.date);
+    function delivers(user, record) {
+      return reaches(user, record.vesselId) || wasAboard(user.formerVessels[record.vesselId], record.date);
     }
 
     match /users/{id} {
@@ -130,11 +130,11 @@ service cloud.firestore {
         allow read: if activeIn(orgId);
       }
       match /vessels/{id} {
-        allow get: if activeIn(orgId) && reaches(id);
+        allow get: if activeIn(orgId) && reaches(me(), id);
         allow list: if activeIn(orgId) && isManager();
       }
       match /weather/{id} {
-        allow get: if activeIn(orgId) && reaches(id);
+        allow get: if activeIn(orgId) && reaches(me(), id);
         allow list: if activeIn(orgId) && isManager();
       }
       match /riskAssessments/{id} {
@@ -176,17 +176,16 @@ service cloud.firestore {
       // Written by their owner
 
       match /expenses/{id} {
-        function editable() {
-          return ['kind', 'categoryId', 'cents', 'currency', 'date', 'dueDate', 'supplier', 'crewUserId',
-            'note', 'ownPocket', 'receiptPath', 'deletedAt'];
-        }
-        function mayLog(kind) {
-          return isCrew()
-            ? me().crewCanLogExpenses == true && kind in ['expense', 'refund']
+        function mayLog(user, kind) {
+          return user.role == 'crew'
+            ? user.crewCanLogExpenses == true && kind in ['expense', 'refund']
             : kind in ['expense', 'invoice', 'wage', 'fee', 'refund'];
         }
-        function isAllowed(entry) {
-          return mayLog(entry.kind)
+        function isAllowed(stored, entry, user) {
+          return ownerWrites(entry, user, orgId, 'createdBy')
+            && touchesOnly(entry, stored, id, ['createdBy', 'vesselId'], ['kind', 'categoryId', 'cents', 'currency',
+              'date', 'dueDate', 'supplier', 'crewUserId', 'note', 'ownPocket', 'receiptPath', 'deletedAt'])
+            && mayLog(user, entry.kind)
             && isId(entry.vesselId)
             && isId(entry.categoryId)
             && entry.cents is int && entry.cents > 0 && entry.cents <= 1000000000
@@ -199,40 +198,40 @@ service cloud.firestore {
             && (!('ownPocket' in entry) || entry.ownPocket is bool)
             && (!('receiptPath' in entry) || isFileOf(entry.receiptPath, 'expenses', id))
             && (!('deletedAt' in entry) || isAboutNow(entry.deletedAt))
-            && delivers(entry);
+            && delivers(user, entry);
         }
         allow read: if activeIn(orgId) && (forOfficers() || (isCrew() && isMe(resource.data.createdBy)));
-        allow create: if ownerCreates(orgId, id, 'createdBy', editable().concat(['vesselId']))
-          && isAllowed(request.resource.data);
-        allow update: if ownerUpdates(orgId, 'createdBy', editable()) && isAllowed(request.resource.data);
+        allow create: if isAllowed(null, request.resource.data, me());
+        allow update: if isAllowed(resource.data, request.resource.data, me());
       }
 
       match /restDays/{id} {
-        function isAllowed(day) {
-          return id == day.userId + '_' + day.date
+        function isAllowed(stored, day, user) {
+          return ownerWrites(day, user, orgId, 'userId')
+            && touchesOnly(day, stored, id, ['userId', 'date', 'vesselIds'], ['vesselId', 'cells'])
+            && carriesOwnVessels(day, stored, user)
+            && !('approvedBy' in day)
+            && id == day.userId + '_' + day.date
             && isId(day.vesselId)
             && day.cells.matches('[01]{48}')
             && isDate(day.date)
             // The day has begun somewhere on Earth.
             && timestamp.date(int(day.date[0:4]), int(day.date[5:7]), int(day.date[8:10]))
               <= request.time + duration.value(14, 'h')
-            && delivers(day);
+            && delivers(user, day);
         }
         allow read: if activeIn(orgId) && forPersonAndCaptains();
-        allow create: if ownerCreates(orgId, id, 'userId', ['vesselId', 'date', 'cells', 'vesselIds'])
-          && carriesMyVessels()
-          && isAllowed(request.resource.data);
-        allow update: if ownerUpdates(orgId, 'userId', ['vesselId', 'cells'])
-          && !('approvedBy' in resource.data)
-          && isAllowed(request.resource.data);
+        allow create: if isAllowed(null, request.resource.data, me());
+        allow update: if isAllowed(resource.data, request.resource.data, me());
       }
 
       match /certificates/{id} {
-        function editable() {
-          return ['type', 'number', 'issuedOn', 'expiresOn', 'remindDays', 'filePath', 'deletedAt'];
-        }
-        function isAllowed(held) {
-          return isText(held.type, 120)
+        function isAllowed(stored, held, user) {
+          return ownerWrites(held, user, orgId, 'userId')
+            && touchesOnly(held, stored, id, ['userId', 'vesselIds'],
+              ['type', 'number', 'issuedOn', 'expiresOn', 'remindDays', 'filePath', 'deletedAt'])
+            && carriesOwnVessels(held, stored, user)
+            && isText(held.type, 120)
             && isDate(held.issuedOn)
             && held.remindDays is int && held.remindDays >= 1 && held.remindDays <= 365
             && (!('number' in held) || isText(held.number, 60))
@@ -241,61 +240,63 @@ service cloud.firestore {
             && (!('deletedAt' in held) || isAboutNow(held.deletedAt));
         }
         allow read: if activeIn(orgId) && forPersonAndCaptains();
-        allow create: if ownerCreates(orgId, id, 'userId', editable().concat(['vesselIds']))
-          && carriesMyVessels()
-          && isAllowed(request.resource.data);
-        allow update: if ownerUpdates(orgId, 'userId', editable()) && isAllowed(request.resource.data);
+        allow create: if isAllowed(null, request.resource.data, me());
+        allow update: if isAllowed(resource.data, request.resource.data, me());
       }
 
       match /visaTrips/{id} {
-        function editable() {
-          return ['country', 'visaType', 'entryDate', 'exitDate', 'note', 'deletedAt'];
-        }
-        function isAllowed(trip) {
-          return isText(trip.country, 60)
+        function isAllowed(stored, trip, user) {
+          return ownerWrites(trip, user, orgId, 'userId')
+            && touchesOnly(trip, stored, id, ['userId', 'vesselIds'],
+              ['country', 'visaType', 'entryDate', 'exitDate', 'note', 'deletedAt'])
+            && carriesOwnVessels(trip, stored, user)
+            && isText(trip.country, 60)
             && isText(trip.visaType, 60)
             && isDate(trip.entryDate) && isDate(trip.exitDate) && trip.exitDate >= trip.entryDate
             && (!('note' in trip) || isText(trip.note, 500))
             && (!('deletedAt' in trip) || isAboutNow(trip.deletedAt));
         }
         allow read: if activeIn(orgId) && forPersonAndCaptains();
-        allow create: if ownerCreates(orgId, id, 'userId', editable().concat(['vesselIds']))
-          && carriesMyVessels()
-          && isAllowed(request.resource.data);
-        allow update: if ownerUpdates(orgId, 'userId', editable()) && isAllowed(request.resource.data);
+        allow create: if isAllowed(null, request.resource.data, me());
+        allow update: if isAllowed(resource.data, request.resource.data, me());
       }
 
       match /presence/{id} {
-        function isAllowed(tile) {
-          return id == tile.userId + '_' + tile.vesselId
-            && reaches(tile.vesselId)
+        function isAllowed(stored, tile, user) {
+          return ownerWrites(tile, user, orgId, 'userId')
+            && touchesOnly(tile, stored, id, ['userId', 'vesselId'], ['state', 'changedAt'])
+            && id == tile.userId + '_' + tile.vesselId
+            && reaches(user, tile.vesselId)
             && tile.state in ['aboard', 'ashore', 'leave']
             && isTime(tile.changedAt);
         }
         allow read: if activeIn(orgId) && forShipsCompany();
-        allow create: if ownerCreates(orgId, id, 'userId', ['vesselId', 'state', 'changedAt'])
-          && isAllowed(request.resource.data);
-        allow update: if ownerUpdates(orgId, 'userId', ['state', 'changedAt'])
-          && isAllowed(request.resource.data);
+        allow create: if isAllowed(null, request.resource.data, me());
+        allow update: if isAllowed(resource.data, request.resource.data, me());
       }
 
       match /alerts/{id} {
-        function isAllowed(alert) {
-          return isId(alert.vesselId)
-            && reaches(alert.vesselId)
+        function isAllowed(alert, user) {
+          return ownerWrites(alert, user, orgId, 'raisedBy')
+            && creates(alert, id, ['raisedBy', 'vesselId', 'level', 'text', 'raisedAt'])
+            && isId(alert.vesselId)
+            && reaches(user, alert.vesselId)
             && alert.level in ['info', 'warning', 'critical']
             && isText(alert.text, 500)
             && isTime(alert.raisedAt);
         }
         allow read: if activeIn(orgId) && forShipsCompany();
-        allow create: if ownerCreates(orgId, id, 'raisedBy', ['vesselId', 'level', 'text', 'raisedAt'])
-          && isAllowed(request.resource.data);
+        allow create: if isAllowed(request.resource.data, me());
       }
 
       match /notifications/{id} {
+        function isAllowed(stored, item, user) {
+          return ownerWrites(item, user, orgId, 'userId')
+            && updates(item, stored, ['readAt'])
+            && (!('readAt' in item) || isTime(item.readAt));
+        }
         allow read: if activeIn(orgId) && isMe(resource.data.userId);
-        allow update: if ownerUpdates(orgId, 'userId', ['readAt'])
-          && (!('readAt' in request.resource.data) || isTime(request.resource.data.readAt));
+        allow update: if isAllowed(resource.data, request.resource.data, me());
       }
 
       // A device's note of its last commit, by which it learns the fate of one whose reply was lost.
