@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { currency, id, optional } from './tables/fields.js';
 import { organisations } from './tables/fleet.js';
 import { assignments, emailAddress, users } from './tables/people.js';
+import { plainText } from './typed.js';
 import { normaliseFleetCode } from './usernames.js';
 
 // What each account form holds, which is also what its function accepts.
@@ -22,7 +23,7 @@ const fleetCode = z
 
 const code = z
   .string('Enter the code from the e-mail')
-  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .overwrite((text) => plainText(text).replace(/[\s.-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), `Enter the ${CODE_DIGITS} digits from the e-mail`);
 
 const password = z

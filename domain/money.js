@@ -1,3 +1,5 @@
+import { plainText } from './typed.js';
+
 export const CURRENCIES = ['EUR', 'USD', 'GBP'];
 export const MAX_CENTS = 1_000_000_000;
 
@@ -10,6 +12,8 @@ const MILLION = 1_000_000;
 
 const NOT_AN_AMOUNT = { error: 'Enter the amount in figures, like 1,250.00' };
 const NOT_POSITIVE = { error: 'The amount must be greater than 0' };
+
+const currenciesNamed = (text) => CURRENCIES.filter((currency) => SPELLINGS[currency].test(text));
 
 export function decimalMarkOf(locale) {
   try {
@@ -28,15 +32,15 @@ function splitAtDecimalMark(figures, locale) {
 
 /** Reads an amount as people type it: either decimal mark, grouping, a currency sign or code. */
 export function parseAmount(text, locale) {
-  const typed = String(text ?? '')
-    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
-    .replace(/\s+/g, ' ')
-    .replace(/’/g, "'")
-    .trim();
+  const typed = plainText(text).replace(/\s+/g, ' ').trim();
   if (!typed) return { error: 'Enter an amount' };
+  if (currenciesNamed(typed).length > 1) return { error: 'Enter the amount in one currency' };
 
-  const figures = typed.replace(CURRENCY_AT_AN_END, '').replace(/([.,])[-–]{1,2}$/, '$100');
-  if (/^[-−–(]/.test(figures)) return NOT_POSITIVE;
+  const figures = typed
+    .replace(/(\d)€(\d\d)$/, '$1,$2')
+    .replace(CURRENCY_AT_AN_END, '')
+    .replace(/([.,])--?$/, '$1');
+  if (/^[-(]/.test(figures)) return NOT_POSITIVE;
   const [whole, fraction] = splitAtDecimalMark(figures, locale);
   if (!/\d/.test(figures) || !(/^\d*$/.test(whole) || GROUPED.test(whole))) return NOT_AN_AMOUNT;
   if (fraction.length > 2) return { error: 'An amount has at most 2 decimals' };
@@ -47,7 +51,7 @@ export function parseAmount(text, locale) {
 }
 
 /** The currency named in a typed amount such as "€250", if any. */
-export const currencyIn = (text) => CURRENCIES.find((currency) => SPELLINGS[currency].test(text));
+export const currencyIn = (text) => currenciesNamed(plainText(text))[0];
 
 /** Converts exactly at a rate of up to six decimals and rounds once, half away from zero. */
 export function convertCents(cents, toBase) {

@@ -18,6 +18,10 @@ describe('parseAmount', () => {
     ['.5', 50],
     ['12.', 1200],
     ['1.250,-', 125000],
+    ['1.250,—', 125000],
+    ['1‘659.84', 165984],
+    ['\u202d1659.84\u202c', 165984],
+    ['12€50', 1250],
     ['1.000.000', 100000000],
     ['10,000,000.00', MAX_CENTS],
   ])('reads %s in every locale', (text, cents) => {
@@ -41,6 +45,7 @@ describe('parseAmount', () => {
     ['12 50', 'in figures'],
     ['1.234.56', 'in figures'],
     ['€', 'in figures'],
+    ['€250 USD', 'one currency'],
   ])('refuses "%s" and says why', (text, why) => {
     expect(parseAmount(text, 'en-GB').error).toMatch(why);
   });

@@ -124,6 +124,8 @@ describe('the forms', () => {
 
   it.each([
     [{ cents: '10,000,000.01' }, 'cents'],
+    [{ cents: '$250', currency: 'EUR' }, 'cents'],
+    [{ kind: 'invoice', currency: 'EUR', paid: '£100' }, 'paid'],
     [{ kind: 'wage' }, 'crewUserId'],
     [{ kind: 'invoice', dueDate: '2026-03-01' }, 'dueDate'],
     [{ date: '2062-03-01' }, 'date'],

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { monthOf } from '../dates.js';
-import { currencyIn, parseAmount, plainAmount } from '../money.js';
+import { CURRENCIES, currencyIn, parseAmount, plainAmount } from '../money.js';
 import { date, optional } from '../tables/fields.js';
 import { expenses, fxRates } from '../tables/finance.js';
 import { lastOpenMonth } from './periods.js';
 import { parseRate } from './rates.js';
 
-/** Typed text to cents. Where the `currency` is already settled, text that names another is refused. */
+/** Typed text to cents. Text that names another currency than `currency` is refused. */
 const typedAmount = (locale, currency) =>
   z.string().transform((text, context) => {
     const { cents, error } = parseAmount(text, locale);
-    const foreign = currency && (currencyIn(text) ?? currency) !== currency;
+    const foreign = (currencyIn(text) ?? currency) !== currency;
     if (error || foreign)
       context.addIssue({ code: 'custom', message: error ?? `Enter the amount in ${currency}` });
     return cents;
@@ -44,26 +44,34 @@ const forItsKind = (values) => ({
   ),
 });
 
+const entryIn = (currency, { locale, today }) =>
+  expenses.schema
+    .omit({ createdBy: true })
+    .extend({
+      id: z.string(),
+      currency: z.literal(currency),
+      cents: typedAmount(locale, currency),
+      paid: optional(typedAmount(locale, currency)),
+      date: date().refine((day) => monthOf(day) <= lastOpenMonth(today), 'That is later than next month'),
+    })
+    .refine(({ kind, crewUserId }) => kind !== 'wage' || crewUserId, {
+      path: ['crewUserId'],
+      error: 'Choose a crew member',
+    })
+    .refine((entry) => !(entry.dueDate < entry.date), {
+      path: ['dueDate'],
+      error: 'That is before the entry’s date',
+    });
+
 /** Gives an entry's fields, its `id`, and `paid`: what has been paid on it already. */
-export const entryForm = ({ locale, today }) =>
+export const entryForm = (context) =>
   z.preprocess(
     forItsKind,
-    expenses.schema
-      .omit({ createdBy: true })
-      .extend({
-        id: z.string(),
-        cents: typedAmount(locale),
-        paid: optional(typedAmount(locale)),
-        date: date().refine((day) => monthOf(day) <= lastOpenMonth(today), 'That is later than next month'),
-      })
-      .refine(({ kind, crewUserId }) => kind !== 'wage' || crewUserId, {
-        path: ['crewUserId'],
-        error: 'Choose a crew member',
-      })
-      .refine((entry) => !(entry.dueDate < entry.date), {
-        path: ['dueDate'],
-        error: 'That is before the entry’s date',
-      }),
+    z.discriminatedUnion(
+      'currency',
+      CURRENCIES.map((currency) => entryIn(currency, context)),
+      'Choose a currency',
+    ),
   );
 
 export const paymentForm = ({ locale, currency }) =>

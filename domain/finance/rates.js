@@ -1,5 +1,6 @@
 import { formatMonth } from '../dates.js';
 import { CURRENCIES } from '../money.js';
+import { plainText } from '../typed.js';
 
 export const RATE_MISSING = 'rate missing';
 
@@ -25,7 +26,7 @@ export function rateBook(fxRates, base) {
 
 /** A rate has no grouping, so either mark is its decimal mark. */
 export function parseRate(text) {
-  const figures = text.trim().replace(',', '.');
+  const figures = plainText(text).trim().replace(',', '.');
   return /^(\d+\.?\d*|\.\d+)$/.test(figures) ? Number(figures) : undefined;
 }
 
