@@ -18,7 +18,7 @@ export const latestDate = (time) => utcDate(time + 14 * HOUR);
 
 export const monthOf = (date) => date.slice(0, 7);
 export const addDays = (date, days) => dayjs.utc(date).add(days, 'day').format(ISO);
-export const daysBetween = (from, to) => dayjs.utc(to).diff(dayjs.utc(from), 'day');
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 
 // Plain arithmetic, since sync and totals ask for this constantly.
 export function addMonths(month, months) {

@@ -1,4 +1,9 @@
-export const MAX_FILE_BYTES = 25 * 1024 * 1024;
+const MAX_MEGABYTES = 25;
+export const MAX_FILE_BYTES = MAX_MEGABYTES * 2 ** 20;
+
+export const sizeRefusal = (bytes) =>
+  (bytes < 1 && 'This file is empty.') ||
+  (bytes > MAX_FILE_BYTES && `This file is larger than ${MAX_MEGABYTES} MB.`);
 
 const CONTENT_TYPES = { jpg: 'image/jpeg', pdf: 'application/pdf' };
 const FILE_PATH = /^([A-Za-z]+)\/([\w-]{1,160})\/([0-9a-f-]{36}\.(jpg|pdf))$/;

@@ -1,6 +1,6 @@
 import { parseFilePath } from './files.js';
 import { changedFields } from './records.js';
-import { NOT_AVAILABLE } from './refusal.js';
+import { NOT_ACTIVE, NOT_AVAILABLE } from './refusal.js';
 import { filesOf, TABLES } from './tables/index.js';
 import { inScope } from './tables/scopes.js';
 
@@ -24,7 +24,7 @@ export const canRead = (user, table, record) => readableBy(user, table)(record);
 
 function standingRefusal({ user, table, before, after }) {
   const { schema, owner, createdByServer, idOf } = TABLES[table];
-  if (!user?.active) return 'Your account is not active.';
+  if (!user?.active) return NOT_ACTIVE;
   if (!schema || (createdByServer && !before)) return NOT_AVAILABLE;
   if (owner && [before ?? after, after].some((copy) => copy[owner] !== user.id)) {
     return 'Only the person who entered this can change it.';

@@ -15,3 +15,4 @@ export function refuseIf(reason) {
 export const LATER_EDIT_WON = 'Someone changed this after you did, so their version was kept.';
 export const NOT_YOUR_VESSEL = 'You are not assigned to this vessel.';
 export const NOT_AVAILABLE = 'This record is not available.';
+export const NOT_ACTIVE = 'Your account is not active.';

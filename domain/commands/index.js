@@ -1,4 +1,4 @@
-import { LATER_EDIT_WON, Refusal, refuseIf } from '../refusal.js';
+import { LATER_EDIT_WON, NOT_ACTIVE, Refusal, refuseIf } from '../refusal.js';
 import { deleteExpense, pay, recategorise, restoreExpense, voidPayment } from './finance.js';
 import { approveHours, reopenHours } from './hours.js';
 import { save } from './save.js';
@@ -35,7 +35,7 @@ async function applyStamp({ stamped, ...write }, { stamp, basedOn }, get) {
  * `context` is `{ user, now, get(table, id), list(table, where) }`, within the user's organisation.
  */
 export async function runCommand({ name, input, ...stamps }, context) {
-  refuseIf(!context.user.active && 'Your account is not active.');
+  refuseIf(!context.user.active && NOT_ACTIVE);
   refuseIf(!Object.hasOwn(COMMANDS, name) && 'The server does not know this kind of change.');
   const parsed = COMMANDS[name].input.safeParse(input);
   refuseIf(parsed.error?.issues[0].message);

@@ -4,7 +4,7 @@ import { applyFields, changedFields } from '../records.js';
 import { NOT_AVAILABLE, refuseIf } from '../refusal.js';
 import { id } from '../tables/fields.js';
 import { TABLES } from '../tables/index.js';
-import { edit, getLive } from './writes.js';
+import { edit, getLive, mark } from './writes.js';
 
 const writtenByCommand = Object.keys(TABLES).filter((table) => TABLES[table].schema && !TABLES[table].owner);
 
@@ -17,7 +17,7 @@ export const save = {
   }),
   async run({ table, id: recordId, fields }, context) {
     const { user, now, get } = context;
-    const { schema, check, derive, personal } = TABLES[table];
+    const { schema, check, derive, personal, uncontested = [] } = TABLES[table];
     const before = await get(table, recordId);
     const after = { ...applyFields(before, fields), id: recordId };
     refuseIf(!before && fields.deletedAt && NOT_AVAILABLE);
@@ -32,6 +32,8 @@ export const save = {
     refuseIf(await check?.(write));
 
     const reach = personal && { vesselIds: (await get('users', after.userId)).vesselIds };
-    return [edit(table, recordId, changedFields(before, { ...clean, ...reach, ...(await derive?.(write)) }))];
+    const changes = changedFields(before, { ...clean, ...reach, ...(await derive?.(write)) });
+    const competes = Object.keys(changes).some((field) => !uncontested.includes(field));
+    return [(competes ? edit : mark)(table, recordId, changes)];
   },
 };

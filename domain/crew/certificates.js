@@ -1,8 +1,7 @@
-import { DAY } from '../dates.js';
+import { daysBetween } from '../dates.js';
 import { countOf } from '../describe.js';
 
-export const daysLeft = ({ expiresOn }, today) =>
-  expiresOn ? (Date.parse(expiresOn) - Date.parse(today)) / DAY : Infinity;
+export const daysLeft = ({ expiresOn }, today) => (expiresOn ? daysBetween(today, expiresOn) : Infinity);
 
 export function certificateStatus(certificate, today) {
   const left = daysLeft(certificate, today);

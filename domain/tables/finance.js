@@ -14,7 +14,7 @@ export const EXPENSE_KINDS = {
   fee: 'Fee',
   refund: 'Refund',
 };
-export const CREW_KINDS = ['expense', 'refund'];
+const CREW_KINDS = ['expense', 'refund'];
 
 export const mayLogExpenses = (user) => !isCrew(user) || Boolean(user.crewCanLogExpenses);
 

@@ -15,6 +15,7 @@ import { documents, notifications, presence } from './vessel.js';
  * check(write)     the same, for a command, where it takes other records
  * derive(write)    fields that the server adds to a command's write
  * fixed            fields that never change
+ * uncontested      fields that a command changes without competing with other edits
  * idOf(record)     the id, where it follows from the fields
  * files            fields that hold file paths
  * personal         carries its person's `vesselIds`, so that their captains can query it
@@ -47,6 +48,11 @@ export const TABLES = {
   weather,
   checkIns,
 };
+
+export const PERSONAL_TABLES = Object.keys(TABLES).filter((table) => TABLES[table].personal);
+
+export const tablePath = (orgId, table) =>
+  table === 'users' || table === 'organisations' ? table : `organisations/${orgId}/${table}`;
 
 export const filesOf = (table, record) =>
   (TABLES[table].files ?? []).flatMap((field) => record?.[field] ?? []);

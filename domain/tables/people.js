@@ -7,7 +7,7 @@ import { choice, date, file, id, optional, text } from './fields.js';
 import { officersOnly } from './refusals.js';
 import { own, ownAndCrews, servingOn, vesselsRun, wholeFleet } from './scopes.js';
 
-export const OWN_CREW_ONLY = 'You can manage only the crew of your own vessels.';
+const OWN_CREW_ONLY = 'You can manage only the crew of your own vessels.';
 export const USERNAME_TAKEN = 'That username is taken.';
 
 export const GENDERS = { F: 'Female', M: 'Male', X: 'Other' };
@@ -54,6 +54,8 @@ export const users = {
   labels: { role: ROLES },
   createdByServer: true,
   files: ['photoPath'],
+  // Or a new photo would overrule a deactivation that was made before it and arrived after.
+  uncontested: ['photoPath'],
   reads(user) {
     const inFleet = ['orgId', '==', user.orgId];
     if (isManager(user)) return [{ id: user.id }, { where: [inFleet] }];

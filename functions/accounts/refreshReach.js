@@ -2,10 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
 import { reachOf } from '../../domain/reach.js';
 import { changedFields } from '../../domain/records.js';
-import { TABLES } from '../../domain/tables/index.js';
+import { PERSONAL_TABLES } from '../../domain/tables/index.js';
 import { recordsOf, transact } from '../common/store.js';
 
-const PERSONAL_TABLES = Object.keys(TABLES).filter((table) => TABLES[table].personal);
 const WRITES_PER_COMMIT = 400;
 
 const inOnlyOne = (a, b) => [...a, ...b].filter((item) => a.includes(item) !== b.includes(item));

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { workAccountSignIn } from '../../domain/accounts.js';
-import { refuseIf } from '../../domain/refusal.js';
+import { NOT_ACTIVE, refuseIf } from '../../domain/refusal.js';
 import { auth } from '../common/admin.js';
 import { denyIf, openCall, readUser } from '../common/callable.js';
 import { transact } from '../common/store.js';
@@ -37,7 +37,7 @@ export const signInWithWorkAccount = openCall(
 
     const user = invitation ? await acceptInvitation(invitation, { link, holder, now }) : holder;
     denyIf(!user && 'This work account is not linked to a fleet. Ask your manager for an invitation.');
-    denyIf(!user.active && 'Your account is not active.');
+    denyIf(!user.active && NOT_ACTIVE);
     return { token: await auth.createCustomToken(user.id) };
   },
 );

@@ -1,5 +1,5 @@
 import { HttpsError, onCall } from 'firebase-functions/https';
-import { Refusal } from '../../domain/refusal.js';
+import { NOT_ACTIVE, Refusal } from '../../domain/refusal.js';
 import { db } from './admin.js';
 import { callerAddress, limitRate } from './rateLimit.js';
 import { toRecord } from './store.js';
@@ -29,7 +29,7 @@ export const memberCall = ({ input, evenIfInactive = false, ...options }, run) =
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
     const user = await readUser(auth.uid);
     denyIf(!user && 'This account does not belong to a fleet.');
-    denyIf(!user.active && !evenIfInactive && 'Your account is not active.');
+    denyIf(!user.active && !evenIfInactive && NOT_ACTIVE);
     const context = { user, now: Date.now(), signedInAt: auth.token.auth_time * 1000 };
     return answer(input, data, (parsed) => run(parsed, context));
   });

@@ -1,9 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { applyFields, syncedMillis } from '../../domain/records.js';
+import { tablePath } from '../../domain/tables/index.js';
 import { db } from './admin.js';
 
-export const collectionOf = (orgId, table) =>
-  db.collection(table === 'users' || table === 'organisations' ? table : `organisations/${orgId}/${table}`);
+export const collectionOf = (orgId, table) => db.collection(tablePath(orgId, table));
 
 export function toRecord(snapshot) {
   if (!snapshot.exists) return undefined;

@@ -1,26 +1,18 @@
 import { z } from 'zod';
-import { contentTypeOf, MAX_FILE_BYTES } from '../../domain/files.js';
+import { contentTypeOf, sizeRefusal } from '../../domain/files.js';
 import { memberCall } from '../common/callable.js';
 import { fileAccess, pathInput } from './access.js';
 import { BUCKET_SECRETS, fileUrl } from './bucket.js';
 
-const file = z.object({
-  path: pathInput,
-  size: z
-    .int()
-    .min(1, 'This file is empty.')
-    .max(MAX_FILE_BYTES, `A file can be at most ${MAX_FILE_BYTES / 2 ** 20} MB.`),
-});
-
 const input = z.object({
   files: z
-    .array(z.object({ path: z.string().max(400), size: z.number() }))
+    .array(z.object({ path: z.string().max(400), size: z.int() }))
     .max(100, 'Send at most 100 files at once.'),
 });
 
 async function signUpload({ path, size }, context) {
   // Checked here, so that one bad file does not fail those sent with it.
-  const fault = file.safeParse({ path, size }).error?.issues[0].message;
+  const fault = pathInput.safeParse(path).error?.issues[0].message ?? sizeRefusal(size);
   if (fault) return { path, refused: fault };
 
   const { inUse, readable, whyNotWritable } = await fileAccess(path, context);

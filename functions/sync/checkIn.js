@@ -23,8 +23,10 @@ async function vesselOf(user) {
 export const checkIn = memberCall({ input: z.object({}), evenIfInactive: true }, async (_, { user, now }) => {
   if (user.active) {
     const vessel = await vesselOf(user);
-    await transact(user.orgId, async ({ write }) => {
-      write('checkIns', user.id, { at: now });
+    await transact(user.orgId, async ({ get, write }) => {
+      // Each of the user's devices waits for a note no older than its own check-in.
+      const last = await get('checkIns', user.id);
+      write('checkIns', user.id, { at: Math.max(now, last?.at ?? 0) });
       if (vessel && now - (vessel.lastHeardAt ?? 0) >= HEARD_EVERY)
         write('vessels', vessel.id, { lastHeardAt: now });
     });

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { describeAccessChange } from '../../domain/accessLog.js';
-import { addDays } from '../../domain/dates.js';
-import { call, save, signIn } from '../support/calls.js';
+import { addDays, MINUTE } from '../../domain/dates.js';
+import { filePath } from '../../domain/files.js';
+import { call, command, save, signIn } from '../support/calls.js';
 import { createFleet } from '../support/fleet.js';
 import { newAddress, runSchedule } from '../support/standins.js';
 
@@ -116,6 +117,22 @@ describe('a manager', () => {
     ).toHaveLength(1);
   });
 
+  it.each([{ active: false }, { role: 'crew' }])(
+    'sets %o though the person has since changed their photo',
+    async (fields) => {
+      const { manager, captain } = fleet;
+      const photoPath = filePath('users', captain.id, randomUUID(), 'jpg');
+      await save(captain, 'users', captain.id, { photoPath });
+      await command(
+        manager,
+        'save',
+        { table: 'users', id: captain.id, fields },
+        { stamp: Date.now() - MINUTE },
+      );
+      expect(await fleet.get('users', captain.id)).toMatchObject({ ...fields, photoPath });
+    },
+  );
+
   it('leaves a log of who changed a role, an assignment or an active flag', async () => {
     const { manager, captain, crew, otherCrew } = fleet;
     await save(manager, 'users', crew.id, { role: 'captain' });
@@ -154,4 +171,10 @@ it('counts a vessel as heard from only when someone aboard checks in', async () 
   await call(crew, 'checkIn');
   expect(user).toMatchObject({ id: crew.id, role: 'crew' });
   expect((await fleet.get('vessels', halcyon.id)).lastHeardAt).toBe(now);
+});
+
+it('never moves the note of a check-in back, when another device’s has overtaken it', async () => {
+  const { id, at } = await fleet.put('checkIns', { id: fleet.manager.id, at: Date.now() + MINUTE });
+  await call(fleet.manager, 'checkIn');
+  expect((await fleet.get('checkIns', id)).at).toBe(at);
 });

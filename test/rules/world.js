@@ -4,6 +4,7 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { serverTimestamp, setLogLevel } from 'firebase/firestore';
 import { afterAll } from 'vitest';
 import { LOOPBACK, PORTS } from '../../dev/addresses.js';
+import { tablePath } from '../../domain/tables/index.js';
 
 export const RULES = readFileSync(new URL('../../firestore.rules', import.meta.url), 'utf8');
 
@@ -33,8 +34,7 @@ export const CALLERS = {
   signedOut: undefined,
 };
 
-const pathOf = (table) =>
-  ['users', 'organisations'].includes(table) ? table : `organisations/fleet/${table}`;
+const pathOf = (table) => tablePath('fleet', table);
 
 export const fileOf = (table, id) => `${table}/${id}/00000000-0000-4000-8000-000000000000.jpg`;
 
