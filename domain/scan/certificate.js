@@ -1,5 +1,7 @@
 import { fold } from '../search.js';
 import { findDates } from './dates.js';
+import { withKinds } from './labels.js';
+import { plainLine, printedLines, withoutBlanks } from './lines.js';
 
 /** The certificates that most seafarers and vessels hold, with the words by which each is known. */
 export const CERTIFICATE_TYPES = {
@@ -24,33 +26,20 @@ export const CERTIFICATE_TYPES = {
 };
 
 const LABELS = {
-  birth: /birth|\bborn\b|\bd\.?o\.?b\b|naissance|nascita|nacimiento|geburt|geboorte/,
+  birth:
+    /b[il]rth|\bborn\b|\bd\.?o\.?b\b|naissance|nascita|nacimiento|geburt|geboorte|(?:issued|awarded) (?:to|by)\b(?!.*\bon\b)/,
   expiry:
-    /expir|until|valid (to|thr)|\b(to|till)\W*$|jusqu|scadenza|fino al|caducidad|hasta|gultig bis|geldig tot/,
-  issue:
-    /issue|valid from|examin|complet|awarded|delivr|rilasci|expedi|emisi|ausgestellt|ausstellung|afgifte/,
+    /expir|\bexp\b|until|valid (?:to|till|thr)|jusqu|scadenza|fino al|caducidad|hasta|gultig bis|geldig tot/,
+  issue: /[il]ssue|\biss\b|awarded|delivr|rilasci|expedi|emisi|ausgestellt|ausstellung|afgifte/,
+  passed: /examin|complet/,
+  // A bare "to" is an expiry only after "valid from". Otherwise it is the last day of a course.
+  validFrom: /valid\w*\W+from/,
+  to: /\b(?:to|till)(?=\W*$)/,
 };
 
-/** The kinds of date that some words announce, in their order. */
-const labelsIn = (words) =>
-  Object.entries(LABELS)
-    .map(([kind, pattern]) => ({ kind, at: words.search(pattern) }))
-    .filter(({ at }) => at >= 0)
-    .sort((a, b) => a.at - b.at)
-    .map(({ kind }) => kind);
-
-/** A label stands before its date, or in a row of headings above a row of dates. */
-function kindOf(found, dates, lines) {
-  const beside = labelsIn(found.before).at(-1);
-  if (beside || dates.some(({ line }) => line === found.line - 1)) return beside;
-  const row = dates.filter(({ line }) => line === found.line);
-  const above = labelsIn(fold(lines[found.line - 1] ?? ''));
-  return above.length === row.length ? above[row.indexOf(found)] : undefined;
-}
-
 const NUMBER =
-  /(?:^|\b(?:certificate|cert\.?|serial|licen[cs]e) )(?:number|no|nr|n[°º]|#)[ .:#]*\s((?:[A-Z]{1,4} )?[A-Z/-]*\d[A-Z\d/.-]+[A-Z\d])/im;
-const TITLE = /^(?!this\b)(?=.*certificate)[a-z' -]{16,80}$/i;
+  /(?:^|\b(?:certificate|cert\.?|serial|licen[cs]e) )(?:(?:number|no|nr)\b|n[°º]|#)[\s.:#]*((?:[A-Z]{1,4} )?[A-Z/-]*\d[A-Z\d/.-]+[A-Z\d])/im;
+const TITLE = /^(?!this\b|.*\b(number|no)$)(?=.*certificate)[a-z' -]{16,80}$/i;
 
 function typeOf(lines) {
   const text = fold(lines.join(' '));
@@ -61,17 +50,14 @@ function typeOf(lines) {
 
 /** Gives `{ type, number, issuedOn, expiresOn }`, each left out unless the text says which it is. */
 export function readCertificate(text) {
-  const lines = text
-    .split('\n')
-    .map((line) => line.trim().replace(/\s+/g, ' '))
-    .filter(Boolean);
-  const dates = findDates(lines.join('\n'));
-  const dateOf = (kind) => dates.find((found) => kindOf(found, dates, lines) === kind)?.date;
-  const found = {
+  const lines = printedLines(text).map((line) => line.trim().replace(/ +/g, ' '));
+  const plain = lines.map(plainLine);
+  const dates = withKinds(findDates(plain), plain, LABELS);
+  const dateOf = (kind) => dates.find((found) => found.kind === kind)?.date;
+  return withoutBlanks({
     type: typeOf(lines),
     number: NUMBER.exec(lines.join('\n'))?.[1],
-    issuedOn: dateOf('issue'),
-    expiresOn: dateOf('expiry'),
-  };
-  return Object.fromEntries(Object.entries(found).filter(([, value]) => value));
+    issuedOn: dateOf('issue') ?? dateOf('passed') ?? dateOf('validFrom'),
+    expiresOn: dateOf('expiry') ?? (dateOf('validFrom') && dateOf('to')),
+  });
 }

@@ -32,6 +32,21 @@ test.each([
     'Valid from 01.02.2026 to 31.01.2031',
     { issuedOn: '2026-02-01', expiresOn: '2031-01-31' },
   ],
+  [
+    'a course’s last day, which is no expiry',
+    'Course held from 01/06/2026 to 05/06/2026\nDate of issue 08/06/2026',
+    { issuedOn: '2026-06-08' },
+  ],
+  [
+    'a birth date beside the holder’s name',
+    'Certificate No:AB1234\nIssued to Anna Bow 14/03/1994\nIss. 02.06.2026 Exp. 01.06.2028',
+    { number: 'AB1234', issuedOn: '2026-06-02', expiresOn: '2028-06-01' },
+  ],
+  [
+    'headings in two languages',
+    'Certificate Number\n448812\nDate of Expiry / Date d’expiration\n01 JUN/JUIN 2031',
+    { number: '448812', expiresOn: '2031-06-01' },
+  ],
   ['a date with no label', 'Anna Bow\n14/03/1994', {}],
   ['nothing', '', {}],
 ])('reads %s', (_, text, expected) => {

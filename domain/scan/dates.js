@@ -1,5 +1,4 @@
 import { addDays } from '../dates.js';
-import { fold } from '../search.js';
 
 // English, French, Italian, Spanish, German and Dutch, without accents.
 const MONTHS = [
@@ -19,7 +18,7 @@ const MONTHS = [
 
 const monthNamed = (word) => MONTHS.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
 
-const YEAR = String.raw`((?:19|20)\d\d|\d\d(?![:.,]\d))(?!\d)`;
+const YEAR = String.raw`((?:19|20)\d\d|\d\d(?![:.,]\d))(?!\d(?!\d:\d))`;
 const IN_FIGURES = new RegExp(
   String.raw`(?<![\d/]|\d[.-])(\d\d?) ?([./-]) ?(\d\d?) ?\2 ?${YEAR}(?![/-]\d\d(?![:./\d]))`,
   'g',
@@ -35,6 +34,11 @@ const SPELLINGS = [
     IN_FIGURES,
     ([, a, mark, b, year], monthFirst) =>
       mark !== '.' && (b > 12 || (monthFirst && a <= 12)) ? [year, a, b] : [year, b, a],
+  ],
+  // A full stop that was recognised as a comma.
+  [
+    /(?<![\d.,])(\d\d)(?:, ?(\d\d)[.,]|\. ?(\d\d),) ?(20\d\d)(?![.,]?\d)/g,
+    ([, day, month, orMonth, year]) => [year, month ?? orMonth, day],
   ],
   [
     new RegExp(
@@ -55,25 +59,11 @@ function toDate([year, month, day]) {
   return addDays(date, 0) === date ? date : undefined;
 }
 
-/** A date such as 8/31/2026 shows which way round the document writes them all. */
-function showsMonthFirst(text) {
-  const telling = [...text.matchAll(IN_FIGURES)].find(
-    ([, a, mark, b]) => mark !== '.' && a > 12 !== b > 12 && Math.max(a, b) <= 31,
-  );
-  return telling && telling[3] > 12;
-}
-
-/**
- * Every date in a text, in reading order, as `{ date, line, before }`: the index of its line, and the words
- * that lead up to it there, in lower case without accents. `monthFirst` settles 04/05/2026 if the text does not.
- */
-export function findDates(text, { monthFirst = false } = {}) {
-  const plain = fold(text);
-  const order = showsMonthFirst(plain) ?? monthFirst;
-  return plain.split('\n').flatMap((words, line) =>
+const datesIn = (lines, monthFirst) =>
+  lines.flatMap((words, line) =>
     SPELLINGS.flatMap(([pattern, read]) =>
       [...words.matchAll(pattern)].map((match) => ({
-        date: toDate(read(match, order)),
+        date: toDate(read(match, monthFirst)),
         start: match.index,
         end: match.index + match[0].length,
       })),
@@ -86,4 +76,22 @@ export function findDates(text, { monthFirst = false } = {}) {
         before: words.slice(found[index - 1]?.end ?? 0, start),
       })),
   );
+
+// As a till that was left on American settings prints it, in any country: 4/5/2026 7:31 pm.
+const AMERICAN_STAMP = /\b([1-9]\/\d\d?|\d\d\/[1-9])\/20\d\d,? +\d\d?:[\d:]+ ?[ap]m/;
+
+/**
+ * Every date in some plain lines, in reading order, as `{ date, line, before }`: the index of its line, and the
+ * words that lead up to it there. 04/05/2026 is read the way round that the document shows, by a date such as
+ * 8/31/2026 or by spelling the same day out. Failing that, `monthFirst` settles it.
+ */
+export function findDates(lines, { monthFirst = false } = {}) {
+  const text = lines.join('\n');
+  const telling = [...text.matchAll(IN_FIGURES)].find(
+    ([, a, mark, b]) => mark !== '.' && a > 12 !== b > 12 && Math.max(a, b) <= 31,
+  );
+  if (telling) return datesIn(lines, telling[3] > 12);
+  const likely = monthFirst || AMERICAN_STAMP.test(text);
+  const days = (dates) => new Set(dates.map(({ date }) => date)).size;
+  return [likely, !likely].map((order) => datesIn(lines, order)).sort((a, b) => days(a) - days(b))[0];
 }
