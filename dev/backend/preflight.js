@@ -1,14 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import { connect } from 'node:net';
-import { delimiter, join } from 'node:path';
+import which from 'which';
 import { LOOPBACK, PORTS } from '../addresses.js';
 
-export const findOnPath = (program) =>
-  (process.env.PATH ?? '')
-    .split(delimiter)
-    .map((folder) => join(folder, program))
-    .find((file) => existsSync(file));
+export const findOnPath = (program) => which.sync(program, { nothrow: true });
 
 export const isListening = (port) =>
   new Promise((resolve) => {

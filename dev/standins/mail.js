@@ -1,35 +1,13 @@
 import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
+import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { LOOPBACK, PORTS } from '../addresses.js';
 import { json, serve } from './http.js';
 
-const fromBase64 = (encoded) => Buffer.from(encoded, 'base64').toString();
-
-function fromQuotedPrintable(encoded) {
-  const bytes = encoded
-    .replace(/=\r\n/g, '')
-    .replace(/=([0-9A-F]{2})/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
-  return Buffer.from(bytes, 'latin1').toString();
-}
-
-const decodeWords = (header) =>
-  header.replace(/=\?UTF-8\?([QB])\?(.*?)\?=(?: (?==\?))?/gi, (_, encoding, word) =>
-    encoding === 'B' ? fromBase64(word) : fromQuotedPrintable(word.replaceAll('_', ' ')),
-  );
-
-/** Reads a single-part message, which is all that the server sends. */
-function readMessage(raw) {
-  const [head, ...rest] = raw.split('\r\n\r\n');
-  const unfolded = head.replace(/\r\n\s+/g, ' ');
-  const header = (name) => unfolded.match(new RegExp(`^${name}: (.*)$`, 'im'))?.[1] ?? '';
-  const decoders = { base64: fromBase64, 'quoted-printable': fromQuotedPrintable };
-  const decode = decoders[header('Content-Transfer-Encoding')] ?? String;
-  return {
-    subject: decodeWords(header('Subject')),
-    contentType: header('Content-Type'),
-    text: decode(rest.join('\r\n\r\n')).replaceAll('\r\n', '\n').trim(),
-  };
+async function readMessage(stream) {
+  const { subject, headers, text } = await PostalMime.parse(await buffer(stream));
+  return { subject, contentType: headers.find(({ key }) => key === 'content-type').value, text: text.trim() };
 }
 
 /** An SMTP server that prints each message. Tests ask its log for one address's mail with `GET /?to=`. */
@@ -40,8 +18,8 @@ export async function startMail({ log }) {
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, session, done) {
-      text(stream).then((raw) => {
-        const mail = { to: session.envelope.rcptTo.map(({ address }) => address), ...readMessage(raw) };
+      readMessage(stream).then((message) => {
+        const mail = { to: session.envelope.rcptTo.map(({ address }) => address), ...message };
         received.push(mail);
         log(`\nMail to ${mail.to.join(', ')}: ${mail.subject}\n${mail.text.replace(/^/gm, '  | ')}\n`);
         done();
