@@ -34,7 +34,7 @@ test.each([
   ],
   [
     'a course’s last day, which is no expiry',
-    'Course held from 01/06/2026 to 05/06/2026\nDate of issue 08/06/2026',
+    'Course held from 01/06/2026 to 05/06/2026\nIssue date: 08/06/2026',
     { issuedOn: '2026-06-08' },
   ],
   [
