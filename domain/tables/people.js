@@ -148,5 +148,7 @@ export const assignments = {
 
 export const accessLog = { reads: (user) => (isManager(user) ? wholeFleet() : []) };
 
+export const CHECK_IN_MINUTES = 15;
+
 /** The server notes each check-in here. Its arrival proves that the device has received all before it. */
 export const checkIns = { reads: (user) => [{ id: user.id }] };

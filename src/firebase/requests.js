@@ -14,8 +14,8 @@ import {
   where,
   writeBatch,
 } from 'firebase/firestore/lite';
+import { tablePath } from '@/domain/tables';
 import { rethrowFirestore, withinTime } from './answers';
-import { tablePath } from './paths';
 import { recordOf } from './snapshots';
 
 const BYTES_PER_RECORD = 1000;

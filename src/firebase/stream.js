@@ -10,7 +10,7 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
-import { tablePath } from './paths';
+import { tablePath } from '@/domain/tables';
 import { recordOf } from './snapshots';
 
 function describe(snapshot) {

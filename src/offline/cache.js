@@ -3,9 +3,11 @@ import { TABLES } from '@/domain/tables';
 import { createCacheStore } from './cacheStore';
 import { createShardedTable, parseShard } from './shards';
 
-// `updatedAt` counts too: an acknowledged write is in the cache before its `syncedAt` is known.
+// `updatedAt` comes first: it only ever rises on the server, while an acknowledged write has no `syncedAt` yet
+// and a commit that waited for a lock can land with an earlier one.
 const supersedes = (incoming, held) =>
-  !held || (incoming.syncedAt > (held.syncedAt ?? 0) && (incoming.updatedAt ?? 0) >= (held.updatedAt ?? 0));
+  !held ||
+  ((incoming.updatedAt ?? 0) - (held.updatedAt ?? 0) || incoming.syncedAt - (held.syncedAt ?? 0)) > 0;
 
 const emptyTables = () =>
   Object.fromEntries(Object.keys(TABLES).map((table) => [table, createShardedTable(table)]));

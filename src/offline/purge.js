@@ -1,8 +1,6 @@
 import { readableBy, scopesFor } from '@/domain/policy';
-import { TABLES } from '@/domain/tables';
+import { PERSONAL_TABLES, TABLES } from '@/domain/tables';
 import { scopeKey } from './progress';
-
-const PERSONAL_TABLES = Object.keys(TABLES).filter((table) => TABLES[table].personal);
 
 /** After a change to the User: forgets what they may no longer read, and how far it had been received. */
 export function purgeOutOfScope(cache) {

@@ -2,7 +2,7 @@ import { subjectOf } from './queue';
 import { stampFor } from './stamps';
 
 const DELAYS = [5_000, 30_000, 120_000];
-export const MAX_ATTEMPTS = 10;
+const MAX_ATTEMPTS = 10;
 
 export const delayAfter = (failures) => DELAYS[Math.min(failures, DELAYS.length) - 1];
 

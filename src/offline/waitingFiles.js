@@ -1,6 +1,6 @@
 import { DAY } from '@/domain/dates';
 import { StorageFault } from '@/domain/faults';
-import { filePath, MAX_FILE_BYTES, parseFilePath } from '@/domain/files';
+import { filePath, parseFilePath, sizeRefusal } from '@/domain/files';
 import { refuseIf } from '@/domain/refusal';
 import { isManager } from '@/domain/roles';
 import { filesOf, TABLES } from '@/domain/tables';
@@ -26,8 +26,7 @@ export function createWaitingFiles({ fileStore, cache, queue, locals, clock, new
       const size = await fileStore.keep(localName(path), uri).catch((cause) => {
         throw new StorageFault({ cause });
       });
-      const refusal =
-        (size === 0 && 'This file is empty.') || (size > MAX_FILE_BYTES && 'This file is larger than 25 MB.');
+      const refusal = sizeRefusal(size);
       if (refusal) await fileStore.remove(localName(path));
       refuseIf(refusal);
       return path;

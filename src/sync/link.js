@@ -1,8 +1,10 @@
 import { MINUTE } from '@/domain/dates';
+import { CHECK_IN_MINUTES } from '@/domain/tables/people';
 import { createTimer } from './timer';
 
 const PROBE_DELAYS = [1_000, 2_000, 5_000, 10_000, 20_000];
-const HEARTBEAT = 5 * MINUTE;
+// Seldom, since airtime is dear and the stream itself reports a broken link.
+const HEARTBEAT = CHECK_IN_MINUTES * MINUTE;
 const PATIENCE = 6_000;
 
 /**

@@ -5,7 +5,7 @@ import { LOOPBACK, PORTS } from '../../dev/addresses.js';
 import { createChannel } from './channel.js';
 
 export const SATELLITE = { roundTrip: 700, kbps: 256 };
-export const FAST = { roundTrip: 0, kbps: Infinity };
+const FAST = { roundTrip: 0, kbps: Infinity };
 
 const ignore = () => {};
 
@@ -60,14 +60,22 @@ export async function startLink(appPort) {
   );
   const forwarderPort = await listen(forwarder);
 
-  const shaper = net.createServer({ noDelay: true }, (browser) => {
-    if (isCut) return browser.destroy();
-    const onward = net.connect({ port: forwarderPort, host: LOOPBACK, noDelay: true });
-    for (const socket of [browser, onward])
-      sockets.add(socket.on('error', ignore).on('close', () => sockets.delete(socket)));
+  const track = (socket) =>
+    sockets.add(socket.on('error', ignore).on('close', () => sockets.delete(socket))) && socket;
+
+  function admit(browser, opening) {
+    // Chromium's own calls home are turned away here, so that they neither go out nor count as the app's.
+    const [, target] = opening.toString('latin1').split(' ');
+    if (!URL.canParse(target) || !isBackEnd(new URL(target))) return browser.destroy();
+    const onward = track(net.connect({ port: forwarderPort, host: LOOPBACK, noDelay: true }));
     up.carry(browser, onward);
-    return down.carry(onward, browser);
-  });
+    down.carry(onward, browser);
+    return browser.unshift(opening);
+  }
+
+  const shaper = net.createServer({ noDelay: true }, (browser) =>
+    isCut ? browser.destroy() : track(browser).once('data', (opening) => admit(browser, opening)),
+  );
 
   const link = {
     /** Playwright's `proxy` option. */

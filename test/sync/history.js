@@ -135,6 +135,6 @@ export async function play(steps, afterStep) {
     device.link.set('up');
   }
   await revive();
-  await pass(15 * MINUTE);
+  await pass(20 * MINUTE);
   return world;
 }

@@ -49,11 +49,19 @@ test('a commit that lands minutes behind its syncedAt is received', async () => 
   expect(ids(captain, 'expenses')).toEqual(['late']);
 });
 
+test('an edit that lands after a payment, with an earlier syncedAt, is kept', async () => {
+  server.put('expenses', entry('a'));
+  const captain = await boardAs(server, 'captain');
+  server.put('expenses', { id: 'a', cents: 1, updatedAt: 2 }, server.get('expenses', 'a').syncedAt - 5);
+  await pass();
+  expect(captain.runtime.get('expenses', 'a').cents).toBe(1);
+});
+
 test('a stream that stalls while calls still work is noticed, and nothing is skipped', async () => {
   const captain = await boardAs(server, 'captain');
   captain.link.streamStalled = true;
   server.put('expenses', entry('unseen'));
-  await pass(6 * MINUTE);
+  await pass(16 * MINUTE);
   captain.runtime.syncNow();
   await pass(5_000);
   expect(captain.badge()).toBe('Syncing');
