@@ -48,7 +48,7 @@ export function crewListPage({ vessel, voyage, crew }) {
       ['Last port of call', voyage.lastPort],
     ],
     body: markup`<table>
-      <thead><tr><th>No.</th>${Object.keys(COLUMNS).map((title) => markup`<th>${title}</th>`)}</tr></thead>
+      <thead><tr><th width="22">No.</th>${Object.keys(COLUMNS).map((title) => markup`<th>${title}</th>`)}</tr></thead>
       <tbody>${crew.map(row)}</tbody></table>`,
     signatures: ['Date and signature by master, authorised agent or officer'],
   });

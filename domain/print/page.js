@@ -16,19 +16,21 @@ export const markup = (parts, ...values) =>
   new Markup(parts.map((part, index) => part + sourceOf(values[index])).join(''));
 
 const STYLE = markup`
-  @page { size: A4 landscape; margin: 10mm }
+  @page { size: A4 landscape; margin: 10mm;
+    @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 7pt sans-serif } }
   * { -webkit-print-color-adjust: exact; print-color-adjust: exact }
   body { margin: 0; font: 8pt/1.2 sans-serif; color: #000; background: #fff }
   h1 { margin: 0; font-size: 14pt } h2 { margin: 6pt 0 2pt; font-size: 9pt } p { margin: 2pt 0 }
-  table { width: 100%; margin-top: 4pt; border-collapse: collapse }
+  table { width: 100%; margin-top: 4pt; border-collapse: collapse; table-layout: fixed }
   th, td { padding: 3pt; border: 0.5pt solid #000; text-align: left; overflow-wrap: break-word }
   tr, .signatures { break-inside: avoid }
   small { display: block; font-size: 6.5pt }
-  .facts { table-layout: fixed } .facts td { font-size: 9pt; vertical-align: top }
-  .signatures { display: flex; gap: 30pt; padding-top: 26pt }
+  .facts td { font-size: 9pt; vertical-align: top }
+  .signatures { display: flex; gap: 30pt; padding-top: 26pt; break-before: avoid }
   .signatures p { flex: 0 1 50%; border-top: 0.5pt solid #000 }
-  .grid { table-layout: fixed; font-size: 7pt; line-height: 1.15 } .grid th, .grid td { padding: 0.5pt 2pt }
-  .grid .work { background: #555 } .flagged { font-weight: bold }`;
+  .grid { font-size: 7pt; line-height: 1.15 } .grid th, .grid td { padding: 0.5pt 2pt; border-color: #888 }
+  .grid .work { background: #555 } .flagged { font-weight: bold }
+  .notes { columns: 3; font-size: 7pt } .notes p { margin: 0 0 1pt; break-inside: avoid }`;
 
 /** A landscape A4 document as `{ name, html }`. `facts` are the `[label, value]` boxes under its title. */
 export function printedPage({ name, title, subtitle, facts, body, signatures }) {

@@ -12,7 +12,7 @@ function row({ date, day, weekRest, rules }) {
     ? [...day.cells].map((cell) => markup`<td class="${cell === '1' ? 'work' : ''}"></td>`)
     : markup`<td colspan="${CELLS}">Not recorded</td>`;
   return markup`<tr class="${rules.length ? 'flagged' : ''}">
-    <td>${formatDate(date, 'ddd D')}</td>${cells}<td>${day && restHours(day.cells)}</td><td>${weekRest}</td>
+    <td>${formatDate(date, 'ddd D')}</td>${cells}<td>${day && restHours(day.cells)}</td><td>${day && weekRest}</td>
     <td>${rules.length ? 'Violation' : ''}</td></tr>`;
 }
 
@@ -32,7 +32,7 @@ export function restRecordPage({ name, rank, vessels, record }) {
   return printedPage({
     name: `Hours of rest ${name} ${record.month}`,
     title: 'Record of hours of rest',
-    subtitle: `Shaded half-hours are work. ${approvalLine(record)}`,
+    subtitle: `Shaded half-hours are work. A day that is not recorded counts as rest. ${approvalLine(record)}`,
     facts: [
       ['Name of ship', ofVessels('name')],
       ['IMO number', ofVessels('imo')],
@@ -45,7 +45,7 @@ export function restRecordPage({ name, rank, vessels, record }) {
       <thead><tr><th width="40">Date</th>${HOURS}
       <th width="40">Rest, h</th><th width="60">In 7 days, h</th><th width="52">Remark</th></tr></thead>
       <tbody>${record.rows.map(row)}</tbody></table>
-      <h2>Violations</h2>${violations.length ? violations : markup`<p>None.</p>`}`,
+      <h2>Violations</h2><div class="notes">${violations.length ? violations : markup`<p>None.</p>`}</div>`,
     signatures: ['Date and signature of master or authorised person', 'Date and signature of seafarer'],
   });
 }
