@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { addDays, addMonths, DAY, monthOf } from '../../domain/dates.js';
 import { filePath } from '../../domain/files.js';
 import { ALL_REST, cellsOf } from '../../domain/rest.js';
@@ -38,6 +39,15 @@ function addDetails({ records, random, today }, person) {
       documentExpiresOn: addDays(today, random.int(300, 3000)),
     },
   );
+}
+
+const PORTRAITS_EACH = 6;
+
+function addPortrait({ records, addFile }, person, place) {
+  const { gender } = records.personalDetails.find(({ id }) => id === person.id);
+  const drawing = new URL(`portraits/${gender}${place % PORTRAITS_EACH}.jpg`, import.meta.url);
+  person.photoPath = filePath('users', person.id, person.id, 'jpg');
+  addFile(person.photoPath, readFileSync(drawing));
 }
 
 function addHours({ add, random, size, today, now }, own, approver) {
@@ -93,6 +103,7 @@ export function addCrewRecords(sample) {
     const approves = (user) =>
       isCaptain(person) ? isManager(user) : isCaptain(user) && user.vesselIds.includes(person.vesselIds[0]);
     addDetails(sample, person);
+    addPortrait(sample, person, records.users.indexOf(person));
     addHours(sample, own, records.users.find(approves));
     for (const type of PERSONAL_TYPES.slice(0, size.certificatesEach ?? FIRST_HELD.length)) {
       addCertificate(sample, 'certificates', { ...own, type }, hasLogin);

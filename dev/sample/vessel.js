@@ -57,7 +57,12 @@ const PROCEDURES = {
 const ALERTS = [
   ['warning', 'Port generator is running hot; load moved to starboard.', 2 * HOUR],
   ['info', 'Fire drill on Saturday at 10:00.', 30 * HOUR, 'acknowledged'],
-  ['warning', 'Passerelle handrail is loose.', 9 * DAY, 'closed'],
+];
+const MENDED = [
+  'Passerelle handrail is loose.',
+  'Stern light is out.',
+  'Shore power trips under load.',
+  'Forward bilge alarm sounds at random.',
 ];
 
 function addPdf({ addFile, random }, table, id, title, lines) {
@@ -117,16 +122,8 @@ export function addVesselRecords(sample) {
 
     for (const person of company) {
       const elsewhere = records.presence.some(({ userId }) => userId === person.id);
-      const usual =
-        person === captain
-          ? 'aboard'
-          : random.pick([
-              'aboard',
-              'aboard',
-              'aboard',
-              'leave',
-              vessel.status === 'underway' ? 'aboard' : 'ashore',
-            ]);
+      const away = { 3: 'leave', 5: vessel.status === 'underway' ? 'aboard' : 'ashore' };
+      const usual = away[company.indexOf(person) % 6] ?? 'aboard';
       add('presence', {
         userId: person.id,
         vesselId,
@@ -134,7 +131,8 @@ export function addVesselRecords(sample) {
         changedAt: now - random.int(70, 4000) * MINUTE,
       });
     }
-    for (const [level, text, age, state] of ALERTS.slice(index ? 2 : 0)) {
+    const mended = ['warning', MENDED[index % MENDED.length], 9 * DAY + index * 31 * HOUR, 'closed'];
+    for (const [level, text, age, state] of index ? [mended] : [...ALERTS, mended]) {
       add('alerts', {
         vesselId,
         level,
