@@ -3,8 +3,8 @@ import { categories } from '@/domain/tables/fleet';
 import {
   EmptyState,
   FormSheet,
+  orSyncMark,
   RecordList,
-  SyncMark,
   Tag,
   textColumn,
   TextField,
@@ -20,7 +20,7 @@ const COLUMNS = [
   textColumn('Status', (category) => category.archived, {
     width: 130,
     tone: 'secondary',
-    render: (category) => (category.sync ? <SyncMark sync={category.sync} /> : stateOf(category)),
+    render: orSyncMark(stateOf),
   }),
 ];
 

@@ -12,7 +12,14 @@ const COLUMNS = [
     render: (line) => formatTime(line.at),
   }),
   textColumn('Person', (line) => line.personName, { variant: 'strong' }),
-  textColumn('Change', (line) => line.words, { flex: 3, render: (line) => <Text shrink>{line.words}</Text> }),
+  textColumn('Change', (line) => line.words, {
+    flex: 3,
+    render: (line) => (
+      <Text lines={2} shrink>
+        {line.words}
+      </Text>
+    ),
+  }),
   textColumn('By', (line) => line.byName, { tone: 'secondary' }),
 ];
 

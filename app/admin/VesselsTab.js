@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { VESSEL_STATUSES, VESSEL_TYPES } from '@/domain/tables/fleet';
-import { EmptyState, RecordList, SyncMark, textColumn, VesselStatusTag } from '@/src/components';
+import { EmptyState, orSyncMark, RecordList, textColumn, VesselStatusTag } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useVessels } from '@/src/hooks/vessels';
 import { VesselForm } from './VesselForm';
@@ -13,7 +13,7 @@ const COLUMNS = [
   textColumn('Call sign', (vessel) => vessel.callSign, { variant: 'figure' }),
   textColumn('Status', (vessel) => VESSEL_STATUSES[vessel.status], {
     width: 130,
-    render: ({ sync, status }) => (sync ? <SyncMark sync={sync} /> : <VesselStatusTag status={status} />),
+    render: orSyncMark(({ status }) => <VesselStatusTag status={status} />),
   }),
 ];
 

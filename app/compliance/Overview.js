@@ -51,14 +51,14 @@ function useConcerns(vesselId) {
   const concerns = [
     {
       label: 'Expiring',
-      title: 'Certificates expiring or expired',
+      title: 'Certificates to renew',
       tone: 'caution',
       unit: ['certificate'],
       none: 'No certificate is about to expire.',
       rows: certificates,
     },
     {
-      label: 'Violations',
+      label: 'Flagged',
       title: `Rest violations, last ${RECENT_DAYS} days`,
       tone: 'danger',
       unit: ['person', 'people'],
@@ -85,7 +85,7 @@ function ConcernList({ concerns, complete }) {
         rows.map(({ link, ...row }) => ({ id: title + link, section: title, link, row })),
       )}
       sectionOf={(item) => item.section}
-      renderItem={({ row, link }) => <ListRow {...row} onPress={() => openLink(link)} />}
+      renderItem={({ row, link }) => <ListRow {...row} lines={2} onPress={() => openLink(link)} />}
       header={
         <>
           <Row>

@@ -38,6 +38,8 @@ const DOCUMENTS = {
     title: 'No documents yet',
     text: 'Add the vessel’s papers, plans and manuals.',
   },
+  noun: 'document',
+  nameOf: (paper) => paper.title,
   addLabel: 'Add document',
   Detail: DocumentDetail,
   Form: DocumentForm,

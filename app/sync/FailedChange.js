@@ -1,7 +1,7 @@
-import { Button, confirm, Panel, Row, Tag, Text } from '@/src/components';
+import { Button, confirm, Row } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useSyncActions } from '@/src/hooks/sync';
-import { BothValues } from './BothValues';
+import { Setback } from './Setback';
 
 export function FailedChange({ change, onLeave }) {
   const { retry, discard, editLink } = useSyncActions();
@@ -28,20 +28,12 @@ export function FailedChange({ change, onLeave }) {
   }
 
   return (
-    <Panel tone="danger">
-      <Row align="flex-start">
-        <Text variant="strong" grow lines={3}>
-          {change.title}
-        </Text>
-        <Tag label="Failed" tone="danger" />
-      </Row>
-      <Text variant="small">{change.failure.reason}</Text>
-      <BothValues change={change} />
+    <Setback change={change} label="Failed" tone="danger">
       <Row>
         <Button grow label="Retry" onPress={() => retry(change.id)} />
         {link && <Button grow label="Edit" onPress={edit} />}
         <Button grow label="Discard" onPress={askToDiscard} />
       </Row>
-    </Panel>
+    </Setback>
   );
 }

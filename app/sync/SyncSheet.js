@@ -8,7 +8,7 @@ import { useNow } from '@/src/hooks/clock';
 import { useSession } from '@/src/hooks/session';
 import { useReplacedEdits, useSyncActions, useSyncState, useUnsentChanges } from '@/src/hooks/sync';
 import { FailedChange } from './FailedChange';
-import { ReplacedEdit } from './ReplacedEdit';
+import { Setback } from './Setback';
 import { sizeOf, WaitingChange } from './WaitingChange';
 
 const PAGE = 30;
@@ -57,7 +57,7 @@ function SignInAgain() {
 
 export function SyncSheet({ onClose }) {
   const { lastSyncedAt } = useSyncState();
-  const { syncNow, retryAll } = useSyncActions();
+  const { syncNow, retryAll, dismiss } = useSyncActions();
   const changes = useUnsentChanges();
   const replaced = useReplacedEdits();
   const { needsPassword } = useSession();
@@ -82,7 +82,14 @@ export function SyncSheet({ onClose }) {
     >
       {needsPassword && <SignInAgain />}
       {changes.length + replaced.length === 0 && <NothingWaiting />}
-      <FirstFew changes={replaced} draw={(edit) => <ReplacedEdit key={edit.id} edit={edit} />} />
+      <FirstFew
+        changes={replaced}
+        draw={(edit) => (
+          <Setback key={edit.id} change={edit} label="Replaced" tone="caution">
+            <Button label="Dismiss" onPress={() => dismiss(edit.id)} />
+          </Setback>
+        )}
+      />
       <FirstFew
         changes={failed}
         draw={(change) => <FailedChange key={change.id} change={change} onLeave={onClose} />}

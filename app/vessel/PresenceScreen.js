@@ -61,7 +61,7 @@ export function PresenceScreen({ vessel }) {
     <Page overline={headCount(company)} title="Presence" back={isManager(user)}>
       <PageBody>
         {company.length === 0 && (received ? empty : <Loading />)}
-        <Grid min={useOffice() ? 180 : 150}>
+        <Grid min={useOffice() ? 180 : 130}>
           {me && <Tile person={me} onPress={() => setChanging(true)} />}
           {company.map((person) => person !== me && <Tile key={person.id} person={person} />)}
         </Grid>

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useGutter, useOffice } from '@/src/hooks/layout';
 import { useGoBack } from '@/src/hooks/navigation';
@@ -21,9 +22,14 @@ export const usePagePadding = () => ({
 export function Tabs({ options, value, onChange }) {
   const tabs = toOptions(options);
   const crowded = !useOffice() && tabs.length > 4;
+  // Where they do not all fit, the chosen one has to be among those in view.
+  const strip = useRef();
+  const nearEnd = tabs.findIndex((tab) => tab.value === value) > tabs.length / 2;
+  const reveal = () => void (nearEnd && strip.current?.scrollToEnd({ animated: false }));
+  useEffect(reveal, [nearEnd]);
   return (
     <View style={ruled}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView ref={strip} onContentSizeChange={reveal} horizontal showsHorizontalScrollIndicator={false}>
         <Row gap={crowded ? 'md' : 'xl'} role="tablist">
           {tabs.map((tab) => {
             const selected = tab.value === value;

@@ -20,7 +20,7 @@ export { List } from './lists/List';
 export { ListRow, SectionTitle } from './lists/ListRow';
 export { Detail, ListWithDetail } from './lists/ListWithDetail';
 export { MissingDetail } from './lists/MissingDetail';
-export { orSyncMark, RecordList, textColumn } from './lists/RecordList';
+export { orSyncMark, PERSON_COLUMN, RecordList, textColumn } from './lists/RecordList';
 export { Section } from './lists/Section';
 export { Table } from './lists/Table';
 export { VesselRecords } from './lists/VesselRecords';

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 function placeOf({ currentTarget, clientX, clientY }) {
@@ -6,11 +7,20 @@ function placeOf({ currentTarget, clientX, clientY }) {
 }
 
 /** Reports a pointer's `{ x, y }` within the area as it lands and as it drags. Clicks still reach the children. */
-export const DragArea = ({ onLand, onDrag, style, ...view }) => (
-  <View
-    style={[style, { touchAction: 'none', userSelect: 'none' }]}
-    onPointerDown={(event) => onLand(placeOf(event))}
-    onPointerMove={(event) => event.buttons && onDrag(placeOf(event))}
-    {...view}
-  />
-);
+export function DragArea({ onLand, onDrag, style, ...view }) {
+  // A drag that began elsewhere and passes over the area is not one of its own.
+  const landed = useRef(false);
+  function land(event) {
+    landed.current = true;
+    window.addEventListener('pointerup', () => (landed.current = false), { once: true, capture: true });
+    onLand(placeOf(event));
+  }
+  return (
+    <View
+      style={[style, { touchAction: 'none', userSelect: 'none' }]}
+      onPointerDown={land}
+      onPointerMove={(event) => landed.current && event.buttons && onDrag(placeOf(event))}
+      {...view}
+    />
+  );
+}

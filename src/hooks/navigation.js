@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 
 export { useLinkTo as useOpenLink } from '@react-navigation/native';
 
@@ -10,5 +10,5 @@ export const useParams = () => [useRoute().params ?? NONE, useNavigation().setPa
 /** Goes to the screen before this one; undefined if a link opened the app here. */
 export function useGoBack() {
   const navigation = useNavigation();
-  return navigation.canGoBack() ? () => navigation.goBack() : undefined;
+  return useNavigationState(({ history }) => history.length > 1) ? () => navigation.goBack() : undefined;
 }

@@ -1,6 +1,7 @@
+import pLimit from 'p-limit';
 import { MINUTE } from '@/domain/dates';
 import { NoAnswer, ServerFault } from '@/domain/faults';
-import { contentTypeOf } from '@/domain/files';
+import { contentTypeOf, parseFilePath } from '@/domain/files';
 import { refuseIf } from '@/domain/refusal';
 import { withinTime } from '@/src/firebase/answers';
 
@@ -39,6 +40,10 @@ export function createMediaStore({ call, putFile }) {
     if (status !== 200) throw new ServerFault();
   }
 
+  const signDownload = async (path) => (await call('signDownload', { path })).url;
+  // A crew list asks for dozens of portraits, which must not crowd out sync or a document.
+  const inTurn = pLimit(1);
+
   return {
     async put(file, { upcoming = [], signal } = {}) {
       try {
@@ -50,7 +55,7 @@ export function createMediaStore({ call, putFile }) {
         grants.delete(file.path);
       }
     },
-    url: async (path) => (await call('signDownload', { path })).url,
+    url: (path) => (parseFilePath(path).table === 'users' ? inTurn(signDownload, path) : signDownload(path)),
     remove: (path) => call('removeFile', { path }),
   };
 }

@@ -1,13 +1,13 @@
 import { utcDate } from '@/domain/dates';
 import { coversDate, DELIVERY_DAYS } from '@/domain/reach';
 import { assignments } from '@/domain/tables/people';
-import { Button, confirm, DateField, FormSheet, Row, Text } from '@/src/components';
+import { Button, confirm, DateField, FormSheet, Row, Text, VesselField } from '@/src/components';
 import { usePeopleActions } from '@/src/hooks/account';
 import { useRecordActions } from '@/src/hooks/actions';
 import { useNow } from '@/src/hooks/clock';
 import { useRecord } from '@/src/hooks/records';
 import { useVesselScope } from '@/src/hooks/vessels';
-import { RankField, VesselField } from './fields';
+import { RankField } from './fields';
 
 const END = {
   title: 'End this assignment now?',

@@ -2,12 +2,12 @@ import { useWatch } from 'react-hook-form';
 import { EmailField } from '@/app/account/fields';
 import { newUser } from '@/domain/accounts';
 import { isManager } from '@/domain/roles';
-import { DateField, FormSheet, SectionTitle, showToast } from '@/src/components';
+import { DateField, FormSheet, SectionTitle, showToast, VesselField } from '@/src/components';
 import { usePeopleActions } from '@/src/hooks/account';
 import { useUser } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
 import { useVesselScope } from '@/src/hooks/vessels';
-import { RankField, StandingFields, TemporaryPasswordField, VesselField } from './fields';
+import { RankField, StandingFields, TemporaryPasswordField } from './fields';
 
 function FirstAssignment({ optional }) {
   const vesselId = useWatch({ name: 'vesselId' });

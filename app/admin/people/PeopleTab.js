@@ -5,11 +5,10 @@ import {
   Avatar,
   EmptyState,
   ListWithDetail,
+  orSyncMark,
+  PERSON_COLUMN,
   RecordList,
-  Row,
   SearchBox,
-  SyncMark,
-  Text,
   textColumn,
 } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
@@ -19,23 +18,13 @@ import { NewPersonForm } from './NewPersonForm';
 import { ActiveTag, PersonDetail } from './PersonDetail';
 
 const COLUMNS = [
-  textColumn('Name', (person) => person.displayName, {
-    flex: 1.5,
-    render: ({ displayName, photoPath }) => (
-      <Row grow>
-        <Avatar name={displayName} photoPath={photoPath} size={28} />
-        <Text variant="strong" lines={1} shrink>
-          {displayName}
-        </Text>
-      </Row>
-    ),
-  }),
+  PERSON_COLUMN,
   textColumn('Username', (person) => person.username, { tone: 'secondary' }),
   textColumn('Role', (person) => ROLES[person.role], { width: 90 }),
   textColumn('Vessels', (person) => person.reach),
   textColumn('Status', (person) => !person.active, {
     width: 120,
-    render: ({ sync, active }) => (sync ? <SyncMark sync={sync} /> : <ActiveTag active={active} />),
+    render: orSyncMark(({ active }) => <ActiveTag active={active} />),
   }),
 ];
 

@@ -4,7 +4,6 @@ import { MIN_PASSWORD } from '@/domain/accounts';
 import { isManager, ROLES } from '@/domain/roles';
 import { ChoiceField, TextField, ToggleField } from '@/src/components';
 import { useUser } from '@/src/hooks/records';
-import { useVessels } from '@/src/hooks/vessels';
 
 const REACH = {
   manager: 'Sees and manages the whole fleet.',
@@ -41,19 +40,6 @@ export function StandingFields({ autoFocus }) {
       />
       {role === 'crew' && <ToggleField name="crewCanLogExpenses" label="May log expenses" />}
     </>
-  );
-}
-
-/** `none` names a choice of no vessel. */
-export function VesselField({ none }) {
-  const options = useVessels().map(({ id, name }) => ({ value: id, label: name }));
-  return (
-    <ChoiceField
-      name="vesselId"
-      label="Vessel"
-      options={none ? [...options, { value: '', label: none }] : options}
-      most={5}
-    />
   );
 }
 

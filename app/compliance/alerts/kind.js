@@ -46,5 +46,4 @@ export const ALERTS = {
   addLabel: 'Raise alert',
   Detail: AlertDetail,
   Form: AlertForm,
-  addOnly: true,
 };

@@ -1,18 +1,8 @@
-import { Attachment, Detail, EditOrDelete, Text } from '@/src/components';
+import { Attachment, Detail, Text } from '@/src/components';
 
-export function ProcedureDetail({ record: { id, title, body, attachments }, overline, onEdit, onClose }) {
-  const footer = onEdit && (
-    <EditOrDelete
-      table="procedures"
-      id={id}
-      noun="procedure"
-      name={title}
-      onEdit={onEdit}
-      onDeleted={onClose}
-    />
-  );
+export function ProcedureDetail({ record: { title, body, attachments }, overline, buttons, onClose }) {
   return (
-    <Detail overline={overline} title={title} width={520} footer={footer} onClose={onClose}>
+    <Detail overline={overline} title={title} width={520} footer={buttons} onClose={onClose}>
       <Text selectable style={{ lineHeight: 24 }}>
         {body}
       </Text>

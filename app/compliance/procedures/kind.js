@@ -21,6 +21,8 @@ export const PROCEDURES = {
     subtitle: `Revised ${revisedOn(procedure)}`,
   }),
   empty: { icon: 'list-outline', title: 'No procedures yet', text: 'Write down how things are done aboard.' },
+  noun: 'procedure',
+  nameOf: (procedure) => procedure.title,
   addLabel: 'Add procedure',
   Detail: ProcedureDetail,
   Form: ProcedureForm,

@@ -1,20 +1,10 @@
 import { formatDate } from '@/domain/dates';
-import { Detail, EditOrDelete, Facts, Section, Text } from '@/src/components';
+import { Detail, Facts, Section, Text } from '@/src/components';
 import { RiskTag } from './RiskTag';
 
-export function RiskDetail({ record: risk, overline, onEdit, onClose }) {
-  const footer = onEdit && (
-    <EditOrDelete
-      table="riskAssessments"
-      id={risk.id}
-      noun="risk assessment"
-      name={risk.task}
-      onEdit={onEdit}
-      onDeleted={onClose}
-    />
-  );
+export function RiskDetail({ record: risk, overline, buttons, onClose }) {
   return (
-    <Detail overline={overline} title={risk.task} footer={footer} onClose={onClose}>
+    <Detail overline={overline} title={risk.task} footer={buttons} onClose={onClose}>
       <Facts
         items={[
           ['Score', <RiskTag key="score" risk={risk} />],

@@ -30,6 +30,8 @@ export const RISKS = {
     title: 'No risk assessments yet',
     text: 'Assess a task before the crew starts on it.',
   },
+  noun: 'risk assessment',
+  nameOf: (risk) => risk.task,
   addLabel: 'Add risk assessment',
   Detail: RiskDetail,
   Form: RiskForm,

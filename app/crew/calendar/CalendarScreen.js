@@ -26,7 +26,7 @@ import { MonthGrid } from './MonthGrid';
 import { tripDates, TripForm, TripSheet } from './TripSheet';
 
 const LEGEND = { trip: 'Visa trip', expiry: 'Certificate expiry', joins: 'Rotation' };
-const AGENDA = { width: 380, marginLeft: -24 };
+const AGENDA = { width: '32%', minWidth: 290, marginLeft: -24 };
 
 function useEvents(vesselId, month) {
   const [trips, assignments] = [useRecords('visaTrips'), useRecords('assignments')];
@@ -69,6 +69,7 @@ export function CalendarScreen({ vessel }) {
         events={events}
         named={!isCrew(user)}
         selected={selected}
+        openerOf={opener}
         onPress={(date) => setPicked(date === selected ? undefined : date)}
         onLongPress={setNewTripOn}
       />

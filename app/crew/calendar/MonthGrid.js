@@ -21,7 +21,7 @@ function weeksOf(month) {
   );
 }
 
-function Labels({ events, named }) {
+function Labels({ events, named, openerOf }) {
   // What happens on this day alone comes before the trips that only pass through it.
   const first = [...events].sort((a, b) => b.from.localeCompare(a.from)).slice(0, LABELS_PER_DAY);
   return (
@@ -32,6 +32,7 @@ function Labels({ events, named }) {
           variant="tag"
           tone={toneOf(event)}
           lines={1}
+          onPress={openerOf(event)}
           style={[styles.label, tinted(toneOf(event))]}
         >
           {named && event.who ? `${shortName(event)} · ${event.title}` : event.title}
@@ -50,7 +51,7 @@ const Dots = ({ events }) => (
   </Row>
 );
 
-export function MonthGrid({ month, events, named, selected, onPress, onLongPress }) {
+export function MonthGrid({ month, events, named, selected, openerOf, onPress, onLongPress }) {
   const office = useOffice();
   const today = useToday();
   const Marks = office ? Labels : Dots;
@@ -73,7 +74,7 @@ export function MonthGrid({ month, events, named, selected, onPress, onLongPress
         >
           {Number(date.slice(8))}
         </Text>
-        <Marks events={own} named={named} />
+        <Marks events={own} named={named} openerOf={openerOf} />
       </Touchable>
     );
   }

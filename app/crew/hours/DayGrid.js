@@ -25,12 +25,14 @@ export function DayGrid({ cells, flagged, disabled, onChange }) {
   function extend(place) {
     if (disabled || !drag.current) return;
     const { from, cells: before } = drag.current;
-    onChange(flipCells(before, from, cellAt(place)));
+    drag.current.to = cellAt(place);
+    onChange(flipCells(before, from, drag.current.to));
   }
 
   // A finger that slid a little has flipped its cell already, so the tap starts from the same day as the drag.
   function tap(cell) {
-    onChange(flipCells(drag.current?.from === cell ? drag.current.cells : cells, cell));
+    const slid = drag.current?.from === cell && drag.current.to === cell;
+    onChange(flipCells(slid ? drag.current.cells : cells, cell));
     drag.current = undefined;
   }
 
@@ -51,7 +53,7 @@ export function DayGrid({ cells, flagged, disabled, onChange }) {
           variant="figureSmall"
           tone={work ? 'ground' : 'secondary'}
           allowFontScaling={false}
-          style={styles.time}
+          style={{ fontSize: width < COLUMNS * 40 ? 9 : 11 }}
         >
           {cellTime(cell)}
         </Text>
@@ -81,5 +83,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.tag,
     backgroundColor: colours.ground,
   },
-  time: { fontSize: 11 },
 });

@@ -25,9 +25,9 @@ export const HourScale = () => (
     <Text variant="overline" style={styles.date}>
       Work
     </Text>
-    <Row grow between>
+    <Row grow between gap="none">
       {['00', '06', '12', '18', '24'].map((hour) => (
-        <Text key={hour} variant="figureSmall" tone="muted">
+        <Text key={hour} allowFontScaling={false} variant="figureSmall" tone="muted">
           {hour}
         </Text>
       ))}

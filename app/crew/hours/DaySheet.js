@@ -68,7 +68,7 @@ export function DaySheet({ person, own, date, days, onClose }) {
       <Row>
         <Total label="Work" hours={24 - restHours(cells)} />
         <Total label="Rest" hours={restHours(cells)} tone={tone} />
-        <Total label="Rest in 7 days" hours={weekRestOn(lookBack(withThisDay), date)} />
+        <Total label="In 7 days" hours={weekRestOn(lookBack(withThisDay), date)} />
       </Row>
       <Text variant="small" tone={tone ?? 'good'} aria-live="polite" style={VERDICT}>
         {rules.length ? `${rules.join('. ')}.` : 'Within the limits on hours of rest.'}

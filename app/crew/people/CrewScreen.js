@@ -7,10 +7,10 @@ import {
   Button,
   EmptyState,
   ListWithDetail,
+  PERSON_COLUMN,
   RecordList,
   SearchBox,
   Tag,
-  Text,
   textColumn,
 } from '@/src/components';
 import { useCrew, useRestStandings } from '@/src/hooks/crew';
@@ -24,17 +24,7 @@ const standingOf = (person) =>
   person.active ? <RestTag standing={person.standing} /> : <Tag label="Deactivated" />;
 
 const COLUMNS = [
-  textColumn('Name', (person) => person.displayName, {
-    flex: 1.5,
-    render: ({ displayName, photoPath }) => (
-      <>
-        <Avatar name={displayName} photoPath={photoPath} size={28} />
-        <Text variant="strong" lines={1} shrink>
-          {displayName}
-        </Text>
-      </>
-    ),
-  }),
+  PERSON_COLUMN,
   textColumn('Rank', (person) => person.rank),
   textColumn('Vessel', (person) => person.vesselNames || 'No vessel', { tone: 'secondary' }),
   textColumn('Hours of rest', (person) => -(person.standing?.violations.length ?? 0), {

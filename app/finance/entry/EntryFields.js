@@ -16,12 +16,12 @@ import {
   SelectField,
   TextField,
   ToggleField,
+  VesselField,
 } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
 import { useNameOf } from '@/src/hooks/finance';
 import { useMonths, useRecords, useUser } from '@/src/hooks/records';
-import { useVessels } from '@/src/hooks/vessels';
 import { useCategoryOptions } from '../categories';
 import { AmountField } from './AmountField';
 
@@ -83,7 +83,6 @@ export function EntryFields({ entry, askVessel, scanned }) {
   const [id, kind, vesselId] = useWatch({ name: ['id', 'kind', 'vesselId'] });
   const hasSupplier = useWatch({ name: 'supplier', compute: Boolean });
   const kinds = kindsFor(useUser());
-  const vessels = useVessels().map((vessel) => ({ value: vessel.id, label: vessel.name }));
   const habits = useHabits(vesselId, kind);
   const has = (field) => kindHas(kind, field);
   const billed = has('dueDate');
@@ -95,7 +94,7 @@ export function EntryFields({ entry, askVessel, scanned }) {
       <ChoiceField name="kind" label="Type" unlabelled options={kinds} />
       <AmountField key={id} autoFocus={!entry && !scanned} />
       <DuplicateWarning />
-      {askVessel && <ChoiceField name="vesselId" label="Vessel" options={vessels} most={4} />}
+      {askVessel && <VesselField />}
       {askSupplier && (
         <TextField name="supplier" label="Supplier" suggestions={habits.suppliers} autoComplete="off" />
       )}

@@ -31,6 +31,7 @@ function columnsOf({ nameOf, rates, today, showVessel }) {
   return [
     {
       key: 'date',
+      from: 440,
       title: 'Date',
       width: 68,
       variant: 'figureSmall',

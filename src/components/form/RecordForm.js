@@ -25,7 +25,15 @@ export function RecordForm({ table, noun, record, blank, children, ...sheet }) {
   );
 }
 
-export function VesselField() {
+/** `none` names a choice of no vessel. */
+export function VesselField({ none }) {
   const options = useVessels().map(({ id, name }) => ({ value: id, label: name }));
-  return <ChoiceField name="vesselId" label="Vessel" options={options} most={4} />;
+  return (
+    <ChoiceField
+      name="vesselId"
+      label="Vessel"
+      options={none ? [...options, { value: '', label: none }] : options}
+      most={5}
+    />
+  );
 }

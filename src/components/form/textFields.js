@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { searchFor } from '@/domain/search';
 import { space } from '@/src/theme';
@@ -31,6 +32,11 @@ function Suggestions({ from, typed, onChoose }) {
 export function TextField({ name, label, hint, grow, suggestions, onChangeText, ...input }) {
   const { value, onChange, onBlur, ref, error } = useField(name);
   const { submit } = useSubmit();
+  const { setFocus } = useFormContext();
+  // In a browser, a sheet that opens over another loses its first focus to that one's trap.
+  useEffect(() => {
+    if (input.autoFocus) setFocus(name);
+  }, [input.autoFocus, setFocus, name]);
   const text = String(value ?? '');
   function change(typed) {
     onChange(typed);

@@ -39,6 +39,7 @@ export function List({ items, renderItem, keyOf = byId, sectionOf, header, foote
       contentContainerStyle={usePagePadding()}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useParams } from '@/src/hooks/navigation';
 import { useRecordsById } from '@/src/hooks/records';
 import { useVesselRecords } from '@/src/hooks/vessel';
+import { EditOrDelete } from '../EditOrDelete';
 import { Page } from '../Page';
 import { EmptyState } from '../states';
 import { ListWithDetail } from './ListWithDetail';
@@ -11,7 +12,7 @@ import { RecordList, textColumn } from './RecordList';
 /**
  * A page of one vessel's records, or the whole fleet's: the list, the record that the URL names, and its form.
  * `kind` is `{ table, label, parameter, compare, columns, rowOf, sectionOf, empty, addLabel, Detail, Form }`,
- * with `addOnly` if its records are never edited.
+ * with `noun` and `nameOf(record)` if its records can be edited and deleted. Detail then gets those `buttons`.
  */
 export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
   const { table, label, parameter, compare, columns, rowOf, sectionOf, empty, addLabel, Detail, Form } = kind;
@@ -20,7 +21,7 @@ export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
   const vessels = useRecordsById('vessels');
   // A link may name a record of another vessel than the one in view.
   const record = useRecordsById(table).get(id);
-  const mayEdit = mayWrite && !kind.addOnly;
+  const mayEdit = mayWrite && Boolean(kind.noun);
   const vesselOf = ({ vesselId }) => vessels.get(vesselId)?.name;
   const open = (opened) => setParams({ [parameter]: opened?.id, edit: undefined });
   const withVessel = (row, each) => ({ ...row, subtitle: `${vesselOf(each)} · ${row.subtitle}` });
@@ -30,7 +31,18 @@ export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
       key={id}
       record={record}
       overline={vesselOf(record)}
-      onEdit={mayEdit && (() => setParams({ edit: '1' }))}
+      buttons={
+        mayEdit && (
+          <EditOrDelete
+            table={table}
+            id={id}
+            noun={kind.noun}
+            name={kind.nameOf(record)}
+            onEdit={() => setParams({ edit: '1' })}
+            onDeleted={() => open()}
+          />
+        )
+      }
       onClose={() => open()}
     />
   ) : (
