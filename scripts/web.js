@@ -30,10 +30,12 @@ export async function preparePublic(project = '.') {
   if (target !== source) await cp(source, target, { recursive: true });
 }
 
-async function writeServiceWorker(folder) {
+export async function addToHead(folder, tag) {
   const page = path.join(folder, 'index.html');
-  const html = await readFile(page, 'utf8');
-  await writeFile(page, html.replace('</head>', '<meta name="service-worker" content="/sw.js" /></head>'));
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tag}</head>`));
+}
+
+export async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
@@ -68,6 +70,7 @@ export async function exportWeb({ project = '.', outputDir = 'dist', clear = fal
   }).catch(({ stdout, stderr }) => {
     throw new Error(`The web export failed.\n${stdout}${stderr}`);
   });
+  await addToHead(folder, '<meta name="service-worker" content="/sw.js" />');
   await writeServiceWorker(folder);
   return folder;
 }

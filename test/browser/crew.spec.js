@@ -1,7 +1,10 @@
-import { addDays, formatDate, monthOf } from '../../domain/dates.js';
+import { restMonth } from '../../domain/crew/restMonth.js';
+import { addDays, datesOfMonth, formatDate, monthOf } from '../../domain/dates.js';
+import { restRecordPage } from '../../domain/print/restRecord.js';
 import { cellsOf } from '../../domain/rest.js';
-import { expect, expectAccessible, expectUpToDate, test } from '../support/browser.js';
-import { button, fill } from '../support/controls.js';
+import { expect, expectAccessible, expectUpToDate, test, WIDTHS } from '../support/browser.js';
+import { button, dragFinger, fill } from '../support/controls.js';
+import { pagesOf } from '../support/pdfText.js';
 import { chooseFile, photoOf } from '../support/photos.js';
 
 const DANGER = 'rgb(240, 113, 107)';
@@ -16,7 +19,10 @@ test('acceptance 5: a day with 8 h of rest turns red and the monthly PDF lists i
   const page = await openAs(fleet.crew, { path: '/hours' });
   await page.context().setOffline(true);
   await button(page, 'Record today').click();
-  await cell(page, '06:00').dragTo(cell(page, '21:00'));
+  await dragFinger(cell(page, '06:00'), cell(page, '21:00'));
+  // Neither a key on its first cell nor a mouse dragged in from outside may undo that stretch.
+  await page.getByText('Tap or drag').dragTo(cell(page, '09:00'));
+  for (const key of ['Space', 'Space']) await cell(page, '06:00').press(key);
   await cell(page, '21:30').tap();
   await expect(page.getByRole('dialog')).toContainText('Work16 hRest8 h');
   await expectAccessible(page);
@@ -127,6 +133,12 @@ test('acceptance 9: a trip cannot end before it starts, while an overlap only wa
   await expect
     .poll(async () => (await fleet.list('visaTrips')).map((trip) => trip.exitDate).sort())
     .toEqual([on(21), on(22)]);
+
+  await page.setViewportSize(WIDTHS.office.viewport);
+  await button(page, `${formatDate(on(21), 'D MMMM')}, 2 items`)
+    .getByText('Spain')
+    .click();
+  await expect(page.getByLabel('Country')).toHaveValue('Spain');
 });
 
 test('a captain fills in a profile and prints the crew list with no link', async ({ fleet, openAs }) => {
@@ -155,4 +167,25 @@ test('a captain fills in a profile and prints the crew list with no link', async
   await expect
     .poll(() => fleet.get('personalDetails', fleet.crew.id))
     .toMatchObject({ documentNumber: 'X1234567' });
+});
+
+test('31 days with a violation on every other one print on one page with their signatures', async ({
+  page,
+}) => {
+  const days = datesOfMonth('2026-12').map((date, index) => ({
+    date,
+    cells: index % 4 ? cellsOf([8, 17]) : cellsOf([5, 23]),
+  }));
+  const record = restMonth(days, '2026-12', '2027-01-01');
+  const { html } = restRecordPage({
+    name: 'Łukasz <b>',
+    rank: 'Chef',
+    vessels: [{ name: 'Halcyon' }],
+    record,
+  });
+  await page.setContent(html);
+  expect(record.flagged).toHaveLength(16);
+  expect(await pagesOf(await page.pdf({ preferCSSPageSize: true }))).toEqual([
+    expect.stringMatching(/Łukasz <b>.*Thu 31.*30 Dec 2026: Less than 10 h.*signature of seafarer/s),
+  ]);
 });

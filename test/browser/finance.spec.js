@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { textPdf } from '../../dev/sample/pdf.js';
 import { addMonths, formatDate, monthOf } from '../../domain/dates.js';
 import { expect, expectAccessible, expectUpToDate, test } from '../support/browser.js';
-import { button } from '../support/controls.js';
+import { button, enterByKeyboard } from '../support/controls.js';
 import { pagesOf } from '../support/pdfText.js';
 import { chooseFile, photoOf } from '../support/photos.js';
 
@@ -10,10 +10,10 @@ const control = (role) => (scope, name) => scope.getByRole(role, { name, exact: 
 const [radio, tab, textbox] = ['radio', 'tab', 'textbox'].map(control);
 const row = (page, text) => page.getByRole('row').filter({ hasText: text });
 
-async function download(page, name) {
+async function download(page, name, press = (target) => target.click()) {
   const [file] = await Promise.all([
     page.waitForEvent('download', { timeout: 60_000 }),
-    button(page, name).click(),
+    press(button(page, name)),
   ]);
   return readFile(await file.path());
 }
@@ -142,16 +142,20 @@ test('two offline devices pay 400 and 600 on an invoice of 1,000, and it ends pa
   openAs,
 }) => {
   const { id } = await fleet.put('expenses', fleet.expense({ kind: 'invoice', cents: 100_000 }));
-  async function payOffline(person, amount) {
-    const page = await openAs(person, { width: 'office', path: `/finance?entry=${id}` });
+  async function payOffline(person, width, amount) {
+    const page = await openAs(person, { width, path: `/finance?entry=${id}` });
     await page.context().setOffline(true);
     await button(page, 'Add payment').click();
-    await textbox(page, 'Amount in EUR').fill(amount);
+    await expect(textbox(page, 'Amount in EUR')).toBeFocused();
+    await page.keyboard.type(amount);
     await button(page, 'Save payment').click();
     await expect(page.getByText(`€${amount}.00 paid`)).toBeVisible();
     return page;
   }
-  const pages = await Promise.all([payOffline(fleet.captain, '400'), payOffline(fleet.manager, '600')]);
+  const pages = await Promise.all([
+    payOffline(fleet.captain, 'phone', '400'),
+    payOffline(fleet.manager, 'office', '600'),
+  ]);
   for (const page of pages) await page.context().setOffline(false);
   for (const page of pages) await expect(page.getByText('€1,000.00 paid · nothing to pay')).toBeVisible();
 });
@@ -221,4 +225,29 @@ test('an invoice is scanned by the real recogniser, and confirmed beside its pic
         receiptPath: expect.stringMatching(/\.jpg$/),
       },
     ]);
+});
+
+test('a manager closes a month without the mouse', async ({ fleet, openAs }) => {
+  await fleet.put('expenses', fleet.expense({ kind: 'invoice', supplier: 'Port Vauban' }));
+  const page = await openAs(fleet.manager, { width: 'office' });
+  await enterByKeyboard(button(page, 'Finance'));
+  await enterByKeyboard(button(page, 'Add expense'));
+  await expect(textbox(page, 'Amount')).toBeFocused();
+  await page.keyboard.type('$100');
+  for (const choice of ['Sea Lark', 'Fuel', 'Fuel']) await enterByKeyboard(radio(page, choice));
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await enterByKeyboard(row(page, 'Port Vauban'));
+  await enterByKeyboard(button(page, 'Pay the rest'));
+  await expect(page.getByText('€250.00 paid · nothing to pay')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('region')).toBeHidden();
+
+  await enterByKeyboard(tab(page, 'Recap'));
+  await enterByKeyboard(button(page, 'Set USD rate'));
+  await expect(textbox(page, 'EUR for 1 USD')).toBeFocused();
+  await page.keyboard.type('0.92\n');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const [printed] = await pagesOf(await download(page, 'Export PDF', enterByKeyboard));
+  expect(printed).toContain('342.00 0.00 342.00');
 });

@@ -1,10 +1,8 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { passwordOf } from '../fakes/memoryBackend.js';
 import { createMemoryFleet, FLEET_CODE } from '../fakes/memoryFleet.js';
-import { type } from './gestures.js';
+import { press, type } from './gestures.js';
 import { renderApp } from './renderApp.js';
-
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('setting up a fleet names a bad address, then asks for the code', async () => {
   const { server } = await renderApp();
@@ -77,4 +75,14 @@ test('sign-in asks for the fleet code once, and names wrong credentials', async 
   await press('Sign out');
   expect(await screen.findByRole('button', { name: 'Change fleet' })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Fleet code')).toBeNull();
+});
+
+test('crew read and correct their own personal details', async () => {
+  const { server } = await renderApp({ as: 'deckhand' });
+  for (const name of ['More', 'Account', 'Edit details']) await press(name);
+  await type('Document number', 'X1234567');
+  await press('Save');
+  expect(await screen.findByText('X1234567')).toBeOnTheScreen();
+  await screen.findByText('Up to date');
+  expect(server.get('personalDetails', 'deckhand').documentNumber).toBe('X1234567');
 });

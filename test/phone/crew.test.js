@@ -103,3 +103,16 @@ test('crew cannot open a shipmate’s hours', async () => {
   await renderApp({ as: 'deckhand', path: '/hours?person=chef', server: fleetWithRecords() });
   expect(await screen.findByText('This is not available')).toBeOnTheScreen();
 });
+
+test('someone who stopped recording hours is not shown as compliant, and Back leaves their month', async () => {
+  await renderApp({
+    as: 'captain',
+    server: fleetWithRecords(addDays(today, -31)),
+    path: '/crew?person=chef',
+  });
+  await screen.findByText(/^Last recorded/);
+  expect(screen.getByRole('button', { name: 'Hours of rest' })).toHaveTextContent(/Not recorded/);
+  await press('Hours of rest');
+  await press('Back');
+  expect(await screen.findByRole('heading', { name: 'Personal details' })).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
@@ -6,11 +6,10 @@ import { File } from 'expo-file-system';
 import { BackHandler } from 'react-native';
 import { localDate } from '@/domain/dates';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
+import { press, type } from './gestures.js';
 import { renderApp } from './renderApp.js';
 
 const find = (name, role = 'button') => screen.findByRole(role, { name });
-const press = async (name, role) => userEvent.press(await find(name, role));
-const type = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 const shows = (name, text) =>
   waitFor(() => expect(screen.getByRole('button', { name })).toHaveTextContent(text));
 const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
@@ -147,6 +146,8 @@ test('a scan with the camera refused uses the library, and fills in the invoice'
   await press('Take a photo', 'radio');
   await press('Choose from library');
   expect(await screen.findByDisplayValue('Quay Pumps Ltd')).toBeOnTheScreen();
+  // The upright copy, not the library's HEIC with its orientation tag.
+  expect(TextRecognition.recognize).toHaveBeenLastCalledWith(expect.stringMatching(/\.jpg$/));
   await press('Deck', 'radio');
   await press('Save invoice');
   await shows('Quay Pumps Ltd', /£1,000\.00/);

@@ -25,6 +25,8 @@ export async function renderApp({
   }
   Linking.getInitialURL.mockResolvedValue(path ? Linking.createURL(path) : null);
   render(<App services={{ ...device.services(), ...services }} />);
-  if (as) await screen.findByText('Up to date');
+  // The session opens in promises that would otherwise settle outside `act`.
+  await act(async () => {});
+  if (as) await screen.findByText('Up to date', { includeHiddenElements: true });
   return { server, device, connect: (mode) => act(async () => device.connect(mode)) };
 }

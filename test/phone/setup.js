@@ -7,6 +7,11 @@ configure({ asyncUtilTimeout: 10_000 });
 const { warn } = console;
 console.warn = (message, ...rest) => /scrollable node handle/.test(message) || warn(message, ...rest);
 
+// The tab navigator ends each change of tab on a timer of its own, which may fire between a test's steps.
+const { error } = console;
+console.error = (message, ...rest) =>
+  (/not wrapped in act/.test(message) && rest[0] === 'BottomTabView') || error(message, ...rest);
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -10,7 +10,8 @@ export const WIDTHS = {
 };
 
 // What Chromium and Firestore log when a test cuts the link or the server refuses something.
-const NETWORK_FAILURE = /Failed to load resource|net::ERR_|Could not reach Cloud Firestore backend/;
+const NETWORK_FAILURE =
+  /Failed to load resource|does not have HTTP ok status|net::ERR_|Could not reach Cloud Firestore backend/;
 
 // When its stream breaks, the Firestore SDK asks for this picture, and has no setting to stop it.
 const FIRESTORE_PROBE = 'https://www.google.com/images/cleardot.gif?';
@@ -42,7 +43,10 @@ export const expectUpToDate = (page) =>
 
 /** Fails on whatever axe rates serious or critical. */
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Sending axe to the page again, and opening a second page for its report, would take most of the time.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
   const grave = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
   expect(grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
 }

@@ -5,6 +5,9 @@ import { findOnPath } from '../../dev/backend/preflight.js';
 export const APP_PORT = 8082;
 export const APP_URL = `http://${LOOPBACK}:${APP_PORT}`;
 
+// `TEST_RUN` keeps apart the builds of runs that share a checkout.
+export const APP_FOLDER = `dist-${process.env.TEST_RUN ?? 'browser'}`;
+
 const NO_OUTSIDE_HOSTS = `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}, EXCLUDE localhost`;
 
 export function launchOptions() {

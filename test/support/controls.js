@@ -23,3 +23,29 @@ export const storedOn = (page) =>
     }
     return JSON.stringify(found);
   });
+
+/** Slides one finger from the middle of one control to the middle of another, with real touch events. */
+export async function dragFinger(from, to) {
+  const screen = await from.page().context().newCDPSession(from.page());
+  async function touch(type, control) {
+    const { x, y, width, height } = await control.boundingBox();
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    await screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await touch('touchStart', from);
+  await touch('touchMove', to);
+  await touch('touchEnd', to);
+}
+
+const MOST_TAB_STOPS = 80;
+
+/** Reaches a control with the Tab key alone, and presses Enter on it. */
+export async function enterByKeyboard(control) {
+  const { keyboard } = control.page();
+  const element = await control.elementHandle();
+  for (let stops = 0; !(await element.evaluate((node) => node === document.activeElement)); stops += 1) {
+    if (stops === MOST_TAB_STOPS) throw new Error(`Tab never reaches ${control}`);
+    await keyboard.press('Tab');
+  }
+  await keyboard.press('Enter');
+}
