@@ -1,4 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { ScrollView, TextInput } from 'react-native';
+import { press } from './gestures.js';
 import { renderApp } from './renderApp.js';
 
 test.each([
@@ -20,4 +22,14 @@ test('the switcher lists each vessel with its status, and rescopes the screen', 
   await userEvent.press(await screen.findByRole('button', { name: 'Switch vessel: Halcyon' }));
   await userEvent.press(await screen.findByRole('radio', { name: 'In port' }));
   expect(await screen.findByRole('heading', { name: 'Northern Tern' })).toBeOnTheScreen();
+});
+
+test('a sheet that the keyboard shortens scrolls to the field in focus', async () => {
+  await renderApp({ as: 'captain', path: '/compliance?tab=risks' });
+  await press('Add risk assessment');
+  const field = await screen.findByLabelText('Controls');
+  const lowDown = { measureLayout: (_within, report) => report(0, 600, 358, 96) };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(lowDown);
+  fireEvent(field, 'layout', { nativeEvent: { layout: { height: 400 } } });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 360, animated: false });
 });

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, useRef } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, outlined, radius, space } from '@/src/theme';
 import { Scrim } from './Scrim';
@@ -10,6 +10,28 @@ export { BottomSheetTextInput as PanelTextInput } from '@gorhom/bottom-sheet';
 export const InBottomPanel = createContext(false);
 
 const FULL_HEIGHT = ['100%'];
+
+// Under the field, for its error or suggestions.
+const CLEARANCE = 64;
+
+/** The library shortens a tall sheet to clear the keyboard, but leaves the field in focus wherever that puts it. */
+function FormScroller({ style, children }) {
+  const scroller = useRef();
+  const content = useRef();
+  function revealField({ nativeEvent: { layout } }) {
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, top, _width, height) => {
+      const y = Math.min(top, top + height + CLEARANCE - layout.height);
+      if (y > 0) scroller.current?.scrollTo({ y, animated: false });
+    });
+  }
+  return (
+    <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={revealField}>
+      <View ref={content} collapsable={false} style={style}>
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
 
 /** `held` stops a swipe from closing it. */
 export function BottomPanel({ header, footer, fill, held, onClose, children }) {
@@ -40,9 +62,7 @@ export function BottomPanel({ header, footer, fill, held, onClose, children }) {
         {fill ? (
           <View style={[padding, styles.fill]}>{content}</View>
         ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
-            {content}
-          </BottomSheetScrollView>
+          <FormScroller style={padding}>{content}</FormScroller>
         )}
       </BottomSheet>
     </>
