@@ -212,6 +212,8 @@ test('an invoice is scanned by the real recogniser, and confirmed beside its pic
   await expect(textbox(page, 'Supplier')).toHaveValue('Voilerie du Quai SARL', { timeout: 60_000 });
   await expect(page.getByAltText('Scanned invoice')).toBeVisible();
   await expectAccessible(page);
+  await button(page, 'Save invoice').click();
+  await expect(page.getByText('A field above needs correcting.')).toBeInViewport();
   await radio(page, 'Berthing').click();
   await button(page, 'Save invoice').click();
   await expect

@@ -53,6 +53,12 @@ export function SubmitButton({ label = 'Save', disabled, ...props }) {
   return (
     <>
       {errors.root && <Notice tone="danger">{errors.root.message}</Notice>}
+      {/* In a long form, the field at fault may be out of view. */}
+      {!errors.root && Object.keys(errors).length > 0 && (
+        <Text variant="small" tone="danger" align="center">
+          A field above needs correcting.
+        </Text>
+      )}
       <Button
         kind="primary"
         label={label}
