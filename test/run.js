@@ -2,46 +2,44 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, readFile, rm } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import pLimit from 'p-limit';
 import { ensureBackend } from '../dev/backend/index.js';
 import { requirePrograms } from '../dev/backend/preflight.js';
 import { QUIET_TOOLS } from '../dev/backend/settings.js';
+import { exportWeb } from '../scripts/web.js';
 import { launchOptions } from './support/chromium.js';
 
-const REPORT = resolve('test-results/report.json');
-
 const jestCounts = (report) => [report.numPassedTests, report.numFailedTests];
-const playwrightCounts = ({ stats }) => [stats.expected, stats.unexpected + stats.flaky];
-const vitestReport = ['--reporter=default', '--reporter=json', `--outputFile.json=${REPORT}`];
-const script = (name, ...options) => ['npm', 'run', '--silent', name, '--', ...options];
 
-const WITHOUT_BACK_END = [
-  { name: 'Lint', command: script('lint') },
-  { name: 'Unit tests', command: script('test:unit', ...vitestReport), counts: jestCounts },
-  {
-    name: 'Phone tests',
-    command: script('test:phone', '--json', `--outputFile=${REPORT}`),
-    counts: jestCounts,
-  },
-  {
-    name: 'Web, Android and iOS bundles',
-    command: script('test:bundles', ...vitestReport),
-    counts: jestCounts,
-  },
-];
-const WITH_BACK_END = [
-  { name: 'Rules and functions', command: script('test:server', ...vitestReport), counts: jestCounts },
-  { name: 'Browser tests', command: script('test:e2e', '--reporter=list,json'), counts: playwrightCounts },
-];
+const VITEST = {
+  options: (report) => ['--reporter=default', '--reporter=json', `--outputFile.json=${report}`],
+  counts: jestCounts,
+};
+const JEST = { options: (report) => ['--json', `--outputFile=${report}`], counts: jestCounts };
+const PLAYWRIGHT = {
+  options: () => ['--reporter=list,json'],
+  counts: ({ stats }) => [stats.expected, stats.unexpected + stats.flaky],
+};
 
-/** A step that has no report, or that fails outside its tests, counts as one test. */
-async function runStep({ name, command: [program, ...options], counts }) {
-  console.log(`\n── ${name} ──`);
-  await rm(REPORT, { force: true });
+/** Prints a script's output when it ends. One that has no report, or fails outside its tests, counts as one test. */
+async function runScript(name, runner) {
+  console.log(`Running ${name}…`);
+  const reportFile = resolve(`test-results/${name.replace(':', '-')}.json`);
+  await rm(reportFile, { force: true });
   const began = Date.now();
-  const env = { ...process.env, ...QUIET_TOOLS, PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT };
-  const [code] = await once(spawn(program, options, { env, stdio: 'inherit' }), 'exit');
-  const report = await readFile(REPORT, 'utf8').then(JSON.parse, () => undefined);
-  const [passed, failed] = report && counts ? counts(report) : [code === 0 ? 1 : 0, 0];
+  const child = spawn('npm', ['run', '--silent', name, '--', ...(runner?.options(reportFile) ?? [])], {
+    env: { ...process.env, ...QUIET_TOOLS, PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => output.push(chunk));
+  const [code] = await once(child, 'close');
+  console.log(`\n── ${name} ──\n${Buffer.concat(output)}`);
+
+  const [passed, failed] = await readFile(reportFile, 'utf8').then(
+    (report) => runner.counts(JSON.parse(report)),
+    () => [code === 0 ? 1 : 0, 0],
+  );
   return {
     name,
     passed,
@@ -55,11 +53,21 @@ async function main() {
   launchOptions();
   await mkdir('test-results', { recursive: true });
 
-  const results = [];
-  for (const step of WITHOUT_BACK_END) results.push(await runStep(step));
-  const stopBackend = await ensureBackend();
-  for (const step of WITH_BACK_END) results.push(await runStep(step));
-  await stopBackend();
+  // Most steps keep one core busy, so two run at a time, the longest first. Browsers get the machine to themselves.
+  const inLane = pLimit(2);
+  const backend = ensureBackend();
+  const steps = [
+    () => runScript('test:bundles', VITEST),
+    () => backend.then(() => runScript('test:server', VITEST)),
+    // Fills the bundler's cache for the browser tests.
+    () => exportWeb({ project: 'dev', outputDir: 'dist-browser' }).then(() => []),
+    () => runScript('test:phone', JEST),
+    () => runScript('lint'),
+    () => runScript('test:unit', VITEST),
+  ];
+  const results = (await Promise.all(steps.map((step) => inLane(step)))).flat();
+  results.push(await runScript('test:e2e', PLAYWRIGHT));
+  await backend.then((stop) => stop());
 
   console.table(results);
   const total = (field) => results.reduce((sum, result) => sum + result[field], 0);

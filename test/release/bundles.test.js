@@ -11,10 +11,14 @@ const OUTPUT = 'test-results/bundles';
 
 beforeAll(
   () =>
-    promisify(execFile)('npx', ['expo', 'export', '--no-bytecode', '--source-maps', '--output-dir', OUTPUT], {
-      env: { ...process.env, ...QUIET_TOOLS, NODE_ENV: 'production' },
-      maxBuffer: Infinity,
-    }),
+    promisify(execFile)(
+      'npx',
+      ['expo', 'export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', OUTPUT],
+      {
+        env: { ...process.env, ...QUIET_TOOLS, NODE_ENV: 'production' },
+        maxBuffer: Infinity,
+      },
+    ),
   20 * 60_000,
 );
 
