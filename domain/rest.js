@@ -13,7 +13,12 @@ export const REST_RULES = {
   noLongPeriod: 'No rest period of at least 6 h',
 };
 
-const workIn = (cells) => cells.replaceAll('0', '').length;
+function workIn(cells) {
+  let work = 0;
+  for (let cell = 0; cell < cells.length; cell += 1) if (cells[cell] === '1') work += 1;
+  return work;
+}
+
 export const restHours = (cells) => (CELLS - workIn(cells)) / 2;
 
 /** Gives `(date) => [that day's cells, the day before's, …]`, eight days in all. A day with no record is rest. */

@@ -9,6 +9,7 @@ import { hoursActions } from '@/src/services/hours';
 import { useActions } from './actions';
 import { useToday } from './clock';
 import { useMonths, useRecords, useRecordsById } from './records';
+import { useFromRuntime } from './session';
 
 export const useHoursActions = () => useActions(hoursActions);
 
@@ -89,16 +90,16 @@ export function useRestDays(userId, month) {
   return { days, complete: missing.length === 0 };
 }
 
+// Crew and Compliance both open on this, and it reads every person's last three months.
+const knownStandings = new WeakMap();
+
 export function useRestStandings() {
   const today = useToday();
   const { groups, missing } = useMonths('restDays', monthsEnding(monthOf(today), restDays.monthsKept));
-  const standings = useMemo(
-    () =>
-      restStandings(
-        groups.flatMap(({ records }) => records),
-        today,
-      ),
-    [groups, today],
-  );
-  return { standings, complete: missing.length === 0 };
+  const version = useFromRuntime((runtime) => runtime.groups('restDays'));
+  if (knownStandings.get(version)?.today !== today) {
+    const days = groups.flatMap(({ records }) => records);
+    knownStandings.set(version, { today, standings: restStandings(days, today) });
+  }
+  return { standings: knownStandings.get(version).standings, complete: missing.length === 0 };
 }

@@ -22,7 +22,7 @@ function neededIndexes() {
   return [...new Map(indexes.map((index) => [JSON.stringify(index), index])).values()];
 }
 
-// The emulator does not check indexes. The server's own queries are all equalities, which need none.
+// The emulator does not check indexes. The server's own queries need none beyond these.
 it('declares exactly the composite indexes that devices need', () => {
   const { indexes } = JSON.parse(
     readFileSync(new URL('../../firestore.indexes.json', import.meta.url), 'utf8'),

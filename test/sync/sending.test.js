@@ -232,6 +232,15 @@ test('a critical alert goes ahead of the queue', async () => {
   expect(arrived()).toEqual(['fire', 'a']);
 });
 
+test('an export can wait for unsent changes, and hears if the link is down', async () => {
+  await logWithPhoto('a');
+  const [byThen] = await Promise.all([captain.runtime.flush().then(arrived), pass()]);
+  expect(byThen).toEqual(['a']);
+  captain.link.set('down');
+  await log('b');
+  await Promise.all([expect(captain.runtime.flush()).rejects.toThrow('No connection'), pass()]);
+});
+
 test('files are signed in bulk and each arrives before its record', async () => {
   await offline(() => Promise.all(Array.from({ length: 20 }, (_, index) => logWithPhoto(`e${index}`))));
   await pass(MINUTE);

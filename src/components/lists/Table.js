@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { isValidElement, memo, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { fold } from '@/domain/search';
 import { TOUCH, colours, outlined, radius, ruled, space } from '@/src/theme';
@@ -6,15 +6,12 @@ import { Icon } from '../Icon';
 import { Column } from '../layout';
 import { usePagePadding } from '../Page';
 import { Loading } from '../states';
-import { asText } from '../Text';
+import { asText, Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { byId } from './List';
 
-const sizeOf = ({ width, flex = 1, align }) => [
-  styles.cell,
-  width ? { width } : { flex },
-  align === 'right' && styles.right,
-];
+const widthOf = ({ width, flex = 1 }) => (width ? { width, flexShrink: 0 } : { flex });
+const sizeOf = (column) => [styles.cell, widthOf(column), column.align === 'right' && styles.right];
 
 function sortRows(rows, sortBy, descending) {
   const direction = descending ? -1 : 1;
@@ -55,6 +52,24 @@ function ColumnHead({ column, sort, onSort }) {
   );
 }
 
+// Plain words are their own cell: a table's speed goes by how many elements it draws.
+function drawCell(row, column) {
+  const { key, render, variant, tone, align } = column;
+  const content = render ? render(row) : row[key];
+  if (isValidElement(content)) {
+    return (
+      <View key={key} role="cell" style={sizeOf(column)}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Text key={key} role="cell" variant={variant} tone={tone} align={align} lines={1} style={widthOf(column)}>
+      {content}
+    </Text>
+  );
+}
+
 const TableRow = memo(function TableRow({ row, columns, onPress, selected, height, style }) {
   const Frame = onPress ? Touchable : View;
   return (
@@ -63,16 +78,7 @@ const TableRow = memo(function TableRow({ row, columns, onPress, selected, heigh
       onPress={onPress && (() => onPress(row))}
       style={[styles.row, style, selected && styles.selected, height && { height }]}
     >
-      {columns.map((column) => (
-        <View key={column.key} role="cell" style={sizeOf(column)}>
-          {asText(column.render ? column.render(row) : row[column.key], {
-            variant: column.variant,
-            tone: column.tone,
-            lines: 1,
-            shrink: true,
-          })}
-        </View>
-      ))}
+      {columns.map((column) => drawCell(row, column))}
     </Frame>
   );
 });
