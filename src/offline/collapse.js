@@ -7,13 +7,20 @@ const isSave = (change) => !change.command || change.command.name === 'save';
 // Once a change has been sent the server may hold it, so it has to stay as it was.
 const isOpen = (change) => !change.sent || Boolean(change.failure);
 
+// A delete that failed leaves its record in view, and whoever then edits it means to keep it.
+const mergeFields = ({ deletedAt, ...earlier }, later) => ({
+  ...earlier,
+  ...(deletedAt === null && { deletedAt }),
+  ...later,
+});
+
 function merge(earlier, later) {
   const [write] = earlier.writes;
-  const fields = { ...write.fields, ...later.writes[0].fields };
+  const fields = mergeFields(write.fields, later.writes[0].fields);
   const paths = filesOf(write.table, fields);
   const input = later.command && {
     ...later.command.input,
-    fields: { ...earlier.command.input.fields, ...later.command.input.fields },
+    fields: mergeFields(earlier.command.input.fields, later.command.input.fields),
   };
   return {
     ...later,

@@ -118,6 +118,19 @@ describe('two devices edit one record', () => {
     ]);
   });
 
+  test('editing an entry whose deletion lost keeps the entry', async () => {
+    phone.device.connect('down');
+    await phone.runtime.remove('expenses', 'a');
+    await pass();
+    await edit(tablet, { cents: 200 });
+    await pass();
+    phone.device.connect('up');
+    await pass();
+    await edit(phone, { note: 'Needed after all' });
+    await pass();
+    expect(tablet.runtime.all('expenses')).toMatchObject([{ cents: 200, note: 'Needed after all' }]);
+  });
+
   test('discarding restores the server’s copy', async () => {
     await phone.runtime.discard((await crossEdits()).id);
     expect(shown(phone)).toEqual(server.get('expenses', 'a'));
