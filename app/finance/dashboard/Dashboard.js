@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { DAY, formatAge } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { describeRate } from '@/domain/finance/rates';
@@ -65,6 +66,8 @@ export function Dashboard({ vessel, period }) {
   const showEntries = useShowEntries();
   const { total, byVessel, byCategory, missing } = useSpending(period.months, vessel?.id);
   const budgets = useAgainstBudget(period.months, vessel?.id);
+  // The last table is half of what there is to draw, so it follows the top of the page by a frame.
+  const topIsDrawn = useDeferredValue(true, false);
 
   const vesselRows = (vessel ? [vessel] : vessels).map((each) => ({
     id: each.id,
@@ -102,13 +105,15 @@ export function Dashboard({ vessel, period }) {
         />
         <Breakdown title="By vessel" rows={vesselRows} total={total} onOpen={showEntries} />
       </Grid>
-      <Breakdown
-        title="By category"
-        rows={categoryRows}
-        total={total}
-        budget={budgets.total}
-        onOpen={showEntries}
-      />
+      {topIsDrawn && (
+        <Breakdown
+          title="By category"
+          rows={categoryRows}
+          total={total}
+          budget={budgets.total}
+          onOpen={showEntries}
+        />
+      )}
     </PageBody>
   );
 }
