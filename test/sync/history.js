@@ -113,7 +113,12 @@ export async function play(steps, afterStep) {
       own: pick(entries.filter((entry) => entry.createdBy === runtime.user().id)),
     };
     const target = ['edit', 'remove'].includes(current.type) ? targets.own : targets.any;
-    world.tried.push({ ...current, index, id: current.type === 'create' ? tokens[index] : target?.id });
+    world.tried.push({
+      ...current,
+      index,
+      onFailed: target?.sync === 'failed',
+      id: current.type === 'create' ? tokens[index] : target?.id,
+    });
     const saved = await Promise.race([
       SAVES[current.type](runtime, current, targets).catch(ignoreRefusal),
       death,

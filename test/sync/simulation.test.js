@@ -16,8 +16,18 @@ const carries = (save) => (write) =>
 
 const wasRemoved = ({ tried }, id) => tried.some((other) => other.type === 'remove' && other.id === id);
 
+/** A delete that failed is withdrawn when its user edits the entry instead. */
+const wasWithdrawn = ({ tried }, { type, who, id, index }) =>
+  type === 'remove' &&
+  tried.some(
+    (later) =>
+      later.type === 'edit' && later.onFailed && later.who === who && later.id === id && later.index > index,
+  );
+
+const standingSaves = (world) => world.confirmed.filter((save) => !wasWithdrawn(world, save));
+
 function expectOwnEntriesInView(world) {
-  for (const { type, who, id } of world.confirmed) {
+  for (const { type, who, id } of standingSaves(world)) {
     const shown = world.apps[who].runtime.get('expenses', id);
     if (type === 'create' && !wasRemoved(world, id)) expect(shown, `${id} is in view`).toBeDefined();
     if (type === 'remove' && shown && shown.sync !== 'failed')
@@ -25,9 +35,10 @@ function expectOwnEntriesInView(world) {
   }
 }
 
-function expectEachSaveOnce({ server, apps, confirmed, tried }) {
+function expectEachSaveOnce(world) {
+  const { server, apps, tried } = world;
   expect(server.applied.filter((write) => !write.hasFiles)).toEqual([]);
-  for (const save of confirmed) {
+  for (const save of standingSaves(world)) {
     const arrivals = server.applied.filter(carries(save)).length;
     const stillHeld = apps[save.who].runtime.changes().some((change) => change.writes.some(carries(save)));
     const superseded = tried.some(
