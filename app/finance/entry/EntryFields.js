@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { monthOf, monthsEnding } from '@/domain/dates';
 import { entryTitle, likelyDuplicate, mostUsed } from '@/domain/finance/entries';
@@ -33,7 +33,9 @@ const DATE = dateField();
 function useHabits(vesselId, kind) {
   const month = monthOf(useToday());
   // Until a vessel is chosen, the whole fleet's last two months say enough.
-  const { groups } = useMonths('expenses', monthsEnding(month, vesselId ? HABIT_MONTHS : 2), vesselId);
+  const recent = useMonths('expenses', monthsEnding(month, vesselId ? HABIT_MONTHS : 2), vesselId);
+  // A save must not wait for the year to be counted again.
+  const groups = useDeferredValue(recent.groups);
   return useMemo(() => {
     const entries = groups.flatMap((group) => group.records);
     const alike = entries.filter((entry) => entry.kind === kind);
