@@ -2,15 +2,50 @@ const GROUND = '#0A0F16';
 const IDENTIFIER = process.env.APP_IDENTIFIER || 'app.middlewatch';
 const MAPS_KEY = process.env.ANDROID_MAPS_KEY;
 
-// Libraries ask for these. What stays: the network and its state, the camera (with WRITE_EXTERNAL_STORAGE, which
-// it needs before Android 10), location while the app is open, and notifications with their vibration.
+const PERMISSIONS = [
+  'INTERNET',
+  // A change of network is the hint to try the link again.
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  // Receipts, invoices, certificates and crew. Before Android 10 the camera needs storage too.
+  'CAMERA',
+  'WRITE_EXTERNAL_STORAGE',
+  // A captain's location is the vessel's position, while the app is open.
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  // Critical alerts and certificate reminders.
+  'POST_NOTIFICATIONS',
+  'VIBRATE',
+];
+
+// Libraries ask for these, for features that the app does not use.
 const UNUSED_PERMISSIONS = [
   'DOWNLOAD_WITHOUT_NOTIFICATION',
   'READ_EXTERNAL_STORAGE',
   'RECEIVE_BOOT_COMPLETED',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // A push vendor needs these two.
   'WAKE_LOCK',
+  'com.google.android.c2dm.permission.RECEIVE',
+  // A count on the app's icon, in each maker's launcher.
+  'READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 /** `assets` is the way from the Expo project to the folder of pictures. */
@@ -32,7 +67,8 @@ export const appConfig = (assets) => ({
       monochromeImage: `${assets}/mark.png`,
       backgroundColor: GROUND,
     },
-    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+    permissions: PERMISSIONS,
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { bundler: 'metro', output: 'single' },
   extra: { hasAndroidMapsKey: Boolean(MAPS_KEY) },
@@ -58,6 +94,7 @@ export const appConfig = (assets) => ({
         motionUsagePermission: false,
       },
     ],
+    ['expo-status-bar', { style: 'light' }],
     ['expo-notifications', { icon: `${assets}/mark.png`, color: '#62A8E8' }],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     '@react-native-community/datetimepicker',

@@ -1,0 +1,43 @@
+import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { beforeAll, expect, test } from 'vitest';
+import { QUIET_TOOLS } from '../../dev/backend/settings.js';
+import { packages } from '../../package-lock.json';
+
+let config;
+
+beforeAll(async () => {
+  const { stdout } = await promisify(execFile)('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+    env: { ...process.env, ...QUIET_TOOLS },
+  });
+  config = JSON.parse(stdout);
+}, 60_000);
+
+test('each Android permission that a library asks for is either used or blocked', async () => {
+  const manifests = await Promise.all(
+    Object.keys(packages).map((folder) =>
+      readFile(`./${folder}/android/src/main/AndroidManifest.xml`, 'utf8').catch(() => ''),
+    ),
+  );
+  const asked = [...manifests.join().matchAll(/<uses-permission\s+android:name="(.+?)"/g)].map(
+    ([, name]) => name,
+  );
+  const decided = [...config.android.permissions, ...config.android.blockedPermissions];
+  expect(asked).toContain('android.permission.CAMERA');
+  expect(
+    asked.filter(
+      (name) => !decided.includes(name) && !decided.includes(name.replace('android.permission.', '')),
+    ),
+  ).toEqual([]);
+});
+
+test('iOS asks only for the camera, photos and location in use, each with our own reason', () => {
+  const reasons = Object.entries(config.ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+  const ours = expect.stringMatching(/^Middlewatch /);
+  expect(Object.fromEntries(reasons)).toEqual({
+    NSCameraUsageDescription: ours,
+    NSLocationWhenInUseUsageDescription: ours,
+    NSPhotoLibraryUsageDescription: ours,
+  });
+});
