@@ -3,9 +3,10 @@ import { colours } from '@/src/theme';
 
 const style = { flex: 1, backgroundColor: colours.ground };
 
-export const PdfView = ({ uri, zoom, maxZoom, onError }) => (
+export const PdfView = ({ uri, label, zoom, maxZoom, onError }) => (
   <Pdf
     source={{ uri }}
+    accessibilityLabel={label}
     scale={zoom}
     maxScale={maxZoom}
     trustAllCerts={false}

@@ -19,8 +19,11 @@ export function PhotoView({ uri, label, zoom, maxZoom, onZoom, onError }) {
   }
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, maxZoom)))
-    .onEnd(() => scheduleOnRN(onZoom, scale.get()));
+    .onEnd(() => scheduleOnRN(onZoom, scale.get()))
+    .withTestId('pinch');
+  // Android would otherwise follow one finger of a pinch, and pull the photo aside.
   const drag = Gesture.Pan()
+    .averageTouches(true)
     .enabled(zoom > 1)
     .onChange(({ changeX, changeY }) =>
       offset.set(inFrame(offset.get().x + changeX, offset.get().y + changeY)),

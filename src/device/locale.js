@@ -1,3 +1,4 @@
 import { getLocales } from 'expo-localization';
 
-export const deviceLocale = () => getLocales()[0].languageTag;
+/** A locale with the keypad's decimal mark. A phone's number format is a setting apart from its language. */
+export const deviceLocale = () => (getLocales()[0].decimalSeparator === ',' ? 'de-DE' : 'en-GB');

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import * as ImagePicker from 'expo-image-picker';
+import { getLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
 import { File } from 'expo-file-system';
 import { BackHandler } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { localDate } from '@/domain/dates';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
 import { press, type } from './gestures.js';
@@ -184,4 +186,32 @@ test('a manager records a wage, sets a budget and shares the CSV, all offline', 
   await shows('Fuel', /25% over/);
   await press('Recap', 'tab');
   expect(await find('Connect to export')).toBeDisabled();
+});
+
+test('an amount is read by the phone’s number format, not its language', async () => {
+  getLocales.mockReturnValue([{ languageTag: 'en-GB', decimalSeparator: ',' }]);
+  const { server } = await renderApp({ as: 'captain', path: '/finance' });
+  await press('Add expense');
+  await press('Fuel', 'radio');
+  await type('Amount', '1,250');
+  await press('Save expense');
+  await screen.findByText('An amount has at most 2 decimals');
+  await type('Amount', '1.250');
+  await press('Save expense');
+  await waitFor(() => expect(server.all('expenses')).toMatchObject([{ cents: 125_000 }]));
+  getLocales.mockReturnValue([{ decimalSeparator: '.' }]);
+});
+
+test('a pinch zooms a receipt no further than the buttons do', async () => {
+  await renderApp({ as: 'captain', path: '/finance' });
+  await press('Add expense');
+  await press('Add receipt photo');
+  await press('Take a photo', 'radio');
+  await press('View Receipt');
+  expect(await find('Zoom out')).toBeDisabled();
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('pinch'), [{ scale: 1 }, { scale: 2 }, { scale: 20 }]),
+  );
+  await waitFor(async () => expect(await find('Zoom in')).toBeDisabled());
+  expect(await find('Zoom out')).toBeEnabled();
 });

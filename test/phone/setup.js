@@ -30,7 +30,7 @@ jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
-jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]) }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ decimalSeparator: '.' }]) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 jest.mock('expo-linking', () => ({
