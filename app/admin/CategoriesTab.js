@@ -1,16 +1,14 @@
 import { useMemo, useState } from 'react';
-import { categories } from '@/domain/tables/fleet';
 import {
   EmptyState,
-  FormSheet,
   orSyncMark,
+  RecordForm,
   RecordList,
   Tag,
   textColumn,
   TextField,
   ToggleField,
 } from '@/src/components';
-import { useRecordActions } from '@/src/hooks/actions';
 import { useRecords } from '@/src/hooks/records';
 
 const stateOf = ({ archived }) => (archived ? <Tag label="Archived" /> : 'In use');
@@ -25,14 +23,12 @@ const COLUMNS = [
 ];
 
 function CategoryForm({ category, onClose }) {
-  const { save } = useRecordActions();
   return (
-    <FormSheet
-      title={category ? 'Edit category' : 'New category'}
-      schema={categories.schema}
-      defaultValues={{ name: '', archived: false, ...category }}
-      submitLabel="Save category"
-      onSubmit={(values) => save('categories', { ...values, id: category?.id }, category)}
+    <RecordForm
+      table="categories"
+      noun="category"
+      record={category}
+      blank={{ name: '', archived: false }}
       onClose={onClose}
     >
       <TextField name="name" label="Name" autoFocus={!category} />
@@ -43,7 +39,7 @@ function CategoryForm({ category, onClose }) {
           hint="Not offered for new entries. Earlier entries keep it."
         />
       )}
-    </FormSheet>
+    </RecordForm>
   );
 }
 

@@ -6,17 +6,16 @@ import {
   Button,
   ChoiceField,
   Facts,
-  FormSheet,
   Grid,
   Loading,
   Notice,
   PageBody,
   Panel,
+  RecordForm,
   SyncMark,
   Text,
   TextField,
 } from '@/src/components';
-import { useRecordActions } from '@/src/hooks/actions';
 import { useOrganisation, useUser } from '@/src/hooks/records';
 
 function BaseWarning({ from }) {
@@ -31,19 +30,12 @@ function BaseWarning({ from }) {
 }
 
 function FleetForm({ fleet, onClose }) {
-  const { save } = useRecordActions();
   return (
-    <FormSheet
-      title="Fleet settings"
-      schema={organisations.schema}
-      defaultValues={fleet}
-      onSubmit={(values) => save('organisations', { ...values, id: fleet.id }, fleet)}
-      onClose={onClose}
-    >
+    <RecordForm table="organisations" noun="settings" title="Fleet settings" record={fleet} onClose={onClose}>
       <TextField name="name" label="Fleet name" autoCapitalize="words" />
       <ChoiceField name="baseCurrency" label="Base currency" options={CURRENCIES} />
       <BaseWarning from={fleet.baseCurrency} />
-    </FormSheet>
+    </RecordForm>
   );
 }
 

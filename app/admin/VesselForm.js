@@ -1,8 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { imoWarning } from '@/domain/imo';
-import { VESSEL_STATUSES, VESSEL_TYPES, vessels } from '@/domain/tables/fleet';
-import { ChoiceField, FormSheet, Notice, Row, TextField } from '@/src/components';
-import { useRecordActions } from '@/src/hooks/actions';
+import { VESSEL_STATUSES, VESSEL_TYPES } from '@/domain/tables/fleet';
+import { ChoiceField, Notice, RecordForm, Row, TextField } from '@/src/components';
 
 const BLANK = { name: '', type: 'motor_yacht', status: 'in_port', imo: '', flag: '', callSign: '' };
 
@@ -16,17 +15,9 @@ function ImoField() {
   );
 }
 
-export function VesselForm({ vessel, onSaved, onClose }) {
-  const { save } = useRecordActions();
+export function VesselForm({ vessel, ...form }) {
   return (
-    <FormSheet
-      title={vessel ? 'Edit vessel' : 'New vessel'}
-      schema={vessels.schema}
-      defaultValues={{ ...BLANK, ...vessel }}
-      submitLabel="Save vessel"
-      onSubmit={(values) => save('vessels', { ...values, id: vessel?.id }, vessel).then(onSaved)}
-      onClose={onClose}
-    >
+    <RecordForm table="vessels" noun="vessel" record={vessel} blank={BLANK} {...form}>
       <TextField name="name" label="Name" autoCapitalize="words" autoFocus={!vessel} />
       <ChoiceField name="type" label="Type" options={VESSEL_TYPES} />
       <ChoiceField name="status" label="Status" options={VESSEL_STATUSES} />
@@ -35,6 +26,6 @@ export function VesselForm({ vessel, onSaved, onClose }) {
         <TextField name="flag" label="Flag" autoCapitalize="words" grow />
         <TextField name="callSign" label="Call sign" autoCapitalize="characters" autoCorrect={false} grow />
       </Row>
-    </FormSheet>
+    </RecordForm>
   );
 }

@@ -9,7 +9,6 @@ import { BUCKET } from '../standins/bucket.js';
 
 // Writes to the local back end from outside the app, past the rules.
 
-export { auth, db };
 export { privateDoc } from '../../functions/common/privateDoc.js';
 export { recordsOf, transact } from '../../functions/common/store.js';
 

@@ -1,7 +1,7 @@
 import { daysBetween } from '../dates.js';
 import { countOf } from '../describe.js';
 
-export const daysLeft = ({ expiresOn }, today) => (expiresOn ? daysBetween(today, expiresOn) : Infinity);
+const daysLeft = ({ expiresOn }, today) => (expiresOn ? daysBetween(today, expiresOn) : Infinity);
 
 export function certificateStatus(certificate, today) {
   const left = daysLeft(certificate, today);

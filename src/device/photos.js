@@ -24,4 +24,4 @@ export async function takePhoto(options) {
 }
 
 /** The photo that was being taken when Android killed the app to make room for the camera. */
-export const recoverPhoto = async () => shrunk(await ImagePicker.getPendingResultAsync());
+export const recoverPhoto = async (options) => shrunk(await ImagePicker.getPendingResultAsync(), options);

@@ -7,6 +7,10 @@ export function useActions(service) {
   return useMemo(() => service(runtime), [service, runtime]);
 }
 
-const recordActions = ({ save, remove }) => ({ save, remove });
+const recordActions = ({ save, remove, get }) => ({
+  save,
+  remove,
+  isSaved: (table, id) => Boolean(get(table, id)),
+});
 
 export const useRecordActions = () => useActions(recordActions);

@@ -17,8 +17,6 @@ export const financeActions = (runtime) => ({
       });
   },
 
-  isSaved: (id) => Boolean(runtime.get('expenses', id)),
-
   deleteEntry: ({ id, createdBy }) =>
     createdBy === runtime.user().id
       ? runtime.remove('expenses', id)

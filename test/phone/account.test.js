@@ -21,7 +21,7 @@ test('unsent work gets a warning at sign-out, and outlasts a lost session', asyn
   await connect('down');
   await press('Edit photo and e-mail');
   await type('E-mail address', 'chiara@example.com');
-  await press('Save');
+  await press('Save details');
   await press('Sign out');
   expect(await screen.findByText('Sign out with 1 unsent change?')).toBeOnTheScreen();
   await press('Cancel');

@@ -36,7 +36,7 @@ test('a change of base currency says what follows from it', async () => {
   await press('Edit settings');
   await press('USD', 'radio');
   expect(screen.getByText(/Rates and budgets set in EUR will not apply/)).toBeOnTheScreen();
-  await press('Save');
+  await press('Save settings');
   await waitFor(() => expect(server.get('organisations', 'fleet').baseCurrency).toBe('USD'));
   await press('Log', 'tab');
   expect(await screen.findByText('No changes yet')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { HOUR, MINUTE } from '@/domain/dates';
@@ -173,4 +174,33 @@ describe('push', () => {
     await renderApp({ as: 'manager', server: fleetWithAlert(), services });
     expect(await screen.findByRole('button', { name: 'Close alert' })).toBeOnTheScreen();
   });
+});
+
+test('a record’s form takes up its text, and the photo being taken, after the app was killed', async () => {
+  const path = '/compliance?tab=procedures';
+  const { server, device } = await renderApp({ as: 'captain', path });
+  await press('Add procedure');
+  await type('Title', 'Night rounds');
+  await type('Text', 'Check the bilges.');
+  screen.unmount();
+
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///camera.jpg' }] });
+  await renderApp({ server, device, path });
+  await press('Add procedure');
+  await screen.findByText(/not yet saved/);
+  await screen.findByRole('button', { name: 'View Attachment 1' });
+  await press('Save procedure');
+  await waitFor(() =>
+    expect(server.all('procedures')).toMatchObject([
+      { title: 'Night rounds', body: 'Check the bilges.', attachments: [expect.any(String)] },
+    ]),
+  );
+
+  // Neither a saved form nor an untouched one leaves anything to take up.
+  await press('Add procedure');
+  screen.unmount();
+  await renderApp({ server, device, path });
+  await press('Add procedure');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  expect(screen.queryByText(/not yet saved/)).toBeNull();
 });

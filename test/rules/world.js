@@ -8,7 +8,7 @@ import { tablePath } from '../../domain/tables/index.js';
 
 export const RULES = readFileSync(new URL('../../firestore.rules', import.meta.url), 'utf8');
 
-export const person = (id, role, vesselIds, more) => ({
+const person = (id, role, vesselIds, more) => ({
   id,
   orgId: 'fleet',
   authUid: id,

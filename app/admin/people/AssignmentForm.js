@@ -1,7 +1,6 @@
 import { utcDate } from '@/domain/dates';
 import { coversDate, DELIVERY_DAYS } from '@/domain/reach';
-import { assignments } from '@/domain/tables/people';
-import { Button, confirm, DateField, FormSheet, Row, Text, VesselField } from '@/src/components';
+import { Button, confirm, DateField, RecordForm, Row, Text, VesselField } from '@/src/components';
 import { usePeopleActions } from '@/src/hooks/account';
 import { useRecordActions } from '@/src/hooks/actions';
 import { useNow } from '@/src/hooks/clock';
@@ -50,24 +49,22 @@ function Endings({ assignment, onDone }) {
 /** `assignment` is one to edit, or just `{ userId, personName }` for a new one. */
 export function AssignmentForm({ assignment, onClose }) {
   const original = assignment.id ? assignment : undefined;
-  const { save } = useRecordActions();
   const { startingToday } = usePeopleActions();
   const inScope = useVesselScope().vessel;
   const vessel = useRecord('vessels', assignment.vesselId);
   return (
-    <FormSheet
+    <RecordForm
+      table="assignments"
+      noun="assignment"
+      record={original}
       overline={[assignment.personName, vessel?.name].filter(Boolean).join(' · ')}
-      title={original ? 'Edit assignment' : 'New assignment'}
-      schema={assignments.schema}
-      defaultValues={{
-        vesselId: inScope?.id ?? '',
+      blank={{
+        userId: assignment.userId,
+        vesselId: assignment.vesselId ?? inScope?.id ?? '',
         rank: '',
         startDate: startingToday(),
         endDate: '',
-        ...assignment,
       }}
-      submitLabel="Save assignment"
-      onSubmit={(values) => save('assignments', { ...values, id: assignment.id }, original)}
       footer={original && <Endings assignment={original} onDone={onClose} />}
       onClose={onClose}
     >
@@ -78,6 +75,6 @@ export function AssignmentForm({ assignment, onClose }) {
         <DateField name="endDate" label="Last day" optional grow />
       </Row>
       <Text variant="small">Access runs from the first day to the end of the last, in UTC.</Text>
-    </FormSheet>
+    </RecordForm>
   );
 }

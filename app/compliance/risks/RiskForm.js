@@ -25,23 +25,14 @@ export function RiskForm({ vesselId = '', ...form }) {
   };
   return (
     <RecordForm table="riskAssessments" noun="risk assessment" blank={blank} {...form}>
-      {() => (
-        <>
-          {!vesselId && <VesselField />}
-          <TextField name="task" label="Task" />
-          <TextField name="hazards" label="Hazards" multiline />
-          <ChoiceField
-            name="likelihood"
-            label="Likelihood"
-            options={SCALE}
-            hint="1 is rare, 5 almost certain."
-          />
-          <ChoiceField name="severity" label="Severity" options={SCALE} hint="1 is slight, 5 fatal." />
-          <Score />
-          <TextField name="controls" label="Controls" multiline />
-          <DateField name="reviewDate" label="Review date" />
-        </>
-      )}
+      {!vesselId && <VesselField />}
+      <TextField name="task" label="Task" />
+      <TextField name="hazards" label="Hazards" multiline />
+      <ChoiceField name="likelihood" label="Likelihood" options={SCALE} hint="1 is rare, 5 almost certain." />
+      <ChoiceField name="severity" label="Severity" options={SCALE} hint="1 is slight, 5 fatal." />
+      <Score />
+      <TextField name="controls" label="Controls" multiline />
+      <DateField name="reviewDate" label="Review date" />
     </RecordForm>
   );
 }

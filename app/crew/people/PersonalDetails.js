@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { fieldText } from '@/domain/describe';
 import { managesPerson } from '@/domain/roles';
-import { GENDERS, personalDetails } from '@/domain/tables/people';
-import { Button, ChoiceField, DateField, Facts, FormSheet, Panel, Text, TextField } from '@/src/components';
-import { useRecordActions } from '@/src/hooks/actions';
+import { GENDERS } from '@/domain/tables/people';
+import { Button, ChoiceField, DateField, Facts, Panel, RecordForm, Text, TextField } from '@/src/components';
 import { useRecord, useUser } from '@/src/hooks/records';
 
 const FIELDS = [
@@ -23,27 +22,23 @@ const FIELDS = [
   { name: 'documentIssuer', label: 'Issuing State' },
   { name: 'documentExpiresOn', label: 'Document expiry', Control: DateField, optional: true },
 ];
+const BLANK = Object.fromEntries(FIELDS.map(({ name }) => [name, '']));
 
 function DetailsForm({ person, details, onClose }) {
-  const { save } = useRecordActions();
-  const [opened] = useState(details);
   return (
-    <FormSheet
+    <RecordForm
+      table="personalDetails"
+      noun="details"
       overline={person.displayName}
       title="Personal details"
-      schema={personalDetails.schema}
-      defaultValues={{
-        ...Object.fromEntries(FIELDS.map(({ name }) => [name, ''])),
-        ...opened,
-        userId: person.id,
-      }}
-      onSubmit={(values) => save('personalDetails', values, opened)}
+      record={details}
+      blank={{ ...BLANK, id: person.id, userId: person.id }}
       onClose={onClose}
     >
       {FIELDS.map(({ Control = TextField, ...field }) => (
         <Control key={field.name} {...field} />
       ))}
-    </FormSheet>
+    </RecordForm>
   );
 }
 

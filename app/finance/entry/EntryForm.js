@@ -1,14 +1,11 @@
-import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { entryForm, entryFormValues } from '@/domain/finance/forms';
 import { formatMoney } from '@/domain/money';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
-import { Button, FormSheet, Text, showToast, useSubmit, useZodForm } from '@/src/components';
+import { Button, FormSheet, Text, showToast, useKeeping, useSubmit, useZodForm } from '@/src/components';
 import { newId } from '@/src/device/ids';
 import { deviceLocale } from '@/src/device/locale';
-import { recoverPhoto } from '@/src/device/photos';
 import { useToday } from '@/src/hooks/clock';
-import { useAttach } from '@/src/hooks/files';
 import { useFinanceActions, useNameOf } from '@/src/hooks/finance';
 import { usePreference } from '@/src/hooks/local';
 import { useOrganisation } from '@/src/hooks/records';
@@ -35,7 +32,6 @@ function Footer({ onAnother }) {
 export function EntryForm({ id, entry, vesselId, values, typed, scanned, keep, onSaved, onClose }) {
   const today = useToday();
   const nameOf = useNameOf();
-  const attach = useAttach();
   const { saveEntry } = useFinanceActions();
   const [currency, rememberCurrency] = usePreference('currency', useOrganisation().baseCurrency);
   const start =
@@ -44,18 +40,7 @@ export function EntryForm({ id, entry, vesselId, values, typed, scanned, keep, o
   const [kind, chosenVesselId] = useWatch({ control: form.control, name: ['kind', 'vesselId'] });
   const noun = EXPENSE_KINDS[kind].toLowerCase();
 
-  useEffect(() => {
-    const store = () => keep({ entry, vesselId, scanned, typed: form.getValues() });
-    store();
-    return form.subscribe({ formState: { values: true }, callback: store });
-  }, [form, keep, entry, vesselId, scanned]);
-
-  useEffect(() => {
-    if (!typed) return;
-    recoverPhoto()
-      .then(async (photo) => photo && form.setValue('receiptPath', await attach('expenses', typed.id, photo)))
-      .catch((error) => form.setError('receiptPath', { message: error.message }));
-  }, [typed, form, attach]);
+  useKeeping(form, (values) => keep({ entry, vesselId, scanned, typed: values }));
 
   async function save(fields) {
     await saveEntry(fields, entry);
@@ -87,6 +72,7 @@ export function EntryForm({ id, entry, vesselId, values, typed, scanned, keep, o
       submitLabel={`Save ${noun}`}
       done={!onSaved && `${EXPENSE_KINDS[kind]} saved`}
       unsaved={Boolean(typed || scanned)}
+      resumed={Boolean(typed)}
       footer={<Footer onAnother={!entry && !scanned && saveAndContinue} />}
       onSubmit={save}
       onClose={onClose}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { newId } from '@/src/device/ids';
-import { useFinanceActions } from '@/src/hooks/finance';
+import { useRecordActions } from '@/src/hooks/actions';
 import { useDraft } from '@/src/hooks/local';
 import { EntryForm } from './EntryForm';
 
@@ -18,11 +18,11 @@ export const openEntryForm = (request) => useRequest.setState({ request: { id: n
 export function EntryFormHost() {
   const { request } = useRequest();
   const drafts = useDraft('entry');
-  const { isSaved } = useFinanceActions();
+  const { isSaved } = useRecordActions();
   useEffect(() => {
     const { draft } = drafts;
     // The app may have stopped between saving an entry and clearing its draft.
-    if (draft && !draft.entry && isSaved(draft.typed.id)) drafts.clear();
+    if (draft && !draft.entry && isSaved('expenses', draft.typed.id)) drafts.clear();
     else if (draft) openEntryForm(draft);
     return hide;
   }, [drafts, isSaved]);

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { HAS_CAMERA } from '@/src/device/camera';
 import { pickDocument } from '@/src/device/documents';
-import { CameraUnavailable, pickPhoto, takePhoto } from '@/src/device/photos';
+import { CameraUnavailable, pickPhoto, recoverPhoto, takePhoto } from '@/src/device/photos';
 import { confirm } from '../overlay/confirm';
 import { OptionSheet } from '../overlay/OptionSheet';
 
@@ -29,8 +29,9 @@ const SOURCES = [
 /**
  * `open()` asks where from, then calls `onPick({ uri, type, size, name, originalUri })` with a shrunk photo or,
  * with `pdf`, perhaps a PDF. `maxSide` makes a small photo, for a portrait. The caller renders `sheet`.
+ * In a form that is `resumed`, it first looks for a photo that was being taken when the app was killed.
  */
-export function useFilePicker({ pdf, maxSide, onPick }) {
+export function useFilePicker({ pdf, maxSide, resumed, onPick }) {
   const [asking, setAsking] = useState(false);
   const [progress, setProgress] = useState({});
 
@@ -44,6 +45,13 @@ export function useFilePicker({ pdf, maxSide, onPick }) {
       setProgress({ error: error.message });
     }
   }
+
+  const recover = useEffectEvent(() =>
+    recoverPhoto({ maxSide })
+      .then((photo) => photo && onPick(photo))
+      .catch((error) => setProgress({ error: error.message })),
+  );
+  useEffect(() => void (resumed && recover()), [resumed]);
 
   function open() {
     if (HAS_CAMERA) setAsking(true);

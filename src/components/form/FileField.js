@@ -59,12 +59,13 @@ export function FileField({
   onPick,
 }) {
   const { value, onChange, error } = useField(name);
-  const { setWaiting } = useSubmit();
+  const { setWaiting, resumed } = useSubmit();
   const attach = useAttach();
   const paths = [value || []].flat();
   const picker = useFilePicker({
     pdf,
     maxSide,
+    resumed,
     async onPick(file) {
       const path = await attach(table, recordId, file);
       onChange(multiple ? [...paths, path] : path);

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FormProvider, useController, useForm, useFormState } from 'react-hook-form';
 import { Button } from '../Button';
 import { Column } from '../layout';
-import { Notice } from '../Panel';
+import { Notice } from '../Notice';
 import { Text } from '../Text';
 
 const Submission = createContext();
@@ -11,11 +11,20 @@ const Submission = createContext();
 export const useZodForm = (schema, defaultValues) =>
   useForm({ resolver: zodResolver(schema), defaultValues });
 
+/** Hands a form's values to `keep(values, changed)` as it opens, since the camera may come next, and at each change. */
+export function useKeeping(form, keep) {
+  const store = useEffectEvent((changed) => keep(form.getValues(), changed));
+  useEffect(() => {
+    store(false);
+    return form.subscribe({ formState: { values: true }, callback: () => store(true) });
+  }, [form]);
+}
+
 /** `submit()` validates and saves as the main button does; `submitTo(handler)` does so for another button. */
 export const useSubmit = () => useContext(Submission);
 
 /** Gives fields their form. What `onSubmit` throws is shown by the SubmitButton, and the fields keep their contents. */
-export function Form({ form, onSubmit, children }) {
+export function Form({ form, onSubmit, resumed, children }) {
   const working = useRef(false);
   const [shown] = useState(() => new Set());
   const [waiting, setWaiting] = useState(false);
@@ -40,7 +49,7 @@ export function Form({ form, onSubmit, children }) {
 
   return (
     <FormProvider {...form}>
-      <Submission value={{ submit: () => submitTo(onSubmit), submitTo, shown, waiting, setWaiting }}>
+      <Submission value={{ submit: () => submitTo(onSubmit), submitTo, shown, waiting, setWaiting, resumed }}>
         {children}
       </Submission>
     </FormProvider>

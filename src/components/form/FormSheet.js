@@ -10,6 +10,7 @@ const ANYTHING = z.any();
 /**
  * A form in a sheet: it validates with `schema`, awaits `onSubmit(values)`, says `done` and closes.
  * Pass a `form` from useZodForm instead of `schema` and `defaultValues` to watch or set its values.
+ * `resumed` says that it comes from a draft.
  */
 export function FormSheet({
   form: given,
@@ -21,6 +22,7 @@ export function FormSheet({
   done,
   footer,
   unsaved,
+  resumed,
   onClose,
   ...sheet
 }) {
@@ -39,7 +41,7 @@ export function FormSheet({
       unsaved={unsaved || Object.keys(dirtyFields).length > 0}
       onClose={onClose}
       provide={(content) => (
-        <Form form={form} onSubmit={save}>
+        <Form form={form} onSubmit={save} resumed={resumed}>
           {content}
         </Form>
       )}

@@ -2,38 +2,58 @@ import { useState } from 'react';
 import { TABLES } from '@/domain/tables';
 import { newId } from '@/src/device/ids';
 import { useRecordActions } from '@/src/hooks/actions';
-import { useVessels } from '@/src/hooks/vessels';
-import { ChoiceField } from './choiceFields';
+import { useDraft } from '@/src/hooks/local';
+import { Notice } from '../Notice';
+import { useKeeping, useZodForm } from './Form';
 import { FormSheet } from './FormSheet';
 
-/** Edits `record`, or makes one from `blank`. `children(id)` gives the fields, since a file's path holds the id. */
-export function RecordForm({ table, noun, record, blank, children, ...sheet }) {
-  const { save } = useRecordActions();
-  const [opened] = useState(record);
-  const [id] = useState(() => record?.id ?? blank.id ?? newId());
+/**
+ * Edits `record`, or makes one from `blank`. `children` may be a function of the id, which a file's path holds.
+ * If the app stops while it is open, the same form takes up what was typed when it is next opened.
+ */
+export function RecordForm({
+  table,
+  noun,
+  record,
+  blank = {},
+  unsaved,
+  onSaved,
+  onClose,
+  children,
+  ...sheet
+}) {
+  const { save, isSaved } = useRecordActions();
+  const drafts = useDraft([table, record?.id, blank.vesselId, blank.userId].join('/'));
+  const [{ id, opened, typed, resumed }] = useState(() => {
+    const { draft } = drafts;
+    // A fresh scan comes first. And the app may have stopped between saving a record and clearing its draft.
+    if (!draft || unsaved || (!record && isSaved(table, draft.id)))
+      return { id: record?.id ?? blank.id ?? newId(), opened: record };
+    return { opened: record, ...draft, resumed: true };
+  });
+  const form = useZodForm(TABLES[table].schema, typed ?? { ...blank, ...opened });
+  useKeeping(form, (values, changed) =>
+    drafts.keep({ id, ...((changed || typed || unsaved) && { opened, typed: values }) }),
+  );
+
+  function close() {
+    drafts.clear();
+    onClose();
+  }
+
   return (
     <FormSheet
+      form={form}
       title={`${opened ? 'Edit' : 'New'} ${noun}`}
-      schema={TABLES[table].schema}
-      defaultValues={{ ...blank, ...opened }}
       submitLabel={`Save ${noun}`}
-      onSubmit={(values) => save(table, { ...values, id }, opened)}
+      unsaved={unsaved || Boolean(typed)}
+      resumed={resumed}
+      onSubmit={(values) => save(table, { ...values, id }, opened).then(onSaved)}
+      onClose={close}
       {...sheet}
     >
-      {children(id)}
+      {typed && <Notice tone="accent">This is what you had entered, and not yet saved.</Notice>}
+      {typeof children === 'function' ? children(id) : children}
     </FormSheet>
-  );
-}
-
-/** `none` names a choice of no vessel. */
-export function VesselField({ none }) {
-  const options = useVessels().map(({ id, name }) => ({ value: id, label: name }));
-  return (
-    <ChoiceField
-      name="vesselId"
-      label="Vessel"
-      options={none ? [...options, { value: '', label: none }] : options}
-      most={5}
-    />
   );
 }
