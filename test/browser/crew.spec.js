@@ -150,7 +150,7 @@ test('a captain fills in a profile and prints the crew list with no link', async
     'Date of birth': '1994-03-14',
     'Document number': 'X1234567',
   });
-  await button(page, 'Save').click();
+  await button(page, 'Save details').click();
   await button(page, 'Crew list').click();
   await fill(page, { Port: 'Palma', 'Last port of call': 'Antibes' });
   await button(page, 'Make PDF').click();

@@ -21,7 +21,7 @@ test('unsent work gets a warning at sign-out, and outlasts a lost session', asyn
   await connect('down');
   await press('Edit photo and e-mail');
   await type('E-mail address', 'chiara@example.com');
-  await press('Save details');
+  await press('Save');
   await press('Sign out');
   expect(await screen.findByText('Sign out with 1 unsent change?')).toBeOnTheScreen();
   await press('Cancel');
@@ -81,7 +81,7 @@ test('crew read and correct their own personal details', async () => {
   const { server } = await renderApp({ as: 'deckhand' });
   for (const name of ['More', 'Account', 'Edit details']) await press(name);
   await type('Document number', 'X1234567');
-  await press('Save');
+  await press('Save details');
   expect(await screen.findByText('X1234567')).toBeOnTheScreen();
   await screen.findByText('Up to date');
   expect(server.get('personalDetails', 'deckhand').documentNumber).toBe('X1234567');
