@@ -6,6 +6,8 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <!-- When its stream breaks, the Firestore SDK would ask an outside host for a picture. -->
+    <meta http-equiv="Content-Security-Policy" content="img-src 'self' blob: data:" />
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#111923" />
     <title>Middlewatch</title>

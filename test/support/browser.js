@@ -13,20 +13,23 @@ export const WIDTHS = {
 const NETWORK_FAILURE =
   /Failed to load resource|does not have HTTP ok status|net::ERR_|Could not reach Cloud Firestore backend/;
 
-// When its stream breaks, the Firestore SDK asks for this picture, and has no setting to stop it.
-const FIRESTORE_PROBE = 'https://www.google.com/images/cleardot.gif?';
+// The page's own policy stops the Firestore SDK's probe before it is sent, and Chromium logs that.
+const STOPPED_PROBE = /cleardot\.gif.*Content Security Policy/;
 
 function watch(context, faults) {
   context.on('weberror', (event) => faults.push(`Uncaught: ${event.error().stack}`));
   context.on('console', (message) => {
-    if (message.type() === 'error' && !NETWORK_FAILURE.test(message.text())) faults.push(message.text());
+    const expected = [NETWORK_FAILURE, STOPPED_PROBE].some((words) => words.test(message.text()));
+    if (message.type() === 'error' && !expected) faults.push(message.text());
   });
-  context.on('request', (request) => {
+  function noteOutsider(request) {
     const { protocol, hostname } = new URL(request.url());
     const outside = protocol.startsWith('http') && !['127.0.0.1', 'localhost'].includes(hostname);
-    if (outside && !request.url().startsWith(FIRESTORE_PROBE))
+    if (outside && request.failure()?.errorText !== 'csp')
       faults.push(`Request to an outside host: ${request.url()}`);
-  });
+  }
+  context.on('requestfinished', noteOutsider);
+  context.on('requestfailed', noteOutsider);
 }
 
 export async function submitSignIn(page, { fleetCode, username, password }) {
