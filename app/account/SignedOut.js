@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
-import { useEscapeKey } from '@/src/device/keys';
+import { useBackButton } from '@/src/device/backButton';
 import { useInvitation } from '@/src/hooks/account';
 import { InvitationPage } from './InvitationPage';
 import { ResetPage } from './ResetPage';
@@ -12,7 +11,7 @@ const PAGES = { invitation: InvitationPage, reset: ResetPage, setUp: SetUpPage }
 function OtherWayIn({ page, member, onBack }) {
   const Content = PAGES[page];
   // With no navigator here, the back button would otherwise leave the app.
-  useEscapeKey(() => Platform.OS === 'android' && onBack());
+  useBackButton(onBack);
   return <Content member={member} onBack={onBack} />;
 }
 

@@ -10,6 +10,7 @@ import { useOrganisation, useUser } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
 import { Budgets } from './budgets/Budgets';
 import { Dashboard } from './dashboard/Dashboard';
+import { NO_ORIGIN, useBackToFigures } from './drillDown';
 import { openEntryForm } from './entry/EntryFormHost';
 import { PeriodStepper, SpanChips, usePeriod } from './period';
 import { Rates } from './rates/Rates';
@@ -64,11 +65,12 @@ export function FinanceScreen({ vessel }) {
         .join(' · ')}
       title={financeTitle(user)}
       main={main}
+      onBack={useBackToFigures()}
       tabs={
         officer && {
           options: tabs,
           value: tab,
-          onChange: (next) => setParams({ tab: next, entry: undefined }),
+          onChange: (next) => setParams({ ...NO_ORIGIN, tab: next, entry: undefined }),
         }
       }
       actions={

@@ -3,8 +3,8 @@ import { RECAP_COLUMNS } from '@/domain/finance/recap';
 import { formatMoney } from '@/domain/money';
 import { Column, Panel, Row, Table, Tag, Text, Touchable } from '@/src/components';
 import { useOffice } from '@/src/hooks/layout';
+import { useShowEntries } from './drillDown';
 import { RateMissing, figuresRow } from './figures';
-import { useShowEntries } from './transactions/Filters';
 
 const rowLabel = (row) => <Text variant={row.converted ? 'strong' : 'body'}>{row.label}</Text>;
 

@@ -16,6 +16,7 @@ import {
 } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
 import { useOffice } from '@/src/hooks/layout';
+import { useGoBack } from '@/src/hooks/navigation';
 import { useReceived, useUser } from '@/src/hooks/records';
 import { useShipsCompany } from '@/src/hooks/vessel';
 import { colours } from '@/src/theme';
@@ -46,6 +47,7 @@ function Tile({ person: { displayName, photoPath, rank, tile }, onPress }) {
 
 export function PresenceScreen({ vessel }) {
   const user = useUser();
+  const goBack = useGoBack();
   const company = useShipsCompany(vessel.id);
   const received = useReceived('users');
   const [changing, setChanging] = useState(false);
@@ -58,7 +60,7 @@ export function PresenceScreen({ vessel }) {
     />
   );
   return (
-    <Page overline={headCount(company)} title="Presence" back={isManager(user)}>
+    <Page overline={headCount(company)} title="Presence" onBack={isManager(user) && goBack}>
       <PageBody>
         {company.length === 0 && (received ? empty : <Loading />)}
         <Grid min={useOffice() ? 180 : 130}>

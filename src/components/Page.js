@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useBackButton } from '@/src/device/backButton';
 import { useGutter, useOffice } from '@/src/hooks/layout';
-import { useGoBack } from '@/src/hooks/navigation';
 import { space } from '@/src/theme';
 import { Button, FloatingButton, IconButton } from './Button';
 import { Row } from './layout';
@@ -30,22 +30,22 @@ export function PageBody({ children }) {
   );
 }
 
-function BackButton() {
-  const goBack = useGoBack();
-  return goBack ? <IconButton icon="arrow-back" label="Back" onPress={goBack} style={styles.back} /> : null;
+function BackButton({ onPress }) {
+  useBackButton(onPress);
+  return <IconButton icon="arrow-back" label="Back" onPress={onPress} style={styles.back} />;
 }
 
 /**
  * `main` is the main action, `{ label, icon, onPress }`: a button in the office, under the thumb on a phone.
- * A page that no menu leads to asks for a `back` button.
+ * A page that no menu leads to has `onBack`, for its own button and the system's.
  */
-export function Page({ overline, title, actions, main, tabs, back, children }) {
+export function Page({ overline, title, actions, main, tabs, onBack, children }) {
   const office = useOffice();
   return (
     <View style={styles.page} role="main">
       <View style={{ paddingHorizontal: useGutter(), paddingTop: office ? space.lg : space.md }}>
         <Row style={!tabs && styles.aboveContent}>
-          {back && <BackButton />}
+          {onBack && <BackButton onPress={onBack} />}
           <View style={styles.page}>
             <Text variant="overline" lines={1}>
               {overline}

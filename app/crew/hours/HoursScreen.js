@@ -7,7 +7,7 @@ import { date as dateField, month as monthField } from '@/domain/tables/fields';
 import { EmptyState, List, MonthStepper, NotAvailable } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useRestDays } from '@/src/hooks/crew';
-import { useParams } from '@/src/hooks/navigation';
+import { useGoBack, useParams } from '@/src/hooks/navigation';
 import { useRecord, useUser } from '@/src/hooks/records';
 import { CrewPage } from '../CrewPage';
 import { DayRow } from './DayRow';
@@ -18,6 +18,7 @@ const [DATE, MONTH] = [dateField(), monthField()];
 
 function Hours({ person, own, date, chosenMonth }) {
   const [, setParams] = useParams();
+  const goBack = useGoBack();
   const today = useToday();
   const month = date ? monthOf(date) : (chosenMonth ?? monthOf(today));
   const { days, complete } = useRestDays(person.id, month);
@@ -30,7 +31,7 @@ function Hours({ person, own, date, chosenMonth }) {
   return (
     <CrewPage
       tab={own && 'hours'}
-      back={!own}
+      onBack={!own && goBack}
       overline={own ? formatMonth(month) : 'Hours of rest'}
       title={own ? 'My Hours' : person.displayName}
       actions={<MonthStepper month={month} max={monthOf(today)} onChange={(next) => show({ month: next })} />}

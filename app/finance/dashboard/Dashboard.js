@@ -9,10 +9,10 @@ import { useNow } from '@/src/hooks/clock';
 import { useAgainstBudget, useNameOf, useRates, useSpending } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useVessels } from '@/src/hooks/vessels';
+import { useShowEntries } from '../drillDown';
 import { noteFor } from '../figures';
 import { MissingMonths, PeriodStepper, SpanChips } from '../period';
 import { MissingRates } from '../rates/MissingRates';
-import { useShowEntries } from '../transactions/Filters';
 import { Breakdown } from './Breakdown';
 import { MonthChart } from './MonthChart';
 

@@ -32,12 +32,6 @@ export function useFilters(vesselInScope) {
   );
 }
 
-/** Gives a function that opens the transactions behind a figure. */
-export function useShowEntries() {
-  const [, setParams] = useParams();
-  return (filters) => setParams({ ...NO_FILTERS, tab: 'transactions', ...filters });
-}
-
 function PeriodChip({ period }) {
   const today = useToday();
   const [, setParams] = useParams();

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useBackButton } from '@/src/device/backButton';
 import { useEscapeKey } from '@/src/device/keys';
 import { useOffice } from '@/src/hooks/layout';
 import { outlined, radius, space } from '@/src/theme';
@@ -16,6 +17,7 @@ export function ListWithDetail({ detail, children }) {
 
 function SidePanel({ overline, title, footer, width = 380, onClose, children }) {
   useEscapeKey(onClose);
+  useBackButton(onClose);
   return (
     <View role="region" aria-label={title} style={[styles.panel, { width }]}>
       <View style={styles.header}>

@@ -3,7 +3,7 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useEscapeKey } from '@/src/device/keys';
+import { useBackButton } from '@/src/device/backButton';
 import { lowerKeyboard } from './keyboard';
 import { useAnyLayer, useCovered } from './stack';
 
@@ -27,7 +27,7 @@ export function Layer({ label, onClose, children }) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const covered = useCovered();
-  useEscapeKey(onClose);
+  useBackButton(onClose);
   // A keyboard left up by what lies beneath would cover this layer.
   useEffect(() => lowerKeyboard(), []);
 

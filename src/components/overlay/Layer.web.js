@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Modal } from 'react-native';
+import { useBackButton } from '@/src/device/backButton';
 import { useCovered } from './stack';
 
 const DOUBLE_CLICK_MS = 500;
@@ -24,9 +25,10 @@ function ignoreSecondClick() {
   for (const type of ['mousedown', 'click']) window.addEventListener(type, swallow, briefly);
 }
 
-/** Covers the app, and any earlier layer, until it is unmounted. Escape asks it to close. */
+/** Covers the app, and any earlier layer, until it is unmounted. Escape and Back ask it to close. */
 export function Layer({ label, onClose, children }) {
   const covered = useCovered();
+  useBackButton(onClose);
   const [opener] = useState(() => document.activeElement);
   useEffect(() => {
     ignoreSecondClick();

@@ -1,3 +1,4 @@
+import { useAskBeforeLeaving } from '@/src/device/leaving';
 import { useOffice } from '@/src/hooks/layout';
 import { IconButton } from '../Button';
 import { ErrorBoundary } from '../ErrorBoundary';
@@ -32,6 +33,7 @@ export function Sheet({
   children,
 }) {
   const Frame = useOffice() ? Dialog : BottomPanel;
+  useAskBeforeLeaving(unsaved);
 
   function close() {
     if (unsaved) confirm(DISCARD).then((agreed) => agreed && onClose());

@@ -1,0 +1,24 @@
+import { useParams } from '@/src/hooks/navigation';
+import { NO_FILTERS } from './transactions/Filters';
+
+export const NO_ORIGIN = { from: undefined, fromMonth: undefined, fromSpan: undefined };
+
+/** Gives a function that opens the transactions behind a figure. */
+export function useShowEntries() {
+  const [{ tab, month, span }, setParams] = useParams();
+  return (filters) =>
+    setParams({
+      ...NO_FILTERS,
+      tab: 'transactions',
+      from: tab,
+      fromMonth: month,
+      fromSpan: span,
+      ...filters,
+    });
+}
+
+/** Returns to the figures that opened these transactions; undefined if none did. */
+export function useBackToFigures() {
+  const [{ from: tab, fromMonth: month, fromSpan: span }, setParams] = useParams();
+  return tab && (() => setParams({ ...NO_FILTERS, ...NO_ORIGIN, entry: undefined, tab, month, span }));
+}

@@ -1,0 +1,2 @@
+/** A phone gives no chance to ask before it closes an app. */
+export function useAskBeforeLeaving() {}
