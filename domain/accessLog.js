@@ -36,6 +36,14 @@ const WORDS = {
   password: () => 'Given a temporary password',
   invitation: ({ to }) => `Invited at ${to}`,
   workAccount: () => 'Linked a work account',
+  keysWithdrawn({ from: { email, workAccount, password } }) {
+    const keys = [
+      email && `the address ${email}`,
+      workAccount && 'the work account',
+      password && 'the temporary password',
+    ];
+    return `A new role or vessel withdrew what a captain had set up: ${keys.filter(Boolean).join(', ')}`;
+  },
   assignment({ from, to }, vesselName) {
     const post = (terms) => `${terms.rank}, ${formatSpell(terms)}`;
     if (!to) return `Assignment to ${vesselName(from.vesselId)} removed (was ${post(from)})`;

@@ -6,7 +6,7 @@ import { useOpenLink } from '@/src/hooks/navigation';
 import { useRecords } from '@/src/hooks/records';
 
 const iconOf = ({ critical }) =>
-  critical ? { name: 'warning-outline', tone: 'danger' } : { name: 'ribbon-outline' };
+  critical ? { name: 'warning-outline', tone: 'danger' } : { name: 'notifications-outline' };
 const Title = ({ item, lines }) => (
   <Text variant={item.readAt ? 'body' : 'strong'} lines={lines} shrink>
     {item.title}

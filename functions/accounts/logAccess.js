@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { keysGoodForAfter } from '../../domain/captainsKeys.js';
 
-/** Notes, for managers to read, that `user` changed something about `person`'s access. */
-export const logAccess = (write, { user, person, now }, change) =>
+/** Notes that `user` changed something about `person`'s access: for managers to read, and if need be on the User. */
+export function logAccess(write, { user, person, now }, change) {
   write('accessLog', randomUUID(), {
     ...change,
     at: now,
@@ -10,3 +11,6 @@ export const logAccess = (write, { user, person, now }, change) =>
     userId: person.id,
     personName: person.displayName,
   });
+  const keysGoodFor = keysGoodForAfter(change, user, person);
+  if (keysGoodFor) write('users', person.id, { keysGoodFor });
+}

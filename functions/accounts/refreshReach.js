@@ -4,6 +4,7 @@ import { reachOf } from '../../domain/reach.js';
 import { changedFields } from '../../domain/records.js';
 import { PERSONAL_TABLES } from '../../domain/tables/index.js';
 import { recordsOf, transact } from '../common/store.js';
+import { withdrawOutgrownKeys } from './withdrawOutgrownKeys.js';
 
 const WRITES_PER_COMMIT = 400;
 
@@ -46,5 +47,7 @@ export async function refreshReach(orgId, userId) {
     for (const vesselId of moved) write('vessels', vesselId, { rosterVersion: FieldValue.increment(1) });
     return due;
   });
-  if (restampDue) await restampPersonalRecords(orgId, userId);
+  if (!restampDue) return;
+  await withdrawOutgrownKeys(orgId, userId);
+  await restampPersonalRecords(orgId, userId);
 }

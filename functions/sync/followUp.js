@@ -1,4 +1,5 @@
 import { refreshReach } from '../accounts/refreshReach.js';
+import { withdrawOutgrownKeys } from '../accounts/withdrawOutgrownKeys.js';
 import { writeSignIn } from '../accounts/writeSignIn.js';
 import { transact } from '../common/store.js';
 
@@ -13,5 +14,7 @@ const renameOnAssignments = ({ id, orgId, displayName }) =>
 /** What follows from a record that a command wrote. It is safe to repeat, and a resent command does so. */
 export async function followUp(orgId, table, record) {
   if (table === 'assignments') await refreshReach(orgId, record.userId);
-  if (table === 'users') await Promise.all([writeSignIn(record), renameOnAssignments(record)]);
+  if (table !== 'users') return;
+  await withdrawOutgrownKeys(orgId, record.id);
+  await Promise.all([writeSignIn(record), renameOnAssignments(record)]);
 }

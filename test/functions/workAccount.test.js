@@ -1,18 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { decodeJwt, decodeProtectedHeader, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
 import { beforeAll, expect, it } from 'vitest';
-import { askAuth, call, signIn } from '../support/calls.js';
+import { call, enterByWorkAccount as enter, signIn } from '../support/calls.js';
 import { createFleet } from '../support/fleet.js';
 import { codeSentTo, newAddress, workToken } from '../support/standins.js';
 
 const account = { tid: randomUUID(), oid: randomUUID(), email: newAddress() };
 let fleet;
 let usedInvitation;
-
-async function enter(idToken, invitation) {
-  const { token } = await call(undefined, 'signInWithWorkAccount', { idToken: await idToken, invitation });
-  return (await call(await askAuth('signInWithCustomToken', { token }), 'checkIn')).user;
-}
 
 async function invite({ id: userId, username, fleetCode }, email = newAddress()) {
   await call(fleet.manager, 'inviteUser', { userId, email });

@@ -39,3 +39,9 @@ export async function command(caller, name, input, { id = randomUUID(), stamp = 
 }
 
 export const save = (caller, table, id, fields) => command(caller, 'save', { table, id, fields });
+
+/** Signs in with a work account's ID token, or a promise of one, and gives the User whom that reached. */
+export async function enterByWorkAccount(idToken, invitation) {
+  const { token } = await call(undefined, 'signInWithWorkAccount', { idToken: await idToken, invitation });
+  return (await call(await askAuth('signInWithCustomToken', { token }), 'checkIn')).user;
+}

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { utcDate } from '@/domain/dates';
 import { coversDate, DELIVERY_DAYS } from '@/domain/reach';
 import { Button, confirm, DateField, RecordForm, Row, Text, VesselField } from '@/src/components';
@@ -6,7 +7,7 @@ import { useRecordActions } from '@/src/hooks/actions';
 import { useNow } from '@/src/hooks/clock';
 import { useRecord } from '@/src/hooks/records';
 import { useVesselScope } from '@/src/hooks/vessels';
-import { RankField } from './fields';
+import { KeysWarning, RankField } from './fields';
 
 const END = {
   title: 'End this assignment now?',
@@ -46,6 +47,17 @@ function Endings({ assignment, onDone }) {
   );
 }
 
+function NewVessel({ userId }) {
+  const person = useRecord('users', userId);
+  const vesselId = useWatch({ name: 'vesselId' });
+  return (
+    <>
+      <VesselField />
+      {vesselId ? <KeysWarning person={{ ...person, vesselIds: [vesselId] }} /> : null}
+    </>
+  );
+}
+
 /** `assignment` is one to edit, or just `{ userId, personName }` for a new one. */
 export function AssignmentForm({ assignment, onClose }) {
   const original = assignment.id ? assignment : undefined;
@@ -68,7 +80,7 @@ export function AssignmentForm({ assignment, onClose }) {
       footer={original && <Endings assignment={original} onDone={onClose} />}
       onClose={onClose}
     >
-      {!original && <VesselField />}
+      {!original && <NewVessel userId={assignment.userId} />}
       <RankField />
       <Row align="flex-start">
         <DateField name="startDate" label="First day" grow />

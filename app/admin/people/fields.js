@@ -1,8 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { AS_TYPED, UsernameField } from '@/app/account/fields';
 import { MIN_PASSWORD } from '@/domain/accounts';
+import { outgrowsKeys } from '@/domain/captainsKeys';
 import { isManager, ROLES } from '@/domain/roles';
-import { ChoiceField, TextField, ToggleField } from '@/src/components';
+import { ChoiceField, Notice, TextField, ToggleField } from '@/src/components';
 import { useUser } from '@/src/hooks/records';
 
 const REACH = {
@@ -42,6 +43,15 @@ export function StandingFields({ autoFocus }) {
     </>
   );
 }
+
+/** `person` is as they would be once the form is saved. */
+export const KeysWarning = ({ person }) =>
+  outgrowsKeys(person) && (
+    <Notice>
+      A captain set up this person’s sign-in, so this withdraws their e-mail address, work account and any
+      temporary password. Invite them again afterwards.
+    </Notice>
+  );
 
 export const RankField = () => <TextField name="rank" label="Rank" suggestions={RANKS} />;
 
