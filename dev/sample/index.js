@@ -44,9 +44,8 @@ export function buildSampleFleet({ seed = 1, size, now = Date.now() } = {}) {
 export const hasSampleFleet = async () =>
   Boolean(await recordsOf(SAMPLE_LOGINS.orgId).get('organisations', SAMPLE_LOGINS.orgId));
 
-/** Puts `buildSampleFleet(options)` into the local back end, and gives it. */
-export async function loadSampleFleet(options) {
-  const sample = buildSampleFleet(options);
+/** Puts what `buildSampleFleet` made into the local back end, and gives it. */
+export async function storeFleet(sample) {
   const { orgId, now, accounts, files, records } = sample;
   // In the past, or every device would take the whole fleet for a change of the last few minutes.
   const synced = (record) => ({ ...record, syncedAt: new Date(Math.min(record.updatedAt, now - HOUR)) });
@@ -62,3 +61,5 @@ export async function loadSampleFleet(options) {
     await putRecords(orgId, table, list.map(synced));
   return sample;
 }
+
+export const loadSampleFleet = (options) => storeFleet(buildSampleFleet(options));

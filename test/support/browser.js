@@ -44,15 +44,17 @@ export async function submitSignIn(page, { fleetCode, username, password }) {
 export const expectUpToDate = (page) =>
   expect(page.getByText('Up to date').filter({ visible: true }).first()).toBeVisible({ timeout: 45_000 });
 
-/** Fails on whatever axe rates serious or critical. */
-export async function expectAccessible(page) {
+/** Whatever axe rates serious or critical. */
+export async function axeFaults(page) {
   // Sending axe to the page again, and opening a second page for its report, would take most of the time.
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await axe.analyze();
   const grave = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  expect(grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+  return grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
+
+export const expectAccessible = async (page) => expect(await axeFaults(page)).toEqual([]);
 
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.

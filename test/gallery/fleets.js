@@ -1,0 +1,54 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { buildSampleFleet, storeFleet } from '../../dev/sample/index.js';
+import { MAX_CENTS } from '../../domain/money.js';
+import { createFleet } from '../support/fleet.js';
+
+const LOGINS = { manager: 'marta', captain: 'james', crew: 'sofia' };
+const TAIL = ' Wolfeschlegelsteinhausenbergerdorff y Borbón-Dos Sicilias';
+const NAMES =
+  `name displayName personName byName supplier note title folder task text country visaType rank flag
+  number familyName givenNames birthPlace`.split(/\s+/);
+
+function lengthen({ records }) {
+  for (const [table, list] of Object.entries(records)) {
+    const fields = /certificates/i.test(table) ? [...NAMES, 'type'] : NAMES;
+    for (const record of list)
+      for (const field of fields) if (record[field]) record[field] = (record[field] + TAIL).slice(0, 60);
+  }
+  records.expenses.forEach((entry, index) => index % 7 || Object.assign(entry, { cents: MAX_CENTS - 1 }));
+}
+
+const named = (list, username) => list.find((each) => each.username === username);
+
+async function sampleFleet(alter) {
+  const sample = buildSampleFleet({ seed: randomInt(2, 2 ** 30), size: { expenses: 600 } });
+  const [orgId, fleetCode] = [randomUUID(), randomUUID().slice(0, 6).toUpperCase()];
+  Object.assign(sample.records.organisations[0], { id: orgId, fleetCode });
+  for (const user of sample.records.users) user.orgId = orgId;
+  sample.records.expenses.at(-1).createdBy = named(sample.records.users, LOGINS.manager).id;
+  sample.records.expenses[0].deletedAt = sample.now;
+  alter?.(sample);
+  await storeFleet({ ...sample, orgId });
+  return Object.fromEntries(
+    Object.entries(LOGINS).map(([role, username]) => [
+      role,
+      { ...named(sample.accounts, username), ...named(sample.records.users, username), fleetCode },
+    ]),
+  );
+}
+
+async function fleetWithNoVessel() {
+  const fleet = await createFleet({ empty: true });
+  for (const role of ['captain', 'crew'])
+    fleet[role] = await fleet.addPerson({ role, username: role, displayName: 'Nora Quay' });
+  return fleet;
+}
+
+/** Each makes a fleet in that state, and gives its manager, captain and crew member. */
+export const FLEETS = {
+  full: sampleFleet,
+  offline: sampleFleet,
+  long: () => sampleFleet(lengthen),
+  empty: createFleet,
+  unassigned: fleetWithNoVessel,
+};

@@ -1,0 +1,71 @@
+import { recordsOf } from '../../dev/backend/data.js';
+import { owedAmount } from '../../domain/finance/payments.js';
+import { canRead } from '../../domain/policy.js';
+import { isCrew } from '../../domain/roles.js';
+import { TABLES } from '../../domain/tables/index.js';
+import { expect, test } from './browser.js';
+import { button } from './controls.js';
+import { STOPS } from './stops.js';
+
+const KINDS = {
+  invoices: ['expenses', (entry) => entry.kind === 'invoice' && owedAmount(entry) > 0],
+  crew: ['users', (person) => isCrew(person) && person.crewCanLogExpenses && person.vesselIds.length > 0],
+};
+
+async function addressFor(user, address) {
+  const [mark, own, name] = /:(own-)?(\w+)/.exec(address) ?? [];
+  if (!mark) return address;
+  const [table, suits = () => true] = KINDS[name] ?? [name];
+  const record = (
+    await recordsOf(user.orgId).list(table, own ? [[TABLES[table].owner, '==', user.id]] : [])
+  ).find((each) => !each.deletedAt && canRead(user, table, each) && suits(each));
+  return record && address.replace(mark, record.id);
+}
+
+// As the browser's Forward would, which is much quicker than loading the app again.
+const goTo = (page, address) =>
+  page.evaluate(async (path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
+  }, address);
+
+function control(page, name) {
+  const [first, ...others] = ['button', 'radio', 'row'].map((role) =>
+    page.getByRole(role, { name, exact: true }),
+  );
+  return others.reduce((all, other) => all.or(other), first).first();
+}
+
+async function closeSheets(page) {
+  const sheets = page.getByRole('dialog');
+  await expect(async () => {
+    const closer = button(sheets, /^(Close|Cancel|Discard)$/).last();
+    if (await closer.isVisible()) await closer.click({ timeout: 2000 });
+    expect(await page.locator('[aria-modal]').count()).toBe(0);
+  }).toPass({ intervals: [0] });
+}
+
+/**
+ * Opens each of `stops` that the user's role has, and calls `inspect(name)` there.
+ * In a `bare` fleet, one that needs a missing record or button is passed over.
+ */
+export async function tour(page, user, inspect, { stops = Object.keys(STOPS), bare = false } = {}) {
+  async function visit(name) {
+    const [, pattern, ...presses] = STOPS[name];
+    const address = await addressFor(user, pattern);
+    if (bare && !address) return;
+    await goTo(page, address);
+    await expect(page).toHaveURL(address);
+    for (const label of presses) {
+      if (bare && !(await control(page, label).isVisible())) return;
+      await control(page, label).click();
+    }
+    await inspect(name);
+  }
+
+  for (const name of stops.filter((stop) => STOPS[stop][0].includes(user.role))) {
+    await test.step(name, () => visit(name));
+    await closeSheets(page);
+  }
+}
