@@ -9,6 +9,8 @@ export const reachesVessel = (user, vesselId) => isManager(user) || user.vesselI
 
 export const runsVessel = (user, vesselId) => !isCrew(user) && reachesVessel(user, vesselId);
 
+export const mayAddPeople = (user) => isManager(user) || (isCaptain(user) && user.vesselIds.length > 0);
+
 export const managesPerson = (user, person) =>
   isManager(user) || (isCrew(person) && person.vesselIds.some((vesselId) => runsVessel(user, vesselId)));
 

@@ -1,6 +1,7 @@
 import { passwordChange } from '@/domain/accounts';
 import { Form, FormSheet, FrontPage, PasswordField, SubmitButton, useZodForm } from '@/src/components';
 import { useAccountActions } from '@/src/hooks/account';
+import { useSyncState } from '@/src/hooks/sync';
 import { NewPasswordField } from './fields';
 import { SignOutButton } from './SignOutButton';
 
@@ -14,6 +15,7 @@ export function PasswordSheet({ onClose }) {
     <FormSheet
       title="Change password"
       submitLabel="Set password"
+      disabled={useSyncState().offline && 'This needs a connection'}
       done="Password changed"
       onClose={onClose}
       {...usePasswordForm()}

@@ -1,4 +1,4 @@
-import { isManager } from '@/domain/roles';
+import { isManager, mayAddPeople } from '@/domain/roles';
 import { NotAvailable, Page } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
 import { useOrganisation, useUser } from '@/src/hooks/records';
@@ -26,7 +26,7 @@ export function AdminScreen() {
     <Page
       overline={fleet?.name}
       title="Admin"
-      main={addLabel && { label: addLabel, onPress: () => setParams({ add: '1' }) }}
+      main={addLabel && mayAddPeople(user) && { label: addLabel, onPress: () => setParams({ add: '1' }) }}
       tabs={{
         options,
         value: tab,

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { categoryIcon } from '@/app/finance/categories';
 import {
   EmptyState,
   orSyncMark,
@@ -57,7 +58,11 @@ export function CategoriesTab({ adding, onAddClose }) {
         label="Categories"
         records={sorted}
         columns={COLUMNS}
-        rowOf={(category) => ({ icon: 'pricetag-outline', title: category.name, status: stateOf(category) })}
+        rowOf={(category) => ({
+          icon: categoryIcon(category.name),
+          title: category.name,
+          status: stateOf(category),
+        })}
         onPress={setEditing}
         empty={
           <EmptyState

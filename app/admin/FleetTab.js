@@ -47,7 +47,7 @@ export function FleetTab() {
   return (
     <PageBody>
       <Grid min={420}>
-        <Panel title="Fleet code">
+        <Panel title="Fleet code" style={{ flexGrow: 1 }}>
           <Text variant="figureLarge" selectable>
             {fleet.fleetCode}
           </Text>
@@ -62,12 +62,11 @@ export function FleetTab() {
               ['Base currency', fleet.baseCurrency],
             ]}
           />
-          <Button
-            icon="create-outline"
-            label="Edit settings"
-            disabled={refusal}
-            onPress={() => setEditing(fleet)}
-          />
+          {refusal ? (
+            <Text variant="small">{refusal}</Text>
+          ) : (
+            <Button icon="create-outline" label="Edit settings" onPress={() => setEditing(fleet)} />
+          )}
         </Panel>
       </Grid>
       {editing && <FleetForm fleet={editing} onClose={() => setEditing(undefined)} />}

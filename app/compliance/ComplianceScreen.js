@@ -1,9 +1,11 @@
+import { NoVessels } from '@/app/shell/NoVessels';
 import { isCrew } from '@/domain/roles';
 import { byUrgency, isUnresolved } from '@/domain/vessel/alerts';
 import { Page, VesselRecords } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
 import { useVesselRecords } from '@/src/hooks/vessel';
+import { useVessels } from '@/src/hooks/vessels';
 import { ALERTS } from './alerts/kind';
 import { UnsentAlertNotice } from './alerts/UnsentAlertNotice';
 import { Overview } from './Overview';
@@ -18,6 +20,7 @@ export const complianceTitle = (user) => (isCrew(user) ? 'Safety hub' : 'Complia
 export function ComplianceScreen({ vessel }) {
   const user = useUser();
   const [params, setParams] = useParams();
+  const hasVessels = useVessels().length > 0;
   const officer = !isCrew(user);
   const options = [
     officer && { value: 'overview', label: 'Overview' },
@@ -35,10 +38,10 @@ export function ComplianceScreen({ vessel }) {
     tabs: { options, value: tab, onChange: (next) => setParams({ ...NOTHING_OPEN, tab: next }) },
   };
 
-  if (tab === 'overview') {
+  if (tab === 'overview' || !hasVessels) {
     return (
       <Page overline={vessel?.name ?? 'All vessels'} {...page}>
-        <Overview vessel={vessel} />
+        {tab === 'overview' ? <Overview vessel={vessel} /> : <NoVessels />}
       </Page>
     );
   }
@@ -48,7 +51,7 @@ export function ComplianceScreen({ vessel }) {
       kind={KINDS[tab]}
       vessel={vessel}
       mayWrite={officer || tab === 'alerts'}
-      header={<UnsentAlertNotice />}
+      header={tab === 'alerts' && <UnsentAlertNotice />}
       {...page}
     />
   );

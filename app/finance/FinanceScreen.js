@@ -56,7 +56,11 @@ export function FinanceScreen({ vessel }) {
   // An entry dated in another month would otherwise seem to vanish.
   const follow = ({ date }) => !period.months.includes(monthOf(date)) && setParams({ month: monthOf(date) });
   const add = (request) => openEntryForm({ vesselId: vessel?.id, onSaved: follow, ...request });
-  const main = hasVessels && mayLogExpenses(user) && { label: 'Add expense', onPress: () => add() };
+  // A phone's bare "+" would read as a new rate or budget on those tabs.
+  const offersEntry = office || ['transactions', 'dashboard', 'recap'].includes(tab);
+  const main = offersEntry &&
+    hasVessels &&
+    mayLogExpenses(user) && { label: 'Add expense', onPress: () => add() };
 
   return (
     <Page

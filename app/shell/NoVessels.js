@@ -10,7 +10,7 @@ export function NoVessels() {
       <EmptyState
         icon="boat-outline"
         title="You are not on a vessel"
-        text="Ask your captain or manager to assign you to one."
+        text="Ask your manager to assign you to one."
       />
     );
   }
@@ -18,7 +18,7 @@ export function NoVessels() {
     <EmptyState
       icon="boat-outline"
       title="No vessels yet"
-      text="Each vessel’s status, position and spending will show here."
+      text="Spending, crew and documents all start with a vessel."
       action={{
         label: 'Add your first vessel',
         icon: 'add',

@@ -40,7 +40,7 @@ function OpenScreen({ screen }) {
     if (!received && !NEED_NO_RECORDS.includes(screen.name)) return <FirstSync />;
     if (scoping !== 'one' || vessel) return <Content vessel={scoping ? vessel : undefined} />;
     return (
-      <Page title={titleOf(screen, user)}>
+      <Page overline={organisation.name} title={titleOf(screen, user)}>
         <NoVessels />
       </Page>
     );

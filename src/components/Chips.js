@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     ...outlined,
     minHeight: TOUCH,
     minWidth: TOUCH,
-    maxWidth: 260,
+    maxWidth: 236,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,14 +1,14 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
-import { formatDate, localDate } from '@/domain/dates';
+import { localDate } from '@/domain/dates';
 import { TOUCH, colours, space, type } from '@/src/theme';
 
 // Noon is on the same date however the clocks change.
 const atNoon = (date) => (date ? dayjs(date).hour(12).toDate() : undefined);
 
 /** The system's date picker, for YYYY-MM-DD text. */
-export function DateInput({ label, value, min, max, onChange, clearButton }) {
+export function DateInput({ label, value, words, min, max, onChange, clearButton }) {
   const picker = {
     mode: 'date',
     minimumDate: atNoon(min),
@@ -36,13 +36,11 @@ export function DateInput({ label, value, min, max, onChange, clearButton }) {
         <Pressable
           role="button"
           aria-label={label}
-          aria-valuetext={value && formatDate(value)}
+          aria-valuetext={value && words}
           onPress={open}
           style={styles.button}
         >
-          <Text style={[type.body, { color: value ? colours.text : colours.muted }]}>
-            {value ? formatDate(value) : 'Choose'}
-          </Text>
+          <Text style={[type.body, { color: value ? colours.text : colours.muted }]}>{words}</Text>
         </Pressable>
       )}
       {clearButton}

@@ -3,13 +3,15 @@ import { colours } from '@/src/theme';
 
 const style = { flex: 1, backgroundColor: colours.ground };
 
-export const PdfView = ({ uri, label, zoom, maxZoom, onError }) => (
+export const PdfView = ({ uri, label, zoom, maxZoom, onDrawn, onError }) => (
   <Pdf
     source={{ uri }}
     accessibilityLabel={label}
     scale={zoom}
     maxScale={maxZoom}
     trustAllCerts={false}
+    renderActivityIndicator={() => null}
+    onLoadComplete={onDrawn}
     onError={onError}
     style={style}
   />

@@ -13,10 +13,11 @@ async function openPdf(uri) {
 }
 
 // A manual may run to hundreds of pages, so only those in view hold a picture.
-function PdfPage({ pdf, number, label, zoom, onError }) {
+function PdfPage({ pdf, number, label, zoom, onDrawn, onError }) {
   const holder = useRef();
   const [inView, setInView] = useState(false);
   const [aspectRatio, setAspectRatio] = useState(Math.SQRT1_2);
+  const succeed = useEffectEvent(onDrawn);
   const fail = useEffectEvent(onError);
 
   useEffect(() => {
@@ -39,6 +40,7 @@ function PdfPage({ pdf, number, label, zoom, onError }) {
       if (!wanted) return;
       setAspectRatio(width / viewport.height);
       element.replaceChildren(canvas);
+      succeed();
     }
     draw().catch(() => wanted && fail());
     return () => {
@@ -56,7 +58,7 @@ function PdfPage({ pdf, number, label, zoom, onError }) {
   );
 }
 
-export function PdfView({ uri, label, zoom, onError }) {
+export function PdfView({ uri, label, zoom, onDrawn, onError }) {
   const [pdf, setPdf] = useState();
   const fail = useEffectEvent(onError);
   useEffect(() => {
@@ -68,7 +70,15 @@ export function PdfView({ uri, label, zoom, onError }) {
   return (
     <ZoomFrame label={label} zoom={zoom}>
       {Array.from({ length: pdf?.numPages ?? 0 }, (_, index) => (
-        <PdfPage key={index} pdf={pdf} number={index + 1} label={label} zoom={zoom} onError={onError} />
+        <PdfPage
+          key={index}
+          pdf={pdf}
+          number={index + 1}
+          label={label}
+          zoom={zoom}
+          onDrawn={onDrawn}
+          onError={onError}
+        />
       ))}
     </ZoomFrame>
   );

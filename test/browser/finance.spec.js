@@ -31,6 +31,7 @@ test('acceptance 2: an expense logged offline survives a reload, and reaches the
 
   await button(phone, 'Add expense').click();
   await expect(textbox(phone, 'Amount')).toBeFocused();
+  await expect(phone.getByRole('dialog').getByText('Today')).toBeVisible();
   await phone.keyboard.type('250.00');
   await radio(phone, 'Fuel').click();
   await chooseFile(button(phone, 'Add receipt photo'), await photoOf(phone, ['Fuel dock', 'Total 250.00']));

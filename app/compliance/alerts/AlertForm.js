@@ -5,7 +5,7 @@ import { useVesselActions } from '@/src/hooks/vessel';
 
 const schema = alerts.schema.pick({ vesselId: true, level: true, text: true });
 
-export function AlertForm({ vesselId, onClose }) {
+export function AlertForm({ vesselId, ...sheet }) {
   const { raiseAlert } = useVesselActions();
   return (
     <FormSheet
@@ -14,7 +14,7 @@ export function AlertForm({ vesselId, onClose }) {
       defaultValues={{ vesselId: vesselId ?? '', level: 'warning', text: '' }}
       submitLabel="Send alert"
       onSubmit={raiseAlert}
-      onClose={onClose}
+      {...sheet}
     >
       {!useOnline() && <Notice>There is no link. Nobody will be told until it returns.</Notice>}
       {!vesselId && <VesselField />}

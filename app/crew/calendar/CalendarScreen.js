@@ -102,8 +102,8 @@ export function CalendarScreen({ vessel }) {
           iconTone={EVENT_KINDS[event.kind].tone}
           title={event.title}
           subtitle={[
-            !isCrew(user) && event.who,
             event.kind === 'trip' ? tripDates(event.record) : formatDate(event.from),
+            !isCrew(user) && event.who,
           ]
             .filter(Boolean)
             .join(' · ')}

@@ -29,8 +29,9 @@ function OverlapWarning({ id }) {
 
 /** Edits `trip`, or makes a new one that starts on `date`. */
 export function TripForm({ trip, date, onClose }) {
+  const user = useUser();
   const blank = {
-    userId: useUser().id,
+    userId: user.id,
     country: '',
     visaType: '',
     entryDate: date,
@@ -44,7 +45,7 @@ export function TripForm({ trip, date, onClose }) {
     <RecordForm
       table="visaTrips"
       noun="trip"
-      overline="Visa"
+      overline={`Visa · ${user.displayName}`}
       record={trip}
       blank={blank}
       footer={footer}

@@ -46,7 +46,12 @@ export function CertificateDetail({ id, onClose }) {
       />
       {filePath && <FileView path={filePath} title={type} height={300} />}
       {edit && mayChange && (
-        <CertificateForm table={table} record={certificate} onClose={() => setParams({ edit: undefined })} />
+        <CertificateForm
+          overline={holder}
+          table={table}
+          record={certificate}
+          onClose={() => setParams({ edit: undefined })}
+        />
       )}
     </Detail>
   );

@@ -18,7 +18,7 @@ export const expiryOf = ({ expiresOn }) => (expiresOn ? formatDate(expiresOn) : 
 export const certificateRow = (certificate, named) => ({
   icon: certificate.vesselId ? 'boat-outline' : 'ribbon-outline',
   title: certificate.type,
-  subtitle: [named && certificate.holder, expiryOf(certificate)].filter(Boolean).join(' · '),
+  subtitle: [expiryOf(certificate), named && certificate.holder].filter(Boolean).join(' · '),
   status: <CertificateTag certificate={certificate} />,
   sync: certificate.sync,
 });

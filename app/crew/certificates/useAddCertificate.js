@@ -83,7 +83,13 @@ export function useAddCertificate() {
         </Sheet>
       )}
       {scanner.sheet}
-      {draft && <CertificateForm {...draft} onClose={() => setDraft()} />}
+      {draft && (
+        <CertificateForm
+          {...draft}
+          overline={holders.find(({ value }) => value === holder)?.label}
+          onClose={() => setDraft()}
+        />
+      )}
     </>
   );
   return { start, sheets };

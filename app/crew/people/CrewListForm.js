@@ -11,10 +11,10 @@ import {
   DateField,
   FormSheet,
   Section,
-  SelectField,
   TextField,
   Toggle,
   useZodForm,
+  VesselField,
 } from '@/src/components';
 import { printPage } from '@/src/device/print';
 import { useToday } from '@/src/hooks/clock';
@@ -66,20 +66,16 @@ export function CrewListForm({ vesselId: inView, onClose }) {
       onSubmit={(voyage) => printPage(crewListPage({ vessel, voyage, crew }))}
       onClose={onClose}
     >
-      {!inView && (
-        <SelectField
-          name="vesselId"
-          label="Vessel"
-          options={vessels.map((each) => ({ value: each.id, label: each.name }))}
-        />
-      )}
+      {!inView && <VesselField />}
       <ChoiceField name="movement" label="For" options={MOVEMENTS} />
       <TextField name="port" label="Port" />
       <DateField name="date" label="Date" />
       <TextField name="lastPort" label="Last port of call" />
       <Section
         title={`On the list · ${countOf(crew.length, 'person', 'people')}`}
-        empty="Nobody is assigned to this vessel on that date."
+        empty={
+          vessel ? 'Nobody is assigned to this vessel on that date.' : 'Choose a vessel to see her crew.'
+        }
       >
         {assigned.map((person) => (
           <Toggle

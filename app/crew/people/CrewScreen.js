@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { NewPersonForm } from '@/app/admin/people/NewPersonForm';
 import { countOf } from '@/domain/describe';
+import { mayAddPeople } from '@/domain/roles';
 import { searchFor } from '@/domain/search';
 import {
   Avatar,
@@ -15,6 +16,7 @@ import {
 } from '@/src/components';
 import { useCrew, useRestStandings } from '@/src/hooks/crew';
 import { useParams } from '@/src/hooks/navigation';
+import { useUser } from '@/src/hooks/records';
 import { CrewPage } from '../CrewPage';
 import { RestTag } from '../hours/RestTag';
 import { CrewListForm } from './CrewListForm';
@@ -57,9 +59,11 @@ export function CrewScreen({ vessel }) {
       tab="crew"
       overline={countOf(crew.filter(({ active }) => active).length, 'person', 'people')}
       actions={
-        crew.length > 0 && <Button icon="print-outline" label="Crew list" onPress={() => setForm('list')} />
+        crew.some(({ rank }) => rank) && (
+          <Button icon="print-outline" label="Crew list" onPress={() => setForm('list')} />
+        )
       }
-      main={{ label: 'Add crew', onPress: () => setForm('person') }}
+      main={mayAddPeople(useUser()) && { label: 'Add crew', onPress: () => setForm('person') }}
     >
       <ListWithDetail
         detail={id && <Profile key={id} id={id} standing={standings.get(id)} onClose={() => open()} />}

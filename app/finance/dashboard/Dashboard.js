@@ -16,6 +16,9 @@ import { MissingRates } from '../rates/MissingRates';
 import { Breakdown } from './Breakdown';
 import { MonthChart } from './MonthChart';
 
+// From ten million, four columns of figures no longer fit beside the chart.
+const WIDE_CENTS = 1_000_000_000;
+
 /** A yacht at sea looks cheap until it syncs. */
 function LastHeard({ vessel: { lastHeardAt } }) {
   const now = useNow();
@@ -97,7 +100,7 @@ export function Dashboard({ vessel, period }) {
       <MissingMonths months={missing} />
       <MissingRates gaps={total.gaps} />
       <Tiles total={total} period={period} onOpen={showEntries} />
-      <Grid min={540} most={2}>
+      <Grid min={540} most={Math.max(total.converted, ...Object.values(total.cents)) < WIDE_CENTS ? 2 : 1}>
         <MonthChart
           vessel={vessel}
           period={period}
@@ -105,7 +108,7 @@ export function Dashboard({ vessel, period }) {
         />
         <Breakdown title="By vessel" rows={vesselRows} total={total} onOpen={showEntries} />
       </Grid>
-      {topIsDrawn && (
+      {topIsDrawn && categoryRows.length > 0 && (
         <Breakdown
           title="By category"
           rows={categoryRows}

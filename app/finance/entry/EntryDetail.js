@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { formatDate, monthOf } from '@/domain/dates';
-import { entryTitle } from '@/domain/finance/entries';
+import { entryTitle, payeeOf } from '@/domain/finance/entries';
 import { isPaidOnEntry } from '@/domain/finance/payments';
 import { describeRate } from '@/domain/finance/rates';
 import { inBase, signedCents } from '@/domain/finance/totals';
@@ -28,6 +28,9 @@ import { EntryActions } from './EntryActions';
 import { openEntryForm } from './EntryFormHost';
 import { EntryHistory } from './EntryHistory';
 import { Payments } from './Payments';
+
+// With no payee the note is the title, and is repeated only where the title might be cut short.
+const SHORT_NOTE = 80;
 
 function Conversion({ entry }) {
   const rates = useRates();
@@ -65,7 +68,7 @@ function EntryFacts({ entry }) {
           ['Date', formatDate(entry.date, 'ddd D MMM YYYY')],
           ['Due', entry.dueDate && formatDate(entry.dueDate, 'ddd D MMM YYYY')],
           ['Category', nameOf('categories', entry.categoryId)],
-          ['Note', entry.note],
+          ['Note', payeeOf(entry, nameOf) || entry.note?.length > SHORT_NOTE ? entry.note : undefined],
           ['Logged by', nameOf('users', entry.createdBy)],
           ['Paid from', entry.ownPocket && 'Own pocket'],
           ['Receipt', !entry.receiptPath && 'None'],

@@ -26,7 +26,7 @@ import { useCategoryOptions } from '../categories';
 import { AmountField } from './AmountField';
 
 const HABIT_MONTHS = 12;
-const CATEGORIES_SHOWN = 6;
+const CATEGORIES_SHOWN = 5;
 const DATE = dateField();
 
 /** The categories and suppliers that the vessel has used most for this type of entry. */
@@ -101,7 +101,10 @@ export function EntryFields({ entry, askVessel, scanned }) {
         <TextField name="supplier" label="Supplier" suggestions={habits.suppliers} autoComplete="off" />
       )}
       {has('crewUserId') && <CrewField vesselId={vesselId} />}
-      <CategoryField ranked={habits.categories} current={entry?.categoryId} />
+      <CategoryField
+        ranked={kind === 'wage' ? ['crew-wages', ...habits.categories] : habits.categories}
+        current={entry?.categoryId}
+      />
       <Row align="flex-start">
         <DateField name="date" label="Date" grow />
         {billed ? (

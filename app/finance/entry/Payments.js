@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatDate } from '@/domain/dates';
+import { entryTitle } from '@/domain/finance/entries';
 import { paymentForm } from '@/domain/finance/forms';
 import { overpaidAmount, owedAmount, paidAmount, paymentsOf } from '@/domain/finance/payments';
 import { formatMoney } from '@/domain/money';
@@ -20,7 +21,7 @@ import {
 } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
-import { useFinanceActions } from '@/src/hooks/finance';
+import { useFinanceActions, useNameOf } from '@/src/hooks/finance';
 import { useUser } from '@/src/hooks/records';
 
 function balanceOf(entry) {
@@ -34,6 +35,7 @@ function PaymentForm({ entry, today, onClose }) {
   const { pay } = useFinanceActions();
   return (
     <FormSheet
+      overline={entryTitle(entry, useNameOf())}
       title="Add payment"
       submitLabel="Save payment"
       schema={paymentForm({ locale: deviceLocale(), currency: entry.currency })}

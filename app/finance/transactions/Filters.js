@@ -66,7 +66,9 @@ export function Filters({ vessel, period, onClear }) {
     <ChipBar>
       {onClear && <Chip label="Clear" icon="close" onPress={onClear} />}
       <PeriodChip period={period} />
-      {!vessel && <FilterChip label="Vessel" any="Any vessel" options={vessels} {...bind('vessel')} />}
+      {!vessel && vessels.length > 0 && (
+        <FilterChip label="Vessel" any="Any vessel" options={vessels} {...bind('vessel')} />
+      )}
       <FilterChip
         label="Category"
         any="Any category"

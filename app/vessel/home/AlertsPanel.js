@@ -37,7 +37,7 @@ export function AlertsPanel({ vessel }) {
           onPress={() => openLink('/compliance?tab=alerts')}
         />
       </Row>
-      {raising && <AlertForm vesselId={vessel.id} onClose={() => setRaising(false)} />}
+      {raising && <AlertForm overline={vessel.name} vesselId={vessel.id} onClose={() => setRaising(false)} />}
     </Panel>
   );
 }

@@ -18,6 +18,7 @@ function Viewer({ path, title, height }) {
   const [zoom, setZoom] = useState(1);
   const [expanded, setExpanded] = useState(false);
   const [unreadable, setUnreadable] = useState(false);
+  const [drawn, setDrawn] = useState(false);
   const { type } = parseFilePath(path);
   const Content = type === 'pdf' ? PdfView : PhotoView;
   const zoomTo = (wanted) => setZoom(Math.min(MOST_ZOOM, Math.max(1, wanted)));
@@ -26,6 +27,11 @@ function Viewer({ path, title, height }) {
   if (!uri) return <Loading label="Fetching the file" />;
   return (
     <>
+      {type === 'pdf' && !drawn && !unreadable && (
+        <View style={StyleSheet.absoluteFill}>
+          <Loading />
+        </View>
+      )}
       <View style={[styles.content, !unreadable && styles.dimmed]}>
         {unreadable ? (
           <ErrorState title="This file cannot be shown here" text="Save a copy to open it in another app." />
@@ -36,6 +42,7 @@ function Viewer({ path, title, height }) {
             zoom={zoom}
             maxZoom={MOST_ZOOM}
             onZoom={zoomTo}
+            onDrawn={() => setDrawn(true)}
             onError={() => setUnreadable(true)}
           />
         )}

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatDate } from '@/domain/dates';
 import { DateInput } from '@/src/device/DateInput';
+import { useToday } from '@/src/hooks/clock';
 import { colours, space } from '@/src/theme';
 import { IconButton } from '../Button';
 import { Chip, Chips } from '../Chips';
@@ -80,12 +82,14 @@ export function SelectField({ name, label, hint, options, placeholder = 'Choose'
 export function DateField({ name, label, hint, optional, grow, min, max }) {
   const { value, onChange, error } = useField(name);
   const { submit } = useSubmit();
+  const words = value === useToday() ? 'Today' : value && formatDate(value);
   return (
     <Field label={label} hint={hint} error={error} grow={grow}>
       <View style={[inputFrame, styles.date, error && styles.invalid]}>
         <DateInput
           label={label}
           value={value ?? ''}
+          words={words || 'Choose'}
           min={min}
           max={max}
           onChange={onChange}

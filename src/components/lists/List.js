@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
+import { space } from '@/src/theme';
 import { Column } from '../layout';
 import { usePagePadding } from '../Page';
 import { Loading } from '../states';
@@ -33,7 +34,7 @@ export function List({ items, renderItem, keyOf = byId, sectionOf, header, foote
       renderItem={({ item }) =>
         item.sectionTitle ? <SectionTitle>{item.sectionTitle}</SectionTitle> : renderItem(item)
       }
-      ListHeaderComponent={header ? <Column>{header}</Column> : null}
+      ListHeaderComponent={header ? <Column style={{ paddingBottom: space.xs }}>{header}</Column> : null}
       ListFooterComponent={footer || null}
       ListEmptyComponent={loading ? <Loading /> : empty}
       contentContainerStyle={usePagePadding()}

@@ -52,7 +52,7 @@ export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
   return (
     <Page
       overline={vessel?.name ?? 'All vessels'}
-      main={mayWrite && vessels.size > 0 && { label: addLabel, onPress: () => setAdding(true) }}
+      main={mayWrite && { label: addLabel, onPress: () => setAdding(true) }}
       {...page}
     >
       <ListWithDetail detail={id && detail}>
@@ -75,9 +75,14 @@ export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
           }
         />
       </ListWithDetail>
-      {adding && <Form vesselId={vessel?.id} onClose={() => setAdding(false)} />}
+      {adding && <Form overline={vessel?.name} vesselId={vessel?.id} onClose={() => setAdding(false)} />}
       {edit && record && mayEdit && (
-        <Form record={record} vesselId={record.vesselId} onClose={() => open(record)} />
+        <Form
+          overline={vesselOf(record)}
+          record={record}
+          vesselId={record.vesselId}
+          onClose={() => open(record)}
+        />
       )}
     </Page>
   );

@@ -21,8 +21,14 @@ function Message({ isVisible, text1, text2, hide, props: { tone, onPress } }) {
       <Touchable onPress={press} style={[styles.toast, { borderColor: colours[tone] }]}>
         <Icon name={tone === 'good' ? 'checkmark-circle-outline' : 'alert-circle-outline'} tone={tone} />
         <View style={styles.words}>
-          <Text variant="strong">{text1}</Text>
-          {text2 ? <Text variant="small">{text2}</Text> : null}
+          <Text variant="strong" lines={3}>
+            {text1}
+          </Text>
+          {text2 ? (
+            <Text variant="small" lines={3}>
+              {text2}
+            </Text>
+          ) : null}
         </View>
       </Touchable>
     </View>
