@@ -3,8 +3,8 @@ import { promisify } from 'node:util';
 import { CODE_DIGITS } from '../../domain/accounts.js';
 import { DAY, MINUTE } from '../../domain/dates.js';
 import { refuseIf } from '../../domain/refusal.js';
-import { db } from '../common/admin.js';
 import { privateDoc } from '../common/privateDoc.js';
+import { runTransaction } from '../common/runTransaction.js';
 
 const MAX_TRIES = 5;
 const SHORT = { ms: 30 * MINUTE, words: '30 minutes' };
@@ -30,7 +30,7 @@ export async function issueCode(purpose, subject) {
 
 /** Uses the code up, or throws a Refusal. */
 export async function redeemCode(purpose, subject, code) {
-  const accepted = await db.runTransaction(async (transaction) => {
+  const accepted = await runTransaction(async (transaction) => {
     const document = privateDoc('codes', purpose, subject);
     const stored = (await transaction.get(document)).data();
     if (!stored || stored.tries >= MAX_TRIES || stored.expiresAt.toMillis() < Date.now()) return false;

@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { MINUTE } from '../../domain/dates.js';
-import { db } from './admin.js';
 import { privateDoc } from './privateDoc.js';
+import { runTransaction } from './runTransaction.js';
 
 /** Google's front end appends the address that it saw. Anything before that is the caller's own claim. */
 export const callerAddress = (request) =>
@@ -9,7 +9,7 @@ export const callerAddress = (request) =>
 
 /** Counts a call by `subject` against `{ name, calls, minutes }`, and refuses the one too many. */
 export const limitRate = ({ name, calls, minutes }, subject) =>
-  db.runTransaction(async (transaction) => {
+  runTransaction(async (transaction) => {
     const now = Date.now();
     const counter = privateDoc('rateLimits', name, subject);
     const stored = (await transaction.get(counter)).data();

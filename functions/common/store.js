@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { applyFields, syncedMillis } from '../../domain/records.js';
 import { tablePath } from '../../domain/tables/index.js';
 import { db } from './admin.js';
+import { runTransaction } from './runTransaction.js';
 
 export const collectionOf = (orgId, table) => db.collection(tablePath(orgId, table));
 
@@ -35,7 +36,7 @@ export function recordsOf(orgId, read = (target) => target.get()) {
  * `write(table, id, fields)` creates or changes a record: null removes a field and undefined leaves it.
  */
 export const transact = (orgId, job) =>
-  db.runTransaction((transaction) => {
+  runTransaction((transaction) => {
     const documents = new Map();
     function read(target) {
       if (target.where) return transaction.get(target);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { beforeAll, expect, it } from 'vitest';
+import { transact } from '../../dev/backend/data.js';
 import { DAY, HOUR, MINUTE } from '../../domain/dates.js';
 import { call, command } from '../support/calls.js';
 import { createFleet } from '../support/fleet.js';
@@ -123,4 +125,17 @@ it('keeps a history of who changed which value, in the month of its entry', asyn
       line('Maria Keel', { field: 'payment', from: 100 }),
       line('Maria Keel', { field: 'deletedAt', to: expect.any(Number) }),
     ]);
+});
+
+it('starts a transaction again that was closed under it, but not one with a bad value', async () => {
+  async function triesAfter(details) {
+    let tries = 0;
+    await transact(fleet.orgId, async () => {
+      if (++tries === 1)
+        throw Object.assign(new Error(details), { code: GrpcStatus.INVALID_ARGUMENT, details });
+    });
+    return tries;
+  }
+  expect(await triesAfter('Transaction is invalid or closed.')).toBe(2);
+  await expect(triesAfter('The field name is reserved.')).rejects.toThrow('reserved');
 });
