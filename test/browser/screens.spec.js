@@ -58,7 +58,6 @@ const stopsOf = (role) =>
 
 for (const [role, menu] of Object.entries(MENUS)) {
   test(`the ${role}’s screens and sheets pass axe and hold long names`, async ({ fleet, openAs }) => {
-    test.slow();
     const user = fleet[role];
     await furnish(fleet, fleet.crew, 'listed');
     await fleet.putAll('expenses', [
