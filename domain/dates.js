@@ -40,6 +40,16 @@ export const formatDate = (date, pattern = 'D MMM YYYY') => dayjs.utc(date).form
 export const formatMonth = (month, pattern = 'MMMM YYYY') => formatDate(month, pattern);
 export const formatTime = (time, pattern = 'D MMM YYYY, HH:mm') => dayjs(time).format(pattern);
 
+/** One month's dates, in order, as "1–24, 27". */
+export function formatDays(dates) {
+  const runs = [];
+  for (const day of dates.map((date) => Number(date.slice(8)))) {
+    if (runs.at(-1)?.last === day - 1) runs.at(-1).last = day;
+    else runs.push({ first: day, last: day });
+  }
+  return runs.map(({ first, last }) => (first === last ? first : `${first}–${last}`)).join(', ');
+}
+
 export function formatAge(time, now) {
   const age = now - time;
   if (age < MINUTE) return 'just now';

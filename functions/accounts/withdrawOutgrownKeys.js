@@ -13,13 +13,19 @@ const THE_SERVER = { displayName: 'Middlewatch' };
 async function tell(person, change) {
   const { id, orgId, displayName } = person;
   const managers = await recordsOf(orgId).list('users', [['role', '==', 'manager']]);
-  const news = { key: randomUUID(), body: describeAccessChange(change) };
-  await sendPush(orgId, [id], { ...news, title: 'Your sign-in needs renewing', link: '/account' });
+  const key = randomUUID();
+  await sendPush(orgId, [id], {
+    key,
+    title: 'Your sign-in needs renewing',
+    body: 'Your role or vessel has changed. Ask your manager for a new invitation.',
+    link: '/account',
+  });
   await sendPush(
     orgId,
     managers.map((manager) => manager.id),
     {
-      ...news,
+      key,
+      body: describeAccessChange(change),
       title: `${displayName} needs a new invitation`,
       link: `/admin?tab=people&person=${id}`,
     },

@@ -86,7 +86,7 @@ export function useAddCertificate() {
       {draft && (
         <CertificateForm
           {...draft}
-          overline={holders.find(({ value }) => value === holder)?.label}
+          overline={vessels.find(({ id }) => id === holder)?.name ?? user.displayName}
           onClose={() => setDraft()}
         />
       )}

@@ -1,5 +1,5 @@
 import { approvalRefusal } from '@/domain/commands/hours';
-import { formatDate, formatMonth } from '@/domain/dates';
+import { formatDate, formatDays, formatMonth } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { restRecordPage } from '@/domain/print/restRecord';
 import { isCrew } from '@/domain/roles';
@@ -45,7 +45,7 @@ function ApprovalButtons({ person, record }) {
     const message = [
       `This locks ${countOf(recorded.length, 'recorded day')}${flagged.length ? `, ${flagged.length} with a violation` : ''}.`,
       unrecorded.length &&
-        `Not recorded, and counted as rest: ${unrecorded.map((date) => formatDate(date, 'D')).join(', ')} ${formatMonth(month, 'MMMM')}.`,
+        `Not recorded, and counted as rest: ${formatDays(unrecorded)} ${formatMonth(month, 'MMMM')}.`,
     ];
     const question = {
       title: `Approve ${formatMonth(month)}?`,
