@@ -24,7 +24,7 @@ export function VesselSwitcher({ vessel, vessels, offerAll, onSelect }) {
     <>
       <Touchable label={`Switch vessel: ${current.label}`} onPress={() => setOpen(true)} style={styles.chip}>
         <Dot tone={current.tone} />
-        <Text variant="strong" lines={1} shrink>
+        <Text variant="strong" lines={1} maxFontSizeMultiplier={1.2} shrink>
           {current.label}
         </Text>
         <Icon name="chevron-down" size={16} tone="text" />

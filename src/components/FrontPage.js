@@ -5,7 +5,7 @@ import { Column } from './layout';
 import { Text } from './Text';
 
 export const Wordmark = () => (
-  <Text variant="strong" lines={1} shrink style={styles.wordmark}>
+  <Text variant="strong" lines={1} shrink allowFontScaling={false} style={styles.wordmark}>
     MIDDLEWATCH
   </Text>
 );

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBackButton } from '@/src/device/backButton';
+import { hasLargeText } from '@/src/device/textSize';
 import { useGutter, useOffice } from '@/src/hooks/layout';
 import { space } from '@/src/theme';
 import { Button, FloatingButton, IconButton } from './Button';
@@ -44,9 +45,9 @@ export function Page({ overline, title, actions, main, tabs, onBack, children })
   return (
     <View style={styles.page} role="main">
       <View style={{ paddingHorizontal: useGutter(), paddingTop: office ? space.lg : space.md }}>
-        <Row style={!tabs && styles.aboveContent}>
+        <Row wrap={hasLargeText()} style={!tabs && styles.aboveContent}>
           {onBack && <BackButton onPress={onBack} />}
-          <View style={styles.page}>
+          <View style={[styles.page, hasLargeText() && styles.wideTitle]}>
             <Text variant="overline" lines={1}>
               {overline}
             </Text>
@@ -67,6 +68,7 @@ export function Page({ overline, title, actions, main, tabs, onBack, children })
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  wideTitle: { minWidth: '80%' },
   aboveContent: { paddingBottom: space.xs },
   back: { marginLeft: -space.md, marginRight: -space.xs },
   body: { gap: space.md, flexGrow: 1 },

@@ -25,7 +25,7 @@ export function StatTile({ label, value, tone, note, noteTone, onPress }) {
       >
         {value}
       </Text>
-      {asText(note, { variant: 'small', tone: noteTone })}
+      {asText(note, { variant: 'small', tone: noteTone, maxFontSizeMultiplier: 1.3 })}
     </Panel>
   );
 }

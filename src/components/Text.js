@@ -11,11 +11,14 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
 });
 
+// Titles are large already, and labels would crowd out the words that they label.
+const MOST_GROWTH = { title: 1.3, figureLarge: 1.3, overline: 1.3, tag: 1.3 };
+
 export function Text({ variant = 'body', tone, align, lines, grow, shrink, style, ...props }) {
   return (
     <NativeText
       numberOfLines={lines}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
       style={[
         styles.base,
         variants[variant],

@@ -1,5 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { ScrollView, TextInput } from 'react-native';
+import { PixelRatio, ScrollView, TextInput } from 'react-native';
 import { press } from './gestures.js';
 import { renderApp } from './renderApp.js';
 
@@ -32,4 +32,14 @@ test('a sheet that the keyboard shortens scrolls to the field in focus', async (
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(lowDown);
   fireEvent(field, 'layout', { nativeEvent: { layout: { height: 400 } } });
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 360, animated: false });
+});
+
+test.each([
+  [1, 1],
+  [1.8, 2],
+])('text at %s times its size gives a row’s title %s lines', async (scale, lines) => {
+  const setting = jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(scale);
+  await renderApp({ as: 'captain', path: '/more' });
+  expect(await screen.findByText('Documents')).toHaveProp('numberOfLines', lines);
+  setting.mockRestore();
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CURRENCIES, currencyIn } from '@/domain/money';
 import { Chips, TextField, useField } from '@/src/components';
+import { hasLargeText } from '@/src/device/textSize';
 import { fonts, space } from '@/src/theme';
 
 const FITS_AT_FULL_SIZE = 9;
@@ -9,27 +10,31 @@ const FITS_AT_FULL_SIZE = 9;
 export function AmountField({ autoFocus }) {
   const { value: currency, onChange } = useField('currency');
   const { value: typed } = useField('cents');
-  return (
-    <TextField
-      name="cents"
-      label="Amount"
-      placeholder="0.00"
-      inputMode="decimal"
-      autoComplete="off"
-      autoFocus={autoFocus}
-      onChangeText={(text) => currencyIn(text) && onChange(currencyIn(text))}
-      style={[styles.amount, { fontSize: typed.length > FITS_AT_FULL_SIZE ? 19 : 28 }]}
-      after={
-        <View style={styles.currencies}>
-          <Chips
-            label="Currency"
-            options={CURRENCIES}
-            value={currency}
-            onChange={(chosen) => void onChange(chosen)}
-          />
-        </View>
-      }
+  const currencies = (
+    <Chips
+      label="Currency"
+      options={CURRENCIES}
+      value={currency}
+      onChange={(chosen) => void onChange(chosen)}
     />
+  );
+  return (
+    <>
+      {' '}
+      <TextField
+        name="cents"
+        label="Amount"
+        placeholder="0.00"
+        inputMode="decimal"
+        autoComplete="off"
+        autoFocus={autoFocus}
+        onChangeText={(text) => currencyIn(text) && onChange(currencyIn(text))}
+        style={[styles.amount, { fontSize: typed.length > FITS_AT_FULL_SIZE ? 19 : 28 }]}
+        allowFontScaling={false}
+        after={!hasLargeText() && <View style={styles.currencies}>{currencies}</View>}
+      />
+      {hasLargeText() && currencies}
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { hasLargeText } from '@/src/device/textSize';
 import { TOUCH, colours, radius, ruled, space } from '@/src/theme';
 import { Icon } from '../Icon';
 import { SyncMark } from '../Tag';
@@ -17,7 +18,7 @@ export function ListRow({
   sync,
   trailing,
   selected,
-  lines = 1,
+  lines = hasLargeText() ? 2 : 1,
   ...props
 }) {
   const Frame = props.onPress ? Touchable : View;
