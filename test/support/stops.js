@@ -37,7 +37,7 @@ export const STOPS = {
   Recap: [OFFICERS, '/finance?tab=recap'],
   Budgets: [OFFICERS, '/finance?tab=budgets'],
   Rates: [OFFICERS, '/finance?tab=rates'],
-  Rate: [MANAGER, '/finance?tab=rates', /: (1 )?USD/],
+  Rate: [MANAGER, '/finance?tab=rates', /^\w+ \d+: (1 )?USD/],
   'Recently deleted': [MANAGER, '/finance?tab=deleted'],
 
   Overview: [OFFICERS, '/compliance'],

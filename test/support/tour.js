@@ -61,6 +61,7 @@ export async function tour(page, user, inspect, { stops = Object.keys(STOPS), ba
       if (bare && !(await control(page, label).isVisible())) return;
       await control(page, label).click();
     }
+    if (presses.length) await expect(page.getByRole('dialog').last()).toBeVisible();
     await inspect(name);
   }
 

@@ -79,7 +79,7 @@ export function RecentlyDeleted({ vessel }) {
   const draw = (entry) => (
     <ListRow
       title={titleOf(entry)}
-      subtitle={`${vesselOf(entry)} · ${formatDate(entry.date)}`}
+      subtitle={`${formatDate(entry.date)} · ${vesselOf(entry)}`}
       value={amountOf(entry)}
       status={timeLeft(entry)}
       sync={entry.sync}

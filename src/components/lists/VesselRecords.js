@@ -24,7 +24,7 @@ export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
   const mayEdit = mayWrite && Boolean(kind.noun);
   const vesselOf = ({ vesselId }) => vessels.get(vesselId)?.name;
   const open = (opened) => setParams({ [parameter]: opened?.id, edit: undefined });
-  const withVessel = (row, each) => ({ ...row, subtitle: `${vesselOf(each)} · ${row.subtitle}` });
+  const withVessel = (row, each) => ({ ...row, subtitle: `${row.subtitle} · ${vesselOf(each)}` });
 
   const detail = record ? (
     <Detail
