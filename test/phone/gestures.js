@@ -1,6 +1,13 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-export const press = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
+const looseStrings = (node) =>
+  typeof node === 'string' ? [node] : ((node.type !== 'Text' && node.children) || []).flatMap(looseStrings);
+
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  // A browser shows a string that is outside a Text, but a phone fails on it.
+  expect([screen.toJSON()].flat().flatMap(looseStrings)).toEqual([]);
+  await userEvent.press(control);
+}
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);

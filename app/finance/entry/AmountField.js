@@ -20,7 +20,6 @@ export function AmountField({ autoFocus }) {
   );
   return (
     <>
-      {' '}
       <TextField
         name="cents"
         label="Amount"
