@@ -70,3 +70,6 @@ export const outlined = {
   borderRadius: radius.control,
 };
 export const ruled = { borderBottomWidth: 1, borderBottomColor: colours.line };
+
+/** White paper would dazzle on a dark bridge. */
+export const dimmed = { opacity: 0.75 };

@@ -1,15 +1,8 @@
-import { axeFaults, expect, expectUpToDate, test, WIDTHS } from '../support/browser.js';
+import { expect, expectUpToDate, test, WIDTHS } from '../support/browser.js';
 import { button, fill } from '../support/controls.js';
-import { spillsOn } from '../support/spills.js';
 import { tour } from '../support/tour.js';
 import { FLEETS } from './fleets.js';
-
-async function picture(page, folder, name) {
-  await expect(page.getByRole('status').getByText(/^(Loading|Fetching)/)).toHaveCount(0);
-  expect.soft(await axeFaults(page), name).toEqual([]);
-  expect.soft(await spillsOn(page), name).toEqual([]);
-  await page.screenshot({ path: `test-results/gallery/${folder}/${name}.png` });
-}
+import { picture } from './picture.js';
 
 async function workOffline(page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller);

@@ -5,7 +5,7 @@ import { PdfView } from '@/src/device/PdfView';
 import { PhotoView } from '@/src/device/PhotoView';
 import { shareFile } from '@/src/device/share';
 import { useFile } from '@/src/hooks/files';
-import { colours, outlined } from '@/src/theme';
+import { colours, dimmed, outlined } from '@/src/theme';
 import { IconButton } from '../Button';
 import { Row } from '../layout';
 import { Sheet } from '../overlay/Sheet';
@@ -32,7 +32,7 @@ function Viewer({ path, title, height }) {
           <Loading />
         </View>
       )}
-      <View style={[styles.content, !unreadable && styles.dimmed]}>
+      <View style={[styles.content, !unreadable && dimmed]}>
         {unreadable ? (
           <ErrorState title="This file cannot be shown here" text="Save a copy to open it in another app." />
         ) : (
@@ -83,7 +83,5 @@ export const FileSheet = ({ path, title, ...sheet }) => (
 const styles = StyleSheet.create({
   frame: { ...outlined, backgroundColor: colours.ground, overflow: 'hidden' },
   content: { flex: 1, overflow: 'hidden' },
-  // White paper would dazzle on a dark bridge.
-  dimmed: { opacity: 0.75 },
   tools: { justifyContent: 'center', borderTopWidth: 1, borderTopColor: colours.line },
 });

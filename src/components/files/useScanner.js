@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Picture } from '@/src/device/Picture';
 import { recogniseText } from '@/src/device/textRecognition';
+import { dimmed } from '@/src/theme';
 import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
 import { showToast } from '../overlay/toast';
@@ -49,7 +50,7 @@ export function useScanner({ title, onRead }) {
         uri={reading.photo.uri}
         alt="The picture being read"
         contentFit="contain"
-        style={{ height: 260 }}
+        style={{ ...dimmed, height: 260 }}
       />
       <ProgressBar label="Reading" value={progress} />
       <Text variant="small" align="center">

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { HAS_CAMERA } from '@/src/device/camera';
 import { Picture } from '@/src/device/Picture';
 import { useAttach, useFile } from '@/src/hooks/files';
-import { TOUCH, colours, radius, space } from '@/src/theme';
+import { TOUCH, colours, dimmed, radius, space } from '@/src/theme';
 import { IconButton } from '../Button';
 import { FileSheet } from '../files/FileView';
 import { useFilePicker } from '../files/useFilePicker';
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
   empty: { justifyContent: 'center', borderStyle: 'dashed', paddingRight: space.md },
   invalid: { borderColor: colours.danger },
   opener: { flex: 1, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  thumbnail: { width: 40, height: 40, borderRadius: radius.tag },
+  thumbnail: { ...dimmed, width: 40, height: 40, borderRadius: radius.tag },
 });
