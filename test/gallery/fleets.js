@@ -20,13 +20,21 @@ function lengthen({ records }) {
 
 const named = (list, username) => list.find((each) => each.username === username);
 
+// Chance may not supply these.
+function addEntriesToVisit({ records: { users, vessels }, add, today, now }) {
+  const entry = { vesselId: vessels[0].id, categoryId: 'fuel', cents: 25_000, currency: 'EUR', date: today };
+  const by = (role) => ({ ...entry, createdBy: named(users, LOGINS[role]).id });
+  add('expenses', { ...by('manager'), kind: 'invoice', supplier: 'Leeward Fuels' });
+  add('expenses', { ...by('crew'), kind: 'expense', note: 'Tender fuel' });
+  add('expenses', { ...by('captain'), kind: 'expense', note: 'Tender fuel', deletedAt: now });
+}
+
 async function sampleFleet(alter) {
   const sample = buildSampleFleet({ seed: randomInt(2, 2 ** 30), size: { expenses: 600 } });
   const [orgId, fleetCode] = [randomUUID(), randomUUID().slice(0, 6).toUpperCase()];
   Object.assign(sample.records.organisations[0], { id: orgId, fleetCode });
   for (const user of sample.records.users) user.orgId = orgId;
-  sample.records.expenses.at(-1).createdBy = named(sample.records.users, LOGINS.manager).id;
-  sample.records.expenses[0].deletedAt = sample.now;
+  addEntriesToVisit(sample);
   alter?.(sample);
   await storeFleet({ ...sample, orgId });
   return Object.fromEntries(
