@@ -60,3 +60,20 @@ test('a captain’s Admin holds their own crew, and says why not more', async ()
   await press(/Callum Reid/);
   expect(await screen.findByText('You can manage only the crew of your own vessels.')).toBeOnTheScreen();
 });
+
+test('an edit that was saved or discarded leaves no draft', async () => {
+  await renderApp({ as: 'manager', path: '/admin?tab=fleet' });
+  for (const [name, ...ending] of [
+    ['Blue Water', 'Save settings'],
+    ['Grey Water', 'Close', 'Discard'],
+  ]) {
+    await press('Edit settings');
+    await type('Fleet name', name);
+    for (const label of ending) await press(label);
+
+    await press('Edit settings');
+    expect(await screen.findByLabelText('Fleet name')).toHaveDisplayValue('Blue Water');
+    expect(screen.queryByText(/not yet saved/)).toBeNull();
+    await press('Close');
+  }
+});
