@@ -10,7 +10,7 @@ import { useOrganisation, useUser } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
 import { Budgets } from './budgets/Budgets';
 import { Dashboard } from './dashboard/Dashboard';
-import { NO_ORIGIN, useBackToFigures } from './drillDown';
+import { NO_ORIGIN, SystemBack, useBackToFigures } from './drillDown';
 import { openEntryForm } from './entry/EntryFormHost';
 import { PeriodStepper, SpanChips, usePeriod } from './period';
 import { Rates } from './rates/Rates';
@@ -51,6 +51,7 @@ export function FinanceScreen({ vessel }) {
     oneMonth,
   } = tabs.find(({ value }) => value === params.tab) ?? tabs[0];
   const period = usePeriod({ oneMonth });
+  const backToFigures = useBackToFigures();
   const officer = !isCrew(user);
 
   // An entry dated in another month would otherwise seem to vanish.
@@ -69,7 +70,7 @@ export function FinanceScreen({ vessel }) {
         .join(' · ')}
       title={financeTitle(user)}
       main={main}
-      onBack={useBackToFigures()}
+      onBack={backToFigures}
       tabs={
         officer && {
           options: tabs,
@@ -93,6 +94,7 @@ export function FinanceScreen({ vessel }) {
         </>
       }
     >
+      {backToFigures ? <SystemBack onBack={backToFigures} /> : null}
       {hasVessels || !officer ? (
         <Content vessel={vessel} period={period} searching={searching} />
       ) : (

@@ -1,3 +1,4 @@
+import { useBackButton } from '@/src/device/backButton';
 import { useParams } from '@/src/hooks/navigation';
 import { NO_FILTERS } from './transactions/Filters';
 
@@ -21,4 +22,10 @@ export function useShowEntries() {
 export function useBackToFigures() {
   const [{ from: tab, fromMonth: month, fromSpan: span }, setParams] = useParams();
   return tab && (() => setParams({ ...NO_FILTERS, ...NO_ORIGIN, entry: undefined, tab, month, span }));
+}
+
+/** Opening a figure adds no step to the history, so the system's Back has to be told where to go. */
+export function SystemBack({ onBack }) {
+  useBackButton(onBack);
+  return null;
 }

@@ -1,5 +1,4 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useBackButton } from '@/src/device/backButton';
 import { hasLargeText } from '@/src/device/textSize';
 import { useGutter, useOffice } from '@/src/hooks/layout';
 import { space } from '@/src/theme';
@@ -31,14 +30,9 @@ export function PageBody({ children }) {
   );
 }
 
-function BackButton({ onPress }) {
-  useBackButton(onPress);
-  return <IconButton icon="arrow-back" label="Back" onPress={onPress} style={styles.back} />;
-}
-
 /**
  * `main` is the main action, `{ label, icon, onPress }`: a button in the office, under the thumb on a phone.
- * A page that no menu leads to has `onBack`, for its own button and the system's.
+ * A page that no menu leads to has `onBack`, for a back arrow.
  */
 export function Page({ overline, title, actions, main, tabs, onBack, children }) {
   const office = useOffice();
@@ -46,7 +40,7 @@ export function Page({ overline, title, actions, main, tabs, onBack, children })
     <View style={styles.page} role="main">
       <View style={{ paddingHorizontal: useGutter(), paddingTop: office ? space.lg : space.md }}>
         <Row wrap={hasLargeText()} style={!tabs && styles.aboveContent}>
-          {onBack && <BackButton onPress={onBack} />}
+          {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} style={styles.back} />}
           <View style={[styles.page, hasLargeText() && styles.wideTitle]}>
             <Text variant="overline" lines={1}>
               {overline}

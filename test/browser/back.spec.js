@@ -37,4 +37,12 @@ test('the browser’s Back undoes one step, and asks before it drops what was ty
   await expect(page.getByRole('dialog')).toBeHidden();
   await pressBack(page);
   await expect(heading(page, 'Finance')).toBeVisible();
+
+  await button(page, 'Crew').click();
+  await button(page, /Anna Bow/).click();
+  await button(page, /^Hours of rest/).click();
+  await expect(button(page, 'Monthly PDF')).toBeVisible();
+  await pressBack(page);
+  await expect(button(page, 'Edit person')).toBeVisible();
+  await expect(page).toHaveURL(`/crew?person=${fleet.crew.id}`);
 });
