@@ -26,6 +26,7 @@ const zones = [
     from: Object.keys(LAYERS).filter((layer) => layer !== target && !allowed.includes(layer)),
     message: 'Imports run downward: see docs/architecture.md.',
   })),
+  { target: 'app/!(shell)/**', from: 'app/shell', message: 'The shell uses the areas, never the reverse.' },
   { target: 'domain', from: ['app', 'src', 'functions'], message: 'domain/ is shared and stands alone.' },
   {
     target: ['index.js', 'app', 'src', 'domain', 'functions'],

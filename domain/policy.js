@@ -1,8 +1,8 @@
 import { parseFilePath } from './files.js';
 import { changedFields } from './records.js';
 import { NOT_ACTIVE, NOT_AVAILABLE } from './refusal.js';
+import { inScope } from './tables/access.js';
 import { filesOf, TABLES } from './tables/index.js';
-import { inScope } from './tables/scopes.js';
 
 function scopesOf(user, table) {
   if (user?.active) return TABLES[table].reads(user);
@@ -22,7 +22,7 @@ export function readableBy(user, table) {
 /** For a record of the user's own organisation. */
 export const canRead = (user, table, record) => readableBy(user, table)(record);
 
-function standingRefusal({ user, table, before, after }) {
+function writerRefusal({ user, table, before, after }) {
   const { schema, owner, createdByServer, idOf } = TABLES[table];
   if (!user?.active) return NOT_ACTIVE;
   if (!schema || (createdByServer && !before)) return NOT_AVAILABLE;
@@ -65,5 +65,5 @@ function changedNames(before, after) {
  */
 export function writeRefusal({ user, table, before, after, now }) {
   const write = { user, table, before, after, now, changed: changedNames(before, after) };
-  return standingRefusal(write) || TABLES[table].refusal?.(write) || fieldRefusal(write) || undefined;
+  return writerRefusal(write) || TABLES[table].refusal?.(write) || fieldRefusal(write) || undefined;
 }

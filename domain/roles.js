@@ -15,7 +15,7 @@ export const managesPerson = (user, person) =>
   isManager(user) || (isCrew(person) && person.vesselIds.some((vesselId) => runsVessel(user, vesselId)));
 
 /** Someone who has left a vessel may still, for a while, deliver records dated inside their assignment. */
-export function deliversTo(user, { vesselId, date }, now) {
+export function maySendRecord(user, { vesselId, date }, now) {
   if (reachesVessel(user, vesselId)) return true;
   const former = user.formerVessels?.[vesselId];
   return Boolean(former) && former.from <= date && date <= former.to && now <= former.until;

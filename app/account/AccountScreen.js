@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { PersonalDetails } from '@/app/crew/people/PersonalDetails';
+import { PersonalDetails } from '@/app/people/PersonalDetails';
+import { PersonHeading } from '@/app/people/PersonHeading';
 import { isManager } from '@/domain/roles';
 import { Button, Column, Facts, Grid, Notice, Page, PageBody, Panel, Text } from '@/src/components';
 import { useOrganisation, useRecord, useUser } from '@/src/hooks/records';
 import { useSession } from '@/src/hooks/session';
 import { useVessels } from '@/src/hooks/vessels';
 import { PasswordSheet } from './PasswordChange';
-import { PersonHeading } from './PersonHeading';
 import { ProfileSheet } from './ProfileSheet';
 import { SESSION_ENDED, SignInAgainSheet } from './SignInAgainSheet';
 import { SignOutButton } from './SignOutButton';

@@ -1,7 +1,8 @@
+import { UsernameField } from '@/app/people/fields';
 import { memberCode, passwordByCode } from '@/domain/accounts';
 import { Button, Form, FrontPage, SubmitButton, useZodForm } from '@/src/components';
 import { useAccountActions } from '@/src/hooks/account';
-import { CodeField, FleetCodeField, NewPasswordField, UsernameField } from './fields';
+import { CodeField, FleetCodeField, NewPasswordField } from './fields';
 import { WorkAccountButton } from './WorkAccountButton';
 
 export function InvitationPage({ member, onBack }) {

@@ -1,7 +1,7 @@
+import { EmailField, PortraitField } from '@/app/people/fields';
 import { personalDetails, users } from '@/domain/tables/people';
 import { FormSheet } from '@/src/components';
 import { useRecordActions } from '@/src/hooks/actions';
-import { EmailField, PortraitField } from './fields';
 
 const schema = personalDetails.schema
   .pick({ email: true })

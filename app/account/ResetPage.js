@@ -1,7 +1,8 @@
+import { UsernameField } from '@/app/people/fields';
 import { passwordByCode, resetRequest } from '@/domain/accounts';
 import { useAccountActions } from '@/src/hooks/account';
 import { CodeSteps } from './CodeSteps';
-import { FleetCodeField, NewPasswordField, UsernameField } from './fields';
+import { FleetCodeField, NewPasswordField } from './fields';
 
 const NO_ADDRESS = 'With no address, ask your captain or manager for a temporary password.';
 

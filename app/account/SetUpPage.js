@@ -1,9 +1,10 @@
+import { EmailField, UsernameField } from '@/app/people/fields';
 import { newFleet, newFleetRequest } from '@/domain/accounts';
 import { CURRENCIES } from '@/domain/money';
 import { ChoiceField, TextField } from '@/src/components';
 import { useAccountActions } from '@/src/hooks/account';
 import { CodeSteps } from './CodeSteps';
-import { EmailField, NewPasswordField, UsernameField } from './fields';
+import { NewPasswordField } from './fields';
 
 export function SetUpPage({ onBack }) {
   const { requestSetUp, setUpFleet } = useAccountActions();

@@ -1,8 +1,8 @@
+import { UsernameField } from '@/app/people/fields';
 import { credentials } from '@/domain/accounts';
 import { Button, FormSheet, PasswordField, Text } from '@/src/components';
 import { useUser } from '@/src/hooks/records';
 import { useSessionActions } from '@/src/hooks/session';
-import { UsernameField } from './fields';
 import { WorkAccountButton } from './WorkAccountButton';
 
 const schema = credentials.omit({ fleetCode: true });

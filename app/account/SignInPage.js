@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { UsernameField } from '@/app/people/fields';
 import { credentials } from '@/domain/accounts';
 import {
   Button,
@@ -13,7 +14,7 @@ import {
   useZodForm,
 } from '@/src/components';
 import { useSession, useSessionActions } from '@/src/hooks/session';
-import { FleetCodeField, UsernameField } from './fields';
+import { FleetCodeField } from './fields';
 import { WorkAccountButton } from './WorkAccountButton';
 
 /** `onOpen(page, { fleetCode, username })` leads to the other ways in, with what was typed here. */

@@ -1,7 +1,6 @@
+import { AS_TYPED } from '@/app/people/fields';
 import { MIN_PASSWORD } from '@/domain/accounts';
-import { FileField, PasswordField, TextField } from '@/src/components';
-
-export const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
+import { PasswordField, TextField } from '@/src/components';
 
 export const FleetCodeField = (props) => (
   <TextField
@@ -10,21 +9,6 @@ export const FleetCodeField = (props) => (
     hint="Your captain or manager has it."
     {...AS_TYPED}
     autoCapitalize="characters"
-    {...props}
-  />
-);
-
-export const UsernameField = (props) => (
-  <TextField name="username" label="Username" autoComplete="username" {...AS_TYPED} {...props} />
-);
-
-export const EmailField = (props) => (
-  <TextField
-    name="email"
-    label="E-mail address"
-    inputMode="email"
-    autoComplete="email"
-    {...AS_TYPED}
     {...props}
   />
 );
@@ -46,8 +30,4 @@ export const NewPasswordField = () => (
     hint={`At least ${MIN_PASSWORD} characters.`}
     autoComplete="new-password"
   />
-);
-
-export const PortraitField = ({ userId }) => (
-  <FileField name="photoPath" label="Photo" table="users" recordId={userId} maxSide={400} />
 );

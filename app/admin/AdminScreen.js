@@ -5,7 +5,7 @@ import { useOrganisation, useUser } from '@/src/hooks/records';
 import { CategoriesTab } from './CategoriesTab';
 import { FleetTab } from './FleetTab';
 import { LogTab } from './LogTab';
-import { PeopleTab } from './people/PeopleTab';
+import { PeopleTab } from './PeopleTab';
 import { VesselsTab } from './VesselsTab';
 
 const TABS = [

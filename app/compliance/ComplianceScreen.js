@@ -1,11 +1,9 @@
-import { NoVessels } from '@/app/shell/NoVessels';
 import { isCrew } from '@/domain/roles';
 import { byUrgency, isUnresolved } from '@/domain/vessel/alerts';
-import { Page, VesselRecords } from '@/src/components';
+import { NoVessels, Page, VesselRecords } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
-import { useVesselRecords } from '@/src/hooks/vessel';
-import { useVessels } from '@/src/hooks/vessels';
+import { useVesselRecords, useVessels } from '@/src/hooks/vessels';
 import { ALERTS } from './alerts/kind';
 import { UnsentAlertNotice } from './alerts/UnsentAlertNotice';
 import { Overview } from './Overview';

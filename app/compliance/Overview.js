@@ -1,6 +1,6 @@
 import { approvalRefusal } from '@/domain/commands/hours';
 import { certificateStatus } from '@/domain/crew/certificates';
-import { RECENT_DAYS } from '@/domain/crew/restStanding';
+import { RECENT_DAYS } from '@/domain/crew/restCompliance';
 import { formatDate, formatMonth, monthOf } from '@/domain/dates';
 import { recordLink } from '@/domain/links';
 import { REST_RULES } from '@/domain/rest';
@@ -8,7 +8,7 @@ import { certificateRow } from '@/app/crew/certificates/CertificateRow';
 import { RestTag } from '@/app/crew/hours/RestTag';
 import { Avatar, Column, EmptyState, List, ListRow, Notice, Row, StatTile, Tag } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { useCertificates, useCrew, useRestStandings } from '@/src/hooks/crew';
+import { useCertificates, useCrew, useRestCompliance } from '@/src/hooks/crew';
 import { useOffice } from '@/src/hooks/layout';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useReceived, useUser } from '@/src/hooks/records';
@@ -22,26 +22,26 @@ const personRow = (person, month) => ({
 function useConcerns(vesselId) {
   const user = useUser();
   const today = useToday();
-  const { standings, complete } = useRestStandings();
-  const crew = useCrew(vesselId).filter((person) => standings.has(person.id));
+  const { byPerson, complete } = useRestCompliance();
+  const crew = useCrew(vesselId).filter((person) => byPerson.has(person.id));
 
   const certificates = useCertificates(vesselId)
     .filter((held) => certificateStatus(held, today) !== 'valid')
     .map((held) => ({ link: recordLink(held.table, held.id), ...certificateRow(held, true) }));
 
   const violations = crew.flatMap((person) => {
-    const standing = standings.get(person.id);
-    return standing.violations.slice(-1).map(({ date, rule }) => ({
+    const compliance = byPerson.get(person.id);
+    return compliance.violations.slice(-1).map(({ date, rule }) => ({
       ...personRow(person, monthOf(date)),
       subtitle: `${formatDate(date, 'D MMM')} · ${REST_RULES[rule]}`,
-      status: <RestTag standing={standing} />,
+      status: <RestTag compliance={compliance} />,
     }));
   });
 
   const months = crew
     .filter((person) => !approvalRefusal(user, person))
     .flatMap((person) =>
-      standings.get(person.id).monthsDue.map((month) => ({
+      byPerson.get(person.id).monthsDue.map((month) => ({
         ...personRow(person, month),
         subtitle: formatMonth(month),
         status: <Tag label="To approve" tone="accent" />,

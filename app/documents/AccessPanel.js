@@ -1,8 +1,8 @@
 import { isCrew, isManager } from '@/domain/roles';
-import { VISIBILITIES } from '@/domain/tables/vessel';
+import { VISIBILITIES } from '@/domain/tables/documents';
 import { Chips, Field, Toggle } from '@/src/components';
 import { useUser } from '@/src/hooks/records';
-import { useShipsCompany } from '@/src/hooks/vessel';
+import { useShipsCompany } from '@/src/hooks/vessels';
 
 const { managers: _managers, ...OPEN_TO_CAPTAINS } = VISIBILITIES;
 

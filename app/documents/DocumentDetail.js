@@ -1,5 +1,5 @@
 import { Detail, FileView } from '@/src/components';
-import { useVesselActions } from '@/src/hooks/vessel';
+import { useVesselActions } from '@/src/hooks/vessels';
 import { AccessPanel } from './AccessPanel';
 
 export function DocumentDetail({ record, overline, buttons, onClose }) {

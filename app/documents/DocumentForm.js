@@ -1,5 +1,5 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { withAccessChange } from '@/domain/tables/vessel';
+import { withAccessChange } from '@/domain/tables/documents';
 import { FileField, RecordForm, TextField } from '@/src/components';
 import { useRecords } from '@/src/hooks/records';
 import { AccessPanel } from './AccessPanel';

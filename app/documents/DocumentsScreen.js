@@ -1,6 +1,6 @@
 import { formatTime } from '@/domain/dates';
 import { isCrew } from '@/domain/roles';
-import { VISIBILITIES } from '@/domain/tables/vessel';
+import { VISIBILITIES } from '@/domain/tables/documents';
 import { orSyncMark, textColumn, VesselRecords } from '@/src/components';
 import { useUser } from '@/src/hooks/records';
 import { DocumentDetail } from './DocumentDetail';
@@ -39,7 +39,7 @@ const DOCUMENTS = {
     text: 'Add the vessel’s papers, plans and manuals.',
   },
   noun: 'document',
-  nameOf: (paper) => paper.title,
+  titleOf: (paper) => paper.title,
   addLabel: 'Add document',
   Detail: DocumentDetail,
   Form: DocumentForm,

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { NoVessels } from '@/app/shell/NoVessels';
 import { monthOf } from '@/domain/dates';
 import { isCrew, isManager } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
-import { IconButton, Page } from '@/src/components';
+import { IconButton, NoVessels, Page } from '@/src/components';
 import { useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
 import { useOrganisation, useUser } from '@/src/hooks/records';

@@ -1,11 +1,11 @@
 import { budgetUse } from '@/domain/finance/budgets';
-import { standingOf } from '@/domain/finance/payments';
+import { paymentLabel } from '@/domain/finance/payments';
 import { RATE_MISSING } from '@/domain/finance/rates';
 import { formatMoney } from '@/domain/money';
 import { Column, ProgressBar, Row, Tag, Text } from '@/src/components';
 import { TOUCH, colours, space } from '@/src/theme';
 
-const STANDING_TONES = {
+const PAYMENT_TONES = {
   Paid: 'good',
   Overdue: 'danger',
   Overpaid: 'danger',
@@ -13,9 +13,9 @@ const STANDING_TONES = {
   'Part paid': 'caution',
 };
 
-export function StandingTag({ entry, today }) {
-  const standing = standingOf(entry, today);
-  return <Tag label={standing} tone={STANDING_TONES[standing]} />;
+export function PaymentTag({ entry, today }) {
+  const label = paymentLabel(entry, today);
+  return <Tag label={label} tone={PAYMENT_TONES[label]} />;
 }
 
 export const RateMissing = () => (

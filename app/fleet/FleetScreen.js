@@ -1,7 +1,6 @@
-import { NoVessels } from '@/app/shell/NoVessels';
 import { monthOf } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
-import { Grid, Page, PageBody } from '@/src/components';
+import { Grid, NoVessels, Page, PageBody } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useExpiringCount } from '@/src/hooks/crew';
 import { useSpending } from '@/src/hooks/finance';

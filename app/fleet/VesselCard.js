@@ -7,7 +7,7 @@ import { Column, Divider, Icon, Panel, Row, SyncMark, Text, VesselStatusTag } fr
 import { useNow } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
 import { useRecord } from '@/src/hooks/records';
-import { useVesselRecords } from '@/src/hooks/vessel';
+import { useVesselRecords } from '@/src/hooks/vessels';
 
 function WeatherLine({ vesselId }) {
   const snapshot = useRecord('weather', vesselId);

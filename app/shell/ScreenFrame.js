@@ -1,12 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { EmptyState, ErrorBoundary, Loading, NotAvailable, Page } from '@/src/components';
+import { EmptyState, ErrorBoundary, Loading, NotAvailable, NoVessels, Page } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
 import { useOrganisation, useReceived, useUser } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
 import { useVesselScope } from '@/src/hooks/vessels';
 import { Header } from './Header';
-import { NoVessels } from './NoVessels';
 import { mayOpen, settingOf, titleOf } from './routing';
 import { VesselSwitcher } from './VesselSwitcher';
 

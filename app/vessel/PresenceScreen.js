@@ -18,7 +18,7 @@ import { useNow } from '@/src/hooks/clock';
 import { useOffice } from '@/src/hooks/layout';
 import { useGoBack } from '@/src/hooks/navigation';
 import { useReceived, useUser } from '@/src/hooks/records';
-import { useShipsCompany } from '@/src/hooks/vessel';
+import { useShipsCompany } from '@/src/hooks/vessels';
 import { colours } from '@/src/theme';
 import { headCount, PresenceSheet, PresenceTag } from './PresenceSheet';
 

@@ -1,6 +1,6 @@
-import { PRESENCE_STATES } from '@/domain/tables/vessel';
+import { PRESENCE_STATES } from '@/domain/tables/presence';
 import { OptionSheet, Tag } from '@/src/components';
-import { useVesselActions } from '@/src/hooks/vessel';
+import { useVesselActions } from '@/src/hooks/vessels';
 
 const TONES = { aboard: 'good', ashore: 'caution', leave: 'accent' };
 const OPTIONS = Object.entries(PRESENCE_STATES).map(([value, label]) => ({

@@ -9,7 +9,7 @@ import { BUCKET } from '../standins/bucket.js';
 
 // Writes to the local back end from outside the app, past the rules.
 
-export { privateDoc } from '../../functions/common/privateDoc.js';
+export { privateDoc } from '../../functions/common/admin.js';
 export { recordsOf, transact } from '../../functions/common/store.js';
 
 const PER_COMMIT = 500;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { DAY } from '../dates.js';
 import { refuseIf } from '../refusal.js';
+import { managersOnly, officersOnly } from '../tables/access.js';
 import { cents, date, id } from '../tables/fields.js';
-import { managersOnly, officersOnly } from '../tables/refusals.js';
 import { edit, getLive, mark } from './writes.js';
 
 export const RESTORE_DAYS = 30;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { refuseIf } from '../refusal.js';
 import { isCaptain, reachesVessel } from '../roles.js';
+import { officersOnly, shipsCompanyOnly } from '../tables/access.js';
+import { documents, VISIBILITIES, withAccessChange } from '../tables/documents.js';
 import { choice, id, time } from '../tables/fields.js';
-import { officersOnly, shipsCompanyOnly } from '../tables/refusals.js';
-import { documents, VISIBILITIES, withAccessChange } from '../tables/vessel.js';
 import { edit, getLive, mark } from './writes.js';
 
 export const acknowledgeAlert = {

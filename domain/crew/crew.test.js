@@ -5,8 +5,8 @@ import { restRecordPage } from '../print/restRecord.js';
 import { cellsOf } from '../rest.js';
 import { calendarEvents, overlappingTrip } from './calendar.js';
 import { certificateStatus, dueReminder } from './certificates.js';
+import { restComplianceByPerson } from './restCompliance.js';
 import { restMonth } from './restMonth.js';
-import { restStandings } from './restStanding.js';
 
 const TODAY = '2027-02-03';
 const day = (date, fields) => ({
@@ -50,7 +50,7 @@ describe('a month of hours', () => {
 
   test('is up for approval again when a day arrives late', () => {
     const approved = [day('2027-01-04', { approvedBy: 'carl' }), day('2027-02-01')];
-    const due = (days) => restStandings(days, TODAY).get('anna').monthsDue;
+    const due = (days) => restComplianceByPerson(days, TODAY).get('anna').monthsDue;
     expect([due(approved), due([...approved, day('2027-01-05')])]).toEqual([[], ['2027-01']]);
   });
 });

@@ -4,7 +4,7 @@ import { entriesCsv } from './csv.js';
 import { filterEntries, likelyDuplicate, mostUsed, newestFirst } from './entries.js';
 import { entryForm, entryFormValues, paymentForm, rateForm } from './forms.js';
 import { historyOf } from './history.js';
-import { paymentState, standingOf } from './payments.js';
+import { paymentState, paymentLabel } from './payments.js';
 import { rateBook } from './rates.js';
 
 const today = '2026-03-20';
@@ -32,8 +32,8 @@ describe('payment', () => {
     [invoice({ payments: { a: { cents: 100_000, voidedBy: 'x' } } }), 'unpaid', 'Unpaid'],
     [entry('a'), 'paid', 'Paid'],
     [entry('a', { ownPocket: true }), 'unpaid', 'Unpaid'],
-  ])('follows from what was paid and when it was due (%#)', (record, state, standing) => {
-    expect([paymentState(record), standingOf(record, today)]).toEqual([state, standing]);
+  ])('follows from what was paid and when it was due (%#)', (record, state, label) => {
+    expect([paymentState(record), paymentLabel(record, today)]).toEqual([state, label]);
   });
 });
 

@@ -27,7 +27,7 @@ export function paymentState(entry) {
 export const isOverdue = (entry, today) => entry.dueDate < today && owedAmount(entry) > 0;
 
 /** The one word that matters most about an entry's payment. */
-export function standingOf(entry, today) {
+export function paymentLabel(entry, today) {
   if (isOverdue(entry, today)) return 'Overdue';
   return overpaidAmount(entry) > 0 ? 'Overpaid' : PAYMENT_STATES[paymentState(entry)];
 }

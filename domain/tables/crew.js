@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { formatDate, latestDate } from '../dates.js';
 import { NOT_YOUR_VESSEL } from '../refusal.js';
-import { deliversTo } from '../roles.js';
+import { maySendRecord } from '../roles.js';
+import { officersOnly, ownAndCrews, vesselsRun } from './access.js';
 import { date, file, id, optional, text } from './fields.js';
-import { officersOnly } from './refusals.js';
-import { ownAndCrews, vesselsRun } from './scopes.js';
 
 export const APPROVED_DAY = 'Approved by captain; ask to reopen';
 export const FUTURE_DAY = 'Days in the future cannot be edited.';
@@ -21,7 +20,7 @@ export const restDays = {
   refusal({ user, before, after, now }) {
     if (before?.approvedBy) return APPROVED_DAY;
     if (after.date > latestDate(now)) return FUTURE_DAY;
-    return !deliversTo(user, after, now) && NOT_YOUR_VESSEL;
+    return !maySendRecord(user, after, now) && NOT_YOUR_VESSEL;
   },
   title: (day) => `Hours of rest · ${formatDate(day.date, 'D MMM')}`,
 };

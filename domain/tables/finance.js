@@ -2,10 +2,9 @@ import { z } from 'zod';
 import { formatMonth } from '../dates.js';
 import { formatMoney } from '../money.js';
 import { NOT_YOUR_VESSEL } from '../refusal.js';
-import { deliversTo, isCrew } from '../roles.js';
+import { maySendRecord, isCrew } from '../roles.js';
+import { managersOnly, own, ownVessels, vesselsRun, wholeFleet } from './access.js';
 import { cents, choice, currency, date, file, id, month, optional, text } from './fields.js';
-import { managersOnly } from './refusals.js';
-import { own, ownVessels, vesselsRun, wholeFleet } from './scopes.js';
 
 export const EXPENSE_KINDS = {
   expense: 'Expense',
@@ -51,7 +50,7 @@ export const expenses = {
     if (isCrew(user) && !CREW_KINDS.includes(after.kind)) {
       return 'Only a captain or manager can record invoices, wages and fees.';
     }
-    return !deliversTo(user, after, now) && NOT_YOUR_VESSEL;
+    return !maySendRecord(user, after, now) && NOT_YOUR_VESSEL;
   },
   title: (entry, { nameOf }) =>
     `${EXPENSE_KINDS[entry.kind]} · ${formatMoney(entry.cents, entry.currency)} ${nameOf('categories', entry.categoryId)}`,

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { normaliseImo } from '../imo.js';
 import { isManager, runsVessel } from '../roles.js';
+import { managersOnly, ownVesselsById, wholeFleet } from './access.js';
 import { choice, currency, optional, text } from './fields.js';
-import { managersOnly } from './refusals.js';
-import { ownVesselsById, wholeFleet } from './scopes.js';
 
 export const VESSEL_TYPES = { motor_yacht: 'Motor yacht', ship: 'Ship' };
 export const VESSEL_STATUSES = {

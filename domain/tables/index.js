@@ -1,9 +1,10 @@
 import { certificates, restDays, vesselCertificates, visaTrips } from './crew.js';
+import { documents } from './documents.js';
 import { budgets, expenses, fxRates, history } from './finance.js';
 import { categories, organisations, vessels, weather } from './fleet.js';
-import { accessLog, assignments, checkIns, personalDetails, users } from './people.js';
+import { accessLog, assignments, checkIns, notifications, personalDetails, users } from './people.js';
+import { presence } from './presence.js';
 import { alerts, procedures, riskAssessments } from './safety.js';
-import { documents, notifications, presence } from './vessel.js';
 
 /**
  * Every table, declared once for forms, queue, queries and server.

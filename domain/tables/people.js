@@ -3,9 +3,8 @@ import { utcDate } from '../dates.js';
 import { NOT_AVAILABLE } from '../refusal.js';
 import { isCrew, isManager, managesPerson, ROLES, runsVessel } from '../roles.js';
 import { normaliseUsername } from '../usernames.js';
-import { choice, date, file, id, optional, text } from './fields.js';
-import { officersOnly } from './refusals.js';
-import { own, ownAndCrews, servingOn, vesselsRun, wholeFleet } from './scopes.js';
+import { officersOnly, own, ownAndCrews, servingOn, vesselsRun, wholeFleet } from './access.js';
+import { choice, date, file, id, optional, text, time } from './fields.js';
 
 const OWN_CREW_ONLY = 'You can manage only the crew of your own vessels.';
 export const USERNAME_TAKEN = 'That username is taken.';
@@ -152,3 +151,14 @@ export const CHECK_IN_MINUTES = 15;
 
 /** The server notes each check-in here. Its arrival proves that the device has received all before it. */
 export const checkIns = { reads: (user) => [{ id: user.id }] };
+
+// The server writes `title`, `body`, `link` and `createdAt`.
+export const notifications = {
+  schema: z.object({ userId: id(), readAt: optional(time()) }),
+  owner: 'userId',
+  createdByServer: true,
+  // Two devices that both mark an item read have nothing to tell each other.
+  losesQuietly: true,
+  reads: (user) => own(user),
+  title: ({ title }) => `Marked read · ${title}`,
+};

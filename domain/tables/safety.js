@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { riskBand, riskScore } from '../vessel/risk.js';
+import { officersOnly, ownVessels, shipsCompanyOnly } from './access.js';
 import { choice, date, file, id, optional, text, time } from './fields.js';
-import { officersOnly, shipsCompanyOnly } from './refusals.js';
-import { ownVessels } from './scopes.js';
 
 export const ALERT_LEVELS = { info: 'Info', warning: 'Warning', critical: 'Critical' };
 

@@ -2,7 +2,7 @@ import { newPassword } from '../../domain/accounts.js';
 import { MINUTE } from '../../domain/dates.js';
 import { refuseIf } from '../../domain/refusal.js';
 import { memberCall } from '../common/callable.js';
-import { replacePassword } from './replacePassword.js';
+import { replacePassword } from './signIns.js';
 
 const RECENT = 5 * MINUTE;
 

@@ -3,8 +3,7 @@ import { promisify } from 'node:util';
 import { CODE_DIGITS } from '../../domain/accounts.js';
 import { DAY, MINUTE } from '../../domain/dates.js';
 import { refuseIf } from '../../domain/refusal.js';
-import { privateDoc } from '../common/privateDoc.js';
-import { runTransaction } from '../common/runTransaction.js';
+import { privateDoc, runTransaction } from '../common/admin.js';
 
 const MAX_TRIES = 5;
 const SHORT = { ms: 30 * MINUTE, words: '30 minutes' };

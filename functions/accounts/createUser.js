@@ -11,7 +11,7 @@ import { logAccess } from './logAccess.js';
 import { writeNewMember } from './members.js';
 import { refreshReach } from './refreshReach.js';
 import { sendInvitation } from './sendInvitation.js';
-import { writeSignIn } from './writeSignIn.js';
+import { writeSignIn } from './signIns.js';
 
 /** Adds a member with a first assignment, and a temporary password, an invitation or both. */
 export const createUser = memberCall(

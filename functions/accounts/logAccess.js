@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { keysGoodForAfter } from '../../domain/captainsKeys.js';
+import { captainsVesselsAfter } from '../../domain/signInByCaptain.js';
 
 /** Notes that `user` changed something about `person`'s access: for managers to read, and if need be on the User. */
 export function logAccess(write, { user, person, now }, change) {
@@ -11,6 +11,6 @@ export function logAccess(write, { user, person, now }, change) {
     userId: person.id,
     personName: person.displayName,
   });
-  const keysGoodFor = keysGoodForAfter(change, user, person);
+  const keysGoodFor = captainsVesselsAfter(change, user, person);
   if (keysGoodFor) write('users', person.id, { keysGoodFor });
 }

@@ -4,7 +4,7 @@ import { reachOf } from '../../domain/reach.js';
 import { changedFields } from '../../domain/records.js';
 import { PERSONAL_TABLES } from '../../domain/tables/index.js';
 import { recordsOf, transact } from '../common/store.js';
-import { withdrawOutgrownKeys } from './withdrawOutgrownKeys.js';
+import { withdrawCaptainsSignIn } from './withdrawCaptainsSignIn.js';
 
 const WRITES_PER_COMMIT = 400;
 
@@ -48,6 +48,6 @@ export async function refreshReach(orgId, userId) {
     return due;
   });
   if (!restampDue) return;
-  await withdrawOutgrownKeys(orgId, userId);
+  await withdrawCaptainsSignIn(orgId, userId);
   await restampPersonalRecords(orgId, userId);
 }

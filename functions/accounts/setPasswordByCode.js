@@ -1,7 +1,7 @@
 import { passwordByCode } from '../../domain/accounts.js';
 import { openCall } from '../common/callable.js';
 import { redeemMemberCode } from './members.js';
-import { replacePassword } from './replacePassword.js';
+import { replacePassword } from './signIns.js';
 
 const limit = { name: 'setPasswordByCode', calls: 60, minutes: 60 };
 

@@ -4,8 +4,8 @@ import { memberCall } from '../common/callable.js';
 import { transact } from '../common/store.js';
 import { logAccess } from './logAccess.js';
 import { managedPerson } from './members.js';
+import { writeSignIn } from './signIns.js';
 import { unlinkWorkAccount } from './workAccounts.js';
-import { writeSignIn } from './writeSignIn.js';
 
 /** This is also how an account is taken back, so it closes the way in by a work account too. */
 export const setTemporaryPassword = memberCall(

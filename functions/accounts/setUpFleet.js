@@ -8,7 +8,7 @@ import { transact } from '../common/store.js';
 import { redeemCode } from './codes.js';
 import { logAccess } from './logAccess.js';
 import { fleetsWithCode, writeNewMember } from './members.js';
-import { writeSignIn } from './writeSignIn.js';
+import { writeSignIn } from './signIns.js';
 
 // No character that is mistaken for another, and no vowels to spell a word with.
 const ALPHABET = '234679CDFGHJKMNPQRTVWX';

@@ -6,7 +6,7 @@ import { denyIf, openCall, readUser } from '../common/callable.js';
 import { transact } from '../common/store.js';
 import { logAccess } from './logAccess.js';
 import { findMailbox, redeemMemberCode } from './members.js';
-import { replacePassword } from './replacePassword.js';
+import { replacePassword } from './signIns.js';
 import { verifyWorkToken } from './verifyWorkToken.js';
 import { unlinkWorkAccount, workAccountLink } from './workAccounts.js';
 

@@ -1,5 +1,4 @@
-import { db } from '../common/admin.js';
-import { privateDoc } from '../common/privateDoc.js';
+import { db, privateDoc } from '../common/admin.js';
 
 export const workAccountLink = ({ tid, oid }) => privateDoc('workAccounts', tid, oid);
 

@@ -1,7 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 import { MINUTE } from '../../domain/dates.js';
-import { privateDoc } from './privateDoc.js';
-import { runTransaction } from './runTransaction.js';
+import { privateDoc, runTransaction } from './admin.js';
 
 /** Google's front end appends the address that it saw. Anything before that is the caller's own claim. */
 export const callerAddress = (request) =>

@@ -1,8 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { applyFields, syncedMillis } from '../../domain/records.js';
 import { tablePath } from '../../domain/tables/index.js';
-import { db } from './admin.js';
-import { runTransaction } from './runTransaction.js';
+import { db, runTransaction } from './admin.js';
 
 export const collectionOf = (orgId, table) => db.collection(tablePath(orgId, table));
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { formatMonth } from '../../domain/dates.js';
-import { namesFrom } from '../../domain/finance/names.js';
 import { rateBook } from '../../domain/finance/rates.js';
 import { recapOf } from '../../domain/finance/recap.js';
+import { namesFrom } from '../../domain/names.js';
 import { NOT_YOUR_VESSEL } from '../../domain/refusal.js';
 import { isCrew } from '../../domain/roles.js';
+import { onVessel } from '../../domain/tables/access.js';
 import { date, id, month, optional } from '../../domain/tables/fields.js';
 import { TABLES } from '../../domain/tables/index.js';
-import { onVessel } from '../../domain/tables/scopes.js';
 import { denyIf, memberCall } from '../common/callable.js';
 import { recordsOf } from '../common/store.js';
 

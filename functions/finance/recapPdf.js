@@ -3,7 +3,7 @@ import fonts from 'pdfmake/fonts/Roboto.js';
 import { formatDate } from '../../domain/dates.js';
 import { countOf } from '../../domain/describe.js';
 import { payeeOf } from '../../domain/finance/entries.js';
-import { owedAmount, standingOf } from '../../domain/finance/payments.js';
+import { owedAmount, paymentLabel } from '../../domain/finance/payments.js';
 import { RATE_MISSING } from '../../domain/finance/rates.js';
 import { RECAP_COLUMNS } from '../../domain/finance/recap.js';
 import { inBase, signedCents } from '../../domain/finance/totals.js';
@@ -61,7 +61,7 @@ function lines({ title, entries }, { vessels, rates, today, nameOf }) {
     .map((entry) => [
       formatDate(entry.date, 'D MMM'),
       details(entry),
-      standingOf(entry, today),
+      paymentLabel(entry, today),
       right(owedAmount(entry) ? formatMoney(owedAmount(entry), entry.currency) : ''),
       right(formatMoney(signedCents(entry), entry.currency)),
       right(inBase(entry, rates) === undefined ? RATE_MISSING : formatMoney(inBase(entry, rates))),

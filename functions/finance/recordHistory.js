@@ -16,9 +16,9 @@ function changesBetween(before, after) {
   if (!before.deletedAt !== !after.deletedAt)
     changes.push(change('deletedAt', before.deletedAt, after.deletedAt));
 
-  const standing = (payment) => (payment && !payment.voidedBy ? payment.cents : undefined);
+  const countedCents = (payment) => (payment && !payment.voidedBy ? payment.cents : undefined);
   for (const [id, payment] of Object.entries(after.payments ?? {})) {
-    const [from, to] = [before.payments?.[id], payment].map(standing);
+    const [from, to] = [before.payments?.[id], payment].map(countedCents);
     if (from !== to) changes.push(change('payment', from, to));
   }
   return changes;

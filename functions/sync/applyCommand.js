@@ -20,7 +20,7 @@ async function accessChangesOf(writes, get) {
 export const applyCommand = (command, caller) =>
   transact(caller.orgId, async ({ get, list, write }) => {
     const receiptId = `${caller.id}_${command.id}`;
-    // The User is read again: an earlier command, or someone else's, may have just changed their standing.
+    // The User is read again: an earlier command, or someone else's, may have just changed their access.
     const [user, receipt] = await Promise.all([get('users', caller.id), get('commands', receiptId)]);
     if (receipt) return receipt.touched;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MINUTE } from '../../domain/dates.js';
 import { isManager } from '../../domain/roles.js';
-import { presence } from '../../domain/tables/vessel.js';
+import { presence } from '../../domain/tables/presence.js';
 import { vesselAboard } from '../../domain/vessel/position.js';
 import { memberCall } from '../common/callable.js';
 import { recordsOf, transact } from '../common/store.js';
@@ -19,7 +19,7 @@ async function vesselOf(user) {
   return vesselId && get('vessels', vesselId);
 }
 
-/** Gives a device the server's clock and its user's standing, and notes that the vessel was heard from. */
+/** Gives a device the server's clock and its user's access, and notes that the vessel was heard from. */
 export const checkIn = memberCall({ input: z.object({}), evenIfInactive: true }, async (_, { user, now }) => {
   if (user.active) {
     const vessel = await vesselOf(user);

@@ -1,6 +1,6 @@
 import { refreshReach } from '../accounts/refreshReach.js';
-import { withdrawOutgrownKeys } from '../accounts/withdrawOutgrownKeys.js';
-import { writeSignIn } from '../accounts/writeSignIn.js';
+import { writeSignIn } from '../accounts/signIns.js';
+import { withdrawCaptainsSignIn } from '../accounts/withdrawCaptainsSignIn.js';
 import { transact } from '../common/store.js';
 
 const renameOnAssignments = ({ id, orgId, displayName }) =>
@@ -15,6 +15,6 @@ const renameOnAssignments = ({ id, orgId, displayName }) =>
 export async function followUp(orgId, table, record) {
   if (table === 'assignments') await refreshReach(orgId, record.userId);
   if (table !== 'users') return;
-  await withdrawOutgrownKeys(orgId, record.id);
+  await withdrawCaptainsSignIn(orgId, record.id);
   await Promise.all([writeSignIn(record), renameOnAssignments(record)]);
 }

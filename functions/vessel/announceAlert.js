@@ -2,7 +2,7 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { formatDate } from '../../domain/dates.js';
 import { recordLink } from '../../domain/links.js';
 import { canRead } from '../../domain/policy.js';
-import { servingOn } from '../../domain/tables/scopes.js';
+import { servingOn } from '../../domain/tables/access.js';
 import { APP_URL } from '../settings.js';
 import { MAIL_SECRETS, sendMail } from '../common/mail.js';
 import { notificationId, sendPush } from '../common/push.js';

@@ -26,6 +26,7 @@ export { Table } from './lists/Table';
 export { VesselRecords } from './lists/VesselRecords';
 export { MonthStepper } from './MonthStepper';
 export { Notice } from './Notice';
+export { NoVessels } from './NoVessels';
 export { confirm } from './overlay/confirm';
 export { OptionSheet } from './overlay/OptionSheet';
 export { Overlays } from './overlay/Overlays';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { expiresWithin } from '@/domain/crew/certificates';
-import { restStandings } from '@/domain/crew/restStanding';
+import { restComplianceByPerson } from '@/domain/crew/restCompliance';
 import { monthOf, monthsEnding } from '@/domain/dates';
 import { coversDate } from '@/domain/reach';
 import { isManager } from '@/domain/roles';
@@ -91,15 +91,15 @@ export function useRestDays(userId, month) {
 }
 
 // Crew and Compliance both open on this, and it reads every person's last three months.
-const knownStandings = new WeakMap();
+const knownCompliance = new WeakMap();
 
-export function useRestStandings() {
+export function useRestCompliance() {
   const today = useToday();
   const { groups, missing } = useMonths('restDays', monthsEnding(monthOf(today), restDays.monthsKept));
   const version = useFromRuntime((runtime) => runtime.groups('restDays'));
-  if (knownStandings.get(version)?.today !== today) {
+  if (knownCompliance.get(version)?.today !== today) {
     const days = groups.flatMap(({ records }) => records);
-    knownStandings.set(version, { today, standings: restStandings(days, today) });
+    knownCompliance.set(version, { today, byPerson: restComplianceByPerson(days, today) });
   }
-  return { standings: knownStandings.get(version).standings, complete: missing.length === 0 };
+  return { byPerson: knownCompliance.get(version).byPerson, complete: missing.length === 0 };
 }

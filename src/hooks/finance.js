@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { againstBudget } from '@/domain/finance/budgets';
-import { namesFrom } from '@/domain/finance/names';
 import { rateBook } from '@/domain/finance/rates';
 import { spendingOf } from '@/domain/finance/totals';
 import { countedCopy } from '@/domain/records';
@@ -60,17 +59,5 @@ export function useDeletedEntries() {
         .flatMap(({ records }) => records.filter((entry) => entry.deletedAt))
         .sort((a, b) => b.deletedAt - a.deletedAt),
     [groups],
-  );
-}
-
-/** `nameOf(table, id)` for vessels, categories and users. */
-export function useNameOf() {
-  const vessels = useRecords('vessels');
-  const categories = useRecords('categories');
-  const users = useRecords('users');
-  const assignments = useRecords('assignments');
-  return useMemo(
-    () => namesFrom({ vessels, categories, users, assignments }),
-    [vessels, categories, users, assignments],
   );
 }

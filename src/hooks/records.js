@@ -24,6 +24,9 @@ export function useOrganisation() {
   return organisation && countedCopy(organisation);
 }
 
+/** `nameOf(table, id)` for vessels, categories and users. */
+export const useNameOf = () => useFromRuntime((runtime) => runtime.names());
+
 export const useReceived = (table) => useFromRuntime((runtime) => runtime.isReceived(table));
 
 /** A monthly table's groups of `{ vesselId, month, records }`, and the months that are not all here yet. */

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal/lite';
+import { NAMED_TABLES, namesFrom } from '@/domain/names';
 import { applyFields } from '@/domain/records';
 import { parseShard, shardOf } from './shards';
 
@@ -73,6 +74,7 @@ function groupsByShard(table, cache, rows, previous) {
 /** What screens show: the server's copy with the queue laid over it. Results keep their identity until they change. */
 export function createView(cache, queue) {
   const tables = new Map();
+  let named;
 
   function current(table) {
     const known = tables.get(table);
@@ -89,18 +91,24 @@ export function createView(cache, queue) {
 
   const get = (table, id) => current(table).rows.get(id)?.row ?? cache.get(table, id);
 
-  return {
-    get,
-    groups: (table) => current(table).groups,
-    all(table) {
-      const state = current(table);
-      return (state.all ??= state.groups.flatMap(({ records }) =>
-        records.filter((record) => !record.deletedAt),
-      ));
-    },
-    nameOf(table, id) {
-      const record = get(table, id);
-      return record?.name ?? record?.displayName ?? '';
-    },
-  };
+  function all(table) {
+    const state = current(table);
+    return (state.all ??= state.groups.flatMap(({ records }) =>
+      records.filter((record) => !record.deletedAt),
+    ));
+  }
+
+  /** Gives `nameOf(table, id)`. */
+  function names() {
+    const sources = NAMED_TABLES.map(all);
+    if (!sameItems(named?.sources, sources)) {
+      named = {
+        sources,
+        nameOf: namesFrom(Object.fromEntries(NAMED_TABLES.map((table) => [table, all(table)]))),
+      };
+    }
+    return named.nameOf;
+  }
+
+  return { get, all, names, groups: (table) => current(table).groups };
 }

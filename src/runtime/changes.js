@@ -3,7 +3,7 @@ import { writeRefusal } from '@/domain/policy';
 import { applyFields, changedFields } from '@/domain/records';
 import { NOT_AVAILABLE, refuseIf } from '@/domain/refusal';
 import { filesOf, TABLES } from '@/domain/tables';
-import { inScope } from '@/domain/tables/scopes';
+import { inScope } from '@/domain/tables/access';
 import { collapseInto } from '@/src/offline/collapse';
 import { stampFor } from '@/src/offline/stamps';
 import { afterWrite } from '@/src/offline/view';
@@ -55,7 +55,7 @@ export function createChanges({ cache, queue, view, clock, files, newId }) {
     const [{ table, fields }] = planned;
     const record = afterWrite(befores[0], planned[0]);
     const verb = COMMANDS[command?.name]?.verb ?? (fields.deletedAt && 'Delete');
-    const title = TABLES[table].title(record, { nameOf: view.nameOf, changed: Object.keys(fields) });
+    const title = TABLES[table].title(record, { nameOf: view.names(), changed: Object.keys(fields) });
     const known = filesOf(table, befores[0]);
     return {
       // Short, since a commit's receipt lists up to 500 of them.
@@ -63,7 +63,7 @@ export function createChanges({ cache, queue, view, clock, files, newId }) {
       savedAt: clock.now(),
       ...stampFor(clock.now(), befores[0]?.updatedAt ?? 0),
       title: verb ? `${verb} · ${title}` : title,
-      vesselName: view.nameOf('vessels', record.vesselId ?? record.id),
+      vesselName: view.get('vessels', record.vesselId ?? record.id)?.name,
       urgent: TABLES[table].urgent?.(record),
       command,
       writes: planned,

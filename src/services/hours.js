@@ -1,6 +1,6 @@
 import { coversDate } from '@/domain/reach';
 import { refuseIf } from '@/domain/refusal';
-import { deliversTo } from '@/domain/roles';
+import { maySendRecord } from '@/domain/roles';
 import { restDays } from '@/domain/tables/crew';
 
 export const hoursActions = (runtime) => ({
@@ -17,7 +17,7 @@ export const hoursActions = (runtime) => ({
       served.includes(vesselInView) && vesselInView,
       ...served,
       ...user.vesselIds,
-    ].find((id) => id && deliversTo(user, { vesselId: id, date }, runtime.now()));
+    ].find((id) => id && maySendRecord(user, { vesselId: id, date }, runtime.now()));
     refuseIf(!vesselId && 'You were not assigned to a vessel on this day.');
     await runtime.save('restDays', { vesselId, date, cells });
   },

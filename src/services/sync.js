@@ -28,7 +28,7 @@ export const syncActions = (runtime) => ({
   compare({ failure, writes: [{ table, id, fields }] }) {
     const { updatedAt: _stamp, ...theirs } = failure.theirs ?? {};
     const words = (values, field) =>
-      fieldText(table, applyFields(runtime.get(table, id), values), field, runtime.nameOf);
+      fieldText(table, applyFields(runtime.get(table, id), values), field, runtime.names());
     return Object.keys(theirs).map((field) => ({
       label: fieldLabel(field),
       mine: words(fields, field),

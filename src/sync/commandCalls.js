@@ -1,5 +1,5 @@
 import { Refusal } from '@/domain/refusal';
-import { confirmStanding, fetchRecord, lostEdit } from './refusals';
+import { confirmStillActive, fetchRecord, lostEdit } from './refusals';
 import { watchDelivered } from './replacedEdits';
 
 async function failureOf(parts, change, { refused, conflict }) {
@@ -25,7 +25,7 @@ async function callServer(remote, batch) {
 export async function sendCommands(parts, batch) {
   const { remote, cache, queue } = parts;
   const results = await callServer(remote, batch);
-  if (results.some((result) => result.refused)) await confirmStanding(parts);
+  if (results.some((result) => result.refused)) await confirmStillActive(parts);
   const done = [];
   const failures = new Map();
   const faulted = [];

@@ -18,7 +18,7 @@ export async function fetchRecord({ remote, cache }, table, id) {
 }
 
 /** Call before failing a change. A deactivated user's work is not at fault, and waits for their return. */
-export async function confirmStanding(parts) {
+export async function confirmStillActive(parts) {
   const { cache } = parts;
   await fetchRecord(parts, 'users', cache.user().id);
   await cache.persist();
@@ -44,7 +44,7 @@ export function lostEdit({ table, fields }, winner) {
 export async function explainRefusal(parts, change, sentAs) {
   const [write] = change.writes;
   const { table, id, creates, fields } = write;
-  const [stored] = await Promise.all([fetchRecord(parts, table, id), confirmStanding(parts)]);
+  const [stored] = await Promise.all([fetchRecord(parts, table, id), confirmStillActive(parts)]);
   const user = parts.cache.user();
   if (stored?.deletedAt && fields.deletedAt) return {};
 

@@ -1,6 +1,6 @@
 import { MINUTE } from '@/domain/dates';
 import { TABLES } from '@/domain/tables';
-import { inScope } from '@/domain/tables/scopes';
+import { inScope } from '@/domain/tables/access';
 import { noteProgress, scopeKey } from '@/src/offline/progress';
 import { purgeDeparted } from '@/src/offline/purge';
 

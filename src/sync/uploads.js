@@ -2,7 +2,7 @@ import { ServerFault } from '@/domain/faults';
 import { Refusal, refuseIf } from '@/domain/refusal';
 import { afterServerFault, delayAfter } from '@/src/offline/retryPolicy';
 import { localName } from '@/src/offline/waitingFiles';
-import { confirmStanding } from './refusals';
+import { confirmStillActive } from './refusals';
 import { createTimer } from './timer';
 
 const LANES = 3;
@@ -37,7 +37,7 @@ export function createUploads(parts) {
       await mediaStore.put({ path, size, body }, { signal, upcoming: [...underWay.values(), ...waiting()] });
     } catch (error) {
       if (error instanceof Refusal) {
-        await confirmStanding(parts);
+        await confirmStillActive(parts);
         return reviseCarrier(path, () => ({ failure: { reason: error.message } }));
       }
       if (error instanceof ServerFault) await reviseCarrier(path, afterServerFault);

@@ -1,6 +1,6 @@
 import { NoAnswer } from '../../domain/faults.js';
 import { refuseIf } from '../../domain/refusal.js';
-import { inScope } from '../../domain/tables/scopes.js';
+import { inScope } from '../../domain/tables/access.js';
 import { signInAddress } from '../../domain/usernames.js';
 import { createMemoryStream } from './memoryStream.js';
 

@@ -3,8 +3,8 @@ import { MINUTE } from '../../domain/dates.js';
 import { canRead, writeRefusal } from '../../domain/policy.js';
 import { applyFields } from '../../domain/records.js';
 import { Refusal, refuseIf } from '../../domain/refusal.js';
+import { inScope } from '../../domain/tables/access.js';
 import { filesOf, TABLES } from '../../domain/tables/index.js';
-import { inScope } from '../../domain/tables/scopes.js';
 
 const DENIED = 'The server did not accept this.';
 

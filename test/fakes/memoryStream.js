@@ -1,5 +1,5 @@
 import { scopesFor } from '../../domain/policy.js';
-import { inScope } from '../../domain/tables/scopes.js';
+import { inScope } from '../../domain/tables/access.js';
 
 const sameQuery = (a, b) => JSON.stringify([a.id, a.where]) === JSON.stringify([b.id, b.where]);
 

@@ -3,8 +3,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { runCommand } from '../../domain/commands/index.js';
 import { canRead, scopesFor, writeRefusal } from '../../domain/policy.js';
 import { Refusal } from '../../domain/refusal.js';
+import { inScope } from '../../domain/tables/access.js';
 import { TABLES } from '../../domain/tables/index.js';
-import { inScope } from '../../domain/tables/scopes.js';
 import { EXPECTED } from './expected.js';
 import { allows, CALLERS, openWorld, RULES, stamped } from './world.js';
 

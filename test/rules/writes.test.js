@@ -11,8 +11,8 @@ const now = Date.now();
 const sampleOf = (table) => EXPECTED.find((row) => row.table === table).record;
 
 /** What the rules and the policy say to the owner, as `user`, creating or (with `stored`) editing a record. */
-async function verdicts({ table = 'expenses', user: standing, stored, fields }) {
-  const user = { ...CALLERS.crew, ...standing };
+async function verdicts({ table = 'expenses', user: access, stored, fields }) {
+  const user = { ...CALLERS.crew, ...access };
   const before = stored && { ...sampleOf(table), ...stored };
   const merged = { ...sampleOf(table), ...stored, ...fields };
   const { id, ...whole } = {
@@ -133,7 +133,7 @@ describe('rules and policy', () => {
     { crewCanLogExpenses: false },
     { orgId: 'rival' },
     { mustChangePassword: false },
-  ])('refuse a change to one’s own standing: %o', async (fields) => {
+  ])('refuse a change to one’s own access: %o', async (fields) => {
     expect(await verdicts({ table: 'users', stored: {}, fields })).toEqual({ rules: false, policy: false });
   });
 });

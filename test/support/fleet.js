@@ -37,14 +37,14 @@ function fleetHandle(orgId, fleetCode) {
   /** Gives the User, with the `password` and `fleetCode` that sign them in and their `assignment`. */
   async function addPerson({ vessel, rank = 'Deckhand', ...fields }) {
     const [id, password] = [randomUUID(), randomUUID()];
-    const standing = {
+    const access = {
       orgId,
       authUid: id,
       active: true,
       vesselIds: vessel ? [vessel.id] : [],
       formerVessels: {},
     };
-    const user = await put('users', { id, role: 'crew', crewCanLogExpenses: false, ...standing, ...fields });
+    const user = await put('users', { id, role: 'crew', crewCanLogExpenses: false, ...access, ...fields });
     const post = { userId: id, personName: user.displayName, rank, startDate: addDays(today, -400) };
     const assignment = vessel && (await put('assignments', { ...post, vesselId: vessel.id }));
     await putAccount(user, password);

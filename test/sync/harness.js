@@ -34,8 +34,8 @@ export async function launch(device) {
     close,
     session: session.state.getState,
     signOut: () => Promise.all([session.actions.signOut(), pass(100)]),
-    async signIn(username) {
-      const credentials = { fleetCode: FLEET_CODE, username, password: passwordOf({ username }) };
+    async signIn(username, fleetCode = FLEET_CODE) {
+      const credentials = { fleetCode, username, password: passwordOf({ username }) };
       await Promise.all([session.actions.signIn(credentials), pass(8 * device.link.latency)]);
     },
     get runtime() {
@@ -63,7 +63,7 @@ export function restart({ device }) {
 /** A new device on a satellite link, signed in and up to date. */
 export async function boardAs(server, username) {
   const app = await launch(createMemoryDevice(server, { latency: 350 }));
-  await app.signIn(username);
+  await app.signIn(username, server.all('organisations')[0].fleetCode);
   await pass();
   return app;
 }

@@ -3,7 +3,7 @@ import { isCrew } from '@/domain/roles';
 import { isUnresolved, isUnsent } from '@/domain/vessel/alerts';
 import { Button, Detail, Facts, Row, SyncMark, Text } from '@/src/components';
 import { useRecordsById, useUser } from '@/src/hooks/records';
-import { useVesselActions } from '@/src/hooks/vessel';
+import { useVesselActions } from '@/src/hooks/vessels';
 import { LevelTag, StateTag } from './tags';
 import { UnsentAlertNotice } from './UnsentAlertNotice';
 

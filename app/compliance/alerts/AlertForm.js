@@ -1,7 +1,7 @@
 import { ALERT_LEVELS, alerts } from '@/domain/tables/safety';
 import { ChoiceField, FormSheet, Notice, TextField, VesselField } from '@/src/components';
 import { useOnline } from '@/src/hooks/sync';
-import { useVesselActions } from '@/src/hooks/vessel';
+import { useVesselActions } from '@/src/hooks/vessels';
 
 const schema = alerts.schema.pick({ vesselId: true, level: true, text: true });
 

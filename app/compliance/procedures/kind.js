@@ -22,7 +22,7 @@ export const PROCEDURES = {
   }),
   empty: { icon: 'list-outline', title: 'No procedures yet', text: 'Write down how things are done aboard.' },
   noun: 'procedure',
-  nameOf: (procedure) => procedure.title,
+  titleOf: (procedure) => procedure.title,
   addLabel: 'Add procedure',
   Detail: ProcedureDetail,
   Form: ProcedureForm,

@@ -31,7 +31,7 @@ export const RISKS = {
     text: 'Assess a task before the crew starts on it.',
   },
   noun: 'risk assessment',
-  nameOf: (risk) => risk.task,
+  titleOf: (risk) => risk.task,
   addLabel: 'Add risk assessment',
   Detail: RiskDetail,
   Form: RiskForm,

@@ -19,7 +19,7 @@ import { useToday } from '@/src/hooks/clock';
 import { useCertificates } from '@/src/hooks/crew';
 import { useOffice } from '@/src/hooks/layout';
 import { useOpenLink, useParams } from '@/src/hooks/navigation';
-import { useRecord, useRecords, useRecordsById, useUser } from '@/src/hooks/records';
+import { useNameOf, useRecord, useRecords, useRecordsById, useUser } from '@/src/hooks/records';
 import { CrewPage } from '../CrewPage';
 import { EVENT_KINDS } from './kinds';
 import { MonthGrid } from './MonthGrid';
@@ -30,18 +30,18 @@ const AGENDA = { width: '32%', minWidth: 290, marginLeft: -24 };
 
 function useEvents(vesselId, month) {
   const [trips, assignments] = [useRecords('visaTrips'), useRecords('assignments')];
-  const [users, vessels] = [useRecordsById('users'), useRecordsById('vessels')];
+  const users = useRecordsById('users');
+  const nameOf = useNameOf();
   const certificates = useCertificates(vesselId);
   return useMemo(() => {
     const sources = {
       certificates,
       trips: trips.filter(({ userId }) => !vesselId || users.get(userId)?.vesselIds.includes(vesselId)),
       assignments: assignments.filter((post) => !vesselId || post.vesselId === vesselId),
-      nameOf: (table, id) =>
-        table === 'users' ? users.get(id)?.displayName : (vessels.get(id)?.name ?? 'a vessel'),
+      nameOf,
     };
     return calendarEvents(sources, month);
-  }, [certificates, trips, assignments, users, vessels, vesselId, month]);
+  }, [certificates, trips, assignments, users, nameOf, vesselId, month]);
 }
 
 export function CalendarScreen({ vessel }) {

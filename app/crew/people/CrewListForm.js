@@ -5,7 +5,7 @@ import { crewListPage, lacksDetails, MOVEMENTS, voyageSchema } from '@/domain/pr
 import { coversDate } from '@/domain/reach';
 import { isCaptain } from '@/domain/roles';
 import { id } from '@/domain/tables/fields';
-import { presence } from '@/domain/tables/vessel';
+import { presence } from '@/domain/tables/presence';
 import {
   ChoiceField,
   DateField,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { NewPersonForm } from '@/app/admin/people/NewPersonForm';
+import { NewPersonForm } from '@/app/people/NewPersonForm';
 import { countOf } from '@/domain/describe';
 import { mayAddPeople } from '@/domain/roles';
 import { searchFor } from '@/domain/search';
@@ -14,7 +14,7 @@ import {
   Tag,
   textColumn,
 } from '@/src/components';
-import { useCrew, useRestStandings } from '@/src/hooks/crew';
+import { useCrew, useRestCompliance } from '@/src/hooks/crew';
 import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
 import { CrewPage } from '../CrewPage';
@@ -22,16 +22,16 @@ import { RestTag } from '../hours/RestTag';
 import { CrewListForm } from './CrewListForm';
 import { Profile } from './Profile';
 
-const standingOf = (person) =>
-  person.active ? <RestTag standing={person.standing} /> : <Tag label="Deactivated" />;
+const tagOf = (person) =>
+  person.active ? <RestTag compliance={person.compliance} /> : <Tag label="Deactivated" />;
 
 const COLUMNS = [
   PERSON_COLUMN,
   textColumn('Rank', (person) => person.rank),
   textColumn('Vessel', (person) => person.vesselNames || 'No vessel', { tone: 'secondary' }),
-  textColumn('Hours of rest', (person) => -(person.standing?.violations.length ?? 0), {
+  textColumn('Hours of rest', (person) => -(person.compliance?.violations.length ?? 0), {
     width: 140,
-    render: standingOf,
+    render: tagOf,
   }),
 ];
 
@@ -39,7 +39,7 @@ const rowOf = (person) => ({
   leading: <Avatar name={person.displayName} photoPath={person.photoPath} />,
   title: person.displayName,
   subtitle: person.rank ? `${person.rank} · ${person.vesselNames}` : 'No vessel',
-  status: standingOf(person),
+  status: tagOf(person),
 });
 
 export function CrewScreen({ vessel }) {
@@ -47,11 +47,11 @@ export function CrewScreen({ vessel }) {
   const [query, setQuery] = useState('');
   const [form, setForm] = useState();
   const crew = useCrew(vessel?.id);
-  const { standings } = useRestStandings();
+  const { byPerson } = useRestCompliance();
   const matches = searchFor(query);
   const shown = crew
     .filter((person) => matches(person.displayName, person.rank, person.vesselNames))
-    .map((person) => ({ ...person, standing: standings.get(person.id) }));
+    .map((person) => ({ ...person, compliance: byPerson.get(person.id) }));
   const open = (person) => setParams({ person: person?.id, edit: undefined });
 
   return (
@@ -66,7 +66,7 @@ export function CrewScreen({ vessel }) {
       main={mayAddPeople(useUser()) && { label: 'Add crew', onPress: () => setForm('person') }}
     >
       <ListWithDetail
-        detail={id && <Profile key={id} id={id} standing={standings.get(id)} onClose={() => open()} />}
+        detail={id && <Profile key={id} id={id} compliance={byPerson.get(id)} onClose={() => open()} />}
       >
         <RecordList
           table="users"

@@ -1,8 +1,8 @@
-import { AccountControls } from '@/app/admin/people/AccountControls';
-import { Assignments } from '@/app/admin/people/Assignments';
-import { ActiveTag } from '@/app/admin/people/PersonDetail';
-import { PersonForm } from '@/app/admin/people/PersonForm';
-import { PersonHeading } from '@/app/account/PersonHeading';
+import { AccountControls } from '@/app/people/AccountControls';
+import { Assignments } from '@/app/people/Assignments';
+import { PersonalDetails } from '@/app/people/PersonalDetails';
+import { PersonForm } from '@/app/people/PersonForm';
+import { ActiveTag, PersonHeading } from '@/app/people/PersonHeading';
 import { formatDate } from '@/domain/dates';
 import { recordLink } from '@/domain/links';
 import { managesPerson } from '@/domain/roles';
@@ -13,9 +13,8 @@ import { useRecord, useRecords, useUser } from '@/src/hooks/records';
 import { tripDates } from '../calendar/TripSheet';
 import { CertificateRow } from '../certificates/CertificateRow';
 import { RestTag } from '../hours/RestTag';
-import { PersonalDetails } from './PersonalDetails';
 
-export function Profile({ id, standing, onClose }) {
+export function Profile({ id, compliance, onClose }) {
   const user = useUser();
   const person = useRecord('users', id);
   const certificates = useCertificates().filter(({ userId }) => userId === id);
@@ -38,8 +37,10 @@ export function Profile({ id, standing, onClose }) {
       <ListRow
         icon="time-outline"
         title="Hours of rest"
-        subtitle={standing ? `Last recorded ${formatDate(standing.lastRecorded)}` : 'Nothing recorded lately'}
-        status={<RestTag standing={standing} />}
+        subtitle={
+          compliance ? `Last recorded ${formatDate(compliance.lastRecorded)}` : 'Nothing recorded lately'
+        }
+        status={<RestTag compliance={compliance} />}
         onPress={() => openLink(`/hours?person=${id}`)}
       />
       <PersonalDetails person={person} />

@@ -3,7 +3,8 @@ import { budgetForm } from '@/domain/finance/forms';
 import { plainAmount } from '@/domain/money';
 import { Button, ChoiceField, FormSheet, TextField } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
-import { useFinanceActions, useNameOf, useRates } from '@/src/hooks/finance';
+import { useFinanceActions, useRates } from '@/src/hooks/finance';
+import { useNameOf } from '@/src/hooks/records';
 
 export function BudgetForm({ vessel, month, categoryId, cents, onClose }) {
   const { base } = useRates();

@@ -5,8 +5,8 @@ import { isManager, runsVessel } from '@/domain/roles';
 import { expenses } from '@/domain/tables/finance';
 import { Button, IconButton, OptionSheet, Row, confirm, showToast } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
-import { useFinanceActions, useNameOf } from '@/src/hooks/finance';
-import { useUser } from '@/src/hooks/records';
+import { useFinanceActions } from '@/src/hooks/finance';
+import { useNameOf, useUser } from '@/src/hooks/records';
 import { useCategoryOptions } from '../categories';
 import { openEntryForm } from './EntryFormHost';
 

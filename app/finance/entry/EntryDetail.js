@@ -20,10 +20,10 @@ import {
   Text,
 } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { useNameOf, useRates } from '@/src/hooks/finance';
+import { useRates } from '@/src/hooks/finance';
 import { useParams } from '@/src/hooks/navigation';
-import { useReceived, useRecord, useUser } from '@/src/hooks/records';
-import { RateMissing, StandingTag } from '../figures';
+import { useNameOf, useReceived, useRecord, useUser } from '@/src/hooks/records';
+import { RateMissing, PaymentTag } from '../figures';
 import { EntryActions } from './EntryActions';
 import { openEntryForm } from './EntryFormHost';
 import { EntryHistory } from './EntryHistory';
@@ -57,7 +57,7 @@ function EntryFacts({ entry }) {
             {entry.deletedAt ? (
               <Tag label="Deleted" tone="danger" />
             ) : (
-              <StandingTag entry={entry} today={today} />
+              <PaymentTag entry={entry} today={today} />
             )}
           </Row>
         </Row>

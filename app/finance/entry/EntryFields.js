@@ -20,8 +20,7 @@ import {
 } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
-import { useNameOf } from '@/src/hooks/finance';
-import { useMonths, useRecords, useUser } from '@/src/hooks/records';
+import { useMonths, useNameOf, useRecords, useUser } from '@/src/hooks/records';
 import { useCategoryOptions } from '../categories';
 import { AmountField } from './AmountField';
 

@@ -6,9 +6,9 @@ import { Button, FormSheet, Text, showToast, useKeeping, useSubmit, useZodForm }
 import { newId } from '@/src/device/ids';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
-import { useFinanceActions, useNameOf } from '@/src/hooks/finance';
+import { useFinanceActions } from '@/src/hooks/finance';
 import { usePreference } from '@/src/hooks/local';
-import { useOrganisation } from '@/src/hooks/records';
+import { useNameOf, useOrganisation } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
 import { BesideScan } from './BesideScan';
 import { EntryFields } from './EntryFields';

@@ -1,8 +1,7 @@
 import { formatTime, monthOf } from '@/domain/dates';
 import { historyOf } from '@/domain/finance/history';
 import { Column, Panel, Text } from '@/src/components';
-import { useNameOf } from '@/src/hooks/finance';
-import { useMonths } from '@/src/hooks/records';
+import { useMonths, useNameOf } from '@/src/hooks/records';
 
 function whyEmpty(entry, missing) {
   if (missing.length > 0) return 'The history has not reached this device yet.';

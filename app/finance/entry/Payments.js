@@ -21,8 +21,8 @@ import {
 } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
-import { useFinanceActions, useNameOf } from '@/src/hooks/finance';
-import { useUser } from '@/src/hooks/records';
+import { useFinanceActions } from '@/src/hooks/finance';
+import { useNameOf, useUser } from '@/src/hooks/records';
 
 function balanceOf(entry) {
   const money = (cents) => formatMoney(cents, entry.currency);

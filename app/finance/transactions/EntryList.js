@@ -6,10 +6,11 @@ import { inBase, signedCents } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';
 import { List, ListRow, Row, Text } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { useNameOf, useRates } from '@/src/hooks/finance';
+import { useRates } from '@/src/hooks/finance';
+import { useNameOf } from '@/src/hooks/records';
 import { ruled, space } from '@/src/theme';
 import { categoryIcon } from '../categories';
-import { RateMissing, StandingTag } from '../figures';
+import { RateMissing, PaymentTag } from '../figures';
 import { SelectionTools } from './ListTools';
 
 function dayTitles(today) {
@@ -19,7 +20,7 @@ function dayTitles(today) {
 }
 
 function statusOf(entry, rates, today) {
-  if (paidAmount(entry) !== entry.cents) return <StandingTag entry={entry} today={today} />;
+  if (paidAmount(entry) !== entry.cents) return <PaymentTag entry={entry} today={today} />;
   if (entry.currency === rates.base) return null;
   const converted = inBase(entry, rates);
   return converted === undefined ? (

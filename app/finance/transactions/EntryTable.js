@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
 import { formatDate } from '@/domain/dates';
 import { entryTitle, payeeOf } from '@/domain/finance/entries';
-import { standingOf } from '@/domain/finance/payments';
+import { paymentLabel } from '@/domain/finance/payments';
 import { inBase, signedCents } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
 import { Icon, SyncMark, Table, Text, Toggle } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { useNameOf, useRates } from '@/src/hooks/finance';
-import { RateMissing, StandingTag } from '../figures';
+import { useRates } from '@/src/hooks/finance';
+import { useNameOf } from '@/src/hooks/records';
+import { RateMissing, PaymentTag } from '../figures';
 
 const words = (read) => ({ render: read, sortBy: read, tone: 'secondary' });
 
@@ -25,7 +26,7 @@ function columnsOf({ nameOf, rates, today, showVessel }) {
   const converted = (entry) =>
     inBase(entry, rates) === undefined ? <RateMissing /> : formatMoney(inBase(entry, rates));
   const payment = (entry) =>
-    entry.sync ? <SyncMark sync={entry.sync} /> : <StandingTag entry={entry} today={today} />;
+    entry.sync ? <SyncMark sync={entry.sync} /> : <PaymentTag entry={entry} today={today} />;
   const figure = { align: 'right', variant: 'figure' };
 
   return [
@@ -65,7 +66,7 @@ function columnsOf({ nameOf, rates, today, showVessel }) {
       width: 84,
       from: 560,
       render: payment,
-      sortBy: (entry) => standingOf(entry, today),
+      sortBy: (entry) => paymentLabel(entry, today),
     },
     {
       key: 'amount',

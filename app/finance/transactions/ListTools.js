@@ -3,8 +3,9 @@ import { describeTally } from '@/domain/finance/totals';
 import { Button, IconButton, Row, Text } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { shareFile } from '@/src/device/share';
-import { useNameOf, useRates } from '@/src/hooks/finance';
+import { useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
+import { useNameOf } from '@/src/hooks/records';
 import { RecategoriseButton } from '../entry/EntryActions';
 
 const MOST_AT_ONCE = 500;

@@ -6,9 +6,10 @@ import { signedCents } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';
 import { EmptyState, List, ListRow, ListWithDetail, Table } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
-import { useDeletedEntries, useNameOf } from '@/src/hooks/finance';
+import { useDeletedEntries } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
+import { useNameOf } from '@/src/hooks/records';
 import { RestoreButton } from '../entry/EntryActions';
 import { EntryDetail } from '../entry/EntryDetail';
 

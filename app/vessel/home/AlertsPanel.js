@@ -6,7 +6,7 @@ import { recordLink } from '@/domain/links';
 import { byUrgency } from '@/domain/vessel/alerts';
 import { Button, Column, ListRow, Panel, Row, Text } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
-import { useVesselRecords } from '@/src/hooks/vessel';
+import { useVesselRecords } from '@/src/hooks/vessels';
 
 const SHOWN = 3;
 

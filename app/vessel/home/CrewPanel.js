@@ -1,6 +1,6 @@
 import { Avatar, Button, Column, ListRow, Panel, Text } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
-import { useShipsCompany } from '@/src/hooks/vessel';
+import { useShipsCompany } from '@/src/hooks/vessels';
 import { headCount, PresenceTag } from '../PresenceSheet';
 
 export function CrewPanel({ vessel }) {

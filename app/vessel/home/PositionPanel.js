@@ -9,7 +9,7 @@ import { PositionMap } from '@/src/device/PositionMap';
 import { useOffice } from '@/src/hooks/layout';
 import { useRecords, useUser } from '@/src/hooks/records';
 import { useOnline } from '@/src/hooks/sync';
-import { useVesselActions } from '@/src/hooks/vessel';
+import { useVesselActions } from '@/src/hooks/vessels';
 import { colours, outlined } from '@/src/theme';
 import { PositionLine } from '../Conditions';
 

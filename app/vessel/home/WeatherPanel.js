@@ -2,7 +2,7 @@ import { formatAge } from '@/domain/dates';
 import { isWeatherStale, weatherInWords } from '@/domain/vessel/weather';
 import { Column, Icon, Panel, Row, Text } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
-import { useWeather } from '@/src/hooks/vessel';
+import { useWeather } from '@/src/hooks/vessels';
 import { NO_WEATHER, WEATHER_PARTS } from '../Conditions';
 
 export function WeatherPanel({ vessel }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useParams } from '@/src/hooks/navigation';
 import { useRecordsById } from '@/src/hooks/records';
-import { useVesselRecords } from '@/src/hooks/vessel';
+import { useVesselRecords } from '@/src/hooks/vessels';
 import { EditOrDelete } from '../EditOrDelete';
 import { Page } from '../Page';
 import { EmptyState } from '../states';
@@ -12,7 +12,7 @@ import { RecordList, textColumn } from './RecordList';
 /**
  * A page of one vessel's records, or the whole fleet's: the list, the record that the URL names, and its form.
  * `kind` is `{ table, label, parameter, compare, columns, rowOf, sectionOf, empty, addLabel, Detail, Form }`,
- * with `noun` and `nameOf(record)` if its records can be edited and deleted. Detail then gets those `buttons`.
+ * with `noun` and `titleOf(record)` if its records can be edited and deleted. Detail then gets those `buttons`.
  */
 export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
   const { table, label, parameter, compare, columns, rowOf, sectionOf, empty, addLabel, Detail, Form } = kind;
@@ -37,7 +37,7 @@ export function VesselRecords({ kind, vessel, mayWrite, header, ...page }) {
             table={table}
             id={id}
             noun={kind.noun}
-            name={kind.nameOf(record)}
+            name={kind.titleOf(record)}
             onEdit={() => setParams({ edit: '1' })}
             onDeleted={() => open()}
           />

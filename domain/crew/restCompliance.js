@@ -13,7 +13,7 @@ function groupBy(items, keyOf) {
 }
 
 /** For each person with hours: their last recorded day, recent violations, and the months that await approval. */
-export function restStandings(records, today) {
+export function restComplianceByPerson(records, today) {
   const since = addDays(today, -RECENT_DAYS);
   const weekBefore = addDays(since, -7);
   const counted = records.flatMap((record) => countedCopy(record) ?? []);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { EmailField } from '@/app/account/fields';
 import { invitation, temporaryPassword } from '@/domain/accounts';
 import { accountRefusal } from '@/domain/tables/people';
 import { Button, Column, confirm, FormSheet, Notice, Text } from '@/src/components';
@@ -7,7 +6,7 @@ import { usePeopleActions } from '@/src/hooks/account';
 import { useRecordActions } from '@/src/hooks/actions';
 import { useRecord, useUser } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
-import { TemporaryPasswordField } from './fields';
+import { EmailField, TemporaryPasswordField } from './fields';
 
 function OnlineSheet({ person, defaults, ...sheet }) {
   const { offline } = useSyncState();

@@ -1,5 +1,8 @@
 import { ROLES } from '@/domain/roles';
-import { Avatar, Column, Row, SyncMark, Text } from '@/src/components';
+import { Avatar, Column, Row, SyncMark, Tag, Text } from '@/src/components';
+
+export const ActiveTag = ({ active }) =>
+  active ? <Tag label="Active" tone="good" /> : <Tag label="Deactivated" />;
 
 export function PersonHeading({ person, children }) {
   return (

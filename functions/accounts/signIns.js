@@ -1,6 +1,7 @@
 import { signInAddress } from '../../domain/usernames.js';
 import { auth } from '../common/admin.js';
 import { readUser } from '../common/callable.js';
+import { transact } from '../common/store.js';
 
 const addressOf = (user) => signInAddress(user.username, user.orgId);
 
@@ -22,4 +23,11 @@ export async function writeSignIn(user, password) {
   const fields = { ...(own?.email !== email && { email }), ...(password && { password }) };
   if (!own) await auth.createUser({ uid: user.id, ...fields });
   else if (Object.keys(fields).length) await auth.updateUser(user.id, fields);
+}
+
+/** Sets a password that is not temporary. Auth then ends the sessions begun with the old one. */
+export async function replacePassword(user, password) {
+  await writeSignIn(user, password);
+  if (!user.mustChangePassword) return;
+  await transact(user.orgId, async ({ write }) => write('users', user.id, { mustChangePassword: null }));
 }

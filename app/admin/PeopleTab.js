@@ -1,4 +1,7 @@
 import { useMemo, useState } from 'react';
+import { Joiners } from '@/app/people/Assignments';
+import { NewPersonForm } from '@/app/people/NewPersonForm';
+import { ActiveTag } from '@/app/people/PersonHeading';
 import { isManager, ROLES } from '@/domain/roles';
 import { searchFor } from '@/domain/search';
 import {
@@ -13,9 +16,7 @@ import {
 } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
 import { useRecords, useRecordsById } from '@/src/hooks/records';
-import { Joiners } from './Assignments';
-import { NewPersonForm } from './NewPersonForm';
-import { ActiveTag, PersonDetail } from './PersonDetail';
+import { PersonDetail } from './PersonDetail';
 
 const COLUMNS = [
   PERSON_COLUMN,

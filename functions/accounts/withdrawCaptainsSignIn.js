@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describeAccessChange } from '../../domain/accessLog.js';
-import { outgrowsKeys } from '../../domain/captainsKeys.js';
+import { reachesBeyondCaptain } from '../../domain/signInByCaptain.js';
 import { auth } from '../common/admin.js';
 import { sendPush } from '../common/push.js';
 import { recordsOf, transact } from '../common/store.js';
 import { logAccess } from './logAccess.js';
+import { writeSignIn } from './signIns.js';
 import { linksOf, unlinkWorkAccount } from './workAccounts.js';
-import { writeSignIn } from './writeSignIn.js';
 
 const THE_SERVER = { displayName: 'Middlewatch' };
 
@@ -33,10 +33,10 @@ async function tell(person, change) {
 }
 
 /** Closes the ways into an account that a captain chose, once the account reaches further than that captain did. */
-export async function withdrawOutgrownKeys(orgId, userId) {
+export async function withdrawCaptainsSignIn(orgId, userId) {
   const { get } = recordsOf(orgId);
   const person = await get('users', userId);
-  if (!outgrowsKeys(person)) return;
+  if (!reachesBeyondCaptain(person)) return;
 
   const email = (await get('personalDetails', userId))?.email ?? false;
   const workAccount = !(await linksOf(userId).get()).empty;

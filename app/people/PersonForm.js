@@ -1,13 +1,14 @@
 import { useWatch } from 'react-hook-form';
-import { PortraitField } from '@/app/account/fields';
 import { RecordForm } from '@/src/components';
-import { KeysWarning, StandingFields } from './fields';
+import { SignInWarning, PortraitField, PersonFields } from './fields';
 
-const RoleWarning = ({ person }) => <KeysWarning person={{ ...person, role: useWatch({ name: 'role' }) }} />;
+const RoleWarning = ({ person }) => (
+  <SignInWarning person={{ ...person, role: useWatch({ name: 'role' }) }} />
+);
 
 export const PersonForm = ({ person, onClose }) => (
   <RecordForm table="users" noun="person" record={person} blank={{ photoPath: '' }} onClose={onClose}>
-    <StandingFields />
+    <PersonFields />
     <RoleWarning person={person} />
     <PortraitField userId={person.id} />
   </RecordForm>

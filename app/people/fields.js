@@ -1,9 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { AS_TYPED, UsernameField } from '@/app/account/fields';
 import { MIN_PASSWORD } from '@/domain/accounts';
-import { outgrowsKeys } from '@/domain/captainsKeys';
 import { isManager, ROLES } from '@/domain/roles';
-import { ChoiceField, Notice, TextField, ToggleField } from '@/src/components';
+import { reachesBeyondCaptain } from '@/domain/signInByCaptain';
+import { ChoiceField, FileField, Notice, TextField, ToggleField } from '@/src/components';
 import { useUser } from '@/src/hooks/records';
 
 const REACH = {
@@ -25,8 +24,29 @@ const RANKS = [
   'Purser',
 ];
 
+export const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
+
+export const UsernameField = (props) => (
+  <TextField name="username" label="Username" autoComplete="username" {...AS_TYPED} {...props} />
+);
+
+export const EmailField = (props) => (
+  <TextField
+    name="email"
+    label="E-mail address"
+    inputMode="email"
+    autoComplete="email"
+    {...AS_TYPED}
+    {...props}
+  />
+);
+
+export const PortraitField = ({ userId }) => (
+  <FileField name="photoPath" label="Photo" table="users" recordId={userId} maxSide={400} />
+);
+
 /** Name, username, role and permission. A captain sees the role but cannot choose another. */
-export function StandingFields({ autoFocus }) {
+export function PersonFields({ autoFocus }) {
   const mayChoose = isManager(useUser());
   const role = useWatch({ name: 'role' });
   return (
@@ -45,8 +65,8 @@ export function StandingFields({ autoFocus }) {
 }
 
 /** `person` is as they would be once the form is saved. */
-export const KeysWarning = ({ person }) =>
-  outgrowsKeys(person) && (
+export const SignInWarning = ({ person }) =>
+  reachesBeyondCaptain(person) && (
     <Notice>
       A captain set up this person’s sign-in, so this withdraws their e-mail address, work account and any
       temporary password. Invite them again afterwards.

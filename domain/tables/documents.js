@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { isCrew, isManager } from '../roles.js';
-import { choice, file, id, optional, text, time } from './fields.js';
-import { officersOnly, shipsCompanyOnly } from './refusals.js';
-import { onVessel, own, ownVessels, wholeFleet } from './scopes.js';
+import { officersOnly, onVessel, wholeFleet } from './access.js';
+import { choice, file, id, text } from './fields.js';
 
 export const VISIBILITIES = { all: 'Everyone aboard', list: 'Chosen members', managers: 'Managers only' };
-export const PRESENCE_STATES = { aboard: 'Aboard', ashore: 'Ashore', leave: 'On leave' };
 
 /** People are granted and revoked by name, so that a stale list cannot restore anyone's access. */
 export const withAccessChange = (paper, { visibility = paper.visibility, grant = [], revoke = [] }) => ({
@@ -53,26 +51,4 @@ export const documents = {
     return officersOnly('change documents')(write);
   },
   title: ({ title }) => `Document · ${title}`,
-};
-
-export const presence = {
-  schema: z.object({ userId: id(), vesselId: id(), state: choice(PRESENCE_STATES), changedAt: time() }),
-  labels: { state: PRESENCE_STATES },
-  owner: 'userId',
-  // One per person and vessel: a record that moved to another vessel would never tell the first.
-  idOf: ({ userId, vesselId }) => `${userId}_${vesselId}`,
-  reads: ownVessels,
-  refusal: shipsCompanyOnly,
-  title: ({ state }) => `Presence · ${PRESENCE_STATES[state]}`,
-};
-
-// The server writes `title`, `body`, `link` and `createdAt`.
-export const notifications = {
-  schema: z.object({ userId: id(), readAt: optional(time()) }),
-  owner: 'userId',
-  createdByServer: true,
-  // Two devices that both mark an item read have nothing to tell each other.
-  losesQuietly: true,
-  reads: (user) => own(user),
-  title: ({ title }) => `Marked read · ${title}`,
 };

@@ -1,4 +1,5 @@
-import { isCrew, isManager } from '../roles.js';
+import { NOT_YOUR_VESSEL } from '../refusal.js';
+import { isCrew, isManager, reachesVessel } from '../roles.js';
 
 // A scope is one query that a user may make: `{ id }` for a single record, or `{ where }`.
 // `relist` names a counter on a vessel that moves when records may have left the scope.
@@ -34,3 +35,15 @@ const TESTS = {
 
 export const inScope = (record, { id, where }) =>
   id ? record.id === id : where.every(([field, test, wanted]) => TESTS[test](record[field], wanted));
+
+// Refusals that several tables and commands share.
+
+export const managersOnly =
+  (action) =>
+  ({ user }) =>
+    !isManager(user) && `Only a manager can ${action}.`;
+
+export const shipsCompanyOnly = ({ user, after }) => !reachesVessel(user, after.vesselId) && NOT_YOUR_VESSEL;
+
+export const officersOnly = (action) => (write) =>
+  isCrew(write.user) ? `Only a captain or manager can ${action}.` : shipsCompanyOnly(write);

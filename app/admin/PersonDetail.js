@@ -1,14 +1,11 @@
 import { useState } from 'react';
-import { PersonHeading } from '@/app/account/PersonHeading';
+import { AccountControls } from '@/app/people/AccountControls';
+import { Assignments } from '@/app/people/Assignments';
+import { PersonForm } from '@/app/people/PersonForm';
+import { ActiveTag, PersonHeading } from '@/app/people/PersonHeading';
 import { isCrew, managesPerson } from '@/domain/roles';
-import { Button, Detail, Facts, MissingDetail, Tag } from '@/src/components';
+import { Button, Detail, Facts, MissingDetail } from '@/src/components';
 import { useRecord, useUser } from '@/src/hooks/records';
-import { AccountControls } from './AccountControls';
-import { Assignments } from './Assignments';
-import { PersonForm } from './PersonForm';
-
-export const ActiveTag = ({ active }) =>
-  active ? <Tag label="Active" tone="good" /> : <Tag label="Deactivated" />;
 
 export function PersonDetail({ id, onClose }) {
   const user = useUser();

@@ -7,7 +7,7 @@ import { useRecordActions } from '@/src/hooks/actions';
 import { useNow } from '@/src/hooks/clock';
 import { useRecord } from '@/src/hooks/records';
 import { useVesselScope } from '@/src/hooks/vessels';
-import { KeysWarning, RankField } from './fields';
+import { SignInWarning, RankField } from './fields';
 
 const END = {
   title: 'End this assignment now?',
@@ -53,7 +53,7 @@ function NewVessel({ userId }) {
   return (
     <>
       <VesselField />
-      {vesselId ? <KeysWarning person={{ ...person, vesselIds: [vesselId] }} /> : null}
+      {vesselId ? <SignInWarning person={{ ...person, vesselIds: [vesselId] }} /> : null}
     </>
   );
 }

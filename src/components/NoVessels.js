@@ -1,7 +1,7 @@
 import { isManager } from '@/domain/roles';
-import { EmptyState } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
+import { EmptyState } from './states';
 
 export function NoVessels() {
   const openLink = useOpenLink();

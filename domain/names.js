@@ -1,6 +1,8 @@
+export const NAMED_TABLES = ['vessels', 'categories', 'users', 'assignments'];
+
 const UNKNOWN = { vessels: 'A former vessel', categories: 'No category', users: 'The office' };
 
-/** Gives `nameOf(table, id)` for the vessels, categories and people that entries point at. */
+/** Gives `nameOf(table, id)` for the vessels, categories and people that records point at. */
 export function namesFrom({ vessels, categories, users, assignments }) {
   const byName = (records) => new Map(records.map(({ id, name }) => [id, name]));
   const names = {

@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { EmailField } from '@/app/account/fields';
 import { newUser } from '@/domain/accounts';
 import { isManager } from '@/domain/roles';
 import { DateField, FormSheet, SectionTitle, showToast, VesselField } from '@/src/components';
@@ -7,7 +6,7 @@ import { usePeopleActions } from '@/src/hooks/account';
 import { useUser } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
 import { useVesselScope } from '@/src/hooks/vessels';
-import { RankField, StandingFields, TemporaryPasswordField } from './fields';
+import { EmailField, RankField, PersonFields, TemporaryPasswordField } from './fields';
 
 function FirstAssignment({ optional }) {
   const vesselId = useWatch({ name: 'vesselId' });
@@ -62,7 +61,7 @@ export function NewPersonForm({ onClose }) {
       onSubmit={add}
       onClose={onClose}
     >
-      <StandingFields autoFocus />
+      <PersonFields autoFocus />
       <SectionTitle>Assignment</SectionTitle>
       <FirstAssignment optional={manages} />
       <SectionTitle>First sign-in: one or both</SectionTitle>
