@@ -53,7 +53,7 @@ export const appConfig = (assets) => ({
   name: 'Middlewatch',
   slug: 'middlewatch',
   description: 'Offline-first fleet operations for motor yachts and ships',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'middlewatch',
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,

@@ -55,6 +55,9 @@ service cloud.firestore {
     function isId(value) {
       return value.size() <= 160 && value.matches('[A-Za-z0-9_-]+');
     }
+    function isAmount(value) {
+      return value is int && value > 0 && value <= 1000000000;
+    }
     function isTime(value) {
       return value is int && value > 0 && value <= 9007199254740991;
     }
@@ -82,15 +85,28 @@ service cloud.firestore {
         && record.updatedAt is int
         && record.updatedAt <= request.time.toMillis() + 60000;
     }
+    // When each part of a record was last changed.
+    function isEditLog(edits, fields) {
+      return edits.keys().hasOnly(fields) && edits.values().join(' ').matches('[A-Za-z0-9_ -]{0,1000}');
+    }
     function creates(record, id, fields) {
-      return isId(id) && record.keys().hasOnly(fields.concat(['updatedAt', 'syncedAt']));
+      return isId(id)
+        && record.keys().hasOnly(fields.concat(['updatedAt', 'edits', 'syncedAt']))
+        && (!('edits' in record) || isEditLog(record.edits, fields));
+    }
+    // A device settles its edit part by part against the copy that it holds, so that has to be the stored one.
+    // A write that names no parts competes as a whole, by its `updatedAt`.
+    function follows(record, stored, fields) {
+      return record.updatedAt > stored.get('updatedAt', 0)
+        && record.get('basedOn', 0) is int
+        && (!('edits' in record)
+          || record.edits == stored.get('edits', null)
+          || (record.basedOn == stored.get('updatedAt', 0) && isEditLog(record.edits, fields)))
+        && record.diff(stored).affectedKeys().hasOnly(fields.concat(['updatedAt', 'basedOn', 'edits', 'syncedAt']));
     }
     // The owner is never among the `fields`, so the stored record is the caller's too.
     function updates(record, stored, fields) {
-      return !('deletedAt' in stored)
-        && record.updatedAt > stored.get('updatedAt', 0)
-        && record.get('basedOn', 0) is int
-        && record.diff(stored).affectedKeys().hasOnly(fields.concat(['updatedAt', 'basedOn', 'syncedAt']));
+      return !('deletedAt' in stored) && follows(record, stored, fields);
     }
     // `stored` is null for a new record. The `fixed` fields are set then, and never change.
     function touchesOnly(record, stored, id, fixed, editable) {
@@ -105,7 +121,7 @@ service cloud.firestore {
     function wasAboard(spell, date) {
       return spell.from <= date && date <= spell.to && request.time.toMillis() <= spell.until;
     }
-    function delivers(user, record) {
+    function maySend(user, record) {
       return reaches(user, record.vesselId) || wasAboard(user.formerVessels[record.vesselId], record.date);
     }
 
@@ -181,14 +197,39 @@ service cloud.firestore {
             ? user.crewCanLogExpenses == true && kind in ['expense', 'refund']
             : kind in ['expense', 'invoice', 'wage', 'fee', 'refund'];
         }
+        function isFirstPayment(payment, entry, user) {
+          return user.role != 'crew'
+            && (entry.kind in ['invoice', 'wage', 'fee'] || (entry.kind == 'expense' && entry.ownPocket))
+            && entry.payments.size() == 1
+            && payment.keys().hasOnly(['cents', 'date', 'reference', 'by', 'byName'])
+            && isAmount(payment.cents)
+            && isDate(payment.date)
+            && (!('reference' in payment) || isText(payment.reference, 80))
+            && isMe(payment.by)
+            && payment.byName == user.displayName;
+        }
+        // Rules cannot loop, so the server counts the voided payments. An entry of format 1 has no count.
+        function areAllVoided(payments, count) {
+          return count == payments.size()
+            || (payments.size() <= 3
+              && 'voidedBy' in payments[0]
+              && 'voidedBy' in payments[payments.size() - 1]
+              && (payments.size() < 3 || 'voidedBy' in payments[1]));
+        }
+        function respectsPayments(stored, entry, user) {
+          return stored == null
+            ? isFirstPayment(entry.payments[id], entry, user)
+            : (!entry.diff(stored).affectedKeys().hasAny(['cents', 'currency', 'kind', 'ownPocket', 'deletedAt'])
+              || areAllVoided(stored.payments.values(), stored.get('paymentsVoided', 0)));
+        }
         function isAllowed(stored, entry, user) {
           return ownerWrites(entry, user, orgId, 'createdBy')
-            && touchesOnly(entry, stored, id, ['createdBy', 'vesselId'], ['kind', 'categoryId', 'cents', 'currency',
-              'date', 'dueDate', 'supplier', 'crewUserId', 'note', 'ownPocket', 'receiptPath', 'deletedAt'])
+            && touchesOnly(entry, stored, id, ['createdBy', 'vesselId', 'payments'], ['kind', 'categoryId', 'cents',
+              'currency', 'date', 'dueDate', 'supplier', 'crewUserId', 'note', 'ownPocket', 'receiptPath', 'deletedAt'])
             && mayLog(user, entry.kind)
             && isId(entry.vesselId)
             && isId(entry.categoryId)
-            && entry.cents is int && entry.cents > 0 && entry.cents <= 1000000000
+            && isAmount(entry.cents)
             && entry.currency in ['USD', 'EUR', 'GBP']
             && isDate(entry.date)
             && (!('dueDate' in entry) || isDate(entry.dueDate))
@@ -198,7 +239,8 @@ service cloud.firestore {
             && (!('ownPocket' in entry) || entry.ownPocket is bool)
             && (!('receiptPath' in entry) || isFileOf(entry.receiptPath, 'expenses', id))
             && (!('deletedAt' in entry) || isAboutNow(entry.deletedAt))
-            && delivers(user, entry);
+            && (!('payments' in entry) || respectsPayments(stored, entry, user))
+            && maySend(user, entry);
         }
         allow read: if activeIn(orgId) && (forOfficers() || (isCrew() && isMe(resource.data.createdBy)));
         allow create: if isAllowed(null, request.resource.data, me());
@@ -208,7 +250,11 @@ service cloud.firestore {
       match /restDays/{id} {
         function isAllowed(stored, day, user) {
           return ownerWrites(day, user, orgId, 'userId')
-            && touchesOnly(day, stored, id, ['userId', 'date', 'vesselIds'], ['vesselId', 'cells'])
+            // A day that was cleared can be recorded again.
+            && (stored == null
+              ? creates(day, id, ['userId', 'date', 'vesselIds', 'vesselId', 'cells'])
+              : follows(day, stored, ['vesselId', 'cells', 'deletedAt']))
+            && (!('deletedAt' in day) || isAboutNow(day.deletedAt))
             && carriesOwnVessels(day, stored, user)
             && !('approvedBy' in day)
             && id == day.userId + '_' + day.date
@@ -218,7 +264,7 @@ service cloud.firestore {
             // The day has begun somewhere on Earth.
             && timestamp.date(int(day.date[0:4]), int(day.date[5:7]), int(day.date[8:10]))
               <= request.time + duration.value(14, 'h')
-            && delivers(user, day);
+            && maySend(user, day);
         }
         allow read: if activeIn(orgId) && forPersonAndCaptains();
         allow create: if isAllowed(null, request.resource.data, me());
@@ -292,7 +338,8 @@ service cloud.firestore {
       match /notifications/{id} {
         function isAllowed(stored, item, user) {
           return ownerWrites(item, user, orgId, 'userId')
-            && updates(item, stored, ['readAt'])
+            && updates(item, stored, ['readAt', 'deletedAt'])
+            && (!('deletedAt' in item) || isAboutNow(item.deletedAt))
             && (!('readAt' in item) || isTime(item.readAt));
         }
         allow read: if activeIn(orgId) && isMe(resource.data.userId);

@@ -52,4 +52,6 @@ const WORDS = {
   },
 };
 
+export const isKnownAccessChange = (line) => Object.hasOwn(WORDS, line.what);
+
 export const describeAccessChange = (line, vesselName) => WORDS[line.what](line, vesselName);

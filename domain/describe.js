@@ -1,6 +1,6 @@
-import { formatDate } from './dates.js';
+import { formatDate, formatTime } from './dates.js';
 import { formatMoney } from './money.js';
-import { TABLES } from './tables/index.js';
+import { REFERENCES, TABLES } from './tables/index.js';
 
 const LABELS = {
   cents: 'Amount',
@@ -16,7 +16,6 @@ const LABELS = {
   cells: 'Work',
   imo: 'IMO number',
 };
-const REFERENCES = { categoryId: 'categories', crewUserId: 'users', userId: 'users', vesselId: 'vessels' };
 
 export function fieldLabel(field) {
   const words = field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
@@ -34,6 +33,7 @@ export function fieldText(table, record, field, nameOf) {
   if (files?.includes(field)) return 'Attached';
   if (REFERENCES[field]) return nameOf(REFERENCES[field], value);
   if (/(^date|Date|On)$/.test(field)) return formatDate(value);
+  if (field.endsWith('At')) return formatTime(value);
   return labels?.[field]?.[value] ?? String(value);
 }
 

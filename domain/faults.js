@@ -1,3 +1,5 @@
+import { Refusal } from './refusal.js';
+
 /** Our back end was not heard from. The request may still have arrived. */
 export class NoAnswer extends Error {
   name = 'NoAnswer';
@@ -26,3 +28,7 @@ export class StorageFault extends Error {
     });
   }
 }
+
+/** These carry a sentence for the user. Any other error is a fault in the app. */
+export const isExpected = (error) =>
+  [Refusal, NoAnswer, ServerFault, StorageFault].some((kind) => error instanceof kind);

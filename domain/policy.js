@@ -1,6 +1,6 @@
 import { parseFilePath } from './files.js';
 import { changedFields } from './records.js';
-import { NOT_ACTIVE, NOT_AVAILABLE } from './refusal.js';
+import { forbidden, gone, invalid, NOT_ACTIVE, NOT_AVAILABLE, schemaRefusal } from './refusal.js';
 import { inScope } from './tables/access.js';
 import { filesOf, TABLES } from './tables/index.js';
 
@@ -27,30 +27,31 @@ function writerRefusal({ user, table, before, after }) {
   if (!user?.active) return NOT_ACTIVE;
   if (!schema || (createdByServer && !before)) return NOT_AVAILABLE;
   if (owner && [before ?? after, after].some((copy) => copy[owner] !== user.id)) {
-    return 'Only the person who entered this can change it.';
+    return forbidden('Only the person who entered this can change it.');
   }
   // A record whose id follows from its fields has no other way to be entered again.
-  return before?.deletedAt && !idOf && 'This record has been deleted.';
+  return before?.deletedAt && !idOf && gone('This record has been deleted.');
 }
 
-function fieldRefusal({ table, before, after, changed }) {
-  const { schema, fixed = [], deletable, personal, idOf } = TABLES[table];
+function fieldRefusal({ user, table, before, after, changed }) {
+  const { schema, fixed = [], deletable, atCreation, idOf } = TABLES[table];
   const writable = (field) => {
     if (field === 'deletedAt') return deletable;
-    if (field === 'vesselIds') return personal && !before;
+    if (!before && atCreation?.(after, user)?.[field]) return true;
     return Object.hasOwn(schema.shape, field) && !(before && fixed.includes(field));
   };
   if (!changed.every(writable) || (idOf && idOf(after) !== after.id)) {
-    return 'That part of the record cannot be changed.';
+    return invalid('That part of the record cannot be changed.');
   }
   const isOwn = (file) => file?.table === table && file.recordId === after.id;
   return (
-    schema.safeParse(after).error?.issues[0].message ??
-    (!filesOf(table, after).map(parseFilePath).every(isOwn) && 'That file belongs to another record.')
+    schemaRefusal(schema, after) ??
+    (!filesOf(table, after).map(parseFilePath).every(isOwn) &&
+      invalid('That file belongs to another record.'))
   );
 }
 
-const STAMPS = ['id', 'updatedAt', 'basedOn', 'syncedAt'];
+const STAMPS = ['id', 'updatedAt', 'basedOn', 'edits', 'syncedAt'];
 
 function changedNames(before, after) {
   const cleared = Object.fromEntries(Object.keys(before ?? {}).map((field) => [field, null]));
@@ -60,10 +61,12 @@ function changedNames(before, after) {
 }
 
 /**
- * Why the user may not turn `before` (undefined for a new record) into `after`; undefined if they may.
+ * The Reason why the user may not turn `before` (undefined for a new record) into `after`; undefined if they may.
+ * The `edited` fields count as changed even if they keep their values, since they will then beat earlier edits.
  * For tables with an owner, firestore.rules states the same.
  */
-export function writeRefusal({ user, table, before, after, now }) {
-  const write = { user, table, before, after, now, changed: changedNames(before, after) };
+export function writeRefusal({ user, table, before, after, now, edited = [] }) {
+  const changed = [...new Set([...changedNames(before, after), ...edited])];
+  const write = { user, table, before, after, now, changed };
   return writerRefusal(write) || TABLES[table].refusal?.(write) || fieldRefusal(write) || undefined;
 }

@@ -20,6 +20,20 @@ export const changedFields = (record, values) =>
       .filter(([name, value]) => !dequal(orNull(record?.[name]), value)),
   );
 
+export const valuesOf = (record, names) =>
+  Object.fromEntries(names.map((name) => [name, record?.[name] ?? null]));
+
+const itemsOf = (list) => [list ?? []].flat();
+
+export const without = (list, unwanted) =>
+  itemsOf(list).filter((item) => !itemsOf(unwanted).some((other) => dequal(item, other)));
+
+/** Makes in `list` the additions and removals that turned `from` into `to`. */
+export function mergeList(list, from, to) {
+  const kept = without(list, without(from, to));
+  return [...kept, ...without(without(to, from), kept)];
+}
+
 /** Keeps the microseconds, so that two commits in one millisecond stay in order. */
 export const syncedMillis = ({ seconds, nanoseconds }) =>
   seconds * 1000 + Math.round(nanoseconds / 1000) / 1000;

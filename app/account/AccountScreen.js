@@ -2,10 +2,22 @@ import { useState } from 'react';
 import { PersonalDetails } from '@/app/people/PersonalDetails';
 import { PersonHeading } from '@/app/people/PersonHeading';
 import { isManager } from '@/domain/roles';
-import { Button, Column, Facts, Grid, Notice, Page, PageBody, Panel, Text } from '@/src/components';
+import {
+  Button,
+  Column,
+  Facts,
+  Grid,
+  Notice,
+  Page,
+  PageBody,
+  Panel,
+  RecordNotices,
+  Text,
+} from '@/src/components';
 import { useOrganisation, useRecord, useUser } from '@/src/hooks/records';
 import { useSession } from '@/src/hooks/session';
 import { useVessels } from '@/src/hooks/vessels';
+import { DevicePanel } from './DevicePanel';
 import { PasswordSheet } from './PasswordChange';
 import { ProfileSheet } from './ProfileSheet';
 import { SESSION_ENDED, SignInAgainSheet } from './SignInAgainSheet';
@@ -28,6 +40,7 @@ export function AccountScreen() {
             {SESSION_ENDED}
           </Notice>
         )}
+        <RecordNotices table="users" id={user.id} />
         <Grid min={420}>
           <Column>
             <Panel title="Profile">
@@ -55,7 +68,10 @@ export function AccountScreen() {
               <SignOutButton />
             </Panel>
           </Column>
-          <PersonalDetails person={user} />
+          <Column>
+            <PersonalDetails person={user} />
+            <DevicePanel />
+          </Column>
         </Grid>
       </PageBody>
       {sheet === 'profile' && <ProfileSheet user={user} details={details} onClose={close} />}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { EmailField, PortraitField } from '@/app/people/fields';
 import { personalDetails, users } from '@/domain/tables/people';
 import { FormSheet } from '@/src/components';
@@ -8,12 +9,16 @@ const schema = personalDetails.schema
   .extend({ photoPath: users.schema.shape.photoPath });
 
 export function ProfileSheet({ user, details, onClose }) {
-  const { save } = useRecordActions();
+  const { together } = useRecordActions();
+  const [opened] = useState({ user, details });
 
-  async function saveBoth({ email, photoPath }) {
-    await save('users', { id: user.id, photoPath }, user);
-    if (email !== details?.email) await save('personalDetails', { userId: user.id, email }, details);
-  }
+  const saveBoth = ({ email, photoPath }) =>
+    together(({ save }) => [
+      save('users', { id: user.id, photoPath }, opened.user),
+      ...(email === opened.details?.email
+        ? []
+        : [save('personalDetails', { userId: user.id, email }, opened.details)]),
+    ]);
 
   return (
     <FormSheet

@@ -16,6 +16,7 @@ import {
 import { useSession, useSessionActions } from '@/src/hooks/session';
 import { FleetCodeField } from './fields';
 import { WorkAccountButton } from './WorkAccountButton';
+import { WorkLeftWaiting } from './WorkLeftWaiting';
 
 /** `onOpen(page, { fleetCode, username })` leads to the other ways in, with what was typed here. */
 export function SignInPage({ onOpen }) {
@@ -35,6 +36,7 @@ export function SignInPage({ onOpen }) {
       intro="The first sign-in needs a connection. After that, Middlewatch opens without one."
     >
       {notice && <Notice>{notice}</Notice>}
+      <WorkLeftWaiting />
       <Form form={form} onSubmit={signIn}>
         {askingFleet ? (
           <FleetCodeField autoFocus={Boolean(fleetCode)} />

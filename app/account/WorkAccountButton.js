@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, Notice } from '@/src/components';
+import { explainError } from '@/src/diagnostics';
 import { useAccountActions } from '@/src/hooks/account';
 import { useServices } from '@/src/hooks/session';
 
@@ -14,7 +15,7 @@ export function WorkAccountButton({ readInvitation }) {
     setFailure(undefined);
     const invitation = await readInvitation?.();
     if (invitation !== false)
-      await continueWithWorkAccount(invitation).catch((error) => setFailure(error.message));
+      await continueWithWorkAccount(invitation).catch((error) => setFailure(explainError(error)));
   }
 
   return (

@@ -63,7 +63,7 @@ export function FleetTab() {
             ]}
           />
           {refusal ? (
-            <Text variant="small">{refusal}</Text>
+            <Text variant="small">{refusal.message}</Text>
           ) : (
             <Button icon="create-outline" label="Edit settings" onPress={() => setEditing(fleet)} />
           )}

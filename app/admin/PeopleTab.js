@@ -12,11 +12,15 @@ import {
   PERSON_COLUMN,
   RecordList,
   SearchBox,
+  Tag,
   textColumn,
 } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
 import { useRecords, useRecordsById } from '@/src/hooks/records';
 import { PersonDetail } from './PersonDetail';
+import { isBehind, VersionsBehind } from './VersionsBehind';
+
+const BEHIND = <Tag label="Needs update" tone="caution" />;
 
 const COLUMNS = [
   PERSON_COLUMN,
@@ -25,15 +29,15 @@ const COLUMNS = [
   textColumn('Vessels', (person) => person.reach),
   textColumn('Status', (person) => !person.active, {
     width: 120,
-    render: orSyncMark(({ active }) => <ActiveTag active={active} />),
+    render: orSyncMark((person) => (isBehind(person) ? BEHIND : <ActiveTag active={person.active} />)),
   }),
 ];
 
-const rowOf = ({ displayName, photoPath, role, reach, active }) => ({
+const rowOf = ({ displayName, photoPath, role, reach, ...person }) => ({
   leading: <Avatar name={displayName} photoPath={photoPath} />,
   title: displayName,
   subtitle: `${ROLES[role]} · ${reach}`,
-  status: active ? undefined : <ActiveTag active={false} />,
+  status: person.active ? isBehind(person) && BEHIND : <ActiveTag active={false} />,
 });
 
 function usePeople() {
@@ -74,6 +78,7 @@ export function PeopleTab({ adding, onAddClose }) {
         onPress={open}
         header={
           <>
+            <VersionsBehind />
             <Joiners />
             <SearchBox label="Search people" value={query} onChange={setQuery} />
           </>

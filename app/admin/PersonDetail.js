@@ -4,7 +4,7 @@ import { Assignments } from '@/app/people/Assignments';
 import { PersonForm } from '@/app/people/PersonForm';
 import { ActiveTag, PersonHeading } from '@/app/people/PersonHeading';
 import { isCrew, managesPerson } from '@/domain/roles';
-import { Button, Detail, Facts, MissingDetail } from '@/src/components';
+import { Button, Detail, Facts, MissingDetail, RecordNotices } from '@/src/components';
 import { useRecord, useUser } from '@/src/hooks/records';
 
 export function PersonDetail({ id, onClose }) {
@@ -16,6 +16,7 @@ export function PersonDetail({ id, onClose }) {
   if (!person) return <MissingDetail table="users" title="Person" onClose={onClose} />;
   return (
     <Detail overline="Person" title={person.displayName} onClose={onClose}>
+      <RecordNotices table="users" id={id} />
       <PersonHeading person={person}>
         <ActiveTag active={person.active} />
       </PersonHeading>
@@ -24,6 +25,7 @@ export function PersonDetail({ id, onClose }) {
           ['E-mail', details?.email ?? 'None'],
           ['May log expenses', isCrew(person) && (person.crewCanLogExpenses ? 'Yes' : 'No')],
           ['Password', person.mustChangePassword && 'Temporary, not changed yet'],
+          ['Oldest app in use', person.appVersion ? `Version ${person.appVersion}` : 'Not heard from yet'],
         ]}
       />
       {managesPerson(user, person) && (

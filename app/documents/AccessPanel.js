@@ -1,3 +1,4 @@
+import { without } from '@/domain/records';
 import { isCrew, isManager } from '@/domain/roles';
 import { VISIBILITIES } from '@/domain/tables/documents';
 import { Chips, Field, Toggle } from '@/src/components';
@@ -6,7 +7,7 @@ import { useShipsCompany } from '@/src/hooks/vessels';
 
 const { managers: _managers, ...OPEN_TO_CAPTAINS } = VISIBILITIES;
 
-/** `onChange` gets `{ visibility }`, `{ grant: [id] }` or `{ revoke: [id] }`. */
+/** `onChange` gets `{ visibility }` or `{ allowedUserIds }`. */
 export function AccessPanel({ vesselId, visibility, allowedUserIds, onChange }) {
   const options = isManager(useUser()) ? VISIBILITIES : OPEN_TO_CAPTAINS;
   const crew = useShipsCompany(vesselId).filter(isCrew);
@@ -26,7 +27,9 @@ export function AccessPanel({ vesselId, visibility, allowedUserIds, onChange }) 
             label={displayName}
             hint={rank}
             value={allowedUserIds.includes(id)}
-            onChange={(ticked) => onChange({ [ticked ? 'grant' : 'revoke']: [id] })}
+            onChange={(ticked) =>
+              onChange({ allowedUserIds: ticked ? [...allowedUserIds, id] : without(allowedUserIds, [id]) })
+            }
           />
         ))}
     </Field>

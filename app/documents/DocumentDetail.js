@@ -1,14 +1,17 @@
-import { Detail, FileView } from '@/src/components';
-import { useVesselActions } from '@/src/hooks/vessels';
+import { Detail, FileView, RecordNotices } from '@/src/components';
+import { useRecordActions } from '@/src/hooks/actions';
 import { AccessPanel } from './AccessPanel';
 
 export function DocumentDetail({ record, overline, buttons, onClose }) {
-  const { setDocumentAccess } = useVesselActions();
+  const { save } = useRecordActions();
   const { id, title, folder, filePath } = record;
   return (
     <Detail overline={`${overline} · ${folder}`} title={title} width={520} footer={buttons} onClose={onClose}>
+      <RecordNotices table="documents" id={id} />
       <FileView path={filePath} title={title} height={buttons ? 320 : 520} />
-      {buttons && <AccessPanel {...record} onChange={(change) => setDocumentAccess(id, change)} />}
+      {buttons && (
+        <AccessPanel {...record} onChange={(change) => save('documents', { id, ...change }, record)} />
+      )}
     </Detail>
   );
 }

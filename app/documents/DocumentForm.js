@@ -1,5 +1,4 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { withAccessChange } from '@/domain/tables/documents';
 import { FileField, RecordForm, TextField } from '@/src/components';
 import { useRecords } from '@/src/hooks/records';
 import { AccessPanel } from './AccessPanel';
@@ -12,8 +11,7 @@ function Fields({ id, isNew }) {
   const folders = [...new Set([...useRecords('documents').map(({ folder }) => folder), ...USUAL_FOLDERS])];
   const nameAfter = ({ name }) =>
     name && !getValues('title') && setValue('title', name.replace(/\.\w+$/, ''));
-  const changeAccess = (change) =>
-    Object.entries(withAccessChange(values, change)).forEach(([field, value]) => setValue(field, value));
+  const changeAccess = (change) => Object.entries(change).forEach(([field, value]) => setValue(field, value));
   return (
     <>
       <FileField

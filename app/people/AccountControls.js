@@ -52,7 +52,7 @@ export function AccountControls({ person }) {
   const shared = { person, onClose: () => setSheet(undefined) };
 
   const refusal = accountRefusal(user, person);
-  if (refusal) return <Notice tone="accent">{refusal}</Notice>;
+  if (refusal) return <Notice tone="accent">{refusal.message}</Notice>;
   return (
     <Column gap="sm">
       {person.active && (

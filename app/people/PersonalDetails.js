@@ -2,7 +2,17 @@ import { useState } from 'react';
 import { fieldText } from '@/domain/describe';
 import { managesPerson } from '@/domain/roles';
 import { GENDERS } from '@/domain/tables/people';
-import { Button, ChoiceField, DateField, Facts, Panel, RecordForm, Text, TextField } from '@/src/components';
+import {
+  Button,
+  ChoiceField,
+  DateField,
+  Facts,
+  Panel,
+  RecordForm,
+  RecordNotices,
+  Text,
+  TextField,
+} from '@/src/components';
 import { useRecord, useUser } from '@/src/hooks/records';
 
 const FIELDS = [
@@ -52,6 +62,7 @@ export function PersonalDetails({ person }) {
   ]);
   return (
     <Panel title="Personal details">
+      <RecordNotices table="personalDetails" id={person.id} />
       {facts.length ? (
         <Facts items={facts} />
       ) : (

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { EmptyState, ErrorBoundary, Loading, NotAvailable, NoVessels, Page } from '@/src/components';
+import { EmptyState, ErrorBoundary, Loading, NotAvailable, Notice, NoVessels, Page } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
 import { useOrganisation, useReceived, useUser } from '@/src/hooks/records';
-import { useSyncState } from '@/src/hooks/sync';
+import { useNeedsUpdate, useSyncState } from '@/src/hooks/sync';
 import { useVesselScope } from '@/src/hooks/vessels';
 import { Header } from './Header';
 import { mayOpen, settingOf, titleOf } from './routing';
@@ -22,6 +22,14 @@ function FirstSync() {
     />
   );
 }
+
+const UpdateNeeded = () =>
+  useNeedsUpdate() && (
+    <Notice>
+      An update is needed. Some records come from a newer version of Middlewatch, and are left out of lists
+      and totals here.
+    </Notice>
+  );
 
 function OpenScreen({ screen }) {
   const user = useUser();
@@ -55,6 +63,7 @@ function OpenScreen({ screen }) {
           )
         }
       />
+      <UpdateNeeded />
       <ErrorBoundary>{content()}</ErrorBoundary>
     </SafeAreaView>
   );

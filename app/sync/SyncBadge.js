@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Count, showToast, Tag, Touchable } from '@/src/components';
-import { useReplacedEdits, useSyncState } from '@/src/hooks/sync';
+import { Count, Tag, Touchable } from '@/src/components';
+import { useParams } from '@/src/hooks/navigation';
+import { useLostEditNotices, useSyncState } from '@/src/hooks/sync';
 import { TOUCH } from '@/src/theme';
 import { SyncSheet } from './SyncSheet';
 
@@ -12,19 +13,18 @@ const ICONS = {
   danger: 'alert-circle-outline',
 };
 
-// Each screen has its own badge, and a notice is announced only by the first to see it.
-const announced = new Set();
-
-function announce({ id, title }) {
-  if (!announced.has(id)) showToast('A later edit replaced yours', { tone: 'caution', detail: title });
-  announced.add(id);
-}
-
 export function SyncBadge() {
-  const replaced = useReplacedEdits();
-  useEffect(() => replaced.forEach(announce), [replaced]);
+  const lost = useLostEditNotices();
   const { label, tone } = useSyncState();
   const [open, setOpen] = useState(false);
+  // The notice of a lost edit links here.
+  const [{ changes: linked }, setParams] = useParams();
+
+  function close() {
+    setOpen(false);
+    if (linked) setParams({ changes: undefined });
+  }
+
   return (
     <>
       <Touchable
@@ -34,9 +34,9 @@ export function SyncBadge() {
         hoverStyle={null}
       >
         <Tag label={label} tone={tone} icon={ICONS[tone]} style={styles.badge} />
-        <Count count={replaced.length} style={styles.count} />
+        <Count count={lost.length} style={styles.count} />
       </Touchable>
-      {open && <SyncSheet onClose={() => setOpen(false)} />}
+      {(open || Boolean(linked)) && <SyncSheet onClose={close} />}
     </>
   );
 }

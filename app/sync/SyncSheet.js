@@ -1,14 +1,24 @@
 import { useState } from 'react';
 import { SESSION_ENDED, SignInAgainSheet } from '@/app/account/SignInAgainSheet';
+import { WorkLeftWaiting } from '@/app/account/WorkLeftWaiting';
 import { formatAge } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { formatBytes } from '@/domain/files';
-import { Button, Column, EmptyState, Notice, Row, Sheet, Text } from '@/src/components';
+import {
+  Button,
+  Column,
+  EmptyState,
+  FailedChange,
+  LostEdit,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+} from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
+import { useOpenLink } from '@/src/hooks/navigation';
 import { useSession } from '@/src/hooks/session';
-import { useReplacedEdits, useSyncActions, useSyncState, useUnsentChanges } from '@/src/hooks/sync';
-import { FailedChange } from './FailedChange';
-import { Setback } from './Setback';
+import { useLostEditNotices, useSyncActions, useSyncState, useUnsentChanges } from '@/src/hooks/sync';
 import { sizeOf, WaitingChange } from './WaitingChange';
 
 const PAGE = 30;
@@ -28,14 +38,15 @@ function FirstFew({ changes, draw }) {
 
 function NothingWaiting() {
   const { offline, tone } = useSyncState();
+  const { leftWaiting } = useSession();
   const onlineText =
     tone === 'good'
-      ? 'Everything saved on this device has reached the fleet.'
+      ? 'Everything that you saved on this device has reached the fleet.'
       : 'The fleet’s latest changes are arriving.';
   return (
     <EmptyState
       icon={offline ? 'cloud-offline-outline' : 'cloud-done-outline'}
-      title="Nothing is waiting"
+      title={leftWaiting.length ? 'Nothing of yours is waiting' : 'Nothing is waiting'}
       text={
         offline ? 'Carry on working. What you save is kept here and sent when the link returns.' : onlineText
       }
@@ -56,15 +67,21 @@ function SignInAgain() {
 }
 
 export function SyncSheet({ onClose }) {
-  const { lastSyncedAt } = useSyncState();
-  const { syncNow, retryAll, dismiss } = useSyncActions();
+  const { lastSyncedAt, held } = useSyncState();
+  const { syncNow, retryAll, editLink } = useSyncActions();
   const changes = useUnsentChanges();
-  const replaced = useReplacedEdits();
+  const lost = useLostEditNotices();
+  const openLink = useOpenLink();
   const { needsPassword } = useSession();
   const now = useNow();
-  const failed = changes.filter((change) => change.failure);
-  const waiting = changes.filter((change) => !change.failure);
+  const failed = changes.filter(({ state }) => state === 'failed');
+  const waiting = changes.filter(({ state }) => state !== 'failed');
   const bytes = waiting.reduce((sum, change) => sum + sizeOf(change), 0);
+
+  function edit(change) {
+    onClose();
+    openLink(editLink(change));
+  }
 
   return (
     <Sheet
@@ -73,33 +90,29 @@ export function SyncSheet({ onClose }) {
       onClose={onClose}
       footer={
         <Row>
-          {failed.filter(({ failure }) => !failure.theirs).length > 1 && (
-            <Button grow label="Retry all" onPress={retryAll} />
-          )}
+          {failed.length > 1 && <Button grow label="Retry all" onPress={retryAll} />}
           <Button grow icon="cloud-upload-outline" label="Sync now" onPress={syncNow} />
         </Row>
       }
     >
       {needsPassword && <SignInAgain />}
-      {changes.length + replaced.length === 0 && <NothingWaiting />}
-      <FirstFew
-        changes={replaced}
-        draw={(edit) => (
-          <Setback key={edit.id} change={edit} label="Replaced" tone="caution">
-            <Button label="Dismiss" onPress={() => dismiss(edit.id)} />
-          </Setback>
-        )}
-      />
+      <WorkLeftWaiting />
+      {changes.length + lost.length === 0 && <NothingWaiting />}
+      <FirstFew changes={lost} draw={(notice) => <LostEdit key={notice.id} notice={notice} />} />
       <FirstFew
         changes={failed}
-        draw={(change) => <FailedChange key={change.id} change={change} onLeave={onClose} />}
+        draw={(change) => (
+          <FailedChange key={change.id} change={change} onEdit={editLink(change) && (() => edit(change))} />
+        )}
       />
       {waiting.length > 0 && (
         <Column gap="none">
           <Text variant="overline">{`Waiting · ${countOf(waiting.length, 'change')} · ${formatBytes(bytes)}`}</Text>
           <FirstFew
             changes={waiting}
-            draw={(change) => <WaitingChange key={change.id} change={change} now={now} />}
+            draw={(change) => (
+              <WaitingChange key={change.id} change={change} held={held.has(change)} now={now} />
+            )}
           />
         </Column>
       )}

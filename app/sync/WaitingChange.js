@@ -28,13 +28,18 @@ function sizeInWords(change) {
   return `${files.length > 1 ? `${files.length} files` : noun} ${sent ? 'sent' : formatBytes(fileBytes(files))}`;
 }
 
-export function WaitingChange({ change, now }) {
+export function WaitingChange({ change, held, now }) {
   const today = localDate(change.savedAt) === localDate(now);
   return (
     <ListRow
       icon={ICONS[change.writes[0].table] ?? 'create-outline'}
       title={change.title}
-      subtitle={[change.vesselName, sizeInWords(change), change.attempts && 'server error, trying again']
+      subtitle={[
+        change.vesselName,
+        sizeInWords(change),
+        held && 'waits for a change that failed',
+        change.attempts && 'server error, trying again',
+      ]
         .filter(Boolean)
         .join(' · ')}
       value={<Text variant="figureSmall">{formatTime(change.savedAt, today ? 'HH:mm' : 'D MMM')}</Text>}

@@ -1,16 +1,18 @@
 import { z } from 'zod';
 import { datesOfMonth } from '../dates.js';
-import { refuseIf } from '../refusal.js';
+import { forbidden, refuseIf } from '../refusal.js';
 import { isCaptain, managesPerson } from '../roles.js';
 import { restDays } from '../tables/crew.js';
 import { id, month } from '../tables/fields.js';
-import { getLive, mark } from './writes.js';
+import { getLive, plainWrite } from './writes.js';
 
 export function approvalRefusal(user, person) {
   if (managesPerson(user, person) && user.id !== person.id) return undefined;
-  return isCaptain(person)
-    ? 'A manager approves a captain’s hours.'
-    : 'Only this person’s captain or a manager can approve or reopen their hours.';
+  return forbidden(
+    isCaptain(person)
+      ? 'A manager approves a captain’s hours.'
+      : 'Only this person’s captain or a manager can approve or reopen their hours.',
+  );
 }
 
 async function daysToApprove({ user, get }, userId, dates) {
@@ -38,7 +40,11 @@ export const approveHours = {
     return stored
       .filter((day, index) => day?.cells === days[index].cells && !day.approvedBy)
       .map((day) =>
-        mark('restDays', day.id, { approvedBy: user.id, approverName: user.displayName, approvedAt: now }),
+        plainWrite('restDays', day.id, {
+          approvedBy: user.id,
+          approverName: user.displayName,
+          approvedAt: now,
+        }),
       );
   },
 };
@@ -50,6 +56,8 @@ export const reopenHours = {
     const stored = await daysToApprove(context, input.userId, datesOfMonth(input.month));
     return stored
       .filter((day) => day?.approvedBy)
-      .map((day) => mark('restDays', day.id, { approvedBy: null, approverName: null, approvedAt: null }));
+      .map((day) =>
+        plainWrite('restDays', day.id, { approvedBy: null, approverName: null, approvedAt: null }),
+      );
   },
 };

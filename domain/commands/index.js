@@ -1,11 +1,14 @@
-import { LATER_EDIT_WON, NOT_ACTIVE, Refusal, refuseIf } from '../refusal.js';
+import { applyFields } from '../records.js';
+import { NOT_ACTIVE, refuseIf } from '../refusal.js';
 import { deleteExpense, pay, recategorise, restoreExpense, voidPayment } from './finance.js';
 import { approveHours, reopenHours } from './hours.js';
+import { reportLostEdits, tellLosers } from './lostEdits.js';
 import { save } from './save.js';
 import { acknowledgeAlert, closeAlert, reportPosition, setDocumentAccess } from './vessel.js';
 
 export const COMMANDS = {
   save,
+  reportLostEdits,
   pay,
   voidPayment,
   recategorise,
@@ -19,27 +22,29 @@ export const COMMANDS = {
   setDocumentAccess,
 };
 
-async function applyStamp({ stamped, ...write }, { stamp, basedOn }, get) {
-  if (!stamped) return write;
-  const current = await get(write.table, write.id);
-  if (current?.updatedAt >= stamp) throw new Refusal(LATER_EDIT_WON, { conflict: true });
-  return {
-    ...write,
-    fields: { ...write.fields, updatedAt: stamp, ...(current && basedOn >= 0 && { basedOn }) },
-  };
-}
-
 /**
- * Gives a command's writes, or throws a Refusal. The device runs it over its own copy to show the result at
- * once; the server runs it again in a transaction and has the last word.
- * `context` is `{ user, now, get(table, id), list(table, where) }`, within the user's organisation.
+ * Gives what a command would write, or throws a Refusal. The device runs it over its own copy to show the result at
+ * once. `context` is `{ user, now, get(table, id), list(table, where) }`, within the user's organisation.
  */
-export async function runCommand({ name, input, ...stamps }, context) {
+export async function planCommand({ id: key, name, input, ...edit }, context) {
   refuseIf(!context.user.active && NOT_ACTIVE);
   refuseIf(!Object.hasOwn(COMMANDS, name) && 'The server does not know this kind of change.');
   const parsed = COMMANDS[name].input.safeParse(input);
   refuseIf(parsed.error?.issues[0].message);
-  const writes = await COMMANDS[name].run(parsed.data, context);
-  const effective = writes.filter(({ fields }) => Object.keys(fields).length);
-  return Promise.all(effective.map((write) => applyStamp(write, stamps, context.get)));
+  return COMMANDS[name].run(parsed.data, { ...context, key, edit });
+}
+
+export const hasEffect = ({ fields }) => Object.keys(fields).length > 0;
+
+/** The server's run, in a transaction, which has the last word. It adds the stamps, and notices for edits that lost. */
+export async function runCommand(command, context) {
+  const writes = [];
+  for (const write of await planCommand(command, context)) {
+    const { table, id, fields, stamps, lost } = write;
+    if (hasEffect(write)) writes.push({ table, id, fields: { ...fields, ...stamps } });
+    if (!lost?.length) continue;
+    const record = applyFields(await context.get(table, id), fields);
+    writes.push(...(await tellLosers({ ...context, key: command.id }, table, record, lost)));
+  }
+  return writes;
 }

@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { refuseIf } from '../refusal.js';
+import { forbidden, refuseIf } from '../refusal.js';
 import { isCaptain, reachesVessel } from '../roles.js';
 import { officersOnly, shipsCompanyOnly } from '../tables/access.js';
-import { documents, VISIBILITIES, withAccessChange } from '../tables/documents.js';
+import { VISIBILITIES } from '../tables/documents.js';
 import { choice, id, time } from '../tables/fields.js';
-import { edit, getLive, mark } from './writes.js';
+import { save } from './save.js';
+import { getLive, plainWrite } from './writes.js';
 
 export const acknowledgeAlert = {
   verb: 'Acknowledge',
@@ -12,7 +13,7 @@ export const acknowledgeAlert = {
   async run({ alertId }, { user, get }) {
     const alert = await getLive(get, 'alerts', alertId);
     refuseIf(shipsCompanyOnly({ user, after: alert }));
-    return alert.state ? [] : [mark('alerts', alertId, { state: 'acknowledged', ackBy: user.id })];
+    return alert.state ? [] : [plainWrite('alerts', alertId, { state: 'acknowledged', ackBy: user.id })];
   },
 };
 
@@ -22,7 +23,9 @@ export const closeAlert = {
   async run({ alertId }, { user, get }) {
     const alert = await getLive(get, 'alerts', alertId);
     refuseIf(officersOnly('close an alert')({ user, after: alert }));
-    return alert.state === 'closed' ? [] : [mark('alerts', alertId, { state: 'closed', closedBy: user.id })];
+    return alert.state === 'closed'
+      ? []
+      : [plainWrite('alerts', alertId, { state: 'closed', closedBy: user.id })];
   },
 };
 
@@ -38,16 +41,17 @@ export const reportPosition = {
   async run({ vesselId, lat, lon, at }, { user, now, get }) {
     refuseIf(
       !(isCaptain(user) && reachesVessel(user, vesselId)) &&
-        'Only its captain can share a vessel’s position.',
+        forbidden('Only its captain can share a vessel’s position.'),
     );
     const { positionAt = 0 } = await getLive(get, 'vessels', vesselId);
     const fix = { lastLat: lat, lastLon: lon, positionAt: Math.min(at, now) };
-    return fix.positionAt > positionAt ? [mark('vessels', vesselId, fix)] : [];
+    return fix.positionAt > positionAt ? [plainWrite('vessels', vesselId, fix)] : [];
   },
 };
 
 const people = () => z.array(id()).max(300).default([]);
 
+/** How a queue of format 1 holds a change to a document's access. */
 export const setDocumentAccess = {
   verb: 'Access',
   input: z.object({
@@ -56,16 +60,10 @@ export const setDocumentAccess = {
     grant: people(),
     revoke: people(),
   }),
-  async run({ documentId, ...change }, { user, get }) {
-    const before = await getLive(get, 'documents', documentId);
-    const access = withAccessChange(before, change);
-    const after = { ...before, ...access };
-    refuseIf(documents.refusal({ user, before, after }));
-    refuseIf(documents.schema.safeParse(after).error?.issues[0].message);
-    const { documentAccessVersion = 0 } = await getLive(get, 'vessels', before.vesselId);
-    return [
-      (change.visibility ? edit : mark)('documents', documentId, access),
-      mark('vessels', before.vesselId, { documentAccessVersion: documentAccessVersion + 1 }),
-    ];
+  async run({ documentId, grant, revoke, ...fields }, context) {
+    const { visibility } = await getLive(context.get, 'documents', documentId);
+    const edit = { ...context.edit, was: { visibility, allowedUserIds: revoke } };
+    const input = { table: 'documents', id: documentId, fields: { ...fields, allowedUserIds: grant } };
+    return save.run(input, { ...context, edit });
   },
 };

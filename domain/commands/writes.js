@@ -1,10 +1,15 @@
+import { settleEdit } from '../conflicts.js';
 import { NOT_AVAILABLE, refuseIf } from '../refusal.js';
 
-/** A write that competes with other edits: the later stamp wins. */
-export const edit = (table, id, fields) => ({ table, id, fields, stamped: true });
+/** A write of values that someone else may have changed too. Its `fields` are those that hold against `current`. */
+export const competingWrite = ({ user, edit }, { table, id, current }, fields) => ({
+  table,
+  id,
+  ...settleEdit(table, current, { ...edit, fields }, user.id),
+});
 
-/** A write that competes with none, such as a payment or an approval. It leaves `updatedAt` alone. */
-export const mark = (table, id, fields) => ({ table, id, fields });
+/** A write that conflicts with no edit, such as a payment or an approval. It leaves `updatedAt` alone. */
+export const plainWrite = (table, id, fields) => ({ table, id, fields });
 
 export async function getLive(get, table, id) {
   const record = await get(table, id);

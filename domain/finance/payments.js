@@ -9,6 +9,8 @@ export const paymentsOf = ({ payments = {} }) =>
     .map(([id, payment]) => ({ ...payment, id }))
     .sort((a, b) => `${a.date}${a.id}`.localeCompare(`${b.date}${b.id}`));
 
+export const hasPayment = ({ payments = {} }) => Object.values(payments).some(({ voidedBy }) => !voidedBy);
+
 export function paidAmount(entry) {
   let cents = isPaidOnEntry(entry) ? entry.cents : 0;
   for (const id in entry.payments) if (!entry.payments[id].voidedBy) cents += entry.payments[id].cents;

@@ -8,7 +8,7 @@ export const RATE_MISSING = 'rate missing';
 export function rateBook(fxRates, base) {
   const applying = fxRates.filter((rate) => rate.baseCurrency === base && !rate.deletedAt);
   const byCurrency = Object.fromEntries(CURRENCIES.map((currency) => [currency, new Map()]));
-  for (const rate of applying) byCurrency[rate.currency].set(rate.month, rate.toBase);
+  for (const rate of applying) byCurrency[rate.currency]?.set(rate.month, rate.toBase);
 
   return {
     base,

@@ -1,4 +1,4 @@
-import { NOT_YOUR_VESSEL } from '../refusal.js';
+import { forbidden, NOT_YOUR_VESSEL } from '../refusal.js';
 import { isCrew, isManager, reachesVessel } from '../roles.js';
 
 // A scope is one query that a user may make: `{ id }` for a single record, or `{ where }`.
@@ -41,9 +41,9 @@ export const inScope = (record, { id, where }) =>
 export const managersOnly =
   (action) =>
   ({ user }) =>
-    !isManager(user) && `Only a manager can ${action}.`;
+    !isManager(user) && forbidden(`Only a manager can ${action}.`);
 
 export const shipsCompanyOnly = ({ user, after }) => !reachesVessel(user, after.vesselId) && NOT_YOUR_VESSEL;
 
 export const officersOnly = (action) => (write) =>
-  isCrew(write.user) ? `Only a captain or manager can ${action}.` : shipsCompanyOnly(write);
+  isCrew(write.user) ? forbidden(`Only a captain or manager can ${action}.`) : shipsCompanyOnly(write);

@@ -1,21 +1,28 @@
 import { z } from 'zod';
 import { formatDate, latestDate } from '../dates.js';
-import { NOT_YOUR_VESSEL } from '../refusal.js';
+import { invalid, locked, NOT_YOUR_VESSEL } from '../refusal.js';
 import { maySendRecord } from '../roles.js';
 import { officersOnly, ownAndCrews, vesselsRun } from './access.js';
 import { date, file, id, optional, text } from './fields.js';
 
-export const APPROVED_DAY = 'Approved by captain; ask to reopen';
-export const FUTURE_DAY = 'Days in the future cannot be edited.';
+export const APPROVED_DAY = locked('Approved by captain; ask to reopen');
+export const FUTURE_DAY = invalid('Days in the future cannot be edited.');
 export const LONGEST_REMINDER = 365;
 
-const personalTable = { owner: 'userId', personal: true, reads: ownAndCrews };
+const personalTable = {
+  owner: 'userId',
+  personal: true,
+  reads: ownAndCrews,
+  atCreation: (_, { vesselIds }) => ({ vesselIds }),
+};
 
 // The server adds `approvedBy`, `approverName` and `approvedAt`.
 export const restDays = {
   ...personalTable,
   schema: z.object({ userId: id(), vesselId: id(), date: date(), cells: z.string().regex(/^[01]{48}$/) }),
   idOf: (day) => `${day.userId}_${day.date}`,
+  fixed: ['date'],
+  deletable: true,
   monthsKept: 3,
   refusal({ user, before, after, now }) {
     if (before?.approvedBy) return APPROVED_DAY;
@@ -47,6 +54,7 @@ const certificateTable = (holder) => ({
       path: ['expiresOn'],
       error: 'Expiry must be on or after the date of issue',
     }),
+  together: [['issuedOn', 'expiresOn']],
   files: ['filePath'],
   deletable: true,
   title: ({ type }) => `Certificate · ${type}`,
@@ -76,6 +84,7 @@ export const visaTrips = {
       path: ['exitDate'],
       error: 'Exit must be on or after entry',
     }),
+  together: [['entryDate', 'exitDate']],
   deletable: true,
   title: ({ country }) => `Visa trip · ${country}`,
 };

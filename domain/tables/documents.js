@@ -1,17 +1,15 @@
+import { dequal } from 'dequal/lite';
 import { z } from 'zod';
+import { valuesOf, without } from '../records.js';
+import { forbidden } from '../refusal.js';
 import { isCrew, isManager } from '../roles.js';
 import { officersOnly, onVessel, wholeFleet } from './access.js';
 import { choice, file, id, text } from './fields.js';
 
 export const VISIBILITIES = { all: 'Everyone aboard', list: 'Chosen members', managers: 'Managers only' };
 
-/** People are granted and revoked by name, so that a stale list cannot restore anyone's access. */
-export const withAccessChange = (paper, { visibility = paper.visibility, grant = [], revoke = [] }) => ({
-  visibility,
-  allowedUserIds: [...new Set([...paper.allowedUserIds, ...grant])].filter(
-    (userId) => !revoke.includes(userId),
-  ),
-});
+const WIDEST_FIRST = Object.keys(VISIBILITIES);
+const ACCESS = ['visibility', 'allowedUserIds'];
 
 export const documents = {
   schema: z.object({
@@ -23,8 +21,8 @@ export const documents = {
     allowedUserIds: z.array(id()).max(300).default([]),
   }),
   labels: { visibility: VISIBILITIES },
-  // Access changes only through `setDocumentAccess`, which tells devices to list afresh.
-  fixed: ['vesselId', 'visibility', 'allowedUserIds'],
+  fixed: ['vesselId'],
+  lists: ['allowedUserIds'],
   files: ['filePath'],
   deletable: true,
   reads(user) {
@@ -47,8 +45,24 @@ export const documents = {
   },
   refusal(write) {
     const reserved = [write.before, write.after].some((copy) => copy?.visibility === 'managers');
-    if (reserved && !isManager(write.user)) return 'Only a manager can handle documents for managers.';
+    if (reserved && !isManager(write.user))
+      return forbidden('Only a manager can handle documents for managers.');
     return officersOnly('change documents')(write);
+  },
+  withdrawal({ fields: { visibility, allowedUserIds }, was }) {
+    const revoked = without(was.allowedUserIds, allowedUserIds);
+    return {
+      ...(WIDEST_FIRST.indexOf(visibility) > WIDEST_FIRST.indexOf(was.visibility) && { visibility }),
+      ...(revoked.length > 0 && { allowedUserIds: without(was.allowedUserIds, revoked) }),
+    };
+  },
+  // A listener never hears of a record that has left its scope, so devices are told to list afresh.
+  async alsoWrites({ before, after, get }) {
+    if (!before || dequal(valuesOf(before, ACCESS), valuesOf(after, ACCESS))) return [];
+    const { documentAccessVersion = 0 } = await get('vessels', after.vesselId);
+    return [
+      { table: 'vessels', id: after.vesselId, fields: { documentAccessVersion: documentAccessVersion + 1 } },
+    ];
   },
   title: ({ title }) => `Document · ${title}`,
 };

@@ -30,3 +30,6 @@ export const cents = () =>
     .max(MAX_CENTS, 'Amount must be at most 10,000,000');
 
 export const file = (missing = 'Attach a file') => text(240, missing);
+
+/** Some of a record's fields, before its own schema has checked them. */
+export const fieldValues = () => z.record(z.string().regex(/^[A-Za-z]{1,40}$/), z.json());

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { formatMonth } from '../dates.js';
+import { isRestorable } from '../finance/deleted.js';
+import { hasPayment, isPaidOnEntry, owedAmount } from '../finance/payments.js';
 import { formatMoney } from '../money.js';
-import { NOT_YOUR_VESSEL } from '../refusal.js';
+import { forbidden, invalid, locked, NOT_YOUR_VESSEL, schemaRefusal } from '../refusal.js';
 import { maySendRecord, isCrew } from '../roles.js';
 import { managersOnly, own, ownVessels, vesselsRun, wholeFleet } from './access.js';
 import { cents, choice, currency, date, file, id, month, optional, text } from './fields.js';
@@ -21,7 +23,24 @@ export const mayLogExpenses = (user) => !isCrew(user) || Boolean(user.crewCanLog
 export const kindsFor = (user) =>
   isCrew(user) ? Object.fromEntries(CREW_KINDS.map((kind) => [kind, EXPENSE_KINDS[kind]])) : EXPENSE_KINDS;
 
-// The server adds `payments`: { [id]: { cents, date, by, byName, voidedBy? } }.
+export const payment = z.object({ cents: cents(), date: date(), reference: optional(text(80)) });
+
+export const FIELDS_FIXED_BY_PAYMENT = ['cents', 'currency', 'kind', 'ownPocket', 'deletedAt'];
+export const FIXED_BY_PAYMENT = locked(
+  'This entry has a payment, which has to be voided before the entry is deleted or its amount, currency, type or payer changes.',
+);
+export const NOTHING_TO_PAY = invalid('This type of entry is paid already, so it takes no payment.');
+
+/** What was already paid on a new entry is stored with it, as a payment under the entry's own id. */
+function firstPaymentRefusal(user, entry) {
+  if (isCrew(user)) return forbidden('Only a captain or manager can record a payment.');
+  if (isPaidOnEntry(entry)) return NOTHING_TO_PAY;
+  const signed = payment.extend({ by: z.literal(user.id), byName: z.literal(user.displayName) }).strict();
+  return schemaRefusal(z.strictObject({ [entry.id]: signed }), entry.payments);
+}
+
+// Commands add to `payments`: { [id]: { cents, date, reference?, by, byName, voidedBy? } }.
+// They also count `paymentsVoided`, since the rules cannot.
 export const expenses = {
   schema: z.object({
     vesselId: id('Choose a vessel'),
@@ -41,16 +60,30 @@ export const expenses = {
   labels: { kind: EXPENSE_KINDS },
   owner: 'createdBy',
   fixed: ['vesselId'],
+  together: [
+    ['cents', 'currency'],
+    ['kind', 'ownPocket', 'crewUserId'],
+  ],
+  atCreation: ({ id, payments }, user) =>
+    payments && { payments: { [id]: { ...payments[id], by: user.id, byName: user.displayName } } },
   files: ['receiptPath'],
   deletable: true,
+  restorable: true,
   monthsKept: 13,
+  keptWhile: (entry, now) => (entry.deletedAt ? isRestorable(entry, now) : owedAmount(entry) > 0),
   reads: (user) => (isCrew(user) ? own(user, 'createdBy') : ownVessels(user)),
-  refusal({ user, after, now }) {
-    if (!mayLogExpenses(user)) return 'Ask your captain for permission to log expenses.';
+  refusal({ user, before, after, changed = [], now }) {
+    if (!mayLogExpenses(user)) return forbidden('Ask your captain for permission to log expenses.');
     if (isCrew(user) && !CREW_KINDS.includes(after.kind)) {
-      return 'Only a captain or manager can record invoices, wages and fees.';
+      return forbidden('Only a captain or manager can record invoices, wages and fees.');
     }
-    return !maySendRecord(user, after, now) && NOT_YOUR_VESSEL;
+    if (!maySendRecord(user, after, now)) return NOT_YOUR_VESSEL;
+    if (!before) return after.payments && firstPaymentRefusal(user, after);
+    return (
+      hasPayment(before) &&
+      changed.some((field) => FIELDS_FIXED_BY_PAYMENT.includes(field)) &&
+      FIXED_BY_PAYMENT
+    );
   },
   title: (entry, { nameOf }) =>
     `${EXPENSE_KINDS[entry.kind]} · ${formatMoney(entry.cents, entry.currency)} ${nameOf('categories', entry.categoryId)}`,
@@ -72,6 +105,7 @@ export const fxRates = {
         .refine((rate) => Number(rate.toFixed(6)) === rate, 'Use at most six decimals'),
     })
     .refine((rate) => rate.currency !== rate.baseCurrency, 'The base currency needs no rate'),
+  fixed: ['month', 'currency', 'baseCurrency'],
   idOf: (rate) => `${rate.month}_${rate.currency}_${rate.baseCurrency}`,
   deletable: true,
   reads: wholeFleet,
@@ -87,6 +121,7 @@ export const budgets = {
     baseCurrency: currency(),
     cents: cents(),
   }),
+  fixed: ['vesselId', 'month', 'categoryId', 'baseCurrency'],
   idOf: (budget) => `${budget.vesselId}_${budget.month}_${budget.categoryId}_${budget.baseCurrency}`,
   deletable: true,
   reads: vesselsRun,

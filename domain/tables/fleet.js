@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { normaliseImo } from '../imo.js';
+import { forbidden } from '../refusal.js';
 import { isManager, runsVessel } from '../roles.js';
 import { managersOnly, ownVesselsById, wholeFleet } from './access.js';
 import { choice, currency, optional, text } from './fields.js';
@@ -35,8 +36,10 @@ export const vessels = {
   refusal({ user, before, after, changed }) {
     if (isManager(user)) return undefined;
     if (!before || changed.some((field) => field !== 'status'))
-      return 'Only a manager can add or edit a vessel.';
-    return !runsVessel(user, after.id) && 'Only its captain or a manager can change a vessel’s status.';
+      return forbidden('Only a manager can add or edit a vessel.');
+    return (
+      !runsVessel(user, after.id) && forbidden('Only its captain or a manager can change a vessel’s status.')
+    );
   },
   title: (vessel, { changed }) =>
     changed.join() === 'status'

@@ -15,13 +15,19 @@ import { alerts, procedures, riskAssessments } from './safety.js';
  * refusal(write)   why this user may not make this write, from the record alone
  * check(write)     the same, for a command, where it takes other records
  * derive(write)    fields that the server adds to a command's write
+ * alsoWrites(write)  writes to other records that go with it
+ * atCreation(record, user)  fields outside the schema that its owner's device adds to a new record
  * fixed            fields that never change
- * uncontested      fields that a command changes without competing with other edits
+ * together         sets of fields that mean something only together, and so win or lose a conflict as one
+ * lists            fields that change item by item
+ * withdrawal(edit) the fields of an edit that may take access away, and so must not wait for its files
  * idOf(record)     the id, where it follows from the fields
  * files            fields that hold file paths
  * personal         carries its person's `vesselIds`, so that their captains can query it
  * monthsKept       stored by the month of `date`; a new device fetches this many months
- * createdByServer, deletable, losesQuietly, urgent(record)
+ * keptWhile(record, now)  and also these records, however old
+ * understands(record)  false for a record that only a later version can show
+ * createdByServer, deletable, restorable, losesQuietly, urgent(record)
  * title(record), labels   its words for people
  */
 export const TABLES = {
@@ -48,6 +54,14 @@ export const TABLES = {
   notifications,
   weather,
   checkIns,
+};
+
+/** The table that each of these fields points into. */
+export const REFERENCES = {
+  categoryId: 'categories',
+  crewUserId: 'users',
+  userId: 'users',
+  vesselId: 'vessels',
 };
 
 export const PERSONAL_TABLES = Object.keys(TABLES).filter((table) => TABLES[table].personal);

@@ -1,12 +1,13 @@
 import { z } from 'zod';
+import { isKnownAccessChange } from '../accessLog.js';
 import { utcDate } from '../dates.js';
-import { NOT_AVAILABLE } from '../refusal.js';
+import { forbidden, NOT_AVAILABLE } from '../refusal.js';
 import { isCrew, isManager, managesPerson, ROLES, runsVessel } from '../roles.js';
 import { normaliseUsername } from '../usernames.js';
 import { officersOnly, own, ownAndCrews, servingOn, vesselsRun, wholeFleet } from './access.js';
 import { choice, date, file, id, optional, text, time } from './fields.js';
 
-const OWN_CREW_ONLY = 'You can manage only the crew of your own vessels.';
+const OWN_CREW_ONLY = forbidden('You can manage only the crew of your own vessels.');
 export const USERNAME_TAKEN = 'That username is taken.';
 
 export const GENDERS = { F: 'Female', M: 'Male', X: 'Other' };
@@ -29,12 +30,13 @@ export function accountRefusal(user, person) {
   const servesElsewhere = person.vesselIds.some((vesselId) => !runsVessel(user, vesselId));
   return (
     servesElsewhere &&
-    'This person also serves on another vessel, so only a manager can change their account.'
+    forbidden('This person also serves on another vessel, so only a manager can change their account.')
   );
 }
 
 const PROFILE_FIELDS = ['displayName', 'photoPath'];
 
+// The server adds `appVersion`, the oldest that the person's devices run.
 export const users = {
   schema: z.object({
     username: z
@@ -53,8 +55,7 @@ export const users = {
   labels: { role: ROLES },
   createdByServer: true,
   files: ['photoPath'],
-  // Or a new photo would overrule a deactivation that was made before it and arrived after.
-  uncontested: ['photoPath'],
+  withdrawal: ({ fields: { photoPath, ...others } }) => others,
   reads(user) {
     const inFleet = ['orgId', '==', user.orgId];
     if (isManager(user)) return [{ id: user.id }, { where: [inFleet] }];
@@ -65,8 +66,8 @@ export const users = {
     return [{ id: user.id }, ...user.vesselIds.map(shipmates)];
   },
   refusal({ user, before, changed }) {
-    if (before.id === user.id && changed.join() === 'photoPath') return undefined;
-    if (!isManager(user) && changed.includes('role')) return 'Only a manager can change a role.';
+    if (before.id === user.id && changed.every((field) => field === 'photoPath')) return undefined;
+    if (!isManager(user) && changed.includes('role')) return forbidden('Only a manager can change a role.');
     if (changed.some((field) => !PROFILE_FIELDS.includes(field))) return accountRefusal(user, before);
     return !managesPerson(user, before) && OWN_CREW_ONLY;
   },
@@ -100,6 +101,8 @@ export const personalDetails = {
   }),
   labels: { gender: GENDERS },
   personal: true,
+  fixed: ['userId'],
+  together: [['documentNumber', 'documentType', 'documentIssuer', 'documentExpiresOn']],
   idOf: ({ userId }) => userId,
   reads: ownAndCrews,
   async check({ user, before, after, get }) {
@@ -145,18 +148,22 @@ export const assignments = {
   title: ({ userId }, { nameOf }) => `Assignment · ${nameOf('users', userId)}`,
 };
 
-export const accessLog = { reads: (user) => (isManager(user) ? wholeFleet() : []) };
+export const accessLog = {
+  reads: (user) => (isManager(user) ? wholeFleet() : []),
+  understands: isKnownAccessChange,
+};
 
 export const CHECK_IN_MINUTES = 15;
 
 /** The server notes each check-in here. Its arrival proves that the device has received all before it. */
 export const checkIns = { reads: (user) => [{ id: user.id }] };
 
-// The server writes `title`, `body`, `link` and `createdAt`.
+// The server writes `title`, `body`, `link` and `createdAt`, and in the notice of a conflict `lostEdit`.
 export const notifications = {
   schema: z.object({ userId: id(), readAt: optional(time()) }),
   owner: 'userId',
   createdByServer: true,
+  deletable: true,
   // Two devices that both mark an item read have nothing to tell each other.
   losesQuietly: true,
   reads: (user) => own(user),

@@ -10,6 +10,8 @@ export const presence = {
   owner: 'userId',
   // One per person and vessel: a record that moved to another vessel would never tell the first.
   idOf: ({ userId, vesselId }) => `${userId}_${vesselId}`,
+  fixed: ['vesselId'],
+  together: [['state', 'changedAt']],
   reads: ownVessels,
   refusal: shipsCompanyOnly,
   title: ({ state }) => `Presence · ${PRESENCE_STATES[state]}`,

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { locked } from '../refusal.js';
+import { ALERT_STATES, alertState } from '../vessel/alerts.js';
 import { riskBand, riskScore } from '../vessel/risk.js';
 import { officersOnly, ownVessels, shipsCompanyOnly } from './access.js';
 import { choice, date, file, id, optional, text, time } from './fields.js';
@@ -37,6 +39,7 @@ export const procedures = {
     attachments: z.array(file()).max(10, 'Attach at most 10 files').default([]),
   }),
   files: ['attachments'],
+  lists: ['attachments'],
   refusal: officersOnly('change procedures'),
   title: ({ title }) => `Procedure · ${title}`,
 };
@@ -52,7 +55,9 @@ export const alerts = {
   }),
   owner: 'raisedBy',
   reads: ownVessels,
+  understands: (alert) => alertState(alert) in ALERT_STATES,
   urgent: ({ level }) => level === 'critical',
-  refusal: (write) => (write.before ? 'An alert cannot be edited once raised.' : shipsCompanyOnly(write)),
+  refusal: (write) =>
+    write.before ? locked('An alert cannot be edited once raised.') : shipsCompanyOnly(write),
   title: (alert) => `${ALERT_LEVELS[alert.level]} alert · ${alert.text}`,
 };

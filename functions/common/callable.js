@@ -7,7 +7,7 @@ import { toRecord } from './store.js';
 export const readUser = async (id) => toRecord(await db.collection('users').doc(id).get());
 
 export function denyIf(reason) {
-  if (reason) throw new HttpsError('permission-denied', reason);
+  if (reason) throw new HttpsError('permission-denied', reason.message ?? reason);
 }
 
 async function answer(input, data, run) {

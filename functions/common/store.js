@@ -5,6 +5,9 @@ import { db, runTransaction } from './admin.js';
 
 export const collectionOf = (orgId, table) => db.collection(tablePath(orgId, table));
 
+export const queryOf = (orgId, table, where) =>
+  where.reduce((narrowed, filter) => narrowed.where(...filter), collectionOf(orgId, table));
+
 export function toRecord(snapshot) {
   if (!snapshot.exists) return undefined;
   const fields = snapshot.data();
@@ -21,11 +24,7 @@ export function recordsOf(orgId, read = (target) => target.get()) {
     },
     async list(table, where = []) {
       const filters = table === 'users' ? [['orgId', '==', orgId], ...where] : where;
-      const query = filters.reduce(
-        (narrowed, filter) => narrowed.where(...filter),
-        collectionOf(orgId, table),
-      );
-      return (await read(query)).docs.map(toRecord);
+      return (await read(queryOf(orgId, table, filters))).docs.map(toRecord);
     },
   };
 }

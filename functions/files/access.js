@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { filePath, parseFilePath } from '../../domain/files.js';
 import { canRead, writeRefusal } from '../../domain/policy.js';
+import { forbidden } from '../../domain/refusal.js';
 import { isCrew, isManager } from '../../domain/roles.js';
 import { filesOf, TABLES } from '../../domain/tables/index.js';
 import { recordsOf } from '../common/store.js';
@@ -15,7 +16,7 @@ export const pathInput = z
 function newRecordRefusal(user, table) {
   const crewMay = { certificates: true, expenses: user.crewCanLogExpenses };
   const allowed = !TABLES[table].createdByServer && (!isCrew(user) || crewMay[table]);
-  return !allowed && 'You do not have permission to add this kind of record.';
+  return !allowed && forbidden('You do not have permission to add this kind of record.');
 }
 
 function changeRefusal({ user, now }, table, before) {

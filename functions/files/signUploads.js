@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { contentTypeOf, sizeRefusal } from '../../domain/files.js';
+import { invalid, toReply } from '../../domain/refusal.js';
 import { memberCall } from '../common/callable.js';
 import { fileAccess, pathInput } from './access.js';
 import { BUCKET_SECRETS, fileUrl } from './bucket.js';
@@ -13,10 +14,10 @@ const input = z.object({
 async function signUpload({ path, size }, context) {
   // Checked here, so that one bad file does not fail those sent with it.
   const fault = pathInput.safeParse(path).error?.issues[0].message ?? sizeRefusal(size);
-  if (fault) return { path, refused: fault };
+  if (fault) return { path, ...toReply(invalid(fault)) };
 
   const { inUse, readable, whyNotWritable } = await fileAccess(path, context);
-  if (whyNotWritable && !readable) return { path, refused: whyNotWritable };
+  if (whyNotWritable && !readable) return { path, ...toReply(whyNotWritable) };
   if (inUse) return { path, stored: true };
   const headers = { 'content-type': contentTypeOf(path), 'content-length': String(size) };
   return { path, url: await fileUrl(context.user, path, 'PUT', headers) };

@@ -19,10 +19,10 @@ async function accessChangesOf(writes, get) {
 /** Applies a command once, however often it is sent, and gives the `{ table, id }` of what it wrote. */
 export const applyCommand = (command, caller) =>
   transact(caller.orgId, async ({ get, list, write }) => {
-    const receiptId = `${caller.id}_${command.id}`;
+    const appliedId = `${caller.id}_${command.id}`;
     // The User is read again: an earlier command, or someone else's, may have just changed their access.
-    const [user, receipt] = await Promise.all([get('users', caller.id), get('commands', receiptId)]);
-    if (receipt) return receipt.touched;
+    const [user, appliedCommand] = await Promise.all([get('users', caller.id), get('commands', appliedId)]);
+    if (appliedCommand) return appliedCommand.touched;
 
     const now = Date.now();
     const writes = await runCommand(
@@ -37,6 +37,6 @@ export const applyCommand = (command, caller) =>
       write(table, id, { ...fields, changedBy });
     }
     const touched = writes.map(({ table, id }) => ({ table, id }));
-    write('commands', receiptId, { userId: user.id, name: command.name, at: now, touched });
+    write('commands', appliedId, { userId: user.id, name: command.name, at: now, touched });
     return touched;
   });

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { MINUTE } from '../../domain/dates.js';
 import { isManager } from '../../domain/roles.js';
+import { optional } from '../../domain/tables/fields.js';
 import { presence } from '../../domain/tables/presence.js';
+import { noteDevice } from '../../domain/versions.js';
 import { vesselAboard } from '../../domain/vessel/position.js';
 import { memberCall } from '../common/callable.js';
 import { recordsOf, transact } from '../common/store.js';
@@ -19,14 +21,21 @@ async function vesselOf(user) {
   return vesselId && get('vessels', vesselId);
 }
 
-/** Gives a device the server's clock and its user's access, and notes that the vessel was heard from. */
-export const checkIn = memberCall({ input: z.object({}), evenIfInactive: true }, async (_, { user, now }) => {
+const input = z.object({
+  version: optional(z.string().regex(/^\d{1,4}\.\d{1,4}\.\d{1,4}$/)),
+  deviceId: optional(z.uuid()),
+});
+
+/** Gives a device the server's clock and its User. Notes the device's version, and that the vessel was heard from. */
+export const checkIn = memberCall({ input, evenIfInactive: true }, async (device, { user, now }) => {
   if (user.active) {
     const vessel = await vesselOf(user);
     await transact(user.orgId, async ({ get, write }) => {
-      // Each of the user's devices waits for a note no older than its own check-in.
       const last = await get('checkIns', user.id);
-      write('checkIns', user.id, { at: Math.max(now, last?.at ?? 0) });
+      const { devices, oldest } = noteDevice(last?.devices, device, now);
+      // Each of the user's devices waits for a note no older than its own check-in.
+      write('checkIns', user.id, { at: Math.max(now, last?.at ?? 0), devices });
+      if (oldest !== user.appVersion) write('users', user.id, { appVersion: oldest });
       if (vessel && now - (vessel.lastHeardAt ?? 0) >= HEARD_EVERY)
         write('vessels', vessel.id, { lastHeardAt: now });
     });

@@ -2,8 +2,8 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { canRead } from '../../domain/policy.js';
-import { Refusal } from '../../domain/refusal.js';
-import { id, time } from '../../domain/tables/fields.js';
+import { invalid, Refusal, toReply } from '../../domain/refusal.js';
+import { fieldValues, id, time } from '../../domain/tables/fields.js';
 import { memberCall } from '../common/callable.js';
 import { recordsOf } from '../common/store.js';
 import { applyCommand } from './applyCommand.js';
@@ -17,7 +17,8 @@ const input = z.object({
         name: z.string().max(40),
         input: z.unknown(),
         stamp: time(),
-        basedOn: z.int().min(0).optional(),
+        was: fieldValues().optional(),
+        madeAt: z.record(z.string(), time()).optional(),
       }),
     )
     .max(100, 'Send at most 100 commands at once.'),
@@ -38,11 +39,10 @@ async function resultOf(command, caller) {
   try {
     return { records: await carryOut(command, caller) };
   } catch (error) {
-    if (error instanceof Refusal)
-      return { refused: error.message, ...(error.conflict && { conflict: true }) };
+    if (error instanceof Refusal) return toReply(error.reason);
     logger.error(`The command ${command.name} failed`, error);
     return error.code === GrpcStatus.INVALID_ARGUMENT
-      ? { refused: 'The database cannot store this change.' }
+      ? toReply(invalid('The database cannot store this change.'))
       : { error: true };
   }
 }

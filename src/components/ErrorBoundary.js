@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { noteError } from '@/src/diagnostics';
 import { ErrorState } from './states';
 
 export class ErrorBoundary extends Component {
@@ -6,6 +7,10 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { failed: true };
+  }
+
+  componentDidCatch(error) {
+    noteError(error);
   }
 
   render() {

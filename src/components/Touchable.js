@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { explainError } from '@/src/diagnostics';
 import { colours } from '@/src/theme';
 import { showToast } from './overlay/toast';
 
@@ -16,7 +17,7 @@ export function usePress(onPress) {
     working.current = true;
     setBusy(true);
     result
-      .catch((error) => showToast(error.message, { tone: 'danger' }))
+      .catch((error) => showToast(explainError(error), { tone: 'danger' }))
       .finally(() => {
         working.current = false;
         setBusy(false);

@@ -1,5 +1,8 @@
 export { Avatar } from './Avatar';
 export { Button, IconButton } from './Button';
+export { FailedChange } from './changes/FailedChange';
+export { LostEdit } from './changes/LostEdit';
+export { RecordNotices } from './changes/RecordNotices';
 export { Chip, ChipBar, Chips, FilterChip, ToggleChip } from './Chips';
 export { EditOrDelete } from './EditOrDelete';
 export { ErrorBoundary } from './ErrorBoundary';

@@ -1,3 +1,4 @@
+import { Refusal } from '@/domain/refusal';
 import { openPicture } from './jpeg';
 
 const AIM_BYTES = 100_000;
@@ -11,7 +12,7 @@ const QUALITIES = [0.7, 0.5, 0.38, 0.28, 0.2];
  */
 export async function shrinkPhoto(originalUri, maxSide = Infinity) {
   const picture = await openPicture(originalUri).catch(() => {
-    throw new Error('That picture could not be read. Use a JPEG or PNG.');
+    throw new Refusal('That picture could not be read. Use a JPEG or PNG.');
   });
   const { width, height } = picture;
   let scale = Math.min(1, Math.sqrt(MOST_PIXELS / (width * height)), maxSide / Math.max(width, height));

@@ -1,3 +1,5 @@
+import { Refusal } from '@/domain/refusal';
+
 const FOLDER = '/vendor/ocr';
 const NOT_LOADED = 'This browser needs a connection for its first scan.';
 
@@ -47,7 +49,7 @@ export function recogniseText(uri, onProgress) {
 
   // Some failures to load reach only the error handler, and leave the library's promise hanging.
   return new Promise((resolve, reject) => {
-    const fail = (cause) => reject(new Error(NOT_LOADED, { cause }));
+    const fail = (cause) => reject(new Refusal(NOT_LOADED, { cause }));
     recognise(fail).then(resolve, fail);
   });
 }

@@ -1,5 +1,5 @@
 import { NoAnswer, ServerFault } from '@/domain/faults';
-import { Refusal } from '@/domain/refusal';
+import { forbidden, Refusal } from '@/domain/refusal';
 
 // A satellite link can stall for 70 s and then carry on, at a few kilobytes a second.
 const STALL = 80_000;
@@ -33,5 +33,6 @@ export function rethrowCallable(cause) {
   const [, text] = /^(.*) \[\d+\]$/s.exec(cause.message) ?? [];
   // A token that could not be renewed is no reason to fail a change.
   if (!text || text === code || code === 'unauthenticated') throw new NoAnswer({ cause });
-  throw FUNCTION_FAULTS.includes(code) ? new ServerFault({ cause }) : new Refusal(text);
+  if (FUNCTION_FAULTS.includes(code)) throw new ServerFault({ cause });
+  throw new Refusal(code === 'permission-denied' ? forbidden(text) : text);
 }

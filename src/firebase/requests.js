@@ -25,7 +25,7 @@ const answered = (request, records = 1) =>
 
 export function createRequests(database, { id: userId, orgId }) {
   const refOf = (table, id) => doc(database, tablePath(orgId, table), id);
-  const receiptRef = (deviceId) => refOf('devices', `${userId}_${deviceId}`);
+  const lastCommitRef = (deviceId) => refOf('devices', `${userId}_${deviceId}`);
 
   return {
     async commit(writes, { deviceId, sequence, changeIds }) {
@@ -35,13 +35,13 @@ export function createRequests(database, { id: userId, orgId }) {
         const values = Object.entries(fields).map(([name, value]) => [name, value ?? deleteField()]);
         batch[creates ? 'set' : 'update'](refOf(table, id), { ...Object.fromEntries(values), syncedAt });
       }
-      batch.set(receiptRef(deviceId), { userId, sequence, changeIds: changeIds.join(' '), syncedAt });
+      batch.set(lastCommitRef(deviceId), { userId, sequence, changeIds: changeIds.join(' '), syncedAt });
       await answered(batch.commit(), writes.length);
     },
 
-    async readReceipt(deviceId) {
-      const receipt = (await answered(getDoc(receiptRef(deviceId)))).data();
-      return receipt && { sequence: receipt.sequence, changeIds: receipt.changeIds.split(' ') };
+    async readLastCommit(deviceId) {
+      const lastCommit = (await answered(getDoc(lastCommitRef(deviceId)))).data();
+      return lastCommit && { sequence: lastCommit.sequence, changeIds: lastCommit.changeIds.split(' ') };
     },
 
     read: async (table, id) => recordOf(await answered(getDoc(refOf(table, id)))),

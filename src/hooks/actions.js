@@ -7,9 +7,10 @@ export function useActions(service) {
   return useMemo(() => service(runtime), [service, runtime]);
 }
 
-const recordActions = ({ save, remove, get }) => ({
+const recordActions = ({ save, remove, together, get }) => ({
   save,
   remove,
+  together,
   isSaved: (table, id) => Boolean(get(table, id)),
 });
 

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { explainError } from '@/src/diagnostics';
 import { useFromRuntime, useRuntime } from './session';
 
 /** A stored file's address on the device. It is downloaded once, and tried again when the link returns. */
@@ -14,7 +15,7 @@ export function useFile(path) {
     if (wanted)
       runtime.openFile(path).then(
         (uri) => settle({ uri }),
-        (error) => settle({ error }),
+        (error) => settle({ error: explainError(error) }),
       );
     return () => {
       wanted = false;

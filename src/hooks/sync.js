@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { replacedEdits, syncActions } from '@/src/services/sync';
+import { lostEditNotices, syncActions } from '@/src/services/sync';
 import { useActions } from './actions';
 import { useFromRuntime } from './session';
 
@@ -13,6 +13,12 @@ export const useOnline = () => useFromRuntime((runtime) => runtime.status().onli
 
 export const useUnsentChanges = () => useFromRuntime((runtime) => runtime.changes());
 
-export const useReplacedEdits = () => useFromRuntime(useShallow(replacedEdits));
+/** Undefined if the record has none. */
+export const useUnsentChangesTo = (table, id) => useFromRuntime((runtime) => runtime.changesTo(table, id));
+
+export const useLostEditNotices = () => useFromRuntime(useShallow(lostEditNotices));
+
+/** True while the device holds records that only a later version can show. */
+export const useNeedsUpdate = () => useFromRuntime((runtime) => runtime.needsUpdate());
 
 export const useSyncActions = () => useActions(syncActions);

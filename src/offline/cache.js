@@ -79,11 +79,14 @@ export async function openCache({ store, profile, leads, onChange }) {
     get: (table, id) => tables[table].get(id),
     all: (table) => tables[table].values(),
     lists: (table) => tables[table].lists(),
-    receive: (table, records) =>
-      put(
-        table,
-        records.filter((record) => supersedes(record, tables[table].get(record.id))),
-      ),
+    receive(table, records) {
+      // A later version of the server may answer with records of a table that this one lacks.
+      if (table in tables)
+        put(
+          table,
+          records.filter((record) => supersedes(record, tables[table].get(record.id))),
+        );
+    },
     forget(table, isGone) {
       for (const record of tables[table].values().filter(isGone)) touch(tables[table].remove(record.id));
     },

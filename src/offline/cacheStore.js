@@ -1,6 +1,6 @@
 import { splitIntoParts } from './shards';
-import { FORMAT_VERSION } from './storedValues';
 
+const FORMAT = 1;
 const HEAD = 'cache';
 const PREFIX = 'records/';
 const shardOfKey = (key) => key.slice(PREFIX.length, key.lastIndexOf('#'));
@@ -11,8 +11,8 @@ export function createCacheStore(store) {
 
   return {
     async readHead() {
-      const head = (await store.read(HEAD)) ?? { format: FORMAT_VERSION, progress: {} };
-      if (head.format !== FORMAT_VERSION) throw new Error('The cache was written by a newer version.');
+      const head = (await store.read(HEAD)) ?? { format: FORMAT, progress: {} };
+      if (head.format !== FORMAT) throw new Error('The cache was written by a newer version.');
       return head;
     },
 
@@ -30,7 +30,7 @@ export function createCacheStore(store) {
 
     /** Records and progress share a transaction, so a cursor never runs ahead of what is stored. */
     write(shards, progress) {
-      const values = { [HEAD]: { format: FORMAT_VERSION, progress } };
+      const values = { [HEAD]: { format: FORMAT, progress } };
       for (const [shard, records] of shards) {
         const parts = splitIntoParts(records);
         const count = Math.max(parts.length, partCounts.get(shard) ?? 0);

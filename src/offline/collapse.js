@@ -1,49 +1,54 @@
-import { COMMANDS } from '@/domain/commands';
-import { filesOf, TABLES } from '@/domain/tables';
-import { subjectOf } from './queue';
+import { partsIn } from '@/domain/conflicts';
+import { changedFields, mergeList, valuesOf, without } from '@/domain/records';
+import { TABLES } from '@/domain/tables';
+import { isFailed, isSave, isSent, isWaiting, waitsForFile } from './change';
 
-const isSave = (change) => !change.command || change.command.name === 'save';
+/** Of a record's queued changes, the saves that a new save takes the place of. `last` is the whole queue's last. */
+export function savesToReplace(table, changes, last) {
+  const firstFailed = changes.findIndex((change) => isSave(change) && isFailed(change));
+  if (firstFailed >= 0)
+    return changes.slice(firstFailed).filter((change) => isSave(change) && !isSent(change));
 
-// Once a change has been sent the server may hold it, so it has to stay as it was.
-const isOpen = (change) => !change.sent || Boolean(change.failure);
-
-// A delete that failed leaves its record in view, and whoever then edits it means to keep it.
-const mergeFields = ({ deletedAt, ...earlier }, later) => ({
-  ...earlier,
-  ...(deletedAt === null && { deletedAt }),
-  ...later,
-});
-
-function merge(earlier, later) {
-  const [write] = earlier.writes;
-  const fields = mergeFields(write.fields, later.writes[0].fields);
-  const paths = filesOf(write.table, fields);
-  const input = later.command && {
-    ...later.command.input,
-    fields: mergeFields(earlier.command.input.fields, later.command.input.fields),
-  };
-  return {
-    ...later,
-    order: earlier.order,
-    basedOn: earlier.failure?.theirs?.updatedAt ?? earlier.basedOn,
-    writes: [{ ...write, fields }],
-    files: [...earlier.files, ...later.files].filter((file) => paths.includes(file.path)),
-    ...(input && { command: { name: 'save', input } }),
-  };
+  // Where a table is checked against other records, what was queued since may rely on the earlier save.
+  const mayMove = (change) => !TABLES[table].check || change === last || waitsForFile(change);
+  const isOpen = (change) => isSave(change) && isWaiting(change) && mayMove(change);
+  return changes.slice(changes.findLastIndex((change) => !isOpen(change)) + 1);
 }
 
-/** How a new change joins the queue: at its end, or in place of an unsent one that it supersedes. */
-export function collapseInto(changes, change) {
-  const subject = subjectOf(change);
-  const related = changes.filter((other) => subjectOf(other) === subject);
-  if (COMMANDS[change.command?.name]?.keepsNewestOnly) return { put: [change], drop: related };
+/** The Edit that a queued save makes, with the time of each part. */
+export function editOf({ command, writes: [{ table, fields: written }], was, stamp, madeAt, state }) {
+  const { deletedAt, ...values } = command?.input.fields ?? written;
+  // A delete that failed leaves its record in view, and whoever then edits it means to keep it.
+  const fields =
+    deletedAt === undefined || (deletedAt && state === 'failed') ? values : { ...values, deletedAt };
+  const times = partsIn(table, fields).map(([name]) => [name, madeAt?.[name] ?? stamp]);
+  return { fields, was, madeAt: Object.fromEntries(times) };
+}
 
-  const earlier = related.at(-1);
-  if (!earlier || !isOpen(earlier) || !isSave(earlier) || !isSave(change)) return { put: [change] };
+/** One Edit that does what two do in turn. */
+export function mergeEdits(table, earlier, later) {
+  const fields = { ...earlier.fields, ...later.fields };
+  const was = { ...later.was, ...valuesOf(earlier.was, Object.keys(earlier.fields)) };
+  for (const list of (TABLES[table].lists ?? []).filter(
+    (name) => earlier.fields[name] && later.fields[name],
+  )) {
+    fields[list] = mergeList(earlier.fields[list], later.was?.[list], later.fields[list]);
+    was[list] = mergeList(earlier.was?.[list], [], without(later.was?.[list], later.fields[list]));
+  }
+  const untouched = Object.entries(earlier.madeAt ?? {}).filter(([name]) => !(name in later.fields));
+  return { fields, was, madeAt: { ...Object.fromEntries(untouched), ...later.madeAt } };
+}
 
-  const [{ table, fields }] = change.writes;
-  // A table that is checked against other records must not have its edit jump ahead of them.
-  if (TABLES[table].check && earlier !== changes.at(-1) && !earlier.failure) return { put: [change] };
-  if (earlier.writes[0].creates && fields.deletedAt) return { drop: [earlier] };
-  return { put: [merge(earlier, change)] };
+/** Parts an Edit that has files to send into what takes access away, which can go at once, and the remainder. */
+export function splitWithdrawal(table, edit) {
+  const fields = TABLES[table].withdrawal?.(edit) ?? {};
+  const names = Object.keys(fields);
+  if (!names.length) return [edit];
+  const left = Object.keys(edit.fields).filter(
+    (name) => !(name in fields) || name in changedFields(fields, edit.fields),
+  );
+  return [
+    { ...edit, fields, was: valuesOf(edit.was, names) },
+    { ...edit, fields: valuesOf(edit.fields, left), was: valuesOf({ ...edit.was, ...fields }, left) },
+  ];
 }

@@ -1,9 +1,6 @@
 const PREFIX = 'local/';
 
 export const DRAFT = 'draft/';
-/** Edits that have arrived and could still lose, and notices of those that did. */
-export const DELIVERED = 'delivered/';
-export const REPLACED = 'replaced/';
 
 /** Small values that never leave the device: drafts, preferences, the clock's offset. Read without waiting. */
 export async function openLocals({ store, onChange }) {

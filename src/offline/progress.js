@@ -2,7 +2,8 @@ import { scopesFor } from '@/domain/policy';
 
 // The cache notes for each scope: `cursor`, the server's time up to which all changes are in; `epoch`, the
 // vessel's counter when it was last listed; and for a monthly table `from`, the month from which on it is
-// whole, with the earlier `months` that are whole too.
+// whole, with the earlier `months` that are whole too, and `older` once it has the records that
+// are kept however old.
 
 export const scopeKey = ({ table, id, where }) => `${table}:${id ?? where.join(' ')}`;
 
@@ -21,3 +22,5 @@ export function missingMonths(cache, table, months) {
   const all = progressOf(cache, table);
   return months.filter((month) => !all.every((progress) => holdsMonth(progress, month)));
 }
+
+export const hasOlder = (cache, table) => progressOf(cache, table).every((progress) => progress?.older);

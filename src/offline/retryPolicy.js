@@ -1,42 +1,36 @@
-import { subjectOf } from './queue';
-import { stampFor } from './stamps';
+import { asFailed, asWaiting, isCreation, isFailed, subjectOf } from './change';
 
 const DELAYS = [5_000, 30_000, 120_000];
 const MAX_ATTEMPTS = 10;
+const GIVEN_UP = {
+  code: 'serverFault',
+  message: `The server could not take this change after ${MAX_ATTEMPTS} tries.`,
+};
+
+export const APP_FAULT = {
+  code: 'appFault',
+  message:
+    'A fault in the app stopped this change. It is kept; use “Copy diagnostics” in Account to report it.',
+};
 
 export const delayAfter = (failures) => DELAYS[Math.min(failures, DELAYS.length) - 1];
 
 /** Called only when the server answered: a dead link uses no attempt. */
-export function afterServerFault({ attempts = 0 }) {
-  const spent = attempts + 1 >= MAX_ATTEMPTS;
-  const failure = { reason: `The server could not take this change after ${MAX_ATTEMPTS} tries.` };
-  return { attempts: attempts + 1, ...(spent && { failure }) };
+export function afterServerFault(change) {
+  const tried = { ...change, attempts: (change.attempts ?? 0) + 1 };
+  return tried.attempts < MAX_ATTEMPTS ? tried : asFailed(tried, GIVEN_UP);
 }
 
-function withDependants(changes, id) {
-  const first = changes.find((change) => change.id === id && change.failure);
-  if (!first) return [];
-  return changes.filter((change) => change.order >= first.order && subjectOf(change) === subjectOf(first));
-}
+export const retried = (change) =>
+  isFailed(change) ? { ...asWaiting(change), attempts: undefined } : change;
 
-/** Retrying an edit that lost is a new decision, made after seeing the other value, so it is stamped afresh. */
-export function retrying(changes, id, now) {
-  const chain = withDependants(changes, id);
-  const theirs = chain[0]?.failure.theirs;
-  const revive = (change) => ({ ...change, failure: undefined, attempts: 0 });
-  if (!theirs) return { put: chain.slice(0, 1).map(revive) };
-  const latest = Math.max(now, theirs.updatedAt);
-  return {
-    put: chain.map((change, index) => ({
-      ...revive(change),
-      sent: false,
-      ...stampFor(now, latest + index),
-    })),
-  };
-}
+/** A change that was forbidden is tried again whenever the User changes, since that may be the permission returning. */
+export const mayNowBeAllowed = ({ failure }, user) =>
+  failure?.code === 'forbidden' && failure.userSyncedAt !== user.syncedAt;
 
-/** Later changes to a record that will now never exist go with it. */
-export function discarding(changes, id) {
-  const chain = withDependants(changes, id);
-  return { drop: chain[0]?.writes[0].creates ? chain : chain.slice(0, 1) };
+/** A failed change, with the later ones to its record if that will now never exist. */
+export function discardedWith(changes, id) {
+  const failed = changes.find((change) => change.id === id && isFailed(change));
+  if (!failed) return [];
+  return isCreation(failed) ? changes.filter((change) => subjectOf(change) === subjectOf(failed)) : [failed];
 }

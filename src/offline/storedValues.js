@@ -1,7 +1,5 @@
 import { StorageFault } from '@/domain/faults';
 
-export const FORMAT_VERSION = 1;
-
 // Older Android versions take fewer than 1,000 keys in one call.
 const KEYS_PER_CALL = 500;
 

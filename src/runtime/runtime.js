@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { NoAnswer } from '@/domain/faults';
-import { isReceived, missingMonths } from '@/src/offline/progress';
-import { discarding, retrying } from '@/src/offline/retryPolicy';
+import { hasOlder, isReceived, missingMonths } from '@/src/offline/progress';
+import { discardedWith, retried } from '@/src/offline/retryPolicy';
 import { syncStatus } from '@/src/sync/status';
 import { createChanges } from './changes';
 import { createFileOpener } from './fileOpener';
@@ -42,6 +42,7 @@ export async function openRuntime({ device, profile, remote, mediaStore }) {
 
     isReceived: (table) => isReceived(cache, table),
     missingMonths: (table, months) => missingMonths(cache, table, months),
+    hasOlder: (table) => hasOlder(cache, table),
     askForMonths: sync.askForMonths,
 
     attach: files.attach,
@@ -53,11 +54,10 @@ export async function openRuntime({ device, profile, remote, mediaStore }) {
     isLeading: sync.isLeading,
     tryLink: sync.tryLink,
     syncNow: sync.syncNow,
-    async retry(changeId) {
-      await queue.transact((changes) => retrying(changes, changeId, clock.now()));
-    },
-    async discard(changeId) {
-      const { drop } = await queue.transact((changes) => discarding(changes, changeId));
+    changesTo: (table, id) => queue.changesTo(table).byId.get(id),
+    retry: (...changes) => queue.update(changes, retried),
+    async discard({ id }) {
+      const { drop } = await queue.transact((changes) => ({ drop: discardedWith(changes, id) }));
       const orphans = drop.flatMap((change) => change.files).filter((file) => file.uploaded);
       // Only tidying: a file that no record points at cannot be read by anyone.
       Promise.allSettled(orphans.map(({ path }) => mediaStore.remove(path)));

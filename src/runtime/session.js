@@ -2,6 +2,8 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { Refusal, refuseIf } from '@/domain/refusal';
 import { normaliseFleetCode, signInAddress } from '@/domain/usernames';
+import { APP_VERSION } from '@/domain/versions';
+import { keepErrorsIn, noteError } from '@/src/diagnostics';
 import { storedValues } from '@/src/offline/storedValues';
 import { openRuntime } from './runtime';
 import { wipeCacheOf } from './sharedSync';
@@ -14,7 +16,7 @@ const DEACTIVATED = 'This account has been deactivated. Ask your captain or mana
  */
 export function createSession({ device, backend, mediaStoreFor, fleetCode }) {
   const stored = storedValues(device.openStorage('middlewatch'));
-  const state = createStore(() => ({ state: 'opening', fleetCode, needsPassword: false }));
+  const state = createStore(() => ({ state: 'opening', fleetCode, needsPassword: false, leftWaiting: [] }));
   const inOrder = pLimit(1);
   const running = () => state.getState().runtime;
   let tabs;
@@ -35,7 +37,7 @@ export function createSession({ device, backend, mediaStoreFor, fleetCode }) {
       const update = known.active
         ? () => stored.write({ session: { profile: known } })
         : () => leave(DEACTIVATED);
-      inOrder(() => runtime === running() && update()).catch(() => {});
+      inOrder(() => runtime === running() && update()).catch(noteError);
     };
     runtime.signal.subscribe(follow);
     state.setState({ state: 'signedIn', runtime, notice: undefined });
@@ -53,31 +55,40 @@ export function createSession({ device, backend, mediaStoreFor, fleetCode }) {
   async function align() {
     const { profile, leaving, notice } = (await stored.read('session')) ?? {};
     const fleet = await stored.read('fleet');
+    // The unsent work of those who have signed out, by user.
+    const waiting = (await stored.read('waiting')) ?? {};
     if (fleet) state.setState({ fleetCode: fleet.fleetCode });
     if (running()?.user().id !== profile?.id) await stop();
     if (leaving) {
-      await wipeCacheOf(leaving, device);
+      const count = await wipeCacheOf(leaving, device);
+      waiting[leaving.id] = count ? { name: leaving.displayName ?? 'Someone', count } : undefined;
       // Not awaited: on a silent link Auth may still be starting.
       if (!profile) backend.auth.signOut();
-      await stored.write({ session: { profile, notice } });
+      await stored.write({ session: { profile, notice }, waiting });
     }
+    state.setState({ leftWaiting: Object.values({ ...waiting, [profile?.id]: undefined }).filter(Boolean) });
     if (!profile) state.setState({ state: 'signedOut', notice });
     else if (!running()) await start(profile);
   }
 
   async function change(session) {
     const user = running()?.user();
-    const leaving = user && user.id !== session.profile?.id ? { id: user.id } : undefined;
+    const leaving =
+      user && user.id !== session.profile?.id ? { id: user.id, displayName: user.displayName } : undefined;
     await stored.write({ session: { ...session, leaving } });
     tabs.post({ type: 'session' });
     await align();
   }
 
   const leave = (notice) => change({ notice });
-  const reopen = () => inOrder(align).catch(() => running() || state.setState({ state: 'unreadable' }));
+  const reopen = () =>
+    inOrder(align).catch((error) => {
+      noteError(error);
+      if (!running()) state.setState({ state: 'unreadable' });
+    });
 
   async function enter() {
-    const { user } = await backend.call('checkIn', {});
+    const { user } = await backend.call('checkIn', { version: APP_VERSION });
     if (!user.active) {
       await backend.auth.signOut();
       if (running()?.user().id === user.id) await inOrder(() => leave(DEACTIVATED));
@@ -125,6 +136,7 @@ export function createSession({ device, backend, mediaStoreFor, fleetCode }) {
 
     /** Opens the stored session, and gives the function that closes it. */
     open() {
+      keepErrorsIn(stored).catch(noteError);
       tabs = device.openTabs('middlewatch', reopen);
       const stopWatching = backend.auth.watch(onAuthChange);
       reopen();

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import pLimit from 'p-limit';
+import { noteError } from '@/src/diagnostics';
 import { delayAfter } from '@/src/offline/retryPolicy';
 import { startEngine } from '@/src/sync/engine';
 import { createTimer } from '@/src/sync/timer';
@@ -21,7 +22,7 @@ export async function openSharedSync({ device, profile, remote, mediaStore, onCh
   let closed = false;
   const monthsAsked = [];
 
-  const inTurn = (work) => inOrder(() => stores && !closed && work()).catch(ignore);
+  const inTurn = (work) => inOrder(() => stores && !closed && work()).catch(noteError);
   const tabs = device.openTabs(`middlewatch-${profile.id}`, (message) =>
     inTurn(() => HANDLERS[message.type](message)),
   );
@@ -48,7 +49,7 @@ export async function openSharedSync({ device, profile, remote, mediaStore, onCh
     onChange();
   }
 
-  const sweepIn = (delay) => sweeping.start(delay, () => stores.files.sweep().catch(ignore));
+  const sweepIn = (delay) => sweeping.start(delay, () => stores.files.sweep().catch(noteError));
 
   function lead() {
     engine = startEngine({ ...stores, remote, mediaStore }, { onActivity: show, onPurge: () => sweepIn(0) });
@@ -119,7 +120,7 @@ export async function openSharedSync({ device, profile, remote, mediaStore, onCh
   };
 }
 
-/** Empties a user's cache once no tab is syncing for them. */
+/** Empties a user's cache once no tab is syncing for them, and gives how many of their changes still wait. */
 export async function wipeCacheOf(profile, device) {
   const tabs = device.openTabs(`middlewatch-${profile.id}`, ignore);
   try {
@@ -134,6 +135,7 @@ export async function wipeCacheOf(profile, device) {
       onLocals: ignore,
     });
     await stores.wipeCache();
+    return stores.queue.changes().length;
   } finally {
     tabs.close();
   }

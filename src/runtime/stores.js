@@ -1,9 +1,10 @@
 import { StorageFault } from '@/domain/faults';
 import { openCache } from '@/src/offline/cache';
 import { createClock } from '@/src/offline/clock';
-import { DELIVERED, openLocals, REPLACED } from '@/src/offline/locals';
+import { openLocals } from '@/src/offline/locals';
 import { openQueue } from '@/src/offline/queue';
 import { storedValues } from '@/src/offline/storedValues';
+import { FORMAT_1_NOTES, upgradeQueue } from '@/src/offline/upgradeQueue';
 import { createView } from '@/src/offline/view';
 import { createWaitingFiles } from '@/src/offline/waitingFiles';
 
@@ -23,12 +24,20 @@ export async function openStores({ device, profile, tabs, leads, onQueue, onCach
     write: (values) => (sealed ? Promise.reject(new StorageFault()) : copies.write(values)),
   };
 
-  const [queue, locals, cache] = await Promise.all([
-    openQueue({ store: work, exclusive: tabs.exclusive, newId, onChange: onQueue }),
+  const opening = Promise.all([
     openLocals({ store: work, onChange: onLocals }),
     openCache({ store: guardedCopies, profile, leads, onChange: onCache }),
+  ]).then(([locals, cache]) => ({
+    locals,
+    cache,
+    clock: createClock({ locals, deviceTime: device.now, uptime: device.uptime }),
+  }));
+  const upgrade = async (changes) => upgradeQueue(changes, await opening);
+  const [queue, { locals, cache, clock }] = await Promise.all([
+    openQueue({ store: work, exclusive: tabs.exclusive, newId, upgrade, onChange: onQueue }),
+    opening,
   ]);
-  const clock = createClock({ locals, deviceTime: device.now, uptime: device.uptime });
+  for (const [key] of Object.values(FORMAT_1_NOTES).flatMap(locals.entries)) locals.note(key, undefined);
   const files = createWaitingFiles({ fileStore, cache, queue, locals, clock, newId });
 
   return {
@@ -48,7 +57,6 @@ export async function openStores({ device, profile, tabs, leads, onQueue, onCach
     async wipeCache() {
       await copies.clear();
       await cache.load();
-      for (const [key] of [DELIVERED, REPLACED].flatMap(locals.entries)) await locals.set(key, undefined);
       await files.sweep();
     },
   };

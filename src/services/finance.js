@@ -5,16 +5,10 @@ import { newId } from '@/src/device/ids';
 const LARGE_RECAP_BYTES = 1_000_000;
 
 export const financeActions = (runtime) => ({
-  async saveEntry({ paid, ...entry }, original) {
-    await runtime.save('expenses', entry, original);
-    // The first payment takes the entry's id, so that saving again after a failure cannot pay twice.
-    if (paid)
-      await runtime.command('pay', {
-        expenseId: entry.id,
-        paymentId: entry.id,
-        cents: paid,
-        date: localDate(runtime.now()),
-      });
+  /** What was `paid` already is part of a new entry, so that the two arrive, or fail, as one. */
+  saveEntry({ paid, paidOn = localDate(runtime.now()), ...entry }, original) {
+    const payments = paid && !original ? { [entry.id]: { cents: paid, date: paidOn } } : undefined;
+    return runtime.save('expenses', { ...entry, payments }, original);
   },
 
   deleteEntry: ({ id, createdBy }) =>
@@ -24,27 +18,38 @@ export const financeActions = (runtime) => ({
 
   restoreEntry: ({ id }) => runtime.command('restoreExpense', { expenseId: id }),
 
-  async recategorise(entries, categoryId) {
-    for (const entry of entries) {
-      if (entry.categoryId !== categoryId)
-        await runtime.command('recategorise', { expenseId: entry.id, categoryId });
-    }
-  },
+  recategorise: (entries, categoryId) =>
+    runtime.together(({ save, command }) =>
+      entries
+        .filter((entry) => entry.categoryId !== categoryId)
+        .map(({ id, createdBy }) =>
+          createdBy === runtime.user().id
+            ? save('expenses', { id, categoryId })
+            : command('recategorise', { expenseId: id, categoryId }),
+        ),
+    ),
 
-  pay: ({ id }, { cents, date }) =>
-    runtime.command('pay', { expenseId: id, paymentId: newId(), cents, date }),
+  /** Each payment is `{ entry, cents, date, reference? }`. */
+  pay: (payments) =>
+    runtime.together(({ command }) =>
+      payments.map(({ entry, ...paid }) =>
+        command('pay', { ...paid, expenseId: entry.id, paymentId: newId(), currency: entry.currency }),
+      ),
+    ),
 
   voidPayment: ({ id }, paymentId) => runtime.command('voidPayment', { expenseId: id, paymentId }),
 
   setRate: (rate) => runtime.save('fxRates', { ...rate, id: fxRates.idOf(rate) }),
 
-  /** Sets the same budget for its month and those that follow, `months` in all. */
-  async setBudget(first, months = 1) {
-    for (let ahead = 0; ahead < months; ahead += 1) {
-      const budget = { ...first, month: addMonths(first.month, ahead) };
-      await runtime.save('budgets', { ...budget, id: budgets.idOf(budget) });
-    }
-  },
+  /** Sets each budget for its month and those that follow, `months` in all. */
+  setBudgets: (firsts, months = 1) =>
+    runtime.together(({ save }) =>
+      firsts.flatMap((first) =>
+        Array.from({ length: months }, (_, ahead) =>
+          save('budgets', { ...first, month: addMonths(first.month, ahead) }),
+        ),
+      ),
+    ),
 
   removeBudget: (budget) => runtime.remove('budgets', budgets.idOf(budget)),
 

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { MINUTE } from '@/domain/dates';
 import { NoAnswer, ServerFault } from '@/domain/faults';
 import { contentTypeOf, parseFilePath } from '@/domain/files';
-import { refuseIf } from '@/domain/refusal';
+import { fromReply, refuseIf } from '@/domain/refusal';
 import { withinTime } from '@/src/firebase/answers';
 
 const SIGNED_AT_ONCE = 25;
@@ -47,8 +47,8 @@ export function createMediaStore({ call, putFile }) {
   return {
     async put(file, { upcoming = [], signal } = {}) {
       try {
-        const { url, stored, refused } = await takeGrant(file, upcoming);
-        refuseIf(refused);
+        const { url, stored, ...refusal } = await takeGrant(file, upcoming);
+        refuseIf(fromReply(refusal));
         if (!stored) await send(file, url, signal);
         return file.path;
       } finally {

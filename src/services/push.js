@@ -19,9 +19,10 @@ export const createPushService = (runtime, notifier) => ({
 });
 
 export const feedActions = (runtime) => ({
-  async markRead(notifications) {
-    for (const { id, readAt } of notifications) {
-      if (!readAt) await runtime.save('notifications', { id, readAt: runtime.now() });
-    }
-  },
+  markRead: (notifications) =>
+    runtime.together(({ save }) =>
+      notifications
+        .filter(({ readAt }) => !readAt)
+        .map(({ id }) => save('notifications', { id, readAt: runtime.now() })),
+    ),
 });

@@ -1,38 +1,61 @@
 import { fieldLabel, fieldText } from '@/domain/describe';
 import { recordLink } from '@/domain/links';
+import { lostFields, stillLost } from '@/domain/lostEdits';
 import { applyFields } from '@/domain/records';
-import { REPLACED } from '@/src/offline/locals';
+import { isFailed, isSave } from '@/src/offline/change';
+import { discardedWith } from '@/src/offline/retryPolicy';
 
-export const replacedEdits = (runtime) => runtime.locals.entries(REPLACED).map(([, edit]) => edit);
+/** The user's notices of edits that lost, but for those whose record has come to say the same. */
+export const lostEditNotices = (runtime) =>
+  runtime.all('notifications').filter(({ lostEdit }) => {
+    const record = lostEdit && runtime.get(lostEdit.table, lostEdit.id);
+    return record && stillLost(lostEdit, record).length > 0;
+  });
+
+/** The action that makes a lost edit again. Those on someone else's entry, and a restore, are commands. */
+function redo({ save, remove, command }, { table, id, ...lostEdit }, isOwn) {
+  const { deletedAt, ...values } = lostFields(lostEdit);
+  if (table === 'expenses' && deletedAt === null) return command('restoreExpense', { expenseId: id });
+  if (table === 'expenses' && !isOwn)
+    return command(deletedAt ? 'deleteExpense' : 'recategorise', { expenseId: id, ...values });
+  return deletedAt ? remove(table, id) : save(table, { id, ...values });
+}
 
 export const syncActions = (runtime) => ({
   syncNow: runtime.syncNow,
   retry: runtime.retry,
+  retryAll: () => runtime.retry(...runtime.changes().filter(isFailed)),
   discard: runtime.discard,
-  dismiss: (editId) => runtime.locals.set(REPLACED + editId, undefined),
-
-  async retryAll() {
-    // An edit that lost overrules someone, so that is decided one at a time.
-    const failed = runtime.changes().filter(({ failure }) => failure && !failure.theirs);
-    for (const change of failed) await runtime.retry(change.id);
-  },
+  /** The changes that discarding this one removes. */
+  discardedWith: ({ id }) => discardedWith(runtime.changes(), id),
 
   /** Where a failed change can be corrected. A deletion, an alert or a command such as a payment has no form. */
-  editLink({ command = { name: 'save' }, writes: [{ table, id, fields }] }) {
-    const link = recordLink(table, id);
-    const hasForm = link && command.name === 'save' && !fields.deletedAt && table !== 'alerts';
-    return hasForm ? `${link}&edit=1` : undefined;
+  editLink(change) {
+    const [{ table, id, fields }] = change.writes;
+    const [link, record] = [recordLink(table, id), runtime.get(table, id)];
+    const hasForm = link && isSave(change) && !fields.deletedAt && table !== 'alerts';
+    return hasForm && record && !record.deletedAt ? `${link}&edit=1` : undefined;
   },
 
-  /** For an edit that lost: each field with the user's value beside the one that won. */
-  compare({ failure, writes: [{ table, id, fields }] }) {
-    const { updatedAt: _stamp, ...theirs } = failure.theirs ?? {};
-    const words = (values, field) =>
-      fieldText(table, applyFields(runtime.get(table, id), values), field, runtime.names());
-    return Object.keys(theirs).map((field) => ({
+  /** Each field of a lost edit, with the user's value beside the one that the record has now. */
+  compare({ lostEdit }) {
+    const { table, id } = lostEdit;
+    const record = runtime.get(table, id);
+    const words = (copy, field) => fieldText(table, copy, field, runtime.names());
+    return stillLost(lostEdit, record).map((field) => ({
       label: fieldLabel(field),
-      mine: words(fields, field),
-      theirs: words(theirs, field),
+      mine: words(applyFields(record, lostFields(lostEdit)), field),
+      theirs: words(record, field),
     }));
+  },
+
+  dismiss: ({ id }) => runtime.remove('notifications', id),
+
+  putBack({ id, lostEdit }) {
+    const isOwn = runtime.get(lostEdit.table, lostEdit.id).createdBy === runtime.user().id;
+    return runtime.together((actions) => [
+      redo(actions, lostEdit, isOwn),
+      actions.remove('notifications', id),
+    ]);
   },
 });

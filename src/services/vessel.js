@@ -6,14 +6,16 @@ export function vesselActions(runtime) {
   const ownTiles = () => runtime.all('presence').filter(({ userId }) => userId === runtime.user().id);
 
   return {
-    async setPresence(vesselId, state) {
+    setPresence(vesselId, state) {
       const changedAt = runtime.now();
-      await runtime.save('presence', { vesselId, state, changedAt });
       // Nobody is aboard two vessels, and the one they left must not follow them.
       const left = ownTiles().filter(
         (tile) => state === 'aboard' && tile.state === state && tile.vesselId !== vesselId,
       );
-      for (const { id } of left) await runtime.save('presence', { id, state: 'ashore', changedAt });
+      return runtime.together(({ save }) => [
+        save('presence', { vesselId, state, changedAt }),
+        ...left.map(({ id }) => save('presence', { id, state: 'ashore', changedAt })),
+      ]);
     },
 
     /** Reports a captain's location as that of the vessel they are aboard, if its last fix is 15 minutes old. */
@@ -37,7 +39,5 @@ export function vesselActions(runtime) {
     raiseAlert: (values) => runtime.save('alerts', { ...values, raisedAt: runtime.now() }),
     acknowledgeAlert: (alertId) => runtime.command('acknowledgeAlert', { alertId }),
     closeAlert: (alertId) => runtime.command('closeAlert', { alertId }),
-    setDocumentAccess: (documentId, change) =>
-      runtime.command('setDocumentAccess', { documentId, ...change }),
   };
 }

@@ -1,37 +1,47 @@
-import { subjectOf } from '@/src/offline/queue';
+import { isCreation, isFailed, referencesOf, subjectOf, waitsForFile } from '@/src/offline/change';
 
 export const MAX_WRITES = 500;
 const MAX_COMMANDS = 100;
 
-const waitsForFile = (change) => change.files.some((file) => !file.uploaded);
+const pointsAtAny = (change, subjects) =>
+  referencesOf(change).some(({ table, id }) => subjects.has(`${table}/${id}`));
 
-/** The changes that are stuck, with the later ones to the same records. All others may pass them. */
+/**
+ * The changes that are stuck, with those that depend on them. All others may pass.
+ * A change depends on the making of its record and of those it points at, and on earlier changes to its record.
+ * An edit that has failed holds nothing back, since what follows may be its remedy.
+ */
 function heldBack(changes, isStuck) {
-  const subjects = new Set();
+  const unmade = new Set(changes.filter(isCreation).map(subjectOf));
+  const blocked = new Set();
   return new Set(
     changes.filter((change) => {
-      if (isStuck(change)) subjects.add(subjectOf(change));
-      return subjects.has(subjectOf(change));
+      const subject = subjectOf(change);
+      const held = isStuck(change) || blocked.has(subject) || pointsAtAny(change, unmade);
+      if (!held) unmade.delete(subject);
+      else if (isCreation(change) || !isFailed(change)) blocked.add(subject);
+      return held;
     }),
   );
 }
 
-export const heldByFailure = (changes) => heldBack(changes, (change) => change.failure);
+export const heldByFailure = (changes) => (changes.some(isFailed) ? heldBack(changes, isFailed) : new Set());
 
 /** The next neighbours that can share one commit or one call. An urgent change goes ahead of the rest. */
 export function nextBatch(changes, limit, { urgentOnly = false } = {}) {
-  const held = heldBack(changes, (change) => change.failure || waitsForFile(change));
+  const held = heldBack(changes, (change) => isFailed(change) || waitsForFile(change));
   const ready = changes.filter((change) => !held.has(change));
   const urgent = ready.filter((change) => change.urgent);
   const line = urgent.length || urgentOnly ? urgent : ready;
   const asCommands = Boolean(line[0]?.command);
-  const seen = new Set();
+  const [written, made] = [new Set(), new Set()];
   const batch = [];
   for (const change of line.slice(0, Math.min(limit, asCommands ? MAX_COMMANDS : MAX_WRITES))) {
     const subject = subjectOf(change);
-    // A second change to a record waits to hear what became of the first.
-    if (Boolean(change.command) !== asCommands || seen.has(subject)) break;
-    seen.add(subject);
+    // A change waits to hear what became of one that it depends on.
+    if (Boolean(change.command) !== asCommands || written.has(subject) || pointsAtAny(change, made)) break;
+    written.add(subject);
+    if (isCreation(change)) made.add(subject);
     batch.push(change);
   }
   return batch;

@@ -1,3 +1,6 @@
+import { noteError } from '@/src/diagnostics';
+import { isFailed } from '@/src/offline/change';
+import { mayNowBeAllowed, retried } from '@/src/offline/retryPolicy';
 import { createLink } from './link';
 import { createMonthLoader } from './monthLoader';
 import { createReceiver } from './receiver';
@@ -10,7 +13,7 @@ import { createUploads } from './uploads';
  */
 export function startEngine(stores, { onActivity, onPurge }) {
   const { remote, cache, queue, locals, clock } = stores;
-  const link = createLink({ remote, clock, onAnswer, onLoss });
+  const link = createLink({ remote, clock, queue, onAnswer, onLoss });
   const parts = { ...stores, link };
   const sender = createSender(parts);
   const uploads = createUploads(parts);
@@ -18,9 +21,10 @@ export function startEngine(stores, { onActivity, onPurge }) {
   const months = createMonthLoader(parts, { scopes: receiver.scopes, onChange: advance });
   let waiting = 0;
   let sent = 0;
+  let retrying;
 
   function report() {
-    const left = queue.changes().filter((change) => !change.failure).length;
+    const left = queue.changes().filter((change) => !isFailed(change)).length;
     sent = left && link.isOnline() ? sent + Math.max(0, waiting - left) : 0;
     waiting = left;
     const caughtUp = receiver.isCaughtUp() && months.isDone();
@@ -31,8 +35,18 @@ export function startEngine(stores, { onActivity, onPurge }) {
     onActivity({ link: link.state(), caughtUp, sent });
   }
 
+  function retryForbidden() {
+    const due = queue.changes().filter((change) => mayNowBeAllowed(change, cache.user()));
+    if (!due.length || retrying) return;
+    retrying = queue
+      .update(due, retried)
+      .catch(noteError)
+      .finally(() => (retrying = undefined));
+  }
+
   function advance() {
     if (link.state() === 'stopped') return;
+    if (link.isOnline()) retryForbidden();
     sender.wake();
     uploads.wake();
     months.wake();

@@ -1,5 +1,7 @@
 import { MINUTE } from '@/domain/dates';
 import { CHECK_IN_MINUTES } from '@/domain/tables/people';
+import { APP_VERSION } from '@/domain/versions';
+import { noteError } from '@/src/diagnostics';
 import { createTimer } from './timer';
 
 const PROBE_DELAYS = [1_000, 2_000, 5_000, 10_000, 20_000];
@@ -9,9 +11,9 @@ const PATIENCE = 6_000;
 
 /**
  * Whether our back end answers, which is all that "online" means here.
- * A check-in also brings the server's time and the current User.
+ * A check-in states the app's version, and brings the server's time and the current User.
  */
-export function createLink({ remote, clock, onAnswer, onLoss }) {
+export function createLink({ remote, clock, queue, onAnswer, onLoss }) {
   const nextCheck = createTimer();
   const patience = createTimer();
   let state = 'connecting';
@@ -35,7 +37,9 @@ export function createLink({ remote, clock, onAnswer, onLoss }) {
     const turn = ++latest;
     const startedAt = clock.uptime();
     nextCheck.stop();
-    const reply = await remote.call('checkIn', {}).catch(() => undefined);
+    const reply = await remote
+      .call('checkIn', { version: APP_VERSION, deviceId: queue.deviceId() })
+      .catch(noteError);
     if (state === 'stopped') return;
     if (!reply) {
       if (turn === latest) lost();

@@ -1,92 +1,100 @@
-import { NoAnswer } from '@/domain/faults';
-import { applyFields } from '@/domain/records';
-import { Refusal } from '@/domain/refusal';
-import { TABLES } from '@/domain/tables';
+import { isExpected, NoAnswer } from '@/domain/faults';
+import { invalid, NOT_AVAILABLE, Refusal } from '@/domain/refusal';
+import { asFailed, asWaiting, isCreation, isSent } from '@/src/offline/change';
+import { lostEditReport } from '@/src/offline/lostEditReport';
 import { afterWrite } from '@/src/offline/view';
-import { explainRefusal } from './refusals';
-import { watchDelivered } from './replacedEdits';
+import { confirmStillActive, fetchRecord } from './fetching';
+import { readyToCommit, writeOf } from './settling';
 
 const SEQUENCE = 'commitSequence';
+const UNEXPLAINED_REFUSALS = 3;
+const NOT_ACCEPTED = invalid('The server did not accept this change.');
 
 /**
  * Commits the changes that their owner writes straight to Firestore.
- * Each commit replaces the device's receipt, which lists its change ids under the next sequence number. Rules
- * accept each number once, so a commit that was given up for lost cannot land behind a later one unnoticed.
+ * Each commit replaces the device's note of its last commit, which lists its change ids under the next sequence
+ * number. Rules accept each number once, so a commit that was given up for lost cannot land behind a later one.
  */
 export function createOwnerWrites(parts) {
-  const { remote, cache, queue, locals, clock } = parts;
+  const { remote, cache, queue, locals } = parts;
   const sequence = () => locals.get(SEQUENCE) ?? 0;
-  let inDoubt = queue.changes().some((change) => change.sent && !change.command);
-
-  function onTheWire({ writes: [write], stamp, basedOn }) {
-    const fields = {
-      ...write.fields,
-      updatedAt: stamp,
-      // The days in which a manager can restore an entry start when the server hears of the delete.
-      ...(write.fields.deletedAt && { deletedAt: clock.now() }),
-      ...(write.creates && TABLES[write.table].personal && { vesselIds: cache.user().vesselIds }),
-    };
-    return { ...write, fields: write.creates ? applyFields({}, fields) : { ...fields, basedOn } };
-  }
+  const heldCopy = ({ writes: [{ table, id }] }) => cache.get(table, id);
+  const fetchCopy = ({ writes: [{ table, id }] }) => fetchRecord(parts, table, id);
+  let inDoubt = queue.changes().some((change) => isSent(change) && !change.command);
 
   async function acknowledge(changes) {
-    for (const change of changes) {
-      const write = onTheWire(change);
+    for (const write of changes.flatMap((change) => writeOf(change, parts) ?? [])) {
       const held = cache.get(write.table, write.id);
       // A copy with this stamp or a later one has the change already, and maybe someone else's on top.
-      const record = !(held?.updatedAt >= change.stamp) && afterWrite(held, write, change.stamp);
+      const record = !(held?.updatedAt >= write.fields.updatedAt) && afterWrite(held, write);
       if (record) cache.put(write.table, [record]);
     }
     await cache.persist();
-    watchDelivered(parts, changes);
-    await queue.remove(changes.map((change) => change.id));
+    await queue.update(
+      changes,
+      (change) => change.settled?.lost.length && lostEditReport(change, change.settled.lost, parts),
+    );
   }
 
-  /** Reads the receipt and acknowledges what it lists. True if it told of a commit that we did not know had landed. */
-  async function readReceipt() {
-    const receipt = (await remote.readReceipt(queue.deviceId())) ?? { sequence: 0, changeIds: [] };
-    const listed = new Set(receipt.changeIds);
+  /** Acknowledges what the last commit lists. True if that was a commit that we did not know had landed. */
+  async function readLastCommit() {
+    const lastCommit = (await remote.readLastCommit(queue.deviceId())) ?? { sequence: 0, changeIds: [] };
+    const listed = new Set(lastCommit.changeIds);
     const stored = queue.changes().filter((change) => listed.has(change.id));
-    const news = stored.length > 0 || receipt.sequence !== sequence();
+    const news = stored.length > 0 || lastCommit.sequence !== sequence();
     await acknowledge(stored);
-    locals.note(SEQUENCE, receipt.sequence);
+    locals.note(SEQUENCE, lastCommit.sequence);
     inDoubt = false;
     return news;
   }
 
-  async function settleRefusal(change, sentAs) {
-    const { failure, resend } = await explainRefusal(parts, change, sentAs);
-    await cache.persist();
-    if (failure) await queue.update([change.id], () => ({ failure }));
-    else if (!resend) await queue.remove([change.id]);
+  /**
+   * A change is usually refused because its record, the User or the time has moved on. So it is settled afresh,
+   * which either mends it or finds the reason.
+   */
+  async function reconsider(change) {
+    const [stored] = await Promise.all([fetchCopy(change), confirmStillActive(parts)]);
+    const wasEdited = stored && (stored.updatedAt ?? 0) !== writeOf(change, parts).fields.basedOn;
+    const attempts = (change.attempts ?? 0) + (wasEdited ? 0 : 1);
+    const reason = stored || isCreation(change) ? NOT_ACCEPTED : NOT_AVAILABLE;
+    await queue.update([change], (queued) =>
+      attempts < UNEXPLAINED_REFUSALS ? { ...asWaiting(queued), attempts } : asFailed(queued, reason),
+    );
   }
 
-  return {
-    /** Finds out what became of a commit whose reply never came, before anything is sent again. */
-    resolveDoubt: () => inDoubt && readReceipt(),
-
-    /** Gives the changes that the server failed on. Throws NoAnswer on a dead link. */
-    async send(batch) {
-      const sentAs = cache.user();
-      const receipt = {
-        deviceId: queue.deviceId(),
-        sequence: sequence() + 1,
-        changeIds: batch.map(({ id }) => id),
-      };
-      inDoubt = true;
-      try {
-        await remote.commit(batch.map(onTheWire), receipt);
-      } catch (error) {
-        if (error instanceof NoAnswer && error.silent) throw error;
-        if (await readReceipt()) return [];
-        if (batch.length > 1 || !(error instanceof Refusal)) return batch;
-        await settleRefusal(batch[0], sentAs);
-        return [];
-      }
-      await acknowledge(batch);
-      locals.note(SEQUENCE, receipt.sequence);
-      inDoubt = false;
+  async function commit(batch) {
+    const lastCommit = {
+      deviceId: queue.deviceId(),
+      sequence: sequence() + 1,
+      changeIds: batch.map(({ id }) => id),
+    };
+    inDoubt = true;
+    try {
+      await remote.commit(
+        batch.map((change) => writeOf(change, parts)),
+        lastCommit,
+      );
+    } catch (error) {
+      if (!isExpected(error) || (error instanceof NoAnswer && error.silent)) throw error;
+      if (await readLastCommit()) return [];
+      if (batch.length > 1 || !(error instanceof Refusal)) return batch;
+      await reconsider(batch[0]);
       return [];
-    },
+    }
+    await acknowledge(batch);
+    locals.note(SEQUENCE, lastCommit.sequence);
+    inDoubt = false;
+    return [];
+  }
+
+  /** Gives the changes that the server failed on. Throws NoAnswer on a dead link. */
+  return async function send(picked) {
+    // First find out what became of a commit whose reply never came.
+    if (inDoubt && (await readLastCommit())) return [];
+    await Promise.all(picked.filter((change) => !isCreation(change) && !heldCopy(change)).map(fetchCopy));
+    const sent = (await queue.update(picked, (change) => readyToCommit(change, parts))).put.filter(isSent);
+    const hasWrite = (change) => !change.settled || change.settled.write;
+    await acknowledge(sent.filter((change) => !hasWrite(change)));
+    return sent.some(hasWrite) ? commit(sent.filter(hasWrite)) : [];
   };
 }

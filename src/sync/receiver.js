@@ -1,9 +1,9 @@
 import { MINUTE } from '@/domain/dates';
 import { scopesFor } from '@/domain/policy';
+import { noteError } from '@/src/diagnostics';
 import { noteProgress, scopeKey } from '@/src/offline/progress';
 import { purgeOutOfScope } from '@/src/offline/purge';
 import { delayAfter } from '@/src/offline/retryPolicy';
-import { noticeReplaced } from './replacedEdits';
 import { subscribe } from './subscription';
 import { createTimer } from './timer';
 
@@ -64,9 +64,8 @@ export function createReceiver(parts, { onChange, onPurge }) {
     settling = undefined;
     reconcile();
     confirm();
-    noticeReplaced(parts);
     // With the store full, what arrived stays in memory and is asked for again after a restart.
-    cache.persist().catch(() => {});
+    cache.persist().catch(noteError);
     onChange();
   }
 

@@ -1,6 +1,7 @@
-import { NoAnswer, StorageFault } from '@/domain/faults';
-import { afterServerFault, delayAfter } from '@/src/offline/retryPolicy';
-import { sealForSending } from '@/src/offline/stamps';
+import { isExpected, NoAnswer, StorageFault } from '@/domain/faults';
+import { noteError } from '@/src/diagnostics';
+import { asFailed, isFailed } from '@/src/offline/change';
+import { afterServerFault, APP_FAULT, delayAfter } from '@/src/offline/retryPolicy';
 import { MAX_WRITES, nextBatch } from './batches';
 import { sendCommands } from './commandCalls';
 import { createOwnerWrites } from './ownerWrites';
@@ -12,7 +13,7 @@ const SMALLEST_FOR_BAD_LINK = 25;
 /** Works through the queue in order while the link is up. */
 export function createSender(parts) {
   const { queue, cache, clock, link } = parts;
-  const ownerWrites = createOwnerWrites(parts);
+  const sendWrites = createOwnerWrites(parts);
   const backoff = createTimer();
   let limit = MAX_WRITES;
   let running;
@@ -22,49 +23,43 @@ export function createSender(parts) {
     return nextBatch(changes, limit, { urgentOnly: true }).filter((change) => !change.attempts);
   }
 
-  /** Halving finds the one change that the server cannot take; only that one uses up attempts. */
-  async function blame(faulted) {
+  /** Halving finds the one change that is at fault, and only that one is revised. */
+  async function blame(faulted, revise) {
     limit = Math.ceil(faulted.length / 2);
     if (faulted.length > 1) return;
-    const {
-      put: [change],
-    } = await queue.update([faulted[0].id], afterServerFault);
-    if (change && !change.failure) backoff.start(delayAfter(change.attempts), wake);
-  }
-
-  async function deliver(batch) {
-    try {
-      if (batch[0].command) return await sendCommands(parts, batch);
-      return (await ownerWrites.resolveDoubt()) ? [] : await ownerWrites.send(batch);
-    } catch (error) {
-      if (error instanceof NoAnswer && batch.length > SMALLEST_FOR_BAD_LINK)
-        limit = Math.ceil(batch.length / 2);
-      if (error instanceof NoAnswer || error instanceof StorageFault) throw error;
-      return batch;
-    }
+    const [change] = (await queue.update(faulted, revise)).put;
+    if (change && !isFailed(change)) backoff.start(delayAfter(change.attempts), wake);
   }
 
   async function sendNext() {
     // Stamps are capped at the server's time, which has to be known first.
     if (!clock.isTrusted()) return link.check();
-    const { put: batch } = await queue.transact((changes) => ({
-      put: pick(changes).map((change) => sealForSending(change, clock.now(), cache)),
-    }));
-    if (!batch.length) return undefined;
-    const faulted = await deliver(batch);
+    const batch = pick(queue.changes());
+    const { faulted, error } = await (batch[0].command ? sendCommands(parts, batch) : sendWrites(batch)).then(
+      (changes) => ({ faulted: changes }),
+      (cause) => ({ faulted: batch, error: cause }),
+    );
+    if (error instanceof NoAnswer && batch.length > SMALLEST_FOR_BAD_LINK)
+      limit = Math.ceil(batch.length / 2);
+    if (error instanceof NoAnswer || error instanceof StorageFault) throw error;
+    if (error && !isExpected(error)) {
+      noteError(error);
+      return blame(faulted, (change) => asFailed(change, APP_FAULT));
+    }
     link.proven();
-    if (faulted.length) return blame(faulted);
+    if (faulted.length) return blame(faulted, afterServerFault);
     limit = pick(queue.changes()).length ? Math.min(MAX_WRITES, limit * 2) : MAX_WRITES;
     return undefined;
   }
 
-  const hasWork = () => link.isOnline() && pick(queue.changes()).length > 0;
+  const hasWork = () => link.isOnline() && cache.user().active && pick(queue.changes()).length > 0;
 
   async function drain() {
     try {
       do await sendNext();
       while (hasWork());
     } catch (error) {
+      noteError(error);
       if (error instanceof NoAnswer) link.lost();
       else backoff.start(delayAfter(1), wake);
     }

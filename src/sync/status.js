@@ -1,3 +1,4 @@
+import { isFailed } from '@/src/offline/change';
 import { heldByFailure } from './batches';
 
 function wording({ link, caughtUp, sent }, { pending, moving, failed }) {
@@ -9,9 +10,10 @@ function wording({ link, caughtUp, sent }, { pending, moving, failed }) {
 
 /** What the badge says. It is "Up to date" only with nothing unsent, nothing failed and everything received. */
 export function syncStatus(activity, changes) {
-  const failed = changes.filter((change) => change.failure).length;
+  const failed = changes.filter(isFailed).length;
   const pending = changes.length - failed;
-  const moving = changes.length - heldByFailure(changes).size;
+  const held = heldByFailure(changes);
+  const moving = changes.length - held.size;
   const { words, tone } = wording(activity, { pending, moving, failed });
   return {
     online: activity.link === 'online',
@@ -21,5 +23,6 @@ export function syncStatus(activity, changes) {
     pending,
     moving,
     failed,
+    held,
   };
 }

@@ -1,58 +1,67 @@
-import { ServerFault } from '@/domain/faults';
-import { Refusal, refuseIf } from '@/domain/refusal';
-import { afterServerFault, delayAfter } from '@/src/offline/retryPolicy';
+import { isExpected, ServerFault, StorageFault } from '@/domain/faults';
+import { gone, Refusal, refuseIf } from '@/domain/refusal';
+import { noteError } from '@/src/diagnostics';
+import { asFailed, isFailed } from '@/src/offline/change';
+import { afterServerFault, APP_FAULT, delayAfter } from '@/src/offline/retryPolicy';
 import { localName } from '@/src/offline/waitingFiles';
-import { confirmStillActive } from './refusals';
+import { confirmStillActive } from './fetching';
 import { createTimer } from './timer';
 
+const FILE_GONE = gone('The attached file is no longer on this device. Edit the entry to attach it again.');
 const LANES = 3;
 const isLarge = (file) => file.size > 1_000_000;
 
 /** Sends waiting files, a few at a time. Large ones share one lane, so receipts always get past them. */
 export function createUploads(parts) {
-  const { queue, link, fileStore, mediaStore } = parts;
+  const { queue, cache, link, fileStore, mediaStore } = parts;
   const underWay = new Map();
-  const setbacks = new Map();
+  const backoffs = new Map();
 
   const waiting = () =>
     queue
       .changes()
-      .flatMap((change) => (change.failure ? [] : change.files))
+      .flatMap((change) => (isFailed(change) ? [] : change.files))
       .filter(
-        (file) => !file.uploaded && !underWay.has(file.path) && !setbacks.get(file.path)?.rest.isRunning(),
+        (file) => !file.uploaded && !underWay.has(file.path) && !backoffs.get(file.path)?.timer.isRunning(),
       );
 
   // By path, since an edit may have merged the change into another while its file went up.
-  const reviseCarrier = (path, revise) =>
+  const updateChangeWith = (path, revise) =>
     queue.transact((changes) => ({
-      put: changes
-        .filter(({ files }) => files.some((file) => file.path === path))
-        .map((change) => ({ ...change, ...revise(change) })),
+      put: changes.filter(({ files }) => files.some((file) => file.path === path)).map(revise),
     }));
 
   async function upload({ path, size }, signal) {
+    const sentAs = cache.user();
     try {
-      const body = await fileStore.read(localName(path));
-      refuseIf(!body && 'The attached file is no longer on this device. Edit the entry to attach it again.');
+      const body = await fileStore.read(localName(path)).catch((cause) => {
+        throw new StorageFault({ cause });
+      });
+      refuseIf(!body && FILE_GONE);
       await mediaStore.put({ path, size, body }, { signal, upcoming: [...underWay.values(), ...waiting()] });
     } catch (error) {
       if (error instanceof Refusal) {
         await confirmStillActive(parts);
-        return reviseCarrier(path, () => ({ failure: { reason: error.message } }));
+        return updateChangeWith(path, (change) => asFailed(change, error.reason, sentAs));
       }
-      if (error instanceof ServerFault) await reviseCarrier(path, afterServerFault);
+      if (!isExpected(error)) {
+        noteError(error);
+        return updateChangeWith(path, (change) => asFailed(change, APP_FAULT));
+      }
+      if (error instanceof ServerFault) await updateChangeWith(path, afterServerFault);
       throw error;
     }
-    setbacks.delete(path);
-    return reviseCarrier(path, ({ files }) => ({
-      files: files.map((file) => (file.path === path ? { ...file, uploaded: true } : file)),
+    backoffs.delete(path);
+    return updateChangeWith(path, (change) => ({
+      ...change,
+      files: change.files.map((file) => (file.path === path ? { ...file, uploaded: true } : file)),
     }));
   }
 
-  function rest(path) {
-    const setback = setbacks.get(path) ?? { count: 0, rest: createTimer() };
-    setback.rest.start(delayAfter(++setback.count), wake);
-    setbacks.set(path, setback);
+  function backOff(path) {
+    const backoff = backoffs.get(path) ?? { count: 0, timer: createTimer() };
+    backoff.timer.start(delayAfter(++backoff.count), wake);
+    backoffs.set(path, backoff);
     // Either the file broke off or the link is gone; a check-in tells which.
     link.check({ routine: true });
   }
@@ -61,7 +70,7 @@ export function createUploads(parts) {
     const abort = new AbortController();
     underWay.set(file.path, { ...file, abort });
     upload(file, abort.signal)
-      .catch(() => abort.signal.aborted || rest(file.path))
+      .catch(() => abort.signal.aborted || backOff(file.path))
       .finally(() => {
         abort.abort();
         underWay.delete(file.path);
@@ -76,16 +85,16 @@ export function createUploads(parts) {
     }
   }
 
-  const endRests = () => setbacks.forEach((setback) => setback.rest.stop());
+  const stopBackoffs = () => backoffs.forEach((backoff) => backoff.timer.stop());
 
   return {
     wake,
     hurry() {
-      endRests();
+      stopBackoffs();
       wake();
     },
     stop() {
-      endRests();
+      stopBackoffs();
       underWay.forEach(({ abort }) => abort.abort());
     },
   };

@@ -1,6 +1,5 @@
 import { NoAnswer } from '../../domain/faults.js';
 import { refuseIf } from '../../domain/refusal.js';
-import { inScope } from '../../domain/tables/access.js';
 import { signInAddress } from '../../domain/usernames.js';
 import { createMemoryStream } from './memoryStream.js';
 
@@ -47,10 +46,10 @@ export function createMemoryBackend({ server, link, auth }) {
     });
   }
 
-  const readDated = (scope, { from, to = '9999', after, limit }) =>
+  const readDated = (userId, scope, { from, to = '9999', after, limit }) =>
     server
-      .all(scope.table)
-      .filter((record) => inScope(record, scope) && record.date >= from && record.date <= to)
+      .query(userId, scope)
+      .filter((record) => record.date >= from && record.date <= to)
       .filter((record) => !after || byDate(after, record) < 0)
       .sort(byDate)
       .slice(0, limit);
@@ -67,9 +66,9 @@ export function createMemoryBackend({ server, link, auth }) {
     return {
       call: asUser(call),
       commit: served('commit', (...args) => server.commit(userId, ...args)),
-      readReceipt: served('readReceipt', (deviceId) => server.readReceipt(userId, deviceId)),
+      readLastCommit: served('readLastCommit', (deviceId) => server.readLastCommit(userId, deviceId)),
       read: served('read', (...args) => server.read(userId, ...args)),
-      readDated: served('readDated', readDated),
+      readDated: served('readDated', (...args) => readDated(userId, ...args)),
       ...createMemoryStream(server, link, userId),
     };
   }

@@ -1,17 +1,19 @@
+import { dequal } from 'dequal/lite';
 import { runCommand } from '../../domain/commands/index.js';
 import { MINUTE } from '../../domain/dates.js';
-import { canRead, writeRefusal } from '../../domain/policy.js';
+import { canRead, scopesFor, writeRefusal } from '../../domain/policy.js';
 import { applyFields } from '../../domain/records.js';
-import { Refusal, refuseIf } from '../../domain/refusal.js';
+import { NOT_ACTIVE, Refusal, refuseIf, toReply } from '../../domain/refusal.js';
 import { inScope } from '../../domain/tables/access.js';
 import { filesOf, TABLES } from '../../domain/tables/index.js';
+import { noteDevice } from '../../domain/versions.js';
 
 const DENIED = 'The server did not accept this.';
 
 /** One fleet's back end in memory. It judges by the policy in domain/, which the rules test holds to the rules. */
 export function createMemoryServer() {
   const tables = new Map(Object.keys(TABLES).map((table) => [table, new Map()]));
-  const receipts = new Map();
+  const lastCommits = new Map();
   const commandsDone = new Map();
   const watchers = new Set();
   const bucket = new Map();
@@ -20,6 +22,14 @@ export function createMemoryServer() {
 
   const get = (table, id) => tables.get(table).get(id);
   const all = (table) => [...tables.get(table).values()];
+
+  const mayQuery = (userId, { table, id, where }) =>
+    scopesFor(get('users', userId), [table]).some((own) => own.id === id && dequal(own.where, where));
+
+  function query(userId, scope) {
+    refuseIf(!mayQuery(userId, scope) && DENIED);
+    return all(scope.table).filter((record) => inScope(record, scope));
+  }
 
   function store(entries, syncedAt = (lastCommit = Math.max(Date.now(), lastCommit + 0.01))) {
     for (const [table, record] of entries) tables.get(table).set(record.id, { ...record, syncedAt });
@@ -41,19 +51,34 @@ export function createMemoryServer() {
     const { table } = write;
     const [before, after, now] = [get(table, write.id), resultOf(write), Date.now()];
     const inTime = after.updatedAt > (before?.updatedAt ?? 0) && after.updatedAt <= now + MINUTE;
-    return TABLES[table].owner && inTime && !writeRefusal({ user, table, before, after, now });
+    const follows =
+      !before ||
+      !after.edits ||
+      dequal(before.edits, after.edits) ||
+      after.basedOn === (before.updatedAt ?? 0);
+    const deletedNow = !after.deletedAt || Math.abs(after.deletedAt - now) <= 10 * MINUTE;
+    return (
+      TABLES[table].owner &&
+      inTime &&
+      follows &&
+      deletedNow &&
+      !writeRefusal({ user, table, before, after, now })
+    );
   }
 
   async function carryOut(userId, command) {
     const user = get('users', userId);
     if (!commandsDone.has(command.id)) {
       const list = async (table, where) => all(table).filter((record) => inScope(record, { where }));
-      const writes = await runCommand(command, {
-        user,
-        now: Date.now(),
-        get: async (...key) => get(...key),
-        list,
-      });
+      const writes = await runCommand(
+        { ...command, stamp: Math.min(command.stamp, Date.now() + MINUTE) },
+        {
+          user,
+          now: Date.now(),
+          get: async (...key) => get(...key),
+          list,
+        },
+      );
       apply(writes);
       commandsDone.set(command.id, writes);
     }
@@ -64,6 +89,8 @@ export function createMemoryServer() {
   return {
     get,
     all,
+    mayQuery,
+    query,
     bucket,
     /** Every write that a device got through, in order. */
     applied,
@@ -73,13 +100,13 @@ export function createMemoryServer() {
         syncedAt,
       ),
     watch: (watcher) => watchers.add(watcher),
-    readReceipt: (userId, deviceId) => receipts.get(`${userId}_${deviceId}`),
+    readLastCommit: (userId, deviceId) => lastCommits.get(`${userId}_${deviceId}`),
 
-    commit(userId, writes, receipt) {
-      const key = `${userId}_${receipt.deviceId}`;
-      refuseIf(receipt.sequence !== (receipts.get(key)?.sequence ?? 0) + 1 && DENIED);
+    commit(userId, writes, { deviceId, ...lastCommit }) {
+      const key = `${userId}_${deviceId}`;
+      refuseIf(lastCommit.sequence !== (lastCommits.get(key)?.sequence ?? 0) + 1 && DENIED);
       refuseIf(!writes.every((write) => allows(get('users', userId), write)) && DENIED);
-      receipts.set(key, receipt);
+      lastCommits.set(key, lastCommit);
       apply(writes);
     },
 
@@ -95,25 +122,33 @@ export function createMemoryServer() {
         refuseIf(fleet.fleetCode !== fleetCode && 'No fleet has that code.');
         return { orgId: fleet.id, fleetCode, name: fleet.name };
       },
-      checkIn(_, userId) {
-        const now = Date.now();
-        store([['checkIns', { id: userId, at: now }]]);
-        return { now, user: get('users', userId) };
+      checkIn(device, userId) {
+        const [now, user] = [Date.now(), get('users', userId)];
+        const { devices, oldest } = noteDevice(get('checkIns', userId)?.devices, device, now);
+        store([['checkIns', { id: userId, at: now, devices }]]);
+        if (oldest !== user.appVersion) store([['users', { ...user, appVersion: oldest }]]);
+        return { now, user };
       },
+      readOlder: ({ table, where, before }, userId) => ({
+        records: query(userId, { table, where }).filter(
+          (record) => record.date < before && TABLES[table].keptWhile(record, Date.now()),
+        ),
+      }),
       async runCommands({ commands }, userId) {
+        refuseIf(!get('users', userId).active && NOT_ACTIVE);
         const results = [];
         for (const command of commands) {
           try {
             results.push({ id: command.id, records: await carryOut(userId, command) });
           } catch (error) {
             if (!(error instanceof Refusal)) throw error;
-            results.push({ id: command.id, refused: error.message, conflict: error.conflict });
+            results.push({ id: command.id, ...toReply(error.reason) });
           }
         }
         return { results };
       },
       signUploads({ files }, userId) {
-        refuseIf(!get('users', userId).active && DENIED);
+        refuseIf(!get('users', userId).active && NOT_ACTIVE);
         return { results: files.map(({ path }) => ({ path, url: path })) };
       },
       signDownload: ({ path }) => ({ url: path }),

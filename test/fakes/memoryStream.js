@@ -1,8 +1,3 @@
-import { scopesFor } from '../../domain/policy.js';
-import { inScope } from '../../domain/tables/access.js';
-
-const sameQuery = (a, b) => JSON.stringify([a.id, a.where]) === JSON.stringify([b.id, b.where]);
-
 /** Listeners as Firestore runs them: one ordered stream of snapshots, each of a single moment, a little behind. */
 export function createMemoryStream(server, link, userId) {
   const listeners = new Set();
@@ -10,13 +5,8 @@ export function createMemoryStream(server, link, userId) {
 
   function snapshotFor(listener) {
     const { scope, since = 0, seen } = listener;
-    const allowed = scopesFor(server.get('users', userId), [scope.table]).some((own) =>
-      sameQuery(own, scope),
-    );
-    if (!allowed) return () => listeners.delete(listener) && listener.error();
-    const matching = server
-      .all(scope.table)
-      .filter((record) => inScope(record, scope) && (scope.id || record.syncedAt >= since));
+    if (!server.mayQuery(userId, scope)) return () => listeners.delete(listener) && listener.error();
+    const matching = server.query(userId, scope).filter((record) => scope.id || record.syncedAt >= since);
     const records = matching.filter((record) => !seen?.has(record));
     if (seen && !records.length) return undefined;
     listener.seen = new Set(matching);

@@ -3,6 +3,7 @@ import { beforeAll, expect, it } from 'vitest';
 import { listFunctions } from '../../dev/backend/schedules.js';
 import { COMMANDS } from '../../domain/commands/index.js';
 import { filePath } from '../../domain/files.js';
+import { onVessel } from '../../domain/tables/access.js';
 import { askAuth, call, command } from '../support/calls.js';
 import { createFleet } from '../support/fleet.js';
 import { newAddress } from '../support/standins.js';
@@ -91,6 +92,23 @@ const FUNCTIONS = [
     OFFICERS,
     (caller) => call(caller, 'exportRecap', onHalcyon({ month: '2026-01', today: fleet.today })),
   ],
+  [
+    'readOlder',
+    ['captain'],
+    (caller) =>
+      call(caller, 'readOlder', {
+        table: 'expenses',
+        where: [onVessel(fleet.halcyon.id)],
+        before: fleet.today,
+        limit: 1,
+      }),
+  ],
+  // An outsider's whole fleet is their own.
+  [
+    'readOlder for the whole fleet',
+    ['manager', 'outsider'],
+    (caller) => call(caller, 'readOlder', { table: 'expenses', where: [], before: fleet.today, limit: 1 }),
+  ],
   ['refreshWeather', ALL_ABOARD, (caller) => call(caller, 'refreshWeather', onHalcyon())],
   ['createUser for crew', OFFICERS, (caller) => createUser(caller, 'crew')],
   ['createUser for a captain', ['manager'], (caller) => createUser(caller, 'captain')],
@@ -174,7 +192,7 @@ const COMMAND_INPUTS = {
       fields: onHalcyon({ title: 'Bunkering', body: 'Plug up.' }),
     }),
   ],
-  pay: [OFFICERS, onExpense({ paymentId: 'p', cents: 100, date: '2026-01-05' })],
+  pay: [OFFICERS, onExpense({ paymentId: 'p', cents: 100, date: '2026-01-05' }, { ownPocket: true })],
   voidPayment: [OFFICERS, onExpense({ paymentId: 'p' }, { payments: { p: { cents: 100 } } })],
   recategorise: [OFFICERS, onExpense({ categoryId: 'deck' })],
   deleteExpense: [OFFICERS, onExpense()],
@@ -228,7 +246,21 @@ it.each(FUNCTIONS)('%s serves %j', async (_, expected, attempt) => {
   expect(await whoSucceeds(attempt)).toEqual(expected);
 });
 
-it.each(Object.keys(COMMANDS))('the command %s is for those with the right alone', async (name) => {
-  const [expected, inputFor] = COMMAND_INPUTS[name];
-  expect(await whoSucceeds(async (caller) => command(caller, name, await inputFor()))).toEqual(expected);
+it('reportLostEdits tells only the readers of the caller’s own record', async () => {
+  const lost = [fleet.manager, fleet.otherCaptain].map(({ id }) => ({
+    userId: id,
+    fields: { categoryId: 'deck' },
+  }));
+  const input = { table: 'expenses', id: (await crewExpense()).id, lost };
+  for (const key of WHOLE_FLEET) await command(fleet[key], 'reportLostEdits', input);
+  const notices = (await fleet.list('notifications')).filter(({ lostEdit }) => lostEdit?.id === input.id);
+  expect(notices).toMatchObject([{ userId: fleet.manager.id }]);
 });
+
+it.each(Object.keys(COMMANDS).filter((name) => name !== 'reportLostEdits'))(
+  'the command %s is for those with the right alone',
+  async (name) => {
+    const [expected, inputFor] = COMMAND_INPUTS[name];
+    expect(await whoSucceeds(async (caller) => command(caller, name, await inputFor()))).toEqual(expected);
+  },
+);

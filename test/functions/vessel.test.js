@@ -87,7 +87,13 @@ test('the server refuses a high risk without controls, also when an edit makes i
 
 test('a grant from a device with a stale list does not undo a revocation', async () => {
   const { put, get, halcyon, crew, otherCrew, captain, manager } = await createFleet();
-  const fields = { vesselId: halcyon.id, folder: 'Plans', title: 'Fire plan', filePath: 'plan' };
+  const fields = {
+    vesselId: halcyon.id,
+    folder: 'Plans',
+    title: 'Fire plan',
+    id: 'plan',
+    filePath: `documents/plan/${crypto.randomUUID()}.pdf`,
+  };
   const { id: documentId } = await put('documents', {
     ...fields,
     visibility: 'list',

@@ -36,7 +36,7 @@ test('a failed acknowledgement offers no Edit, while a failed procedure does', a
   for (const name of ['Save procedure', 'Close']) await press(name);
 
   server.put('alerts', { id: 'leak', vesselId: 'tern' });
-  server.put('procedures', { id: 'rounds', body: 'Never', updatedAt: Date.now() + 30_000 });
+  server.put('procedures', { id: 'rounds', title: '' });
   await connect('up');
   await press('Sync: 2 failed');
   expect(await screen.findAllByRole('button', { name: 'Discard' })).toHaveLength(2);

@@ -72,7 +72,8 @@ describe.each(EXPECTED.map((row) => [row.name ?? row.table, row]))('%s', (_, row
       (stored[name] ?? []).filter((each) => inScope(each, { where: filters }));
     const get = async (name, key) =>
       name === table && key === id ? before : stored[name]?.find((each) => each.id === key);
-    const command = { name: 'save', input: { table, id, fields: changes[operation] }, stamp: now };
+    const { vesselIds: _addedByServer, ...entered } = changes[operation];
+    const command = { name: 'save', input: { table, id, fields: entered }, stamp: now };
     const byServer = await whomPolicyLets((user) =>
       runCommand(command, { user, now, get, list }).catch(
         (error) => !(error instanceof Refusal) && Promise.reject(error),

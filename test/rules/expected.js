@@ -163,6 +163,7 @@ export const EXPECTED = [
     ...personalRecord,
     create: OWNER,
     update: OWNER,
+    delete: OWNER,
   },
   {
     table: 'certificates',
@@ -240,6 +241,7 @@ export const EXPECTED = [
     get: OWNER,
     list: OWNER,
     update: OWNER,
+    delete: OWNER,
   },
   {
     table: 'devices',

@@ -104,10 +104,13 @@ describe('the end of a session', () => {
     await pass();
     expect([captain.runtime.all('expenses'), captain.badge(), arrived()]).toEqual([[], 'Up to date', []]);
     expect(wholeDisk()).not.toContain('Secret wage');
+    expect(captain.session().leftWaiting).toEqual([{ name: 'Callum Reid', count: 1 }]);
 
     await captain.signOut();
     await captain.signIn('captain');
     await pass();
+    await captain.signOut();
+    expect(captain.session().leftWaiting).toEqual([]);
     expect(server.applied).toMatchObject([{ id: 'a', hasFiles: true, fields: { createdBy: 'captain' } }]);
   });
 

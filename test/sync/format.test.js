@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { MINUTE, monthOf } from '../../domain/dates.js';
 import { rateBook } from '../../domain/finance/rates.js';
 import { settlementOf } from '../../domain/finance/totals.js';
@@ -8,10 +8,22 @@ import { createMemoryFleet } from '../fakes/memoryFleet.js';
 // What version 1.0 stores, on the server and on a captain's phone. Never edit these: a new format gets its own.
 import { createMemoryServer } from '../fakes/memoryServer.js';
 import fleet from './format-1-fleet.json';
+import troubled from './format-1-queue.json';
 import sample from './format-1.json';
-import { boardAs, expense, launch, pass, runInFakeTime } from './harness.js';
+import { boardAs, expense, launch, pass, restart, runInFakeTime } from './harness.js';
 
 runInFakeTime();
+
+function deviceHolding(disk, server) {
+  const device = createMemoryDevice(server);
+  for (const [area, values] of Object.entries(disk)) {
+    const asStored = ([key, value]) => [key, area.includes('-files-') ? value : JSON.stringify(value)];
+    device.disk.set(area, new Map(Object.entries(values).map(asStored)));
+  }
+  device.auth.become('captain');
+  device.link.set('down');
+  return device;
+}
 
 test('a device that holds format 1 opens whole and delivers its queue', async () => {
   const server = createMemoryFleet();
@@ -20,13 +32,7 @@ test('a device that holds format 1 opens whole and delivers its queue', async ()
     expense({ id: 'berth', kind: 'invoice', note: 'Berth', createdBy: 'captain', updatedAt: 1 }),
     1,
   );
-  const device = createMemoryDevice(server);
-  for (const [area, values] of Object.entries(sample)) {
-    const asStored = ([key, value]) => [key, area.includes('-files-') ? value : JSON.stringify(value)];
-    device.disk.set(area, new Map(Object.entries(values).map(asStored)));
-  }
-  device.auth.become('captain');
-  device.link.set('down');
+  const device = deviceHolding(sample, server);
 
   const { runtime, badge } = await launch(device);
   await pass(MINUTE);
@@ -47,6 +53,44 @@ test('a device that holds format 1 opens whole and delivers its queue', async ()
   });
   expect(server.get('expenses', 'berth')).not.toHaveProperty('note');
 });
+
+test.each(Array.from({ length: 20 }, (_, step) => 21 + step * 2))(
+  'a queue of format 1 with failures and conflicts carries on whole, if killed at step %i too',
+  async (fuse) => {
+    vi.setSystemTime(troubled.savedAt);
+    const server = createMemoryFleet();
+    for (const [table, records] of Object.entries(troubled.records)) server.put(table, records);
+    for (const sequence of [1, 2]) server.commit('captain', [], { ...troubled.lastCommit, sequence });
+    server.put('expenses', { id: 'raised', currency: 'GBP', updatedAt: 2 });
+    server.put('vessels', { id: 'halcyon', flag: 'Malta', updatedAt: Date.now() });
+    const device = Object.assign(deviceHolding(troubled.device, server), { fuse });
+    const app = await restart(await launch(device));
+    device.connect('up');
+    await pass(MINUTE);
+
+    expect(app.failures()).toMatchObject([{ failure: { code: 'locked' }, title: 'Hours of rest · 10 Jan' }]);
+    expect(app.notices().map(({ lostEdit }) => lostEdit.values)).toEqual(
+      expect.arrayContaining([
+        { cents: 11_000, currency: 'EUR' },
+        { cents: 25_000, currency: 'GBP' },
+        { note: 'Tender' },
+      ]),
+    );
+    expect(server.applied.filter(({ table }) => table === 'expenses').map(({ id }) => id)).toEqual([
+      'raised',
+      'yard',
+    ]);
+    expect(server.get('expenses', 'raised')).toMatchObject({ cents: 58_500, currency: 'EUR' });
+    expect(server.get('expenses', 'yard').payments.yard.cents).toBe(40_000);
+    expect(server.get('documents', 'plan').allowedUserIds).toEqual(['deckhand']);
+    expect(server.applied.filter(({ id }) => id === 'wages')).toMatchObject([
+      { fields: { visibility: 'list' } },
+    ]);
+    expect(server.get('vessels', 'halcyon')).toMatchObject({ status: 'at_anchor', flag: 'Malta' });
+    const { receiptPath } = app.runtime.locals.get('draft/entry').typed;
+    expect(await app.runtime.openFile(receiptPath)).toMatch(/jpg$/);
+  },
+);
 
 test('a fleet stored in format 1 opens with every record and the same totals', async () => {
   const server = createMemoryServer();

@@ -1,5 +1,7 @@
 import { afterEach, beforeEach, vi } from 'vitest';
+import { isFailed } from '../../src/offline/change.js';
 import { createSession } from '../../src/runtime/session.js';
+import { lostEditNotices } from '../../src/services/sync.js';
 import { passwordOf } from '../fakes/memoryBackend.js';
 import { createMemoryDevice } from '../fakes/memoryDevice.js';
 import { FLEET_CODE } from '../fakes/memoryFleet.js';
@@ -42,7 +44,8 @@ export async function launch(device) {
       return session.state.getState().runtime;
     },
     badge: () => app.runtime.status().label,
-    failures: () => app.runtime.changes().filter((change) => change.failure),
+    failures: () => app.runtime.changes().filter(isFailed),
+    notices: () => lostEditNotices(app.runtime),
   };
   app.death = new Promise((resolve) =>
     device.onDeath(() => {
@@ -66,4 +69,13 @@ export async function boardAs(server, username) {
   await app.signIn(username, server.all('organisations')[0].fleetCode);
   await pass();
   return app;
+}
+
+/** Does some work with no link, then connects and lets it sync. */
+export async function whileOffline({ device }, work) {
+  device.connect('down');
+  await pass(1_000);
+  await work();
+  device.connect('up');
+  await pass();
 }

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { DAY, MINUTE } from '../../domain/dates.js';
 import { ServerFault } from '../../domain/faults.js';
 import { Refusal } from '../../domain/refusal.js';
-import { pickedPhoto } from '../fakes/memoryDevice.js';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
+import { DEEDS, NEW_VALUES } from './deeds.js';
 import { boardAs, expense, launch, pass } from './harness.js';
 
 // The captain has two devices, so that one owner's writes can cross.
-const PEOPLE = ['captain', 'captain', 'manager'];
+const PEOPLE = ['captain', 'captain', 'manager', 'chef'];
 const WRITES = ['commit', 'runCommands', 'upload'];
 
 const step = (weight, type, fields = {}) => ({
@@ -15,21 +15,20 @@ const step = (weight, type, fields = {}) => ({
   arbitrary: fc.record({
     type: fc.constant(type),
     who: fc.nat(PEOPLE.length - 1),
-    which: fc.nat(2),
+    which: fc.nat(1),
     ...fields,
   }),
 });
 
 export const histories = fc.array(
   fc.oneof(
-    step(4, 'create', { photo: fc.boolean() }),
-    step(6, 'edit', {
-      field: fc.constantFrom('note', 'supplier', 'receiptPath'),
-      date: fc.constantFrom('2027-01-15', '2026-12-31'),
-    }),
-    step(1, 'remove'),
-    step(2, 'pay'),
-    step(2, 'recategorise'),
+    step(3, 'create', { photo: fc.boolean(), paid: fc.boolean() }),
+    step(6, 'edit', { field: fc.constantFrom(...Object.keys(NEW_VALUES)) }),
+    step(6, 'edit', { field: fc.constantFrom('cents', 'currency', 'categoryId') }),
+    step(3, 'revise', { field: fc.constantFrom('title', 'body', 'attachments') }),
+    ...['pay', 'recategorise'].map((type) => step(2, type)),
+    ...['remove', 'voidPayment', 'retry', 'saveAgain', 'putBack'].map((type) => step(1, type)),
+    step(1, 'permit', { allowed: fc.boolean() }),
     step(3, 'link', { mode: fc.constantFrom('up', 'up', 'down', 'silent', 'deaf') }),
     step(3, 'trouble', { mode: fc.constantFrom('deaf', 'mute', 'mute', 'late', 'down', 'fault') }),
     step(2, 'kill', { fuse: fc.nat(24) }),
@@ -38,34 +37,6 @@ export const histories = fc.array(
   ),
   { minLength: 10, maxLength: 60, size: 'max' },
 );
-
-// Each save gives the one value by which it can be found again.
-const SAVES = {
-  async create(runtime, { photo }, { token }) {
-    const receiptPath = photo ? await runtime.attach('expenses', token, pickedPhoto()) : undefined;
-    await runtime.save('expenses', expense({ id: token, kind: 'invoice', receiptPath }));
-    return { id: token, field: 'kind', value: 'invoice' };
-  },
-  async edit(runtime, { field, date }, { token, own }) {
-    if (!own) return undefined;
-    const value = field === 'receiptPath' ? await runtime.attach('expenses', own.id, pickedPhoto()) : token;
-    await runtime.save('expenses', { id: own.id, [field]: value, date });
-    return { id: own.id, field, value };
-  },
-  async remove(runtime, _, { own }) {
-    if (own) await runtime.remove('expenses', own.id);
-    return own && { id: own.id, field: 'deletedAt' };
-  },
-  async pay(runtime, _, { token, any }) {
-    if (any)
-      await runtime.command('pay', { expenseId: any.id, paymentId: token, cents: 100, date: '2027-01-15' });
-    return any && { id: any.id, field: `payments.${token}` };
-  },
-  async recategorise(runtime, _, { token, any }) {
-    if (any) await runtime.command('recategorise', { expenseId: any.id, categoryId: token });
-    return any && { id: any.id, field: 'categoryId', value: token };
-  },
-};
 
 const EVENTS = {
   link: (device, { mode }) => device.link.set(mode),
@@ -79,10 +50,11 @@ const EVENTS = {
   },
   kill: (device, { fuse }) => Object.assign(device, { fuse }),
   skew: (device, { error }) => Object.assign(device, { clockError: error }),
+  permit: (_, { allowed }, server) => server.put('users', { id: 'chef', crewCanLogExpenses: allowed }),
   wait: (_, { ms }) => pass(ms),
 };
 
-function ignoreRefusal(error) {
+export function ignoreRefusal(error) {
   if (!(error instanceof Refusal)) throw error;
 }
 
@@ -94,41 +66,50 @@ export async function play(steps, afterStep) {
     'categories',
     tokens.map((id) => ({ id, name: id, archived: false })),
   );
+  const first = expense({ id: 'first', kind: 'invoice', createdBy: 'captain', updatedAt: 1 });
+  server.put('expenses', first);
+  server.put('procedures', {
+    id: 'fire',
+    vesselId: 'halcyon',
+    title: 'Fire',
+    body: 'Muster',
+    attachments: [],
+    updatedAt: 1,
+  });
   const apps = [];
   for (const username of PEOPLE) apps.push(await boardAs(server, username));
-  // `tried` has the saves that a kill cut short too, which may or may not have been stored.
-  const world = { server, apps, confirmed: [], tried: [] };
+  // A deed that is not `confirmed` was refused, or cut short by a kill and so may or may not have been stored.
+  const world = { server, apps, deeds: [{ table: 'expenses', seen: first, values: first }] };
 
   async function revive() {
     for (const [index, app] of apps.entries()) if (!app.alive) apps[index] = await launch(app.device);
   }
 
-  async function save(current, index) {
-    const { runtime, death } = apps[current.who];
+  async function perform(current, index) {
+    const { runtime, death, notices } = apps[current.who];
+    const userId = runtime.user().id;
     const entries = [...runtime.all('expenses')].sort((a, b) => a.id.localeCompare(b.id));
     const pick = (list) => list[current.which % list.length];
-    const targets = {
-      token: tokens[index],
-      any: pick(entries),
-      own: pick(entries.filter((entry) => entry.createdBy === runtime.user().id)),
-    };
-    const target = ['edit', 'remove'].includes(current.type) ? targets.own : targets.any;
-    world.tried.push({
-      ...current,
+    const own = pick(entries.filter((entry) => entry.createdBy === userId));
+    const turn = {
+      runtime,
       index,
-      onFailed: target?.sync === 'failed',
-      id: current.type === 'create' ? tokens[index] : target?.id,
-    });
-    const saved = await Promise.race([
-      SAVES[current.type](runtime, current, targets).catch(ignoreRefusal),
-      death,
-    ]);
-    if (saved) world.confirmed.push({ ...current, ...saved, index });
+      token: tokens[index],
+      entries,
+      any: pick(entries),
+      own,
+      notices: notices(),
+    };
+    const planned = await Promise.race([DEEDS[current.type](turn, current), death]);
+    if (!planned) return;
+    const deed = { ...current, ...planned, userId, index };
+    world.deeds.push(deed);
+    deed.confirmed = await Promise.race([deed.act().then(() => true, ignoreRefusal), death]);
   }
 
   for (const [index, current] of steps.entries()) {
-    if (SAVES[current.type]) await save(current, index);
-    else await EVENTS[current.type](apps[current.who].device, current);
+    if (DEEDS[current.type]) await perform(current, index);
+    else await EVENTS[current.type](apps[current.who].device, current, server);
     await pass(0);
     await revive();
     afterStep(world);
@@ -139,6 +120,7 @@ export async function play(steps, afterStep) {
     device.link.intercept = undefined;
     device.link.set('up');
   }
+  EVENTS.permit(undefined, { allowed: true }, server);
   await revive();
   await pass(20 * MINUTE);
   return world;

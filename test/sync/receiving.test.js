@@ -89,6 +89,37 @@ test('a new device gets this month first, then the last 13, and older ones when 
   expect(ids(captain, 'expenses')).toEqual(months.filter((month) => month !== '2025-12'));
 });
 
+test('a new device gets what is unpaid however old it is, and hears when it is paid', async () => {
+  const old = (id, fields) => entry(id, { kind: 'invoice', date: '2024-07-01', ...fields });
+  const payments = { p: { cents: 25_000, date: '2024-08-01' } };
+  server.put('expenses', [old('unpaid'), old('paid', { payments }), old('other', { vesselId: 'tern' })], 1);
+  const captain = await boardAs(server, 'captain');
+  expect([ids(captain, 'expenses'), captain.runtime.hasOlder('expenses')]).toEqual([['unpaid'], true]);
+  await awayWhile(captain, () => server.put('expenses', { id: 'unpaid', payments }));
+  expect(captain.runtime.get('expenses', 'unpaid').payments).toEqual(payments);
+  expect(captain.link.requests.filter(({ name }) => name === 'readOlder')).toHaveLength(1);
+});
+
+test('records from a later version are skipped but kept, and the device says that it needs an update', async () => {
+  const captain = await boardAs(server, 'captain');
+  expect(captain.runtime.needsUpdate()).toBe(false);
+  server.put('fxRates', {
+    id: 'rate',
+    month: '2027-01',
+    currency: 'Doubloon',
+    baseCurrency: 'EUR',
+    toBase: 1,
+  });
+  server.put('expenses', [entry('odd', { kind: 'barter' }), entry('known', { colour: 'blue' })]);
+  await pass();
+  expect([ids(captain, 'fxRates'), ids(captain, 'expenses'), captain.runtime.needsUpdate()]).toEqual([
+    [],
+    ['known'],
+    true,
+  ]);
+  expect([...captain.device.disk.get('middlewatch-cache-captain').values()].join()).toContain('barter');
+});
+
 test('a receipt downloads when opened and then stays', async () => {
   const [captain, manager] = [await boardAs(server, 'captain'), await boardAs(server, 'manager')];
   const receiptPath = await captain.runtime.attach('expenses', 'a', pickedPhoto());

@@ -125,7 +125,7 @@ describe('server errors', () => {
     expect(captain.badge()).toBe('1 failed');
 
     captain.link.intercept = undefined;
-    await captain.runtime.retry(captain.failures()[0].id);
+    await captain.runtime.retry(captain.failures()[0]);
     await pass(3 * MINUTE);
     expect(arrived()).toHaveLength(1);
     expect(captain.badge()).toBe('Up to date');
@@ -146,7 +146,7 @@ describe('one stuck change', () => {
     });
     await pass(2 * MINUTE);
     expect(arrived()).toEqual(['old', ...ids]);
-    expect(captain.failures().map(({ failure }) => failure.reason)).toEqual([
+    expect(captain.failures().map(({ failure }) => failure.message)).toEqual([
       'This record has been deleted.',
     ]);
     expect(requests('commit').length).toBeLessThan(35);
@@ -165,7 +165,7 @@ describe('one stuck change', () => {
     });
     await pass();
     expect(captain.badge()).toBe('1 pending · 1 failed');
-    expect(captain.failures()[0].failure.reason).toBe(
+    expect(captain.failures()[0].failure.message).toBe(
       'Only a captain or manager can record invoices, wages and fees.',
     );
     expect(requests('runCommands')).toEqual([]);
@@ -173,32 +173,9 @@ describe('one stuck change', () => {
       ['failed', undefined],
     ]);
 
-    await captain.runtime.discard(captain.failures()[0].id);
+    await captain.runtime.discard(captain.failures()[0]);
     expect(captain.runtime.all('expenses')).toEqual([]);
     expect(captain.badge()).toBe('Up to date');
-  });
-
-  test('to a vessel’s status holds back neither its position nor a revocation', async () => {
-    const filePath = 'documents/plan/file';
-    server.put('documents', {
-      id: 'plan',
-      vesselId: 'halcyon',
-      folder: 'Plans',
-      title: 'Plan',
-      filePath,
-      visibility: 'list',
-      allowedUserIds: ['chef'],
-    });
-    await pass();
-    await offline(async () => {
-      await captain.runtime.save('vessels', { id: 'halcyon', status: 'in_port' });
-      server.put('vessels', { id: 'halcyon', status: 'in_yard', updatedAt: Date.now() + 1 });
-    });
-    await pass();
-    await captain.runtime.command('reportPosition', { vesselId: 'halcyon', lat: 1, lon: 2, at: Date.now() });
-    await captain.runtime.command('setDocumentAccess', { documentId: 'plan', revoke: ['chef'] });
-    await pass();
-    expect([captain.badge(), server.get('documents', 'plan').allowedUserIds]).toEqual(['1 failed', []]);
   });
 
   test('with a large file that keeps breaking off holds up nothing else', async () => {

@@ -1,7 +1,7 @@
 import { formatTime } from '@/domain/dates';
 import { isCrew } from '@/domain/roles';
 import { isUnresolved, isUnsent } from '@/domain/vessel/alerts';
-import { Button, Detail, Facts, Row, SyncMark, Text } from '@/src/components';
+import { Button, Detail, Facts, RecordNotices, Row, SyncMark, Text } from '@/src/components';
 import { useRecordsById, useUser } from '@/src/hooks/records';
 import { useVesselActions } from '@/src/hooks/vessels';
 import { LevelTag, StateTag } from './tags';
@@ -27,6 +27,7 @@ export function AlertDetail({ record: alert, overline, onClose }) {
 
   return (
     <Detail overline={overline} title="Alert" footer={footer} onClose={onClose}>
+      <RecordNotices table="alerts" id={alert.id} />
       {isUnsent(alert) && <UnsentAlertNotice />}
       <Row>
         <LevelTag alert={alert} />

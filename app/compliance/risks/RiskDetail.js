@@ -1,10 +1,11 @@
 import { formatDate } from '@/domain/dates';
-import { Detail, Facts, Section, Text } from '@/src/components';
+import { Detail, Facts, RecordNotices, Section, Text } from '@/src/components';
 import { RiskTag } from './RiskTag';
 
 export function RiskDetail({ record: risk, overline, buttons, onClose }) {
   return (
     <Detail overline={overline} title={risk.task} footer={buttons} onClose={onClose}>
+      <RecordNotices table="riskAssessments" id={risk.id} />
       <Facts
         items={[
           ['Score', <RiskTag key="score" risk={risk} />],

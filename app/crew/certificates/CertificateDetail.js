@@ -1,6 +1,16 @@
 import { formatDate } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
-import { Detail, EditOrDelete, Facts, FileView, MissingDetail, Row, SyncMark, Text } from '@/src/components';
+import {
+  Detail,
+  EditOrDelete,
+  Facts,
+  FileView,
+  MissingDetail,
+  RecordNotices,
+  Row,
+  SyncMark,
+  Text,
+} from '@/src/components';
 import { useCertificates } from '@/src/hooks/crew';
 import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
@@ -32,6 +42,7 @@ export function CertificateDetail({ id, onClose }) {
 
   return (
     <Detail overline={holder} title={type} footer={footer} onClose={onClose}>
+      <RecordNotices table={certificate.table} id={certificate.id} />
       <Row>
         <CertificateTag certificate={certificate} />
         <SyncMark sync={certificate.sync} />

@@ -3,7 +3,7 @@ import { weekRestOn } from '@/domain/crew/restMonth';
 import { addDays, formatDate } from '@/domain/dates';
 import { ALL_REST, findViolations, lookBack, REST_RULES, restHours } from '@/domain/rest';
 import { APPROVED_DAY, FUTURE_DAY } from '@/domain/tables/crew';
-import { Button, Column, Notice, Row, Sheet, Text } from '@/src/components';
+import { Button, Column, Notice, RecordNotices, Row, Sheet, Text } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useHoursActions } from '@/src/hooks/crew';
 import { useVesselScope } from '@/src/hooks/vessels';
@@ -36,8 +36,8 @@ export function DaySheet({ person, own, date, days, onClose }) {
   const tone = rules.length ? 'danger' : undefined;
   const locked =
     (!own && `Only ${person.displayName} can change these hours.`) ||
-    (day?.approvedBy && APPROVED_DAY) ||
-    (date > today && FUTURE_DAY);
+    (day?.approvedBy && APPROVED_DAY.message) ||
+    (date > today && FUTURE_DAY.message);
 
   async function save() {
     await recordDay({ date, cells, vesselInView: vessel?.id });
@@ -64,6 +64,7 @@ export function DaySheet({ person, own, date, days, onClose }) {
       footer={locked ? <Notice tone="accent">{locked}</Notice> : buttons}
       onClose={onClose}
     >
+      <RecordNotices table="restDays" id={day?.id} />
       <DayGrid cells={cells} flagged={rules.length > 0} disabled={Boolean(locked)} onChange={setMarked} />
       <Row>
         <Total label="Work" hours={24 - restHours(cells)} />

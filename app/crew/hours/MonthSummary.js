@@ -101,7 +101,7 @@ export function MonthSummary({ person, record, complete }) {
           {!refusal && complete && <ApprovalButtons person={person} record={record} />}
         </Row>
       </Row>
-      {refusal && !isCrew(user) && <Text variant="small">{refusal}</Text>}
+      {refusal && !isCrew(user) && <Text variant="small">{refusal.message}</Text>}
       <HourScale />
     </>
   );

@@ -6,7 +6,7 @@ import { ActiveTag, PersonHeading } from '@/app/people/PersonHeading';
 import { formatDate } from '@/domain/dates';
 import { recordLink } from '@/domain/links';
 import { managesPerson } from '@/domain/roles';
-import { Button, Detail, ListRow, MissingDetail, Section } from '@/src/components';
+import { Button, Detail, ListRow, MissingDetail, RecordNotices, Section } from '@/src/components';
 import { useCertificates } from '@/src/hooks/crew';
 import { useOpenLink, useParams } from '@/src/hooks/navigation';
 import { useRecord, useRecords, useUser } from '@/src/hooks/records';
@@ -28,6 +28,7 @@ export function Profile({ id, compliance, onClose }) {
   const manages = managesPerson(user, person);
   return (
     <Detail overline="Profile" title={person.displayName} width={440} onClose={onClose}>
+      <RecordNotices table="users" id={id} />
       <PersonHeading person={person}>
         <ActiveTag active={person.active} />
       </PersonHeading>

@@ -9,7 +9,7 @@ import { useNameOf } from '@/src/hooks/records';
 export function BudgetForm({ vessel, month, categoryId, cents, onClose }) {
   const { base } = useRates();
   const nameOf = useNameOf();
-  const { setBudget, removeBudget } = useFinanceActions();
+  const { setBudgets, removeBudget } = useFinanceActions();
   const budget = { vesselId: vessel.id, month, categoryId, baseCurrency: base };
   const toYearsEnd = 13 - Number(month.slice(5));
   const reaches = [
@@ -33,7 +33,7 @@ export function BudgetForm({ vessel, month, categoryId, cents, onClose }) {
           />
         )
       }
-      onSubmit={(values) => setBudget({ ...budget, cents: values.cents }, values.months)}
+      onSubmit={(values) => setBudgets([{ ...budget, cents: values.cents }], values.months)}
       onClose={onClose}
     >
       <TextField name="cents" label={`Monthly budget in ${base}`} inputMode="decimal" autoFocus />

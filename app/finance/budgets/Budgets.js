@@ -36,13 +36,19 @@ function BudgetTiles({ comparison: { cents, spent } }) {
 function NoBudgets({ vessel, month }) {
   const manager = isManager(useUser());
   const { base } = useRates();
-  const { setBudget } = useFinanceActions();
+  const { setBudgets } = useFinanceActions();
   const previous = addMonths(month, -1);
   const earlier = useBudgets([previous], vessel?.id);
-  async function copy() {
-    for (const { vesselId, categoryId, baseCurrency, cents } of earlier)
-      await setBudget({ vesselId, categoryId, baseCurrency, cents, month });
-  }
+  const copy = () =>
+    setBudgets(
+      earlier.map(({ vesselId, categoryId, baseCurrency, cents }) => ({
+        vesselId,
+        categoryId,
+        baseCurrency,
+        cents,
+        month,
+      })),
+    );
   return (
     <Notice
       tone="accent"

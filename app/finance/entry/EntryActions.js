@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { RESTORE_DAYS, isRestorable } from '@/domain/commands/finance';
 import { countOf } from '@/domain/describe';
+import { RESTORE_DAYS, isRestorable } from '@/domain/finance/deleted';
 import { isManager, runsVessel } from '@/domain/roles';
 import { expenses } from '@/domain/tables/finance';
 import { Button, IconButton, OptionSheet, Row, confirm, showToast } from '@/src/components';

@@ -14,6 +14,7 @@ import {
   FileView,
   Loading,
   NotAvailable,
+  RecordNotices,
   Row,
   SyncMark,
   Tag,
@@ -106,6 +107,7 @@ export function EntryDetail({ id }) {
       footer={<EntryActions entry={entry} onGone={close} />}
       onClose={close}
     >
+      <RecordNotices table="expenses" id={id} />
       <EntryFacts entry={entry} />
       {(!isPaidOnEntry(entry) || entry.payments) && <Payments entry={entry} />}
       {entry.receiptPath && <FileView path={entry.receiptPath} title="Receipt" height={340} />}

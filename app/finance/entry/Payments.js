@@ -40,7 +40,7 @@ function PaymentForm({ entry, today, onClose }) {
       submitLabel="Save payment"
       schema={paymentForm({ locale: deviceLocale(), currency: entry.currency })}
       defaultValues={{ cents: '', date: today }}
-      onSubmit={(payment) => pay(entry, payment)}
+      onSubmit={(payment) => pay([{ entry, ...payment }])}
       onClose={onClose}
     >
       <TextField
@@ -109,7 +109,7 @@ export function Payments({ entry }) {
             grow
             kind="primary"
             label={entry.ownPocket ? 'Reimburse' : 'Pay the rest'}
-            onPress={() => pay(entry, { cents: owed, date: today })}
+            onPress={() => pay([{ entry, cents: owed, date: today }])}
           />
         </Row>
       )}

@@ -1,6 +1,6 @@
-import { RESTORE_DAYS, daysLeftToRestore, isRestorable } from '@/domain/commands/finance';
 import { formatDate } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
+import { RESTORE_DAYS, daysLeftToRestore, isRestorable } from '@/domain/finance/deleted';
 import { entryTitle } from '@/domain/finance/entries';
 import { signedCents } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';

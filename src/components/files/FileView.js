@@ -23,7 +23,7 @@ function Viewer({ path, title, height }) {
   const Content = type === 'pdf' ? PdfView : PhotoView;
   const zoomTo = (wanted) => setZoom(Math.min(MOST_ZOOM, Math.max(1, wanted)));
 
-  if (error) return <ErrorState title="Not on this device yet" text={error.message} onRetry={retry} />;
+  if (error) return <ErrorState title="Not on this device yet" text={error} onRetry={retry} />;
   if (!uri) return <Loading label="Fetching the file" />;
   return (
     <>

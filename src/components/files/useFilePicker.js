@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { HAS_CAMERA } from '@/src/device/camera';
 import { pickDocument } from '@/src/device/documents';
 import { CameraUnavailable, pickPhoto, recoverPhoto, takePhoto } from '@/src/device/photos';
+import { explainError } from '@/src/diagnostics';
 import { confirm } from '../overlay/confirm';
 import { OptionSheet } from '../overlay/OptionSheet';
 
@@ -42,14 +43,14 @@ export function useFilePicker({ pdf, maxSide, resumed, onPick }) {
       if (file) await onPick(file);
       setProgress({});
     } catch (error) {
-      setProgress({ error: error.message });
+      setProgress({ error: explainError(error) });
     }
   }
 
   const recover = useEffectEvent(() =>
     recoverPhoto({ maxSide })
       .then((photo) => photo && onPick(photo))
-      .catch((error) => setProgress({ error: error.message })),
+      .catch((error) => setProgress({ error: explainError(error) })),
   );
   useEffect(() => void (resumed && recover()), [resumed]);
 

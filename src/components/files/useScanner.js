@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Picture } from '@/src/device/Picture';
 import { recogniseText } from '@/src/device/textRecognition';
+import { explainError } from '@/src/diagnostics';
 import { dimmed } from '@/src/theme';
 import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
@@ -10,7 +11,7 @@ import { Text } from '../Text';
 import { useFilePicker } from './useFilePicker';
 
 function explain(error) {
-  showToast('The text could not be read', { tone: 'caution', detail: error.message });
+  showToast('The text could not be read', { tone: 'caution', detail: explainError(error) });
   return '';
 }
 

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FormProvider, useController, useForm, useFormState } from 'react-hook-form';
+import { explainError } from '@/src/diagnostics';
 import { Button } from '../Button';
 import { Column } from '../layout';
 import { Notice } from '../Notice';
@@ -41,7 +42,7 @@ export function Form({ form, onSubmit, resumed, children }) {
     try {
       await form.handleSubmit((values) => handler(values), reportHiddenField)();
     } catch (error) {
-      fail(error.message);
+      fail(explainError(error));
     } finally {
       working.current = false;
     }

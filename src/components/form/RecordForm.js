@@ -3,6 +3,7 @@ import { TABLES } from '@/domain/tables';
 import { newId } from '@/src/device/ids';
 import { useRecordActions } from '@/src/hooks/actions';
 import { useDraft } from '@/src/hooks/local';
+import { RecordNotices } from '../changes/RecordNotices';
 import { Notice } from '../Notice';
 import { useKeeping, useZodForm } from './Form';
 import { FormSheet } from './FormSheet';
@@ -52,6 +53,7 @@ export function RecordForm({
       onClose={close}
       {...sheet}
     >
+      <RecordNotices table={table} id={id} />
       {typed && <Notice tone="accent">This is what you had entered, and not yet saved.</Notice>}
       {typeof children === 'function' ? children(id) : children}
     </FormSheet>
