@@ -1,9 +1,7 @@
-import { monthOf } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { Grid, NoVessels, Page, PageBody } from '@/src/components';
-import { useToday } from '@/src/hooks/clock';
 import { useExpiringCount } from '@/src/hooks/crew';
-import { useSpending } from '@/src/hooks/finance';
+import { useMonthToDate } from '@/src/hooks/finance';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useVesselScope } from '@/src/hooks/vessels';
 import { VesselCard } from './VesselCard';
@@ -11,7 +9,7 @@ import { VesselCard } from './VesselCard';
 export function FleetScreen() {
   const { vessels, select } = useVesselScope();
   const openLink = useOpenLink();
-  const { byVessel, missing } = useSpending([monthOf(useToday())]);
+  const { byVessel, missing } = useMonthToDate();
   const expiringOn = useExpiringCount();
   const underway = vessels.filter(({ status }) => status === 'underway').length;
 

@@ -1,6 +1,7 @@
 import { monthOf } from '../dates.js';
 import { CURRENCIES, convertCents, formatMoney } from '../money.js';
 import { countedCopy } from '../records.js';
+import { perGroup } from './groups.js';
 import { isOverdue, owedAmount } from './payments.js';
 
 export const signedCents = ({ kind, cents }) => (kind === 'refund' ? -cents : cents);
@@ -76,22 +77,16 @@ export function settlementOf(records, rates, today) {
   return sums;
 }
 
-// A group, one vessel's month, keeps its identity until it changes, so a save adds up only its own again.
-const tallied = new WeakMap();
-
-export function categoryTallies(group, rates) {
-  if (tallied.get(group)?.rates !== rates) {
-    const tallies = new Map();
-    for (const record of group.records) {
-      const entry = countedCopy(record);
-      if (entry) addLine(tallyAt(tallies, entry.categoryId), entry, signedCents(entry), inBase(entry, rates));
-    }
-    tallied.set(group, { rates, tallies });
+export const categoryTallies = perGroup((group, rates) => {
+  const tallies = new Map();
+  for (const record of group.records) {
+    const entry = countedCopy(record);
+    if (entry) addLine(tallyAt(tallies, entry.categoryId), entry, signedCents(entry), inBase(entry, rates));
   }
-  return tallied.get(group).tallies;
-}
+  return tallies;
+});
 
-/** Adds groups of `{ vesselId, month, records }` into a total and Maps of tallies. */
+/** Adds groups into a total and Maps of tallies. */
 export function spendingOf(groups, rates) {
   const spending = { total: emptyTally(), byVessel: new Map(), byCategory: new Map(), byMonth: new Map() };
   for (const group of groups) {

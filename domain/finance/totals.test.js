@@ -4,6 +4,7 @@ import { formatDate, monthOf } from '../dates.js';
 import { CURRENCIES, MAX_CENTS } from '../money.js';
 import { EXPENSE_KINDS } from '../tables/finance.js';
 import { againstBudget, budgetUse } from './budgets.js';
+import { groupUpTo } from './groups.js';
 import { periodOf } from './periods.js';
 import { rateBook } from './rates.js';
 import { recapOf } from './recap.js';
@@ -145,6 +146,16 @@ describe('totals', () => {
       cents: { GBP: 10_000 },
       gaps: [{ month: '2026-01', currency: 'GBP' }],
     });
+  });
+
+  it('to date stop at today, and move on with it', () => {
+    const [group] = grouped([
+      entry({ date: '2026-01-09' }),
+      entry({ date: '2026-01-10', cents: 500 }),
+      entry({ date: '2026-01-31', sync: 'failed', accepted: entry({ cents: 7 }) }),
+    ]);
+    const upTo = (today) => spendingOf([groupUpTo(group, today)], rateBook([], 'EUR')).total.converted;
+    expect(['2026-01-09', '2026-01-10'].map(upTo)).toEqual([10_007, 10_507]);
   });
 
   it('count a failed change as the server has it', () => {

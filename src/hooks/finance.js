@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
+import { monthOf } from '@/domain/dates';
 import { againstBudget } from '@/domain/finance/budgets';
+import { groupUpTo } from '@/domain/finance/groups';
 import { rateBook } from '@/domain/finance/rates';
 import { spendingOf } from '@/domain/finance/totals';
 import { countedCopy } from '@/domain/records';
 import { financeActions } from '@/src/services/finance';
 import { useActions } from './actions';
+import { useToday } from './clock';
 import { useMonths, useOrganisation, useRecords } from './records';
 import { useFromRuntime } from './session';
 
@@ -26,6 +29,15 @@ export function useSpending(months, vesselId) {
   const { groups, missing } = useMonths('expenses', months, vesselId);
   const rates = useRates();
   return useMemo(() => ({ ...spendingOf(groups, rates), missing }), [groups, rates, missing]);
+}
+
+/** The same for this month, without the entries that are dated ahead. */
+export function useMonthToDate() {
+  const today = useToday();
+  const { groups, missing } = useMonths('expenses', [monthOf(today)]);
+  const rates = useRates();
+  const soFar = useMemo(() => groups.map((group) => groupUpTo(group, today)), [groups, today]);
+  return useMemo(() => ({ ...spendingOf(soFar, rates), missing }), [soFar, rates, missing]);
 }
 
 /** The budgets that apply under the present base currency. */
