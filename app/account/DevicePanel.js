@@ -17,7 +17,7 @@ export function DevicePanel() {
 
   async function copy() {
     const report = [
-      `Middlewatch ${APP_VERSION} on ${Platform.OS} ${navigator.userAgent ?? Platform.Version}`,
+      `Middlewatch ${APP_VERSION} on ${Platform.OS} ${globalThis.navigator?.userAgent ?? Platform.Version}`,
       label,
       ...changes.slice(0, MOST_CHANGES).map(describeChange),
       ...recentErrors().map(({ at, text }) => `\n${new Date(at).toISOString()} ${text}`),

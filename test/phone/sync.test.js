@@ -1,7 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { noteError } from '@/src/diagnostics';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
 import { press, type } from './gestures.js';
 import { renderApp } from './renderApp.js';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 test('the badge follows the link and opens its list', async () => {
   const { connect } = await renderApp({ as: 'captain' });
@@ -42,4 +46,52 @@ test('a failed acknowledgement offers no Edit, while a failed procedure does', a
   expect(await screen.findAllByRole('button', { name: 'Discard' })).toHaveLength(2);
   await press('Edit');
   expect(await screen.findByDisplayValue('Every two hours')).toBeOnTheScreen();
+});
+
+test('a failed record’s own page gives the reason, and Discard names the photo that goes with it', async () => {
+  const { server, connect } = await renderApp({ as: 'chef', path: '/finance' });
+  await connect('down');
+  await press('Add expense');
+  await type('Amount', '86.40');
+  await press('Fuel', 'radio');
+  await press('Add receipt photo');
+  await press('Take a photo', 'radio');
+  await screen.findByRole('button', { name: 'View Receipt' });
+  await press('Save expense');
+  server.put('users', { id: 'chef', crewCanLogExpenses: false });
+  await connect('up');
+
+  await press(/Fuel · receipt/);
+  expect(await screen.findByText('Ask your captain for permission to log expenses.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  await press('Discard');
+  expect(await screen.findByText(/The photo that you attached goes with it/)).toBeOnTheScreen();
+});
+
+test('Admin names who is behind, and a record from a later version asks for an update', async () => {
+  const server = createMemoryFleet();
+  server.functions.checkIn({}, 'skipper');
+  server.put('fxRates', {
+    id: 'rate',
+    month: '2027-01',
+    currency: 'Doubloon',
+    baseCurrency: 'EUR',
+    toBase: 2,
+  });
+  await renderApp({ as: 'manager', server, path: '/admin?tab=people' });
+  expect(
+    await screen.findByText(/^Still to update a device to version .*: Sofia Marin\.$/),
+  ).toBeOnTheScreen();
+  await press('Finance');
+  expect(await screen.findByText(/^An update is needed/)).toBeOnTheScreen();
+  expect(screen.getByText('Spent')).toBeOnTheScreen();
+});
+
+test('Account copies the last unexpected errors', async () => {
+  await renderApp({ as: 'deckhand', path: '/account' });
+  noteError(new RangeError('Off the chart'));
+  await press('Copy diagnostics');
+  expect(setStringAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/^Middlewatch \d.*RangeError: Off the chart/s),
+  );
 });

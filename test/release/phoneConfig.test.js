@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { beforeAll, expect, test } from 'vitest';
 import { QUIET_TOOLS } from '../../dev/backend/settings.js';
+import { APP_VERSION } from '../../domain/versions.js';
 import { packages } from '../../package-lock.json';
 
 let config;
@@ -40,4 +41,8 @@ test('iOS asks only for the camera, photos and location in use, each with our ow
     NSLocationWhenInUseUsageDescription: ours,
     NSPhotoLibraryUsageDescription: ours,
   });
+});
+
+test('the stores, the package and the check-in state one version', () => {
+  expect([config.version, packages[''].version]).toEqual([APP_VERSION, APP_VERSION]);
 });
