@@ -41,11 +41,13 @@ export function Button({ label, icon, kind = 'secondary', onPress, disabled, bus
   );
 }
 
+/** It can be tapped quickly, as a stepper's arrows and the zoom are. */
 export function IconButton({ icon, label, tone = 'secondary', count, framed, disabled, style, ...props }) {
   return (
     <Touchable
       label={count ? `${label}, ${count} unread` : label}
       disabled={disabled}
+      repeatable
       style={[styles.icon, framed && outlined, style]}
       {...props}
     >

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useId, useRef, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { explainError } from '@/src/diagnostics';
 import { colours } from '@/src/theme';
+import { acceptPress } from './doubleTap';
 import { showToast } from './overlay/toast';
 
 const TAKES_SPACE = ['radio', 'checkbox', 'switch', 'tab'];
@@ -26,17 +27,23 @@ export function usePress(onPress) {
   return [press, busy];
 }
 
-/** The base of all that can be pressed. */
+/**
+ * The base of all that can be pressed. The second half of a double tap presses nothing, except from tick box to
+ * tick box, and on a `repeatable` control whose label has not changed.
+ */
 export function Touchable({
   role = 'button',
   label,
   onPress,
   disabled,
+  repeatable,
   style,
   hoverStyle = styles.hover,
   ...props
 }) {
   const [press] = usePress(onPress);
+  const id = useId();
+  const repeat = role === 'checkbox' ? role : repeatable && `${id} ${label}`;
   function pressOnSpace(event) {
     if (event.key !== ' ' || disabled) return;
     event.preventDefault();
@@ -47,7 +54,8 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={press}
+      dataSet={repeat ? { repeat } : undefined}
+      onPress={(event) => acceptPress(event, repeat) && press(event)}
       onKeyDown={TAKES_SPACE.includes(role) ? pressOnSpace : undefined}
       style={({ pressed, hovered }) => [style, hovered && hoverStyle, pressed && styles.pressed]}
       {...props}

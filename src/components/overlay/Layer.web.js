@@ -4,8 +4,6 @@ import { Modal } from 'react-native';
 import { useBackButton } from '@/src/device/backButton';
 import { useCovered } from './stack';
 
-const DOUBLE_CLICK_MS = 500;
-
 export const LayerHost = ({ children }) => children;
 
 export const AboveLayers = ({ children }) =>
@@ -14,29 +12,17 @@ export const AboveLayers = ({ children }) =>
     document.body,
   );
 
-// The second half of a double click must not land on whatever has just appeared under the pointer.
-function ignoreSecondClick() {
-  function swallow(event) {
-    if (event.detail < 2) return;
-    event.preventDefault();
-    event.stopPropagation();
-  }
-  const briefly = { capture: true, once: true, signal: AbortSignal.timeout(DOUBLE_CLICK_MS) };
-  for (const type of ['mousedown', 'click']) window.addEventListener(type, swallow, briefly);
-}
-
 /** Covers the app, and any earlier layer, until it is unmounted. Escape and Back ask it to close. */
 export function Layer({ label, onClose, children }) {
   const covered = useCovered();
   useBackButton(onClose);
   const [opener] = useState(() => document.activeElement);
-  useEffect(() => {
-    ignoreSecondClick();
-    return () => {
-      ignoreSecondClick();
+  useEffect(
+    () => () => {
       if (document.activeElement === document.body) opener?.focus();
-    };
-  }, [opener]);
+    },
+    [opener],
+  );
 
   return (
     <Modal transparent aria-label={label} aria-hidden={covered} onRequestClose={onClose}>
