@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { monthOf } from '@/domain/dates';
+import { formatMonth, monthOf } from '@/domain/dates';
 import { isCrew, isManager } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
-import { IconButton, NoVessels, Page } from '@/src/components';
+import { IconButton, NoVessels, Page, useWhyHidden } from '@/src/components';
 import { useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
 import { useOrganisation, useUser } from '@/src/hooks/records';
@@ -15,11 +15,14 @@ import { PeriodStepper, SpanChips, usePeriod } from './period';
 import { Rates } from './rates/Rates';
 import { Recap } from './Recap';
 import { ScanButton } from './ScanButton';
+import { debtsTitle } from './toPay/DebtTile';
+import { ToPay } from './toPay/ToPay';
 import { RecentlyDeleted } from './transactions/RecentlyDeleted';
 import { Transactions } from './transactions/Transactions';
 
 const TABS = [
   { value: 'transactions', label: 'Transactions', Content: Transactions, stepped: true },
+  { value: 'to-pay', label: 'To pay', Content: ToPay },
   { value: 'dashboard', label: 'Dashboard', Content: Dashboard, stepped: true },
   { value: 'recap', label: 'Recap', Content: Recap, stepped: true, oneMonth: true },
   { value: 'budgets', label: 'Budgets', Content: Budgets, stepped: true, oneMonth: true },
@@ -30,7 +33,7 @@ const TABS = [
 export const financeTitle = (user) => (isCrew(user) ? 'My Expenses' : 'Finance');
 
 function tabsOf(user) {
-  if (isCrew(user)) return TABS.slice(0, 1);
+  if (isCrew(user)) return [TABS[0], { ...TABS[1], label: debtsTitle(user) }];
   return isManager(user) ? TABS : TABS.slice(0, -1);
 }
 
@@ -50,14 +53,20 @@ export function FinanceScreen({ vessel }) {
     oneMonth,
   } = tabs.find(({ value }) => value === params.tab) ?? tabs[0];
   const period = usePeriod({ oneMonth });
+  const byMonth = stepped && period.span !== 'all';
   const backToFigures = useBackToFigures();
   const officer = !isCrew(user);
 
   // An entry dated in another month would otherwise seem to vanish.
-  const follow = ({ date }) => !period.months.includes(monthOf(date)) && setParams({ month: monthOf(date) });
+  const isOutside = ({ date }) => byMonth && !period.months.includes(monthOf(date));
+  const follow = (entry) => isOutside(entry) && setParams({ month: monthOf(entry.date) });
+  useWhyHidden(
+    (saved, table) =>
+      table === 'expenses' && isOutside(saved) && `It is listed in ${formatMonth(saved.date)}.`,
+  );
   const add = (request) => openEntryForm({ vesselId: vessel?.id, onSaved: follow, ...request });
   // A phone's bare "+" would read as a new rate or budget on those tabs.
-  const offersEntry = office || ['transactions', 'dashboard', 'recap'].includes(tab);
+  const offersEntry = office || ['transactions', 'to-pay', 'dashboard', 'recap'].includes(tab);
   const main = offersEntry &&
     hasVessels &&
     mayLogExpenses(user) && { label: 'Add expense', onPress: () => add() };
@@ -80,7 +89,7 @@ export function FinanceScreen({ vessel }) {
       actions={
         <>
           {office && tab === 'dashboard' && <SpanChips />}
-          {office && stepped && <PeriodStepper />}
+          {office && byMonth && <PeriodStepper />}
           {!office && tab === 'transactions' && (
             <IconButton
               framed

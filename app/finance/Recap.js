@@ -1,13 +1,16 @@
 import { useMemo } from 'react';
+import { monthOf } from '@/domain/dates';
 import { RECAP_COLUMNS, recapOf } from '@/domain/finance/recap';
+import { describeTally, owedTally } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';
-import { Button, Column, EmptyState, Grid, PageBody, Row, StatTile, Text } from '@/src/components';
+import { Button, Column, EmptyState, Grid, Notice, PageBody, Row, StatTile, Text } from '@/src/components';
 import { shareFile } from '@/src/device/share';
 import { useToday } from '@/src/hooks/clock';
-import { useFinanceActions, useRates } from '@/src/hooks/finance';
+import { useDebts, useFinanceActions, useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useMonths } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
+import { useShowDebts } from './drillDown';
 import { noteFor } from './figures';
 import { MissingMonths, PeriodStepper } from './period';
 import { MissingRates } from './rates/MissingRates';
@@ -24,6 +27,29 @@ function ExportButton({ request }) {
       disabled={!online && 'Connect to export'}
       onPress={save}
     />
+  );
+}
+
+/** A recap's "unpaid" is its own month's, which must not pass for all that is owed. */
+function OtherDebts({ vessel, month }) {
+  const rates = useRates();
+  const showDebts = useShowDebts();
+  const { debts, complete } = useDebts(vessel?.id);
+  const others = useMemo(
+    () =>
+      owedTally(
+        debts.filter(({ date }) => monthOf(date) !== month),
+        rates,
+      ),
+    [debts, month, rates],
+  );
+  return (
+    others.count > 0 && (
+      <Notice tone="accent" action={<Button kind="quiet" label="See all to pay" onPress={showDebts} />}>
+        Also unpaid, from other months: {!complete && 'at least '}
+        {describeTally(others)}.
+      </Notice>
+    )
   );
 }
 
@@ -61,6 +87,7 @@ export function Recap({ vessel, period: { month, months, label } }) {
       </Row>
       <MissingMonths months={missing} />
       <MissingRates gaps={whole.sums.total.gaps} />
+      <OtherDebts vessel={vessel} month={month} />
       {whole.entries.length === 0 ? (
         missing.length === 0 && (
           <EmptyState

@@ -6,7 +6,7 @@ export const NO_ORIGIN = { from: undefined, fromMonth: undefined, fromSpan: unde
 
 /** Gives a function that opens the transactions behind a figure. */
 export function useShowEntries() {
-  const [{ tab, month, span }, setParams] = useParams();
+  const [{ tab = 'transactions', month, span }, setParams] = useParams();
   return (filters) =>
     setParams({
       ...NO_FILTERS,
@@ -16,6 +16,12 @@ export function useShowEntries() {
       fromSpan: span,
       ...filters,
     });
+}
+
+/** Gives a function that opens everything unpaid. */
+export function useShowDebts() {
+  const show = useShowEntries();
+  return () => show({ tab: 'to-pay', entry: undefined });
 }
 
 /** Returns to the figures that opened these transactions; undefined if none did. */

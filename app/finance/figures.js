@@ -1,4 +1,5 @@
-import { budgetUse } from '@/domain/finance/budgets';
+import { countOf } from '@/domain/describe';
+import { budgetUse, describeComparison } from '@/domain/finance/budgets';
 import { paymentLabel } from '@/domain/finance/payments';
 import { RATE_MISSING } from '@/domain/finance/rates';
 import { formatMoney } from '@/domain/money';
@@ -34,19 +35,34 @@ export function ConvertedSum({ tally, currency, align = 'flex-end' }) {
   );
 }
 
+export const entriesIn = (tally) => countOf(tally.count, 'entry', 'entries');
+
 /** A StatTile's note: the usual one, unless lines were left out of its figure. */
 export const noteFor = (tally, note, noteTone) =>
   tally.gaps.length > 0 ? { note: RATE_MISSING, noteTone: 'caution' } : { note, noteTone };
 
-export function BudgetBar({ comparison, inTable }) {
+/** With a `currency` it names the two amounts, for a row whose own figures are not those. */
+export function BudgetBar({ comparison, currency, inTable }) {
   const { share, over, label } = budgetUse(comparison);
   return (
-    <Row grow={inTable} style={inTable && { paddingLeft: space.xxl }}>
-      <ProgressBar label="Budget used" value={share} tone={over ? 'danger' : 'accent'} style={{ flex: 1 }} />
-      <Text variant="figureSmall" tone={over ? 'danger' : 'text'} align="right" style={{ minWidth: 68 }}>
-        {label}
-      </Text>
-    </Row>
+    <Column gap="none" grow={inTable} style={inTable && { paddingLeft: space.xxl }}>
+      <Row>
+        <ProgressBar
+          label="Budget used"
+          value={share}
+          tone={over ? 'danger' : 'accent'}
+          style={{ flex: 1 }}
+        />
+        <Text variant="figureSmall" tone={over ? 'danger' : 'text'} align="right" style={{ minWidth: 68 }}>
+          {label}
+        </Text>
+      </Row>
+      {currency && (
+        <Text variant="figureSmall" align="right">
+          {describeComparison(comparison, currency)}
+        </Text>
+      )}
+    </Column>
   );
 }
 

@@ -1,22 +1,26 @@
 import { useMemo } from 'react';
 import { formatMonth, monthOf } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
-import { lastOpenMonth, periodOf } from '@/domain/finance/periods';
-import { month as monthField } from '@/domain/tables/fields';
+import { DEBT_FILTERS } from '@/domain/finance/entries';
+import { FIRST_MONTH, lastOpenMonth, periodOf } from '@/domain/finance/periods';
+import { date as dateField } from '@/domain/tables/fields';
 import { Chips, MonthStepper, Notice } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useParams } from '@/src/hooks/navigation';
 import { useSyncState } from '@/src/hooks/sync';
 
-const MONTH = monthField();
+const DATE = dateField();
 const SPANS = [{ label: 'Month' }, { value: 'year', label: 'Year so far' }];
 
 /** The period that the URL names; this month if it names none. */
 export function usePeriod({ oneMonth } = {}) {
   const [params] = useParams();
   const thisMonth = monthOf(useToday());
-  const month = MONTH.safeParse(params.month ?? thisMonth).data ?? thisMonth;
-  const span = oneMonth ? undefined : params.span;
+  const month = DATE.safeParse(`${params.month}-01`).success ? params.month : thisMonth;
+  // Of all months, a device holds only the debts.
+  const listsDebts =
+    (params.tab ?? 'transactions') === 'transactions' && DEBT_FILTERS.includes(params.payment);
+  const span = oneMonth || (params.span === 'all' && !listsDebts) ? undefined : params.span;
   return useMemo(() => periodOf(month, span), [month, span]);
 }
 
@@ -25,6 +29,7 @@ export function PeriodStepper() {
   return (
     <MonthStepper
       month={usePeriod().month}
+      min={FIRST_MONTH}
       max={lastOpenMonth(useToday())}
       onChange={(month) => setParams({ month })}
     />
@@ -38,9 +43,8 @@ export function SpanChips() {
   );
 }
 
-function StillToCome({ months }) {
+function StillToCome({ which }) {
   const { online } = useSyncState();
-  const which = months.length === 1 ? formatMonth(months[0]) : countOf(months.length, 'month');
   return (
     <Notice tone={online ? 'accent' : 'caution'}>
       {online
@@ -50,4 +54,9 @@ function StillToCome({ months }) {
   );
 }
 
-export const MissingMonths = ({ months }) => months.length > 0 && <StillToCome months={months} />;
+export const MissingMonths = ({ months }) =>
+  months.length > 0 && (
+    <StillToCome which={months.length === 1 ? formatMonth(months[0]) : countOf(months.length, 'month')} />
+  );
+
+export const MissingDebts = () => <StillToCome which="the earlier months" />;

@@ -33,7 +33,8 @@ function paymentsFor({ random, today, records }, { cents, date }) {
   if (!share) return undefined;
   const [{ id: by, displayName: byName }] = records.users;
   const paidOn = addDays(date, Math.min(age, random.int(3, 28)));
-  return { [random.id()]: { cents: Math.round(cents * share), date: paidOn, by, byName } };
+  const reference = `TRF-${paidOn.replaceAll('-', '').slice(2)}`;
+  return { [random.id()]: { cents: Math.round(cents * share), date: paidOn, reference, by, byName } };
 }
 
 function addEntry(sample, entry) {

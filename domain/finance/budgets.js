@@ -1,3 +1,4 @@
+import { formatMoney } from '../money.js';
 import { addTally, categoryTallies, emptyTally } from './totals.js';
 
 function addTo(comparisons, key, budget, spent) {
@@ -23,6 +24,20 @@ export function againstBudget(budgets, groups, rates) {
   }
   return { total: whole.get('total'), byVessel, byCategory };
 }
+
+/** The part of one month's tally that its comparison, if it has one, does not cover. */
+export function unbudgeted(spent = emptyTally(), comparison) {
+  const covered = comparison?.spent ?? emptyTally();
+  return {
+    count: spent.count - covered.count,
+    converted: spent.converted - covered.converted,
+    gaps: spent.gaps.filter(({ currency }) => spent.counts[currency] > covered.counts[currency]),
+  };
+}
+
+/** The two amounts that a budget's percentage compares. */
+export const describeComparison = ({ cents, spent }, currency) =>
+  `${formatMoney(spent.converted, currency)} of ${formatMoney(cents, currency)}`;
 
 export function budgetUse({ cents, spent }) {
   const over = spent.converted > cents;

@@ -4,7 +4,7 @@ import { decimalMarkOf, plainAmount } from '../money.js';
 import { countedCopy } from '../records.js';
 import { EXPENSE_KINDS } from '../tables/finance.js';
 import { payeeOf } from './entries.js';
-import { PAYMENT_STATES, owedAmount, paymentState } from './payments.js';
+import { listOfPayments, overpaidAmount, owedAmount, paymentLabel } from './payments.js';
 import { RATE_MISSING, formatRate } from './rates.js';
 import { inBase, signedCents } from './totals.js';
 
@@ -14,7 +14,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA = /^(?!-\d+[.,]\d\d$)[=+\-@\t\r]/;
 
 /** Entries as CSV for the Excel of `locale`: where the decimal mark is a comma, it expects semicolons. */
-export function entriesCsv(records, { rates, nameOf, locale }) {
+export function entriesCsv(records, { rates, nameOf, locale, today }) {
   const mark = decimalMarkOf(locale);
   const amount = (cents) => (cents === undefined ? '' : plainAmount(cents).replace('.', mark));
   const rate = (toBase) => (toBase ? formatRate(toBase).replace('.', mark) : RATE_MISSING);
@@ -29,12 +29,15 @@ export function entriesCsv(records, { rates, nameOf, locale }) {
     Amount: (entry) => amount(signedCents(entry)),
     [`Rate to ${rates.base}`]: (entry) => rate(rates.rateFor(monthOf(entry.date), entry.currency)),
     [`Amount in ${rates.base}`]: (entry) => amount(inBase(entry, rates)),
-    Payment: (entry) => PAYMENT_STATES[paymentState(entry)],
+    Payment: (entry) => paymentLabel(entry, today),
     'Still to pay': (entry) => amount(owedAmount(entry)),
     'Due date': (entry) => entry.dueDate,
     'Own pocket': (entry) => (entry.ownPocket ? 'Yes' : 'No'),
     Receipt: (entry) => (entry.receiptPath ? 'Yes' : 'No'),
     'Logged by': (entry) => nameOf('users', entry.createdBy),
+    'Overpaid by': (entry) => amount(overpaidAmount(entry)),
+    'Paid on': (entry) => listOfPayments(entry, 'date'),
+    'Payment reference': (entry) => listOfPayments(entry, 'reference'),
   };
   const cells = Object.values(columns);
   const data = records

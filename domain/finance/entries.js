@@ -10,6 +10,9 @@ export const STATE_FILTERS = {
   reimburse: 'To reimburse',
 };
 
+/** Those that leave only entries with something to pay. */
+export const DEBT_FILTERS = ['owed', 'unpaid', 'part_paid', 'overdue', 'reimburse'];
+
 const STATE_TESTS = {
   owed: (entry) => owedAmount(entry) > 0,
   overdue: isOverdue,
@@ -43,7 +46,10 @@ export function newestFirst(groups) {
 const searchTexts = new WeakMap();
 
 function searchTextOf(entry) {
-  if (!searchTexts.has(entry)) searchTexts.set(entry, fold(`${entry.supplier ?? ''} ${entry.note ?? ''}`));
+  if (!searchTexts.has(entry)) {
+    const references = Object.values(entry.payments ?? {}).map((payment) => payment.reference);
+    searchTexts.set(entry, fold([entry.supplier, entry.note, ...references].join(' ')));
+  }
   return searchTexts.get(entry);
 }
 

@@ -1,10 +1,12 @@
 import { fieldLabel, fieldText } from '../describe.js';
 import { formatMoney } from '../money.js';
 
-function describeChange({ field, from, to }, currencies, nameOf) {
+function describeChange({ field, from, to, reference }, currencies, nameOf) {
   if (field === 'deletedAt') return to ? 'Deleted' : 'Restored';
-  if (field === 'payment')
-    return `${to ? 'Paid' : 'Voided a payment of'} ${formatMoney(to ?? from, currencies.to)}`;
+  if (field === 'payment') {
+    const deed = `${to ? 'Paid' : 'Voided a payment of'} ${formatMoney(to ?? from, currencies.to)}`;
+    return reference ? `${deed}, reference ${reference}` : deed;
+  }
   if (field === 'receiptPath')
     return from && to ? 'Replaced the receipt' : `${to ? 'Added a' : 'Removed the'} receipt`;
   const text = (value, currency) => fieldText('expenses', { currency, [field]: value }, field, nameOf);

@@ -1,3 +1,5 @@
+import { countedCopy } from '../records.js';
+
 export const PAYMENT_STATES = { unpaid: 'Unpaid', part_paid: 'Part paid', paid: 'Paid' };
 
 /** A quick expense was paid at the till, unless from the person's own pocket. A refund leaves nothing to pay. */
@@ -9,7 +11,19 @@ export const paymentsOf = ({ payments = {} }) =>
     .map(([id, payment]) => ({ ...payment, id }))
     .sort((a, b) => `${a.date}${a.id}`.localeCompare(`${b.date}${b.id}`));
 
+/** A field's different values among the payments that count, such as their references, as one text. */
+export const listOfPayments = (entry, field) =>
+  [...new Set(paymentsOf(entry).flatMap((payment) => (!payment.voidedBy && payment[field]) || []))].join(
+    ', ',
+  );
+
 export const hasPayment = ({ payments = {} }) => Object.values(payments).some(({ voidedBy }) => !voidedBy);
+
+/** The entry without its failed changes, if that has a payment. A new entry that failed has nothing fixed yet. */
+export function copyFixedByPayment(record) {
+  const entry = record && countedCopy(record);
+  return entry && hasPayment(entry) ? entry : undefined;
+}
 
 export function paidAmount(entry) {
   let cents = isPaidOnEntry(entry) ? entry.cents : 0;

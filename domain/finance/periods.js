@@ -1,9 +1,20 @@
 import { addMonths, formatMonth, monthOf, monthsEnding } from '../dates.js';
 
+/** The earliest that a date may be in. */
+export const FIRST_MONTH = '1900-01';
+
 /** Entries may be dated up to the end of next month. */
 export const lastOpenMonth = (today) => addMonths(monthOf(today), 1);
 
-/** A `month`, or with a `span` the `year` up to it or the `twelve` months ending with it. */
+/** The last four years' months, latest first, and any other in which the groups have an entry. */
+export function monthsToOffer(today, groups) {
+  const used = groups
+    .filter(({ records }) => records.some((entry) => !entry.deletedAt))
+    .map(({ month }) => month);
+  return [...new Set([...monthsEnding(lastOpenMonth(today), 48), ...used])].sort().reverse();
+}
+
+/** A `month`, or with a `span` the `year` up to it, the `twelve` months ending with it, or `all`, which lists none. */
 export function periodOf(month, span) {
   if (span === 'year') {
     return {
@@ -21,5 +32,6 @@ export function periodOf(month, span) {
       label: `12 months to ${formatMonth(month, 'MMM YYYY')}`,
     };
   }
+  if (span === 'all') return { month, span, months: [], label: 'All months' };
   return { month, months: [month], label: formatMonth(month) };
 }

@@ -1,8 +1,9 @@
 import { formatMonth } from '../dates.js';
-import { CURRENCIES } from '../money.js';
+import { CURRENCIES, convertCents, formatMoney } from '../money.js';
 import { plainText } from '../typed.js';
 
 export const RATE_MISSING = 'rate missing';
+const EXAMPLE_CENTS = 100_000;
 
 /** The rates that apply under a base currency. Those set under another base are not in it. */
 export function rateBook(fxRates, base) {
@@ -33,5 +34,8 @@ export function parseRate(text) {
 export const formatRate = (toBase) => toBase.toFixed(6).replace(/0{1,4}$/, '');
 
 export const describeRate = (currency, toBase, base) => `1 ${currency} = ${formatRate(toBase)} ${base}`;
+
+export const rateExample = (currency, toBase, base) =>
+  `${formatMoney(EXAMPLE_CENTS, currency)} counts as ${formatMoney(convertCents(EXAMPLE_CENTS, toBase), base)}`;
 
 export const describeGap = ({ month, currency }) => `${currency} ${RATE_MISSING} for ${formatMonth(month)}`;

@@ -54,10 +54,20 @@ function tallyAt(tallies, key) {
 
 export const currenciesIn = (tally) => CURRENCIES.filter((currency) => tally.counts[currency] > 0);
 
-export const describeTally = (tally) =>
+export const describeTally = (tally, between = ' · ') =>
   currenciesIn(tally)
     .map((currency) => formatMoney(tally.cents[currency], currency))
-    .join(' · ');
+    .join(between);
+
+/** What is still to pay on the entries. */
+export function owedTally(entries, rates) {
+  const tally = emptyTally();
+  for (const entry of entries) {
+    const owed = owedAmount(entry);
+    addLine(tally, entry, owed, inBase(entry, rates, owed));
+  }
+  return tally;
+}
 
 /** Tallies of what entries come to, and of how much of that is paid and unpaid. The two always add up to it. */
 export function settlementOf(records, rates, today) {

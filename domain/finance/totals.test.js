@@ -3,7 +3,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { formatDate, monthOf } from '../dates.js';
 import { CURRENCIES, MAX_CENTS } from '../money.js';
 import { EXPENSE_KINDS } from '../tables/finance.js';
-import { againstBudget, budgetUse } from './budgets.js';
+import { againstBudget, budgetUse, describeComparison, unbudgeted } from './budgets.js';
 import { groupUpTo } from './groups.js';
 import { periodOf } from './periods.js';
 import { rateBook } from './rates.js';
@@ -178,6 +178,14 @@ describe('budgets', () => {
 
   it('are compared with the spending that they cover, and no other', () => {
     expect(budgetUse(againstBudget([budget], groups, rateBook([rate()], 'EUR')).total).label).toBe('92%');
+  });
+
+  it('name the two amounts compared, and leave the rest unbudgeted, all of it where there is no budget', () => {
+    const rates = rateBook([rate()], 'EUR');
+    const [spending, compared] = [spendingOf(groups, rates), againstBudget([budget], groups, rates)];
+    const outside = (id) => unbudgeted(spending.byVessel.get(id), compared.byVessel.get(id)).converted;
+    expect(describeComparison(compared.total, 'EUR')).toBe('€92.00 of €100.00');
+    expect(['a', 'b', 'c'].map(outside)).toEqual([10_000, 10_000, 0]);
   });
 
   it('are over by a single cent', () => {

@@ -3,7 +3,7 @@ import fonts from 'pdfmake/fonts/Roboto.js';
 import { formatDate } from '../../domain/dates.js';
 import { countOf } from '../../domain/describe.js';
 import { payeeOf } from '../../domain/finance/entries.js';
-import { owedAmount, paymentLabel } from '../../domain/finance/payments.js';
+import { listOfPayments, owedAmount, paymentLabel } from '../../domain/finance/payments.js';
 import { RATE_MISSING } from '../../domain/finance/rates.js';
 import { RECAP_COLUMNS } from '../../domain/finance/recap.js';
 import { inBase, signedCents } from '../../domain/finance/totals.js';
@@ -54,7 +54,10 @@ function lines({ title, entries }, { vessels, rates, today, nameOf }) {
       vessels.length > 1 && nameOf('vessels', entry.vesselId),
       nameOf('categories', entry.categoryId),
     ];
-    return [payeeOf(entry, nameOf), entry.note, ...filed].filter(Boolean).join(' · ');
+    const references = listOfPayments(entry, 'reference');
+    return [payeeOf(entry, nameOf), entry.note, ...filed, references && `Ref. ${references}`]
+      .filter(Boolean)
+      .join(' · ');
   }
   const rows = entries
     .toSorted((a, b) => a.date.localeCompare(b.date))

@@ -19,7 +19,8 @@ function changesBetween(before, after) {
   const countedCents = (payment) => (payment && !payment.voidedBy ? payment.cents : undefined);
   for (const [id, payment] of Object.entries(after.payments ?? {})) {
     const [from, to] = [before.payments?.[id], payment].map(countedCents);
-    if (from !== to) changes.push(change('payment', from, to));
+    const { reference } = payment;
+    if (from !== to) changes.push({ ...change('payment', from, to), ...(reference && { reference }) });
   }
   return changes;
 }

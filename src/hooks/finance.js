@@ -1,14 +1,18 @@
 import { useMemo } from 'react';
-import { monthOf } from '@/domain/dates';
+import { useShallow } from 'zustand/react/shallow';
+import { monthOf, monthsEnding } from '@/domain/dates';
 import { againstBudget } from '@/domain/finance/budgets';
+import { debtsOf } from '@/domain/finance/debts';
 import { groupUpTo } from '@/domain/finance/groups';
 import { rateBook } from '@/domain/finance/rates';
 import { spendingOf } from '@/domain/finance/totals';
 import { countedCopy } from '@/domain/records';
+import { isCrew } from '@/domain/roles';
+import { expenses } from '@/domain/tables/finance';
 import { financeActions } from '@/src/services/finance';
 import { useActions } from './actions';
 import { useToday } from './clock';
-import { useMonths, useOrganisation, useRecords } from './records';
+import { useMonths, useOrganisation, useRecords, useUser } from './records';
 import { useFromRuntime } from './session';
 
 export const useFinanceActions = () => useActions(financeActions);
@@ -62,9 +66,34 @@ export function useAgainstBudget(months, vesselId) {
   return useMemo(() => againstBudget(budgets, groups, rates), [budgets, groups, rates]);
 }
 
+/** The groups of every month that is on the device, in whole or in part. */
+export const useEntryGroups = (vesselId) =>
+  useFromRuntime(
+    useShallow((runtime) =>
+      runtime.groups('expenses').filter((group) => !vesselId || group.vesselId === vesselId),
+    ),
+  );
+
+/** Everything unpaid, however old, as `{ debts, unpaid, overdue }`. It is `complete` once all of it has arrived. */
+export function useDebts(vesselId) {
+  const today = useToday();
+  const rates = useRates();
+  // What is owed to someone follows them from vessel to vessel.
+  const claimsOnly = isCrew(useUser());
+  const groups = useEntryGroups(claimsOnly ? undefined : vesselId);
+  const recent = monthsEnding(monthOf(today), expenses.monthsKept);
+  const complete = useFromRuntime(
+    (runtime) => runtime.hasOlder('expenses') && runtime.missingMonths('expenses', recent).length === 0,
+  );
+  return useMemo(
+    () => ({ ...debtsOf(groups, { rates, today, claimsOnly }), complete }),
+    [groups, rates, today, claimsOnly, complete],
+  );
+}
+
 /** Every deleted entry on the device, whatever its month, the last deleted first. */
 export function useDeletedEntries() {
-  const groups = useFromRuntime((runtime) => runtime.groups('expenses'));
+  const groups = useEntryGroups();
   return useMemo(
     () =>
       groups

@@ -6,10 +6,13 @@ const LARGE_RECAP_BYTES = 1_000_000;
 
 export const financeActions = (runtime) => ({
   /** What was `paid` already is part of a new entry, so that the two arrive, or fail, as one. */
-  saveEntry({ paid, paidOn = localDate(runtime.now()), ...entry }, original) {
-    const payments = paid && !original ? { [entry.id]: { cents: paid, date: paidOn } } : undefined;
+  saveEntry({ paid, paidOn = localDate(runtime.now()), reference, ...entry }, original) {
+    const payment = { cents: paid, date: paidOn, ...(reference && { reference }) };
+    const payments = paid && !original ? { [entry.id]: payment } : undefined;
     return runtime.save('expenses', { ...entry, payments }, original);
   },
+
+  findEntry: (id) => runtime.get('expenses', id),
 
   deleteEntry: ({ id, createdBy }) =>
     createdBy === runtime.user().id

@@ -5,10 +5,7 @@ import { expect, expectAccessible, expectUpToDate, test } from '../support/brows
 import { button, enterByKeyboard } from '../support/controls.js';
 import { pagesOf } from '../support/pdfText.js';
 import { chooseFile, photoOf } from '../support/photos.js';
-
-const control = (role) => (scope, name) => scope.getByRole(role, { name, exact: true });
-const [radio, tab, textbox] = ['radio', 'tab', 'textbox'].map(control);
-const row = (page, text) => page.getByRole('row').filter({ hasText: text });
+import { radio, row, tab, textbox } from './financeControls.js';
 
 async function download(page, name, press = (target) => target.click()) {
   const [file] = await Promise.all([

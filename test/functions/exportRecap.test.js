@@ -13,7 +13,7 @@ async function recap(caller, request) {
 beforeAll(async () => {
   fleet = await createFleet();
   const entry = (fields) => fleet.expense({ date: '2026-03-01', ...fields });
-  const payments = { first: { cents: 40_000, date: '2026-03-05' } };
+  const payments = { first: { cents: 40_000, date: '2026-03-05', reference: 'TRF 7' } };
   await fleet.putAll(
     'fxRates',
     ['2026-03', '2026-05'].map((month) => ({ month, currency: 'GBP', baseCurrency: 'EUR', toBase: 1.185 })),
@@ -43,7 +43,7 @@ it('prints the month’s totals and rates, and text as it was typed', async () =
   expect(page).toContain('Invoices (1) GBP 400.00 600.00 1,000.00 In EUR 474.00 711.00 1,185.00');
   expect(page).toContain('In EUR, rate missing 424.00 3,711.00 4,135.00');
   expect(page).toContain('Rates used: USD rate missing for March 2026 · 1 GBP = 1.185 EUR');
-  expect(page).toContain('Łukasz & Сын · <b> · Fuel Overdue £600.00 £1,000.00 1,185.00');
+  expect(page).toContain('Łukasz & Сын · <b> · Fuel · Ref. TRF 7 Overdue £600.00 £1,000.00 1,185.00');
   expect(page).toContain('Anna Bow');
   expect(page).not.toMatch(/Deleted|Next month|Another vessel/);
 });

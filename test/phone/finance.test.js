@@ -6,35 +6,10 @@ import { shareAsync } from 'expo-sharing';
 import { File } from 'expo-file-system';
 import { BackHandler } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { localDate } from '@/domain/dates';
-import { createMemoryFleet } from '../fakes/memoryFleet.js';
+import { addMonths, formatDate, formatMonth, monthOf } from '@/domain/dates';
+import { find, fleetWith, gone, shows, today } from './financeHelpers.js';
 import { press, type } from './gestures.js';
 import { renderApp } from './renderApp.js';
-
-const find = (name, role = 'button') => screen.findByRole(role, { name });
-const shows = (name, text) =>
-  waitFor(() => expect(screen.getByRole('button', { name })).toHaveTextContent(text));
-const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
-
-function fleetWith(...entries) {
-  const server = createMemoryFleet();
-  const usual = {
-    vesselId: 'halcyon',
-    kind: 'expense',
-    categoryId: 'fuel',
-    cents: 25_000,
-    currency: 'EUR',
-    date: localDate(Date.now()),
-    createdBy: 'captain',
-    updatedAt: 1,
-  };
-  server.put(
-    'expenses',
-    entries.map((entry) => ({ ...usual, ...entry })),
-    1,
-  );
-  return server;
-}
 
 test('an expense with a photo is logged offline, once, and sent when the link returns', async () => {
   const { server, connect } = await renderApp({ as: 'captain', path: '/finance' });
@@ -137,10 +112,13 @@ test('a captain reimburses crew offline and voids the mistake, but cannot edit t
 });
 
 test('a scan with the camera refused uses the library, and fills in the invoice', async () => {
-  const lines = ['Quay Pumps Ltd', 'Date 14/03/2026', 'Total £1,000.00'].map((text, row) => ({
-    text,
-    frame: { left: 0, top: row * 30, width: 200, height: 20 },
-  }));
+  const month = addMonths(monthOf(today), -3);
+  const lines = ['Quay Pumps Ltd', `Date ${formatDate(`${month}-14`, 'DD/MM/YYYY')}`, 'Total £1,000.00'].map(
+    (text, row) => ({
+      text,
+      frame: { left: 0, top: row * 30, width: 200, height: 20 },
+    }),
+  );
   TextRecognition.recognize.mockResolvedValueOnce({ blocks: [{ lines }] });
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await renderApp({ as: 'captain', path: '/finance' });
@@ -153,7 +131,7 @@ test('a scan with the camera refused uses the library, and fills in the invoice'
   await press('Deck', 'radio');
   await press('Save invoice');
   await shows('Quay Pumps Ltd', /£1,000\.00/);
-  expect(screen.getByText('March 2026')).toBeOnTheScreen();
+  expect(screen.getByText(formatMonth(month))).toBeOnTheScreen();
 
   await press('Scan invoice');
   await press('Take a photo', 'radio');

@@ -8,6 +8,9 @@ const ALL = [...OFFICERS, ...CREW];
 
 const OWN_ENTRY = '/finance?entry=:own-expenses';
 const INVOICE = '/finance?entry=:invoices';
+const BY_CREDITOR = '/finance?tab=to-pay&by=creditor';
+// A row with an amount, rather than one of the two tiles.
+const A_CREDITOR = /^(?!Unpaid|Overdue).*\d\.\d\d/;
 const PERSON = '/admin?tab=people&person=:crew';
 
 export const STOPS = {
@@ -33,6 +36,9 @@ export const STOPS = {
   Invoice: [OFFICERS, INVOICE],
   Payment: [OFFICERS, INVOICE, 'Add payment'],
   Recategorise: [OFFICERS, INVOICE, 'Recategorise'],
+  'To pay': [ALL, '/finance?tab=to-pay'],
+  'To pay by supplier': [OFFICERS, BY_CREDITOR],
+  'Pay several': [OFFICERS, BY_CREDITOR, A_CREDITOR, 'Pay all'],
   Dashboard: [OFFICERS, '/finance?tab=dashboard'],
   Recap: [OFFICERS, '/finance?tab=recap'],
   Budgets: [OFFICERS, '/finance?tab=budgets'],

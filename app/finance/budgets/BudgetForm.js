@@ -22,6 +22,7 @@ export function BudgetForm({ vessel, month, categoryId, cents, onClose }) {
       overline={`${vessel.name} · ${formatMonth(month)}`}
       title={`${nameOf('categories', categoryId)} budget`}
       submitLabel="Save budget"
+      done="Budget saved"
       schema={budgetForm({ locale: deviceLocale(), currency: base })}
       defaultValues={{ cents: cents ? plainAmount(cents) : '', months: 1 }}
       footer={

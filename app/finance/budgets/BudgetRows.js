@@ -1,18 +1,23 @@
+import { unbudgeted } from '@/domain/finance/budgets';
 import { formatMoney } from '@/domain/money';
 import { List, ListRow, Row, Table, Text } from '@/src/components';
 import { useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { BudgetBar, ConvertedSum } from '../figures';
 
-const actualOf = ({ budget, spent }) => budget?.spent ?? spent;
 const leftOf = ({ budget }) => budget && budget.cents - budget.spent.converted;
-const outsideOf = (row) => (row.spent?.converted ?? 0) - (actualOf(row)?.converted ?? 0);
+const outsideOf = ({ spent, budget }) => unbudgeted(spent, budget);
 
 const amounts = (read) => ({
   align: 'right',
   variant: 'figure',
   sortBy: (row) => read(row) ?? 0,
   render: (row) => (read(row) === undefined ? '–' : formatMoney(read(row))),
+});
+
+const tallies = (read) => ({
+  ...amounts((row) => read(row)?.converted),
+  render: (row) => (read(row) ? <ConvertedSum tally={read(row)} /> : '–'),
 });
 
 /** Budget against actual for `rows` of `{ id, name, spent, budget }`. */
@@ -22,18 +27,12 @@ export function BudgetRows({ subject, rows, header, onPress }) {
     const columns = [
       { key: 'name', title: subject, flex: 1.5, sortBy: ({ name }) => name },
       { key: 'budget', title: 'Budget', ...amounts(({ budget }) => budget?.cents) },
-      {
-        key: 'actual',
-        title: 'Actual',
-        ...amounts((row) => actualOf(row)?.converted),
-        render: (row) => <ConvertedSum tally={actualOf(row)} />,
-      },
+      { key: 'actual', title: 'Actual', ...tallies(({ budget }) => budget?.spent) },
       { key: 'left', title: 'Left', ...amounts(leftOf) },
-      rows.some(outsideOf) && {
+      rows.some((row) => outsideOf(row).count) && {
         key: 'outside',
         title: 'Unbudgeted',
-        tone: 'secondary',
-        ...amounts(outsideOf),
+        ...tallies(outsideOf),
       },
       {
         key: 'use',
@@ -64,14 +63,16 @@ export function BudgetRows({ subject, rows, header, onPress }) {
           <Text variant="strong" lines={1} grow>
             {row.name}
           </Text>
-          <ConvertedSum tally={actualOf(row)} currency={base} />
+          <ConvertedSum tally={row.budget?.spent ?? row.spent} currency={base} />
         </Row>
       }
       subtitle={
         <>
           <Text variant="small">
             {row.budget ? `Budget ${formatMoney(row.budget.cents, base)}` : 'No budget'}
-            {outsideOf(row) !== 0 && ` · ${formatMoney(outsideOf(row), base)} more unbudgeted`}
+            {row.budget &&
+              outsideOf(row).converted !== 0 &&
+              ` · ${formatMoney(outsideOf(row).converted, base)} more unbudgeted`}
           </Text>
           {row.budget && <BudgetBar comparison={row.budget} />}
         </>

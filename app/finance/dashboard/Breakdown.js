@@ -52,7 +52,8 @@ function BreakdownTable({ title, rows, onOpen }) {
       width: 280,
       align: 'right',
       variant: 'small',
-      render: ({ budget }) => (budget ? <BudgetBar inTable comparison={budget} /> : 'No budget'),
+      render: ({ budget }) =>
+        budget ? <BudgetBar inTable comparison={budget} currency={base} /> : 'No budget',
     },
   ];
   return (
@@ -79,7 +80,7 @@ function BreakdownList({ rows, onOpen }) {
           {row.tally.count > row.tally.counts[base] && (
             <Text variant="figureSmall">{describeTally(row.tally)}</Text>
           )}
-          {row.budget && <BudgetBar comparison={row.budget} />}
+          {row.budget && <BudgetBar comparison={row.budget} currency={base} />}
         </Touchable>
       ))}
     </Column>

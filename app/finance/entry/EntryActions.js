@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { countOf } from '@/domain/describe';
 import { RESTORE_DAYS, isRestorable } from '@/domain/finance/deleted';
+import { copyFixedByPayment } from '@/domain/finance/payments';
+import { countedCopy } from '@/domain/records';
 import { isManager, runsVessel } from '@/domain/roles';
 import { expenses } from '@/domain/tables/finance';
-import { Button, IconButton, OptionSheet, Row, confirm, showToast } from '@/src/components';
+import { Button, IconButton, OptionSheet, Row, confirm, inform, showToast } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
 import { useFinanceActions } from '@/src/hooks/finance';
 import { useNameOf, useUser } from '@/src/hooks/records';
 import { useCategoryOptions } from '../categories';
 import { openEntryForm } from './EntryFormHost';
+import { howToVoid } from './FixedFields';
 
 export function RecategoriseButton({ entries, onDone, ...button }) {
   const [open, setOpen] = useState(false);
@@ -64,6 +67,11 @@ export function EntryActions({ entry, onGone }) {
   const mayEdit =
     entry.createdBy === user.id && !expenses.refusal({ user, before: entry, after: entry, now });
   const inCharge = runsVessel(user, entry.vesselId);
+  // A new entry that failed never reached the fleet, so nobody could restore it. Its notice offers Discard.
+  const mayDelete = (mayEdit || inCharge) && Boolean(countedCopy(entry));
+
+  const explainPayment = () =>
+    inform({ title: 'This entry has a payment', message: `To delete it, first ${howToVoid(user, entry)}.` });
 
   async function remove() {
     const message = `It leaves every total. A manager can restore it for ${RESTORE_DAYS} days.`;
@@ -80,8 +88,14 @@ export function EntryActions({ entry, onGone }) {
     <Row wrap>
       {mayEdit && <Button grow label="Edit" icon="create-outline" onPress={() => openEntryForm({ entry })} />}
       {inCharge && <RecategoriseButton grow entries={[entry]} />}
-      {(mayEdit || inCharge) && (
-        <IconButton framed icon="trash-outline" tone="danger" label="Delete entry" onPress={remove} />
+      {mayDelete && (
+        <IconButton
+          framed
+          icon="trash-outline"
+          tone="danger"
+          label="Delete entry"
+          onPress={copyFixedByPayment(entry) ? explainPayment : remove}
+        />
       )}
     </Row>
   );

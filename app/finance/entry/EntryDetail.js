@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { formatDate, monthOf } from '@/domain/dates';
 import { entryTitle, payeeOf } from '@/domain/finance/entries';
 import { isPaidOnEntry } from '@/domain/finance/payments';
@@ -22,6 +23,7 @@ import {
 } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
+import { useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
 import { useNameOf, useReceived, useRecord, useUser } from '@/src/hooks/records';
 import { RateMissing, PaymentTag } from '../figures';
@@ -32,6 +34,14 @@ import { Payments } from './Payments';
 
 // With no payee the note is the title, and is repeated only where the title might be cut short.
 const SHORT_NOTE = 80;
+const ROOM_FOR_ALL = 1280;
+
+/** In a narrower office, an open entry takes the place of the totals above its list. */
+export function useRoomForTotals() {
+  const [{ entry }] = useParams();
+  const { width } = useWindowDimensions();
+  return !useOffice() || !entry || width >= ROOM_FOR_ALL;
+}
 
 function Conversion({ entry }) {
   const rates = useRates();
@@ -100,6 +110,8 @@ export function EntryDetail({ id }) {
       </Detail>
     );
   }
+  // A change that failed alters nothing of what is owed.
+  const payable = entry.accepted ?? entry;
   return (
     <Detail
       overline={`${EXPENSE_KINDS[entry.kind]} · ${nameOf('vessels', entry.vesselId)}`}
@@ -109,7 +121,7 @@ export function EntryDetail({ id }) {
     >
       <RecordNotices table="expenses" id={id} />
       <EntryFacts entry={entry} />
-      {(!isPaidOnEntry(entry) || entry.payments) && <Payments entry={entry} />}
+      {(!isPaidOnEntry(payable) || payable.payments) && <Payments entry={payable} />}
       {entry.receiptPath && <FileView path={entry.receiptPath} title="Receipt" height={340} />}
       {!isCrew(user) && <EntryHistory entry={entry} />}
     </Detail>

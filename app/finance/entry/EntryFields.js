@@ -2,7 +2,8 @@ import { useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { monthOf, monthsEnding } from '@/domain/dates';
 import { entryTitle, likelyDuplicate, mostUsed } from '@/domain/finance/entries';
-import { kindHas } from '@/domain/finance/forms';
+import { isPaidInForm, kindHas } from '@/domain/finance/forms';
+import { copyFixedByPayment } from '@/domain/finance/payments';
 import { parseAmount } from '@/domain/money';
 import { date as dateField } from '@/domain/tables/fields';
 import { kindsFor } from '@/domain/tables/finance';
@@ -20,9 +21,11 @@ import {
 } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
-import { useMonths, useNameOf, useRecords, useUser } from '@/src/hooks/records';
+import { useMonths, useNameOf, useRecord, useRecords, useUser } from '@/src/hooks/records';
 import { useCategoryOptions } from '../categories';
 import { AmountField } from './AmountField';
+import { FixedFields } from './FixedFields';
+import { PaymentFields } from './PaymentFields';
 
 const HABIT_MONTHS = 12;
 const CATEGORIES_SHOWN = 5;
@@ -83,6 +86,9 @@ function DuplicateWarning() {
 export function EntryFields({ entry, askVessel, scanned }) {
   const [id, kind, vesselId] = useWatch({ name: ['id', 'kind', 'vesselId'] });
   const hasSupplier = useWatch({ name: 'supplier', compute: Boolean });
+  const isPaid = useWatch({ compute: isPaidInForm });
+  // As it is now, since a payment may arrive or be voided while the form is open.
+  const fixed = copyFixedByPayment(useRecord('expenses', entry?.id));
   const kinds = kindsFor(useUser());
   const habits = useHabits(vesselId, kind);
   const has = (field) => kindHas(kind, field);
@@ -92,8 +98,14 @@ export function EntryFields({ entry, askVessel, scanned }) {
 
   return (
     <>
-      <ChoiceField name="kind" label="Type" unlabelled options={kinds} />
-      <AmountField key={id} autoFocus={!entry && !scanned} />
+      {fixed ? (
+        <FixedFields entry={fixed} />
+      ) : (
+        <>
+          <ChoiceField name="kind" label="Type" unlabelled options={kinds} />
+          <AmountField key={id} autoFocus={!entry && !scanned} />
+        </>
+      )}
       <DuplicateWarning />
       {askVessel && <VesselField />}
       {askSupplier && (
@@ -120,6 +132,7 @@ export function EntryFields({ entry, askVessel, scanned }) {
           <TextField name="note" label="Note" grow />
         </Row>
       )}
+      {isPaid && <PaymentFields dateName="paidOn" />}
       <FileField
         name="receiptPath"
         label={billed ? 'Document' : 'Receipt'}
@@ -128,7 +141,7 @@ export function EntryFields({ entry, askVessel, scanned }) {
         recordId={id}
         pdf
       />
-      {has('ownPocket') && <ToggleField name="ownPocket" label="Paid from my own pocket" />}
+      {has('ownPocket') && !fixed && <ToggleField name="ownPocket" label="Paid from my own pocket" />}
     </>
   );
 }

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { entryDoubts } from '@/domain/finance/doubts';
 import { entryForm, entryFormValues } from '@/domain/finance/forms';
 import { formatMoney } from '@/domain/money';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
-import { Button, FormSheet, Text, showToast, useKeeping, useSubmit, useZodForm } from '@/src/components';
+import { Button, FormSheet, Text, showSaved, useDraft, useSubmit, useZodForm } from '@/src/components';
 import { newId } from '@/src/device/ids';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
@@ -28,31 +30,41 @@ function Footer({ onAnother }) {
   );
 }
 
-/** `typed` is the form's contents from a draft. */
-export function EntryForm({ id, entry, vesselId, values, typed, scanned, keep, onSaved, onClose }) {
+/** With `fromDraft` it opens only if a draft has been left, and goes on with that. */
+export function EntryForm({ id, values, fromDraft, onSaved, onClose, ...context }) {
   const today = useToday();
   const nameOf = useNameOf();
-  const { saveEntry } = useFinanceActions();
+  const { saveEntry, findEntry } = useFinanceActions();
   const [currency, rememberCurrency] = usePreference('currency', useOrganisation().baseCurrency);
-  const start =
-    typed ?? entryFormValues(entry ?? { id, vesselId, kind: 'expense', currency, date: today, ...values });
+  const [lastSaved, setLastSaved] = useState();
+  const startWith = (fields) => ({ ...entryFormValues(fields), paidOn: today });
+  const start = startWith(
+    context.entry ?? { id, vesselId: context.vesselId, kind: 'expense', currency, date: today, ...values },
+  );
   const form = useZodForm(entryForm({ locale: deviceLocale(), today }), start);
+  const draft = useDraft('entry', form, {
+    context,
+    defaults: start,
+    filled: true,
+    only: fromDraft ? 'left' : 'new',
+    isSaved: (left) => !left.entry && findEntry(left.typed.id),
+  });
+  const { entry, vesselId, scanned } = draft.resumed ?? context;
   const [kind, chosenVesselId] = useWatch({ control: form.control, name: ['kind', 'vesselId'] });
   const noun = EXPENSE_KINDS[kind].toLowerCase();
 
-  useKeeping(form, (values) => keep({ entry, vesselId, scanned, typed: values }));
-
-  async function save(fields) {
+  async function save(fields, what = noun) {
     await saveEntry(fields, entry);
     if (!entry && fields.currency !== currency) rememberCurrency(fields.currency);
+    showSaved(what, 'expenses', findEntry(fields.id));
     onSaved?.(fields);
   }
 
   async function saveAndContinue(fields) {
-    await save(fields);
-    showToast(`${formatMoney(fields.cents, fields.currency)} saved`);
+    await save(fields, formatMoney(fields.cents, fields.currency));
+    setLastSaved(fields);
     form.reset(
-      entryFormValues({
+      startWith({
         id: newId(),
         kind,
         vesselId: fields.vesselId,
@@ -62,6 +74,12 @@ export function EntryForm({ id, entry, vesselId, values, typed, scanned, keep, o
     );
   }
 
+  function close() {
+    draft.clear();
+    onClose();
+  }
+
+  if (!draft.ready) return null;
   const fields = <EntryFields entry={entry} askVessel={!entry && !vesselId} scanned={scanned} />;
   return (
     <FormSheet
@@ -70,12 +88,12 @@ export function EntryForm({ id, entry, vesselId, values, typed, scanned, keep, o
       overline={chosenVesselId && nameOf('vessels', chosenVesselId)}
       title={`${entry ? 'Edit' : 'New'} ${noun}`}
       submitLabel={`Save ${noun}`}
-      done={!onSaved && `${EXPENSE_KINDS[kind]} saved`}
-      unsaved={Boolean(typed || scanned)}
-      resumed={Boolean(typed)}
+      unsaved={Boolean(fromDraft || scanned)}
+      resumed={fromDraft}
       footer={<Footer onAnother={!entry && !scanned && saveAndContinue} />}
+      doubtsOf={(typed) => entryDoubts(typed, { today, known: entry ?? lastSaved })}
       onSubmit={save}
-      onClose={onClose}
+      onClose={close}
     >
       {scanned ? <BesideScan>{fields}</BesideScan> : fields}
     </FormSheet>

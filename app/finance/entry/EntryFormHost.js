@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { newId } from '@/src/device/ids';
-import { useRecordActions } from '@/src/hooks/actions';
-import { useDraft } from '@/src/hooks/local';
+import { useOrganisation } from '@/src/hooks/records';
 import { EntryForm } from './EntryForm';
 
 const useRequest = create(() => ({ request: undefined }));
@@ -14,22 +13,16 @@ const hide = () => useRequest.setState({ request: undefined });
  */
 export const openEntryForm = (request) => useRequest.setState({ request: { id: newId(), ...request } });
 
-/** Stays mounted, so that a form outlives a change of screen, and a draft reopens after the app was killed. */
+/** Stays mounted, so that a form outlives a change of screen. As the app starts, it reopens each draft in turn. */
 export function EntryFormHost() {
   const { request } = useRequest();
-  const drafts = useDraft('entry');
-  const { isSaved } = useRecordActions();
-  useEffect(() => {
-    const { draft } = drafts;
-    // The app may have stopped between saving an entry and clearing its draft.
-    if (draft && !draft.entry && isSaved('expenses', draft.typed.id)) drafts.clear();
-    else if (draft) openEntryForm(draft);
-    return hide;
-  }, [drafts, isSaved]);
-
-  function close() {
-    drafts.clear();
-    hide();
-  }
-  return request ? <EntryForm key={request.id} {...request} keep={drafts.keep} onClose={close} /> : null;
+  const [reopened, setReopened] = useState(0);
+  useEffect(() => hide, []);
+  if (!useOrganisation()) return null;
+  return (
+    <>
+      <EntryForm key={reopened} fromDraft onClose={() => setReopened(reopened + 1)} />
+      {request && <EntryForm key={request.id} {...request} onClose={hide} />}
+    </>
+  );
 }

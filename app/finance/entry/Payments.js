@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatDate } from '@/domain/dates';
+import { paymentDoubts } from '@/domain/finance/doubts';
 import { entryTitle } from '@/domain/finance/entries';
 import { paymentForm } from '@/domain/finance/forms';
 import { overpaidAmount, owedAmount, paidAmount, paymentsOf } from '@/domain/finance/payments';
@@ -8,7 +9,6 @@ import { runsVessel } from '@/domain/roles';
 import {
   Button,
   Column,
-  DateField,
   FormSheet,
   ListRow,
   Panel,
@@ -18,11 +18,15 @@ import {
   Text,
   TextField,
   confirm,
+  showToast,
 } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
 import { useFinanceActions } from '@/src/hooks/finance';
 import { useNameOf, useUser } from '@/src/hooks/records';
+import { PaymentFields } from './PaymentFields';
+
+const SAVED = 'Payment saved';
 
 function balanceOf(entry) {
   const money = (cents) => formatMoney(cents, entry.currency);
@@ -39,7 +43,9 @@ function PaymentForm({ entry, today, onClose }) {
       title="Add payment"
       submitLabel="Save payment"
       schema={paymentForm({ locale: deviceLocale(), currency: entry.currency })}
-      defaultValues={{ cents: '', date: today }}
+      defaultValues={{ cents: '', date: today, reference: '' }}
+      done={SAVED}
+      doubtsOf={(payment) => paymentDoubts(payment, entry, today)}
       onSubmit={(payment) => pay([{ entry, ...payment }])}
       onClose={onClose}
     >
@@ -50,7 +56,7 @@ function PaymentForm({ entry, today, onClose }) {
         inputMode="decimal"
         autoFocus
       />
-      <DateField name="date" label="Paid on" />
+      <PaymentFields />
     </FormSheet>
   );
 }
@@ -86,7 +92,14 @@ export function Payments({ entry }) {
                 {money(payment.cents)}
               </Text>
             }
-            subtitle={`${formatDate(payment.date)} · ${payment.byName}`}
+            subtitle={[
+              formatDate(payment.date),
+              payment.byName,
+              payment.reference && `Ref. ${payment.reference}`,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            lines={4}
             status={payment.voidedBy && <Tag label="Voided" />}
             trailing={
               mayPay &&
@@ -109,7 +122,7 @@ export function Payments({ entry }) {
             grow
             kind="primary"
             label={entry.ownPocket ? 'Reimburse' : 'Pay the rest'}
-            onPress={() => pay([{ entry, cents: owed, date: today }])}
+            onPress={() => pay([{ entry, cents: owed, date: today }]).then(() => showToast(SAVED))}
           />
         </Row>
       )}

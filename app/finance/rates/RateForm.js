@@ -1,12 +1,10 @@
 import { formatMonth } from '@/domain/dates';
+import { rateDoubts } from '@/domain/finance/doubts';
 import { rateForm } from '@/domain/finance/forms';
-import { describeRate, formatRate } from '@/domain/finance/rates';
-import { convertCents, formatMoney } from '@/domain/money';
+import { describeRate, formatRate, rateExample } from '@/domain/finance/rates';
 import { Button, FormSheet, Text, TextField, useField } from '@/src/components';
 import { useFinanceActions, useRates } from '@/src/hooks/finance';
 import { space } from '@/src/theme';
-
-const EXAMPLE_CENTS = 100_000;
 
 function RateFields({ month, currency }) {
   const { base, latestBefore } = useRates();
@@ -18,10 +16,7 @@ function RateFields({ month, currency }) {
       <TextField
         name="toBase"
         label={`${base} for 1 ${currency}`}
-        hint={
-          data &&
-          `${formatMoney(EXAMPLE_CENTS, currency)} counts as ${formatMoney(convertCents(EXAMPLE_CENTS, data.toBase), base)}`
-        }
+        hint={data && rateExample(currency, data.toBase, base)}
         inputMode="decimal"
         autoFocus
         before={<Text tone="secondary">1 {currency} =</Text>}
@@ -42,9 +37,9 @@ function RateFields({ month, currency }) {
 }
 
 export function RateForm({ month, currency, onClose }) {
-  const { base, rateFor } = useRates();
+  const rates = useRates();
   const { setRate } = useFinanceActions();
-  const current = rateFor(month, currency);
+  const current = rates.rateFor(month, currency);
   return (
     <FormSheet
       overline={formatMonth(month)}
@@ -52,7 +47,9 @@ export function RateForm({ month, currency, onClose }) {
       submitLabel="Save rate"
       schema={rateForm}
       defaultValues={{ toBase: current ? formatRate(current) : '' }}
-      onSubmit={({ toBase }) => setRate({ month, currency, baseCurrency: base, toBase })}
+      done="Rate saved"
+      doubtsOf={({ toBase }) => rateDoubts({ month, currency, toBase }, rates)}
+      onSubmit={({ toBase }) => setRate({ month, currency, baseCurrency: rates.base, toBase })}
       onClose={onClose}
     >
       <RateFields month={month} currency={currency} />

@@ -6,7 +6,7 @@ import { isManager } from '@/domain/roles';
 import { expenses, fxRates } from '@/domain/tables/finance';
 import { Icon, List, ListRow, SyncMark, Table, Text, Touchable } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { useRates, useSpending } from '@/src/hooks/finance';
+import { useDebts, useRates, useSpending } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useRecordsById, useUser } from '@/src/hooks/records';
 import { TOUCH, space } from '@/src/theme';
@@ -27,6 +27,8 @@ function useRateRows(chosenMonth) {
   const records = useRecordsById('fxRates');
   const recent = monthsEnding(monthOf(today), expenses.monthsKept);
   const { byMonth } = useSpending([...recent, chosenMonth]);
+  // An unpaid entry needs its month's rate, however old it is.
+  const { gaps } = useDebts().unpaid;
   const withRates = [...records.values()]
     .filter((rate) => rate.baseCurrency === base)
     .map((rate) => rate.month);
@@ -34,7 +36,10 @@ function useRateRows(chosenMonth) {
   function cell(month, currency) {
     const id = fxRates.idOf({ month, currency, baseCurrency: base });
     const toBase = rateFor(month, currency);
-    const unset = byMonth.get(month)?.counts[currency]
+    const isNeeded =
+      byMonth.get(month)?.counts[currency] ||
+      gaps.some((gap) => gap.month === month && gap.currency === currency);
+    const unset = isNeeded
       ? { text: `${currency} ${RATE_MISSING}`, tone: 'caution' }
       : { text: `${currency} not set`, tone: 'muted' };
     return {
@@ -45,7 +50,11 @@ function useRateRows(chosenMonth) {
       ...(toBase ? { text: describeRate(currency, toBase, base) } : unset),
     };
   }
-  const months = [...new Set([lastOpenMonth(today), chosenMonth, ...recent, ...withRates])].sort().reverse();
+  const months = [
+    ...new Set([lastOpenMonth(today), chosenMonth, ...recent, ...withRates, ...gaps.map((gap) => gap.month)]),
+  ]
+    .sort()
+    .reverse();
   return months.map((month) => ({ id: month, cells: foreign.map((currency) => cell(month, currency)) }));
 }
 

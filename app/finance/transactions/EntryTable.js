@@ -5,13 +5,24 @@ import { paymentLabel } from '@/domain/finance/payments';
 import { inBase, signedCents } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
-import { Icon, SyncMark, Table, Text, Toggle } from '@/src/components';
+import { Icon, SyncMark, Table, Text } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
 import { useNameOf } from '@/src/hooks/records';
 import { RateMissing, PaymentTag } from '../figures';
+import { useTickColumn } from './ticks';
 
 const words = (read) => ({ render: read, sortBy: read, tone: 'secondary' });
+
+export const paymentColumn = (today) => ({
+  key: 'payment',
+  title: 'Payment',
+  width: 84,
+  from: 560,
+  render: (entry) =>
+    entry.sync ? <SyncMark sync={entry.sync} /> : <PaymentTag entry={entry} today={today} />,
+  sortBy: (entry) => paymentLabel(entry, today),
+});
 
 function columnsOf({ nameOf, rates, today, showVessel }) {
   const description = (entry) => (
@@ -25,8 +36,6 @@ function columnsOf({ nameOf, rates, today, showVessel }) {
   );
   const converted = (entry) =>
     inBase(entry, rates) === undefined ? <RateMissing /> : formatMoney(inBase(entry, rates));
-  const payment = (entry) =>
-    entry.sync ? <SyncMark sync={entry.sync} /> : <PaymentTag entry={entry} today={today} />;
   const figure = { align: 'right', variant: 'figure' };
 
   return [
@@ -60,14 +69,7 @@ function columnsOf({ nameOf, rates, today, showVessel }) {
       ...words((entry) => nameOf('categories', entry.categoryId)),
     },
     { key: 'kind', title: 'Type', width: 60, from: 1000, ...words((entry) => EXPENSE_KINDS[entry.kind]) },
-    {
-      key: 'payment',
-      title: 'Payment',
-      width: 84,
-      from: 560,
-      render: payment,
-      sortBy: (entry) => paymentLabel(entry, today),
-    },
+    paymentColumn(today),
     {
       key: 'amount',
       title: 'Amount',
@@ -88,34 +90,14 @@ function columnsOf({ nameOf, rates, today, showVessel }) {
   ];
 }
 
-const tickColumn = ({ allChosen, onAll, has, toggle, nameOf }) => ({
-  key: 'ticks',
-  width: 22,
-  title: <Toggle bare label="Select all" value={allChosen} onChange={onAll} />,
-  render: (entry) => (
-    <Toggle
-      bare
-      label={`Select ${entryTitle(entry, nameOf)}`}
-      value={has(entry)}
-      onChange={() => toggle(entry)}
-    />
-  ),
-});
-
 export function EntryTable({ entries, showVessel, selection, openId, onOpen, header, empty }) {
   const today = useToday();
   const rates = useRates();
   const nameOf = useNameOf();
-  const { allowed, has, toggle } = selection;
-  const allChosen = selection.chosen.length === entries.length;
-  const onAll = allChosen ? selection.stop : selection.chooseAll;
+  const ticks = useTickColumn(selection);
   const columns = useMemo(
-    () =>
-      [
-        allowed && tickColumn({ allChosen, onAll, has, toggle, nameOf }),
-        ...columnsOf({ nameOf, rates, today, showVessel }),
-      ].filter(Boolean),
-    [allowed, allChosen, onAll, has, toggle, nameOf, rates, today, showVessel],
+    () => [ticks, ...columnsOf({ nameOf, rates, today, showVessel })].filter(Boolean),
+    [ticks, nameOf, rates, today, showVessel],
   );
   return (
     <Table

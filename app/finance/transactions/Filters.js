@@ -1,17 +1,16 @@
 import { useMemo } from 'react';
-import { formatMonth, monthOf, monthsEnding } from '@/domain/dates';
-import { STATE_FILTERS } from '@/domain/finance/entries';
-import { lastOpenMonth, periodOf } from '@/domain/finance/periods';
+import { formatMonth, monthOf } from '@/domain/dates';
+import { DEBT_FILTERS, STATE_FILTERS } from '@/domain/finance/entries';
+import { monthsToOffer, periodOf } from '@/domain/finance/periods';
 import { CURRENCIES } from '@/domain/money';
 import { kindsFor } from '@/domain/tables/finance';
 import { Chip, ChipBar, FilterChip, ToggleChip } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
+import { useEntryGroups } from '@/src/hooks/finance';
 import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
 import { useCategoryOptions } from '../categories';
-
-const MONTHS_OFFERED = 48;
 
 export const NO_FILTERS = {
   vessel: undefined,
@@ -20,6 +19,8 @@ export const NO_FILTERS = {
   kind: undefined,
   payment: undefined,
   receipt: undefined,
+  creditor: undefined,
+  overdue: undefined,
 };
 
 /** The filters in the URL. The vessel filter applies only among all vessels. */
@@ -32,36 +33,40 @@ export function useFilters(vesselInScope) {
   );
 }
 
+const keyOf = ({ month, span }) => [month, span].filter(Boolean).join(' ');
+
 function PeriodChip({ period }) {
   const today = useToday();
-  const [, setParams] = useParams();
+  const groups = useEntryGroups();
+  const [{ payment }, setParams] = useParams();
   const options = useMemo(() => {
-    const spans = ['year', 'twelve'].map((span) => periodOf(monthOf(today), span));
-    const months = monthsEnding(lastOpenMonth(today), MONTHS_OFFERED)
-      .reverse()
-      .map((month) => ({ month }));
-    const offered = [...spans, ...months];
-    const listed = offered.find(({ month, span }) => month === period.month && span === period.span);
-    return (listed ? offered : [period, ...offered]).map((each) => ({
-      value: each === listed ? period : each,
+    const offered = [
+      ...(DEBT_FILTERS.includes(payment) ? [periodOf(period.month, 'all')] : []),
+      ...['year', 'twelve'].map((span) => periodOf(monthOf(today), span)),
+      ...monthsToOffer(today, groups).map((month) => ({ month })),
+    ];
+    const isListed = offered.map(keyOf).includes(keyOf(period));
+    return (isListed ? offered : [period, ...offered]).map((each) => ({
+      value: keyOf(each),
       label: each.span ? each.label : formatMonth(each.month, 'MMM YYYY'),
     }));
-  }, [today, period]);
-  return (
-    <FilterChip
-      label="Month"
-      options={options}
-      value={period}
-      onChange={({ month, span }) => setParams({ month, span })}
-    />
-  );
+  }, [today, groups, payment, period]);
+
+  function choose(key) {
+    const [month, span] = key.split(' ');
+    setParams({ month, span });
+  }
+  return <FilterChip label="Month" options={options} value={keyOf(period)} onChange={choose} />;
 }
 
 export function Filters({ vessel, period, onClear }) {
-  const [, setParams] = useParams();
+  const [{ span }, setParams] = useParams();
   const filters = useFilters(vessel);
   const vessels = useVessels().map(({ id, name }) => ({ value: id, label: name }));
   const bind = (name) => ({ value: filters[name], onChange: (value) => setParams({ [name]: value }) });
+  // A debt does not end with its month, so these filters start from all months.
+  const filterPayment = (payment) =>
+    setParams({ payment, span: DEBT_FILTERS.includes(payment) ? (span ?? 'all') : span });
   return (
     <ChipBar>
       {onClear && <Chip label="Clear" icon="close" onPress={onClear} />}
@@ -77,7 +82,13 @@ export function Filters({ vessel, period, onClear }) {
       />
       <FilterChip label="Currency" any="Any currency" options={CURRENCIES} {...bind('currency')} />
       <FilterChip label="Type" any="Any type" options={kindsFor(useUser())} {...bind('kind')} />
-      <FilterChip label="Payment" any="Paid or not" options={STATE_FILTERS} {...bind('payment')} />
+      <FilterChip
+        label="Payment"
+        any="Paid or not"
+        options={STATE_FILTERS}
+        value={filters.payment}
+        onChange={filterPayment}
+      />
       <ToggleChip
         label="No receipt"
         value={filters.receipt === 'none'}

@@ -3,15 +3,15 @@ import { describeTally } from '@/domain/finance/totals';
 import { Button, IconButton, Row, Text } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { shareFile } from '@/src/device/share';
+import { useToday } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useNameOf } from '@/src/hooks/records';
-import { RecategoriseButton } from '../entry/EntryActions';
 
 const MOST_AT_ONCE = 500;
 const ROOMY = { minWidth: 280 };
 
-export function SelectionTools({ selection: { chosen, stop } }) {
+export function SelectionTools({ selection: { Action, chosen, stop } }) {
   const tooMany = chosen.length > MOST_AT_ONCE && `Select ${MOST_AT_ONCE} or fewer`;
   return (
     <Row grow style={ROOMY}>
@@ -19,18 +19,14 @@ export function SelectionTools({ selection: { chosen, stop } }) {
         {chosen.length} selected
       </Text>
       <Button kind="quiet" label="Cancel" onPress={stop} />
-      <RecategoriseButton
-        kind="primary"
-        entries={chosen}
-        disabled={tooMany || chosen.length === 0}
-        onDone={stop}
-      />
+      <Action kind="primary" entries={chosen} disabled={tooMany || chosen.length === 0} onDone={stop} />
     </Row>
   );
 }
 
 /** What the entries in view come to in each currency, and what can be done with them. */
-export function ListTools({ entries, total, selection, name }) {
+export function ListTools({ entries, total, selection, name, children }) {
+  const today = useToday();
   const office = useOffice();
   const rates = useRates();
   const nameOf = useNameOf();
@@ -40,11 +36,11 @@ export function ListTools({ entries, total, selection, name }) {
     shareFile({
       name: `${name}.csv`,
       mimeType: 'text/csv',
-      text: entriesCsv(entries, { rates, nameOf, locale: deviceLocale() }),
+      text: entriesCsv(entries, { rates, nameOf, today, locale: deviceLocale() }),
     });
   const ExportButton = office ? Button : IconButton;
   return (
-    <Row grow gap="none" style={ROOMY}>
+    <Row grow gap={office ? 'sm' : 'none'} style={ROOMY}>
       <Text variant="figureSmall" grow>
         {describeTally(total)}
       </Text>
@@ -52,6 +48,7 @@ export function ListTools({ entries, total, selection, name }) {
         <IconButton icon="checkbox-outline" label="Select entries" onPress={selection.start} />
       )}
       <ExportButton icon="download-outline" label="Export CSV" onPress={exportCsv} />
+      {children}
     </Row>
   );
 }

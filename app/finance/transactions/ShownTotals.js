@@ -1,29 +1,34 @@
-import { countOf } from '@/domain/describe';
-import { budgetUse } from '@/domain/finance/budgets';
+import { budgetUse, describeComparison } from '@/domain/finance/budgets';
 import { formatMoney } from '@/domain/money';
-import { isCrew } from '@/domain/roles';
 import { Row, StatTile } from '@/src/components';
 import { useAgainstBudget, useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
-import { useParams } from '@/src/hooks/navigation';
-import { useUser } from '@/src/hooks/records';
-import { noteFor } from '../figures';
+import { useShowDebts } from '../drillDown';
+import { entriesIn, noteFor } from '../figures';
+import { DebtTile } from '../toPay/DebtTile';
 
-const entriesIn = (tally) => countOf(tally.count, 'entry', 'entries');
-
-function budgetNote(comparison) {
+function budgetNote(comparison, base) {
   const { over, label } = budgetUse(comparison);
-  return over ? [`${label} budget`, 'danger'] : [`${label} of budget`];
+  return [
+    `${label} ${over ? '' : 'of '}budget: ${describeComparison(comparison, base)}`,
+    over ? 'danger' : undefined,
+  ];
 }
 
-export function ShownTotals({ sums: { total, paid, unpaid, overdue }, period, vessel, filtered }) {
+/** `sums` are of the entries in view. `owed` is everything unpaid, whatever the month and the filters. */
+export function ShownTotals({
+  sums: { total, paid },
+  owed: { unpaid, overdue, complete },
+  period,
+  vessel,
+  filtered,
+}) {
   const { base } = useRates();
   const office = useOffice();
-  const crew = isCrew(useUser());
-  const [, setParams] = useParams();
+  const showDebts = useShowDebts();
   const budget = useAgainstBudget(period.months, vessel?.id).total;
-  const spentNote = budget && !filtered ? budgetNote(budget) : [entriesIn(total)];
-  const unpaidNote = overdue ? [`${overdue} overdue`, 'danger'] : [entriesIn(unpaid)];
+  const spentNote = budget && !filtered ? budgetNote(budget, base) : [entriesIn(total)];
+  const howMany = overdue.count ? `${overdue.count} overdue` : entriesIn(unpaid);
   return (
     <Row gap={office ? 'md' : 'sm'}>
       <StatTile label="Spent" value={formatMoney(total.converted, base)} {...noteFor(total, ...spentNote)} />
@@ -34,11 +39,12 @@ export function ShownTotals({ sums: { total, paid, unpaid, overdue }, period, ve
           {...noteFor(paid, entriesIn(paid))}
         />
       )}
-      <StatTile
-        label={crew ? 'Owed to you' : 'Unpaid'}
-        value={formatMoney(unpaid.converted, base)}
-        {...noteFor(unpaid, ...unpaidNote)}
-        onPress={() => setParams({ payment: 'owed' })}
+      <DebtTile
+        tally={unpaid}
+        complete={complete}
+        note={`${howMany} · ${filtered ? 'unfiltered' : 'all months'}`}
+        noteTone={overdue.count ? 'danger' : undefined}
+        onPress={showDebts}
       />
     </Row>
   );

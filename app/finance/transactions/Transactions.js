@@ -1,26 +1,23 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { filterEntries, newestFirst } from '@/domain/finance/entries';
 import { settlementOf } from '@/domain/finance/totals';
 import { mayLogExpenses } from '@/domain/tables/finance';
-import { EmptyState, ListWithDetail, Row, SearchBox } from '@/src/components';
+import { EmptyState, ListWithDetail, Row, SearchBox, useWhyHidden } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
-import { useRates } from '@/src/hooks/finance';
+import { useDebts, useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
 import { useMonths, useNameOf, useUser } from '@/src/hooks/records';
-import { EntryDetail } from '../entry/EntryDetail';
-import { MissingMonths } from '../period';
+import { RecategoriseButton } from '../entry/EntryActions';
+import { EntryDetail, useRoomForTotals } from '../entry/EntryDetail';
+import { MissingDebts, MissingMonths } from '../period';
 import { EntryList } from './EntryList';
 import { EntryTable } from './EntryTable';
 import { Filters, NO_FILTERS, useFilters } from './Filters';
 import { ListTools } from './ListTools';
 import { ShownTotals } from './ShownTotals';
 import { useSelection } from './useSelection';
-
-// In a narrower office, an open entry takes the place of the totals.
-const ROOM_FOR_ALL = 1280;
 
 function NothingShown({ period, onClear }) {
   const mayLog = mayLogExpenses(useUser());
@@ -46,20 +43,28 @@ export function Transactions({ vessel, period, searching }) {
   const rates = useRates();
   const nameOf = useNameOf();
   const [{ entry: openId }, setParams] = useParams();
-  const cramped = useWindowDimensions().width < ROOM_FOR_ALL && office && openId;
+  const roomForTotals = useRoomForTotals();
   const [typed, setTyped] = useState('');
   const query = office || searching ? typed.trim() : '';
   const filters = useFilters(vessel);
   const filtered = Boolean(query) || Object.values(filters).some(Boolean);
 
+  const owed = useDebts(vessel?.id);
   const { groups, missing } = useMonths('expenses', period.months, vessel?.id);
-  const all = useMemo(() => newestFirst(groups), [groups]);
-  const entries = useMemo(
-    () => filterEntries(all, { ...filters, query }, { today, nameOf, locale: deviceLocale() }),
-    [all, filters, query, today, nameOf],
+  const everyDebt = period.span === 'all' && owed.debts;
+  const awaitsDebts = everyDebt && !owed.complete;
+  const all = useMemo(() => newestFirst(everyDebt ? [{ records: everyDebt }] : groups), [everyDebt, groups]);
+  const narrow = useCallback(
+    (list) => filterEntries(list, { ...filters, query }, { today, nameOf, locale: deviceLocale() }),
+    [filters, query, today, nameOf],
+  );
+  const entries = useMemo(() => narrow(all), [narrow, all]);
+  useWhyHidden(
+    (saved, table) =>
+      table === 'expenses' && narrow([saved]).length === 0 && 'Your filters or search hide it.',
   );
   const sums = useMemo(() => settlementOf(entries, rates, today), [entries, rates, today]);
-  const selection = useSelection(entries);
+  const selection = useSelection(entries, RecategoriseButton);
 
   const open = useCallback(({ id }) => setParams({ entry: id }), [setParams]);
 
@@ -71,11 +76,11 @@ export function Transactions({ vessel, period, searching }) {
   const search = (
     <SearchBox
       label="Search entries"
-      placeholder="Supplier, note or amount"
+      placeholder="Supplier, note, amount or reference"
       value={typed}
       onChange={setTyped}
       autoFocus={!office}
-      style={office && { width: 250 }}
+      style={office && { width: 290 }}
     />
   );
   const Entries = office ? EntryTable : EntryList;
@@ -88,16 +93,19 @@ export function Transactions({ vessel, period, searching }) {
         openId={openId}
         onOpen={open}
         empty={
-          missing.length > 0 && !filtered ? null : (
+          awaitsDebts || (missing.length > 0 && !filtered) ? null : (
             <NothingShown period={period} onClear={filtered && clear} />
           )
         }
         header={
           <>
             {!office && searching && search}
-            {!cramped && <ShownTotals sums={sums} period={period} vessel={vessel} filtered={filtered} />}
+            {roomForTotals && (
+              <ShownTotals sums={sums} owed={owed} period={period} vessel={vessel} filtered={filtered} />
+            )}
             <Filters vessel={vessel} period={period} onClear={filtered && clear} />
             <MissingMonths months={missing} />
+            {awaitsDebts && <MissingDebts />}
             <Row gap="md" wrap>
               {office && search}
               {entries.length > 0 && (

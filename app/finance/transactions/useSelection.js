@@ -2,14 +2,16 @@ import { useCallback, useMemo, useState } from 'react';
 import { isCrew } from '@/domain/roles';
 import { useUser } from '@/src/hooks/records';
 
-/** Which of the entries in view are ticked. One that a filter hides is not acted on. */
-export function useSelection(entries) {
+/** Which of the entries in view are ticked, for the button `Action`. One that a filter hides is not acted on. */
+export function useSelection(entries, Action) {
   const [ids, setIds] = useState();
   const chosen = useMemo(() => (ids ? entries.filter(({ id }) => ids.has(id)) : []), [entries, ids]);
   return {
     allowed: !isCrew(useUser()),
     active: Boolean(ids),
+    Action,
     chosen,
+    allChosen: chosen.length === entries.length,
     has: useCallback(({ id }) => Boolean(ids?.has(id)), [ids]),
     start: () => setIds(new Set()),
     stop: useCallback(() => setIds(undefined), []),

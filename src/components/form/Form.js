@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { FormProvider, useController, useForm, useFormState } from 'react-hook-form';
 import { explainError } from '@/src/diagnostics';
 import { Button } from '../Button';
 import { Column } from '../layout';
 import { Notice } from '../Notice';
+import { confirm } from '../overlay/confirm';
 import { Text } from '../Text';
 
 const Submission = createContext();
@@ -12,20 +13,34 @@ const Submission = createContext();
 export const useZodForm = (schema, defaultValues) =>
   useForm({ resolver: zodResolver(schema), defaultValues });
 
-/** Hands a form's values to `keep(values, changed)` as it opens, since the camera may come next, and at each change. */
-export function useKeeping(form, keep) {
-  const store = useEffectEvent((changed) => keep(form.getValues(), changed));
+/** The library looks again only at a field that is typed into, but any change may be what mends an error. */
+function useErrorsKeptTrue(form) {
   useEffect(() => {
-    store(false);
-    return form.subscribe({ formState: { values: true }, callback: () => store(true) });
+    function lookAgain({ errors: { root, ...fields } }) {
+      if (root) form.clearErrors('root');
+      if (Object.keys(fields).length > 0) form.trigger(Object.keys(fields));
+    }
+    return form.subscribe({ formState: { values: true }, callback: lookAgain });
   }, [form]);
 }
+
+const saveAnyway = (doubts) =>
+  confirm({
+    title: 'Is this right?',
+    message: doubts.join('\n\n'),
+    confirmLabel: 'Save anyway',
+    cancelLabel: 'Keep editing',
+  });
 
 /** `submit()` validates and saves as the main button does; `submitTo(handler)` does so for another button. */
 export const useSubmit = () => useContext(Submission);
 
-/** Gives fields their form. What `onSubmit` throws is shown by the SubmitButton, and the fields keep their contents. */
-export function Form({ form, onSubmit, resumed, children }) {
+/**
+ * Gives fields their form. What `onSubmit` throws is shown by the SubmitButton, and the fields keep their contents.
+ * `doubtsOf(values)` gives a sentence for each value that is allowed but implausible, and the user is asked first.
+ */
+export function Form({ form, onSubmit, doubtsOf, resumed, children }) {
+  useErrorsKeptTrue(form);
   const working = useRef(false);
   const [shown] = useState(() => new Set());
   const [waiting, setWaiting] = useState(false);
@@ -40,7 +55,10 @@ export function Form({ form, onSubmit, resumed, children }) {
     if (working.current || waiting) return;
     working.current = true;
     try {
-      await form.handleSubmit((values) => handler(values), reportHiddenField)();
+      await form.handleSubmit(async (values) => {
+        const doubts = doubtsOf?.(values) ?? [];
+        if (doubts.length === 0 || (await saveAnyway(doubts))) await handler(values);
+      }, reportHiddenField)();
     } catch (error) {
       fail(explainError(error));
     } finally {

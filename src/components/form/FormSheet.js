@@ -17,9 +17,10 @@ export function FormSheet({
   schema,
   defaultValues,
   onSubmit,
+  doubtsOf,
   submitLabel,
   disabled,
-  done,
+  done = !submitLabel && 'Saved',
   footer,
   unsaved,
   resumed,
@@ -41,7 +42,7 @@ export function FormSheet({
       unsaved={unsaved || Object.keys(dirtyFields).length > 0}
       onClose={onClose}
       provide={(content) => (
-        <Form form={form} onSubmit={save} resumed={resumed}>
+        <Form form={form} onSubmit={save} doubtsOf={doubtsOf} resumed={resumed}>
           {content}
         </Form>
       )}

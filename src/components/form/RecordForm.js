@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { TABLES } from '@/domain/tables';
 import { newId } from '@/src/device/ids';
 import { useRecordActions } from '@/src/hooks/actions';
-import { useDraft } from '@/src/hooks/local';
 import { RecordNotices } from '../changes/RecordNotices';
 import { Notice } from '../Notice';
-import { useKeeping, useZodForm } from './Form';
+import { useZodForm } from './Form';
 import { FormSheet } from './FormSheet';
+import { showSaved } from './saved';
+import { useDraft } from './useDraft';
 
 /**
  * Edits `record`, or makes one from `blank`. `children` may be a function of the id, which a file's path holds.
@@ -24,32 +25,38 @@ export function RecordForm({
   ...sheet
 }) {
   const { save, isSaved } = useRecordActions();
-  const drafts = useDraft([table, record?.id, blank.vesselId, blank.userId].join('/'));
-  const [{ id, opened, typed, resumed }] = useState(() => {
-    const { draft } = drafts;
-    // A fresh scan comes first. And the app may have stopped between saving a record and clearing its draft.
-    if (!draft || unsaved || (!record && isSaved(table, draft.id)))
-      return { id: record?.id ?? blank.id ?? newId(), opened: record };
-    return { opened: record, ...draft, resumed: true };
+  const [context] = useState(() => ({ id: record?.id ?? blank.id ?? newId(), opened: record }));
+  const form = useZodForm(TABLES[table].schema, { ...blank, ...context.opened });
+  const draft = useDraft([table, record?.id, blank.vesselId, blank.userId].join('/'), form, {
+    context,
+    filled: unsaved,
+    // A fresh scan comes first.
+    only: unsaved && 'new',
+    isSaved: ({ id }) => !record && isSaved(table, id),
   });
-  const form = useZodForm(TABLES[table].schema, typed ?? { ...blank, ...opened });
-  useKeeping(form, (values, changed) =>
-    drafts.keep({ id, ...((changed || typed || unsaved) && { opened, typed: values }) }),
-  );
+  const { id, opened, typed } = draft.resumed?.typed ? draft.resumed : context;
+
+  async function submit(values) {
+    await save(table, { ...values, id }, opened);
+    showSaved(noun, table, { ...opened, ...values, id });
+    onSaved?.(id);
+  }
 
   function close() {
-    drafts.clear();
+    draft.clear();
     onClose();
   }
 
+  if (!draft.ready) return null;
   return (
     <FormSheet
       form={form}
       title={`${opened ? 'Edit' : 'New'} ${noun}`}
       submitLabel={`Save ${noun}`}
+      done={false}
       unsaved={unsaved || Boolean(typed)}
-      resumed={resumed}
-      onSubmit={(values) => save(table, { ...values, id }, opened).then(onSaved)}
+      resumed={Boolean(draft.resumed)}
+      onSubmit={submit}
       onClose={close}
       {...sheet}
     >

@@ -20,6 +20,9 @@ export function confirm(question) {
   return new Promise((resolve) => useQuestion.setState({ question: { ...question, resolve } }));
 }
 
+/** Says `{ title, message }` and waits until it has been read. */
+export const inform = (statement) => confirm({ ...statement, cancelLabel: 'Close' });
+
 export function ConfirmHost() {
   const { question } = useQuestion();
   useEffect(() => decline, []);
@@ -38,12 +41,14 @@ export function ConfirmHost() {
         footer={
           <Row wrap>
             <Button grow label={cancelLabel} onPress={decline} />
-            <Button
-              grow
-              label={confirmLabel}
-              kind={danger ? 'danger' : 'primary'}
-              onPress={() => answer(true)}
-            />
+            {confirmLabel && (
+              <Button
+                grow
+                label={confirmLabel}
+                kind={danger ? 'danger' : 'primary'}
+                onPress={() => answer(true)}
+              />
+            )}
           </Row>
         }
       >

@@ -1,0 +1,16 @@
+import { DateField, Row, TextField } from '@/src/components';
+
+/** When a payment was made, and what the bank calls it. `dateName` is the form's name for the first. */
+export const PaymentFields = ({ dateName = 'date' }) => (
+  <Row align="flex-start">
+    <DateField name={dateName} label="Paid on" grow />
+    <TextField
+      name="reference"
+      label="Payment reference"
+      placeholder="Optional"
+      autoComplete="off"
+      autoCorrect={false}
+      grow
+    />
+  </Row>
+);
