@@ -16,8 +16,12 @@ export const utcDate = (time) => dayjs.utc(time).format(ISO);
 /** The latest date that it is anywhere on Earth, for checks that cannot know the ship's time zone. */
 export const latestDate = (time) => utcDate(time + 14 * HOUR);
 
+/** How far the device's clock is ahead of UTC, in minutes. */
+export const localOffset = (time) => dayjs(time).utcOffset();
+
 export const monthOf = (date) => date.slice(0, 7);
 export const addDays = (date, days) => dayjs.utc(date).add(days, 'day').format(ISO);
+export const monthsAfter = (date, months) => dayjs.utc(date).add(months, 'month').format(ISO);
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 
 // Plain arithmetic, since sync and totals ask for this constantly.
@@ -39,6 +43,17 @@ export const datesOfMonth = (month) =>
 export const formatDate = (date, pattern = 'D MMM YYYY') => dayjs.utc(date).format(pattern);
 export const formatMonth = (month, pattern = 'MMMM YYYY') => formatDate(month, pattern);
 export const formatTime = (time, pattern = 'D MMM YYYY, HH:mm') => dayjs(time).format(pattern);
+
+/** The first date leaves its year out only if both share it. */
+export const formatDateRange = (from, to) =>
+  `${formatDate(from, from.slice(0, 4) === to.slice(0, 4) ? 'D MMM' : undefined)} – ${formatDate(to)}`;
+
+/** Two ship's times, held as if in UTC, as "4 Jan 22:00 to 5 Jan 22:00", or "5 Jan 06:00 to 24:00" within one day. */
+export function formatWindow({ from, to }) {
+  const [firstDay, lastDay] = [from, to - 1].map((time) => formatDate(time, 'D MMM'));
+  const end = formatDate(to, 'HH:mm').replace('00:00', '24:00');
+  return `${firstDay} ${formatDate(from, 'HH:mm')} to ${lastDay === firstDay ? end : `${lastDay} ${end}`}`;
+}
 
 /** One month's dates, in order, as "1–24, 27". */
 export function formatDays(dates) {

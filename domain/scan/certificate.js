@@ -1,29 +1,12 @@
-import { fold } from '../search.js';
+import { monthsAfter } from '../dates.js';
+import { findType } from './certificateType.js';
+import { homesOf } from './currency.js';
 import { findDates } from './dates.js';
 import { withKinds } from './labels.js';
 import { plainLine, printedLines, withoutBlanks } from './lines.js';
+import { readMachineZone } from './machineZone.js';
 
-/** The certificates that most seafarers and vessels hold, with the words by which each is known. */
-export const CERTIFICATE_TYPES = {
-  'ENG1 medical': /\beng ?[1il]\b/,
-  'Medical first aid': /medical first aid/,
-  'Medical care': /medical care/,
-  'Medical certificate': /medical (fitness )?certificate/,
-  GMDSS: /gmdss/,
-  'Certificate of competency': /certificate of competenc/,
-  'STCW basic training': /basic (safety )?training/,
-  'Personal survival techniques': /personal survival/,
-  'Advanced fire fighting': /advanced fire/,
-  'Fire prevention and fire fighting': /fire prevention/,
-  'Survival craft and rescue boats': /survival craft/,
-  'Security awareness': /security awareness/,
-  'Designated security duties': /designated security/,
-  'Food safety': /food (safety|hygiene)/,
-  'Certificate of registry': /certificate of (british )?registry/,
-  'Load line': /load line/,
-  'Safety management': /safety management/,
-  'Safe manning': /safe manning/,
-};
+export { CERTIFICATE_TYPES } from './certificateType.js';
 
 const LABELS = {
   birth:
@@ -37,27 +20,49 @@ const LABELS = {
   to: /\b(?:to|till)(?=\W*$)/,
 };
 
-const NUMBER =
-  /(?:^|\b(?:certificate|cert\.?|serial|licen[cs]e) )(?:(?:number|no|nr)\b|n[°º]|#)[\s.:#]*((?:[A-Z]{1,4} )?[A-Z/-]*\d[A-Z\d/.-]+[A-Z\d])/im;
-const TITLE = /^(?!this\b|.*\b(number|no)$)(?=.*certificate)[a-z' -]{16,80}$/i;
+const numberAfter = (label) =>
+  new RegExp(
+    String.raw`(?:^|\b(?:${label}) )(?:(?:number|no|nr)\b|n[°º]|#)[\s.:#]*((?:[A-Z]{1,4} )?[A-Z/-]*\d[A-Z\d/.-]+[A-Z\d])`,
+    'im',
+  );
+const NUMBER = numberAfter(String.raw`certificate|cert\.?|serial|licen[cs]e`);
+const PASSPORT_NUMBER = numberAfter('passport');
 
-function typeOf(lines) {
-  const text = fold(lines.join(' '));
-  const known = Object.keys(CERTIFICATE_TYPES).find((type) => CERTIFICATE_TYPES[type].test(text));
-  const title = lines.find((line) => TITLE.test(line));
-  return known ?? (title && title[0].toUpperCase() + title.slice(1).toLowerCase());
+const COUNTS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const TERM = new RegExp(
+  String.raw`\b(?:valid(?:ity)?|expires?)\b(?:[\s:]+(?:for|after|in|is|a|period|of|up|to|maximum))*[\s:]+(\d\d?|${COUNTS.join('|')})(?:\s\(\w+\))?[\s-]*(year|yr|month)s?(\s(?:from|after)\D{0,24}(?:examin|complet))?`,
+);
+
+/** The end of "valid for 5 years", which runs from the issue unless it is said to run from the examination. */
+function endOfTerm(plain, { issuedOn, passedOn }) {
+  const [, count, unit, fromPassing] = TERM.exec(plain.join('\n')) ?? [];
+  const start = (fromPassing && passedOn) || issuedOn;
+  if (!count || !start) return undefined;
+  return monthsAfter(start, (Number(count) || COUNTS.indexOf(count) + 1) * (unit === 'month' ? 1 : 12));
 }
+
+function readDates(plain, monthFirst) {
+  const dates = withKinds(findDates(plain, { monthFirst }), plain, LABELS);
+  const dateOf = (kind) => dates.find((found) => found.kind === kind)?.date;
+  const passedOn = dateOf('passed');
+  const issuedOn = dateOf('issue') ?? passedOn ?? dateOf('validFrom');
+  const stated = dateOf('expiry') ?? (dateOf('validFrom') && dateOf('to'));
+  return { issuedOn, expiresOn: stated ?? endOfTerm(plain, { issuedOn, passedOn }) };
+}
+
+const AMERICAN_HEADING = /^(?:united states|u\.? ?s\.? coast guard)/i;
+const isAmerican = (lines) =>
+  homesOf(lines).join() === 'USD' || lines.slice(0, 2).some((line) => AMERICAN_HEADING.test(line));
 
 /** Gives `{ type, number, issuedOn, expiresOn }`, each left out unless the text says which it is. */
 export function readCertificate(text) {
   const lines = printedLines(text).map((line) => line.trim().replace(/ +/g, ' '));
-  const plain = lines.map(plainLine);
-  const dates = withKinds(findDates(plain), plain, LABELS);
-  const dateOf = (kind) => dates.find((found) => found.kind === kind)?.date;
+  const zone = withoutBlanks(readMachineZone(lines));
+  const type = zone.type ?? findType(lines);
   return withoutBlanks({
-    type: typeOf(lines),
-    number: NUMBER.exec(lines.join('\n'))?.[1],
-    issuedOn: dateOf('issue') ?? dateOf('passed') ?? dateOf('validFrom'),
-    expiresOn: dateOf('expiry') ?? (dateOf('validFrom') && dateOf('to')),
+    type,
+    number: (type === 'Passport' ? PASSPORT_NUMBER : NUMBER).exec(lines.join('\n'))?.[1],
+    ...readDates(lines.map(plainLine), isAmerican(lines)),
+    ...zone,
   });
 }

@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { addDays, formatDate } from '../dates.js';
 import { readCertificate } from './certificate.js';
 
 test.each([
@@ -47,8 +49,94 @@ test.each([
     'Certificate Number\n448812\nDate of Expiry / Date d’expiration\n01 JUN/JUIN 2031',
     { number: '448812', expiresOn: '2031-06-01' },
   ],
+  [
+    'dates in the order that the form states',
+    'Advanced Fire Fighting\nCertificate No. 77120\nIssue date (MM/DD/YYYY): 03/10/2022\nExpiration date (MM/DD/YYYY): 03/10/2027',
+    { type: 'Advanced fire fighting', number: '77120', issuedOn: '2022-03-10', expiresOn: '2027-03-10' },
+  ],
+  [
+    'an American school’s dates',
+    'Fort Lauderdale, FL 33316\nExpires 03/10/2027',
+    { expiresOn: '2027-03-10' },
+  ],
+  [
+    'such a school’s dates, stated day first',
+    'Fort Lauderdale, FL 33316\nExpires (dd/mm/yyyy) 03/10/2027',
+    { expiresOn: '2027-10-03' },
+  ],
+  [
+    'a passport, as recognition leaves it',
+    'PASSPORT\nPassport No. 533401927\nDate of birth 14 MAR /MARS 94\nDate of issue 02 JUN /JUIN 22\nDate of expiry 02 JUN /JUIN 32\nP<UTOBOWLINE<<ANNA<<<<<<<<<<<<<<<<<<<<<<<L<<<\n5334019272UT09403143<320602 1<<<<<<<<<<<<<<04',
+    { type: 'Passport', number: '533401927', issuedOn: '2022-06-02', expiresOn: '2032-06-02' },
+  ],
+  [
+    'a machine-readable zone alone, with letters for figures',
+    'P<UTOBOWLINE<<ANNA<<<<««<<K<<<\n5334019272UTO94O3143F32O6O21<<<<<<<04',
+    { type: 'Passport', number: '533401927', expiresOn: '2032-06-02' },
+  ],
+  [
+    'the printed number where the zone’s fails its check',
+    'Passport No. 533401927\n5384019272UTO9403143F3206021<<<<<<<<<<<<<<04',
+    { type: 'Passport', number: '533401927', expiresOn: '2032-06-02' },
+  ],
+  [
+    'a visa’s zone',
+    'V<UTOBOWLINE<<ANNA<<<<<<<<<<<<<<<<<<<<<<<<<<\n5334019272UTO9403143F3206021<<<<<<<<<<<<<<<<',
+    { type: 'Visa', number: '533401927', expiresOn: '2032-06-02' },
+  ],
+  ['a term with no date to run from', 'Valid for 5 years', {}],
   ['a date with no label', 'Anna Bow\n14/03/1994', {}],
   ['nothing', '', {}],
 ])('reads %s', (_, text, expected) => {
   expect(readCertificate(text)).toEqual(expected);
+});
+
+test.each([
+  [
+    'Certificate of Competency\nMaster (Yachts)\nThe holder must have an ENG1 medical',
+    'Certificate of competency',
+  ],
+  ['Valid only with an ENG1 medical certificate\nCERTIFICATE OF\nCOMPETENCY', 'Certificate of competency'],
+  [
+    'Certificate of Competency\nFunctions: medical care, GMDSS\nPassport\n533401927',
+    'Certificate of competency',
+  ],
+  ['Certificate of Competency\nGMDSS General Operator', 'GMDSS'],
+  ['Seafarer Medical Certificate\nForm ENG 1', 'ENG1 medical'],
+  ['Basic Safety Training\nPersonal survival techniques\nMedical first aid', 'STCW basic training'],
+  ['Yachtmaster Offshore Certificate\nThe holder must hold a valid ENG1', 'Yachtmaster offshore certificate'],
+  ['Utopia\nPassport / Passeport\nSurname BOWLINE', 'Passport'],
+])('the type of %j is %s', (text, type) => {
+  expect(readCertificate(text).type).toBe(type);
+});
+
+test.each([
+  ['This certificate is valid for 5 years', '2027-03-10'],
+  ['Valid for a period of five (5)\nyears from the date of issue', '2027-03-10'],
+  ['Validity: 24 months', '2024-03-10'],
+  ['Examined on 1 March 2022\nExpires two years after the date of examination', '2024-03-01'],
+  ['Valid for 5 years\nExpiry date: 9 March 2027', '2027-03-09'],
+  ['Refresher training is advised every 5 years', undefined],
+])('issued on 10 March 2022 and %j, it expires on %s', (words, expiresOn) => {
+  expect(readCertificate(`Date of issue: 10 March 2022\n${words}`).expiresOn).toBe(expiresOn);
+});
+
+test('any date is read in the order that its form states', () => {
+  const format = fc.constantFrom(
+    'MM/DD/YYYY',
+    'DD/MM/YYYY',
+    'MM-DD-YY',
+    'MM.DD.YYYY',
+    'DD.MM.YYYY',
+    'YYYY-MM-DD',
+  );
+  fc.assert(
+    fc.property(fc.nat(5000), format, (days, pattern) => {
+      const expiresOn = addDays('2024-01-01', days);
+      expect(readCertificate(`Expiration date (${pattern}): ${formatDate(expiresOn, pattern)}`)).toEqual({
+        expiresOn,
+      });
+    }),
+    { seed: 6, numRuns: 300 },
+  );
 });

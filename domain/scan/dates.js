@@ -32,8 +32,8 @@ const SPELLINGS = [
   ],
   [
     IN_FIGURES,
-    ([, a, mark, b, year], monthFirst) =>
-      mark !== '.' && (b > 12 || (monthFirst && a <= 12)) ? [year, a, b] : [year, b, a],
+    ([, a, mark, b, year], monthFirst, stated) =>
+      (mark !== '.' || stated) && (b > 12 || (monthFirst && a <= 12)) ? [year, a, b] : [year, b, a],
   ],
   // A full stop that was recognised as a comma.
   [
@@ -59,11 +59,11 @@ function toDate([year, month, day]) {
   return addDays(date, 0) === date ? date : undefined;
 }
 
-const datesIn = (lines, monthFirst) =>
+const datesIn = (lines, monthFirst, stated) =>
   lines.flatMap((words, line) =>
     SPELLINGS.flatMap(([pattern, read]) =>
       [...words.matchAll(pattern)].map((match) => ({
-        date: toDate(read(match, monthFirst)),
+        date: toDate(read(match, monthFirst, stated)),
         start: match.index,
         end: match.index + match[0].length,
       })),
@@ -77,16 +77,22 @@ const datesIn = (lines, monthFirst) =>
       })),
   );
 
+// A form's own note of its order, such as (MM/DD/YYYY), (jj.mm.aaaa) or (month/day/year).
+const STATED_ORDER =
+  /\b(?:(mm|month) ?[./-] ?(?:dd|day)|(?:dd|jj|tt|gg|day) ?[./-] ?(?:mm|month)) ?[./-] ?(?:yy|aa|jj|year)/;
+
 // As a till that was left on American settings prints it, in any country: 4/5/2026 7:31 pm.
 const AMERICAN_STAMP = /\b([1-9]\/\d\d?|\d\d\/[1-9])\/20\d\d,? +\d\d?:[\d:]+ ?[ap]m/;
 
 /**
  * Every date in some plain lines, in reading order, as `{ date, line, before }`: the index of its line, and the
- * words that lead up to it there. 04/05/2026 is read the way round that the document shows, by a date such as
- * 8/31/2026 or by spelling the same day out. Failing that, `monthFirst` settles it.
+ * words that lead up to it there. 04/05/2026 is read the way round that the document shows, by stating its
+ * order, by a date such as 8/31/2026 or by spelling the same day out. Failing that, `monthFirst` settles it.
  */
 export function findDates(lines, { monthFirst = false } = {}) {
   const text = lines.join('\n');
+  const stated = STATED_ORDER.exec(text);
+  if (stated) return datesIn(lines, Boolean(stated[1]), true);
   const telling = [...text.matchAll(IN_FIGURES)].find(
     ([, a, mark, b]) => mark !== '.' && a > 12 !== b > 12 && Math.max(a, b) <= 31,
   );
