@@ -1,10 +1,12 @@
 import { ConvertedSum } from '@/app/finance/figures';
 import { NO_WEATHER, PositionLine, WEATHER_PARTS } from '@/app/vessel/Conditions';
 import { formatAge } from '@/domain/dates';
+import { countOf } from '@/domain/describe';
 import { isUnresolved } from '@/domain/vessel/alerts';
 import { isWeatherStale, weatherInWords } from '@/domain/vessel/weather';
-import { Column, Divider, Icon, Panel, Row, SyncMark, Text, VesselStatusTag } from '@/src/components';
+import { Column, Divider, Icon, Panel, Row, SyncMark, Tag, Text, VesselStatusTag } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
+import { useCertificatesToRenew } from '@/src/hooks/crew';
 import { useRates } from '@/src/hooks/finance';
 import { useRecord } from '@/src/hooks/records';
 import { useVesselRecords } from '@/src/hooks/vessels';
@@ -46,9 +48,10 @@ const Tally = ({ label, count, tone }) => (
   </Figure>
 );
 
-export function VesselCard({ vessel, spent, spentKnown, expiring, onPress }) {
+export function VesselCard({ vessel, spent, spentKnown, onPress }) {
   const { base } = useRates();
   const alerts = useVesselRecords('alerts', vessel.id).filter(isUnresolved);
+  const { expired, expiring } = useCertificatesToRenew(vessel.id);
   return (
     <Panel onPress={onPress} style={{ flexGrow: 1 }}>
       <Row>
@@ -70,8 +73,13 @@ export function VesselCard({ vessel, spent, spentKnown, expiring, onPress }) {
           )}
         </Figure>
         <Tally label="Alerts" count={alerts.length} tone="danger" />
-        <Tally label="Expiring" count={expiring} tone="caution" />
+        <Tally label="Expiring" count={expiring.length} tone="caution" />
       </Row>
+      {expired.length > 0 && (
+        <Row>
+          <Tag label={`${countOf(expired.length, 'certificate')} expired`} tone="danger" />
+        </Row>
+      )}
     </Panel>
   );
 }

@@ -1,7 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { utcDate } from '@/domain/dates';
 import { coversDate, DELIVERY_DAYS } from '@/domain/reach';
-import { Button, confirm, DateField, RecordForm, Row, Text, VesselField } from '@/src/components';
+import {
+  Button,
+  ChoiceField,
+  confirm,
+  DateField,
+  RecordForm,
+  Row,
+  Text,
+  VesselField,
+} from '@/src/components';
 import { usePeopleActions } from '@/src/hooks/account';
 import { useRecordActions } from '@/src/hooks/actions';
 import { useNow } from '@/src/hooks/clock';
@@ -20,6 +29,11 @@ const REMOVE = {
     'This is for one entered by mistake. Access stops at once, and unsent work for the vessel is refused.',
   confirmLabel: 'Remove assignment',
 };
+
+const YES_OR_NO = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+];
 
 function Endings({ assignment, onDone }) {
   const { remove } = useRecordActions();
@@ -74,6 +88,7 @@ export function AssignmentForm({ assignment, onClose }) {
         userId: assignment.userId,
         vesselId: assignment.vesselId ?? inScope?.id ?? '',
         rank: '',
+        watchkeeper: '',
         startDate: startingToday(),
         endDate: '',
       }}
@@ -82,6 +97,12 @@ export function AssignmentForm({ assignment, onClose }) {
     >
       {!original && <NewVessel userId={assignment.userId} />}
       <RankField />
+      <ChoiceField
+        name="watchkeeper"
+        label="Watchkeeper"
+        options={YES_OR_NO}
+        hint="Printed on the record of hours of rest."
+      />
       <Row align="flex-start">
         <DateField name="startDate" label="First day" grow />
         <DateField name="endDate" label="Last day" optional grow />

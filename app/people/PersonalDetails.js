@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { PastDateField } from '@/app/crew/PastDateField';
 import { fieldText } from '@/domain/describe';
 import { managesPerson } from '@/domain/roles';
 import { GENDERS } from '@/domain/tables/people';
@@ -20,7 +21,7 @@ const FIELDS = [
   { name: 'givenNames', label: 'Given names' },
   { name: 'gender', label: 'Gender', Control: ChoiceField, options: GENDERS },
   { name: 'nationality', label: 'Nationality' },
-  { name: 'birthDate', label: 'Date of birth', Control: DateField, optional: true },
+  { name: 'birthDate', label: 'Date of birth', Control: PastDateField, optional: true },
   { name: 'birthPlace', label: 'Place of birth' },
   { name: 'phone', label: 'Phone', inputMode: 'tel' },
   {

@@ -13,7 +13,8 @@ const HOMES = [
   ['Australian', 'Fremantle', 'Australia'],
   ['Italian', 'Viareggio', 'Italy'],
 ];
-const ROUTINES = [cellsOf([8, 12], [13, 18]), cellsOf([7, 12], [13, 17.5]), cellsOf([4, 8], [16, 20])];
+const WATCH = cellsOf([4, 8], [16, 20]);
+const ROUTINES = [cellsOf([8, 12], [13, 18]), cellsOf([7, 12], [13, 17.5]), WATCH];
 const GUESTS_ABOARD = cellsOf([6, 14], [15, 23]);
 const FIRST_HELD = ['ENG1 medical', 'STCW basic training', 'Security awareness'];
 const PERSONAL_TYPES = [...new Set([...FIRST_HELD, ...Object.keys(CERTIFICATE_TYPES)])];
@@ -50,8 +51,10 @@ function addPortrait({ records, addFile }, person, place) {
   addFile(person.photoPath, readFileSync(drawing));
 }
 
-function addHours({ add, random, size, today, now }, own, approver) {
+function addHours({ records, add, random, size, today, now }, own, approver) {
   const routine = random.pick(ROUTINES);
+  for (const post of records.assignments.filter(({ userId }) => userId === own.userId))
+    post.watchkeeper = routine === WATCH;
   const hardPressed = random.chance(0.2);
   const approvedBefore = addMonths(monthOf(today), random.chance(0.3) ? -1 : 0);
   for (let back = size.restDays ?? 70; back > 0; back -= 1) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { datesOfMonth } from '../dates.js';
+import { datesOfMonth, formatDays, formatMonth, monthOf } from '../dates.js';
 import { forbidden, refuseIf } from '../refusal.js';
 import { isCaptain, managesPerson } from '../roles.js';
 import { restDays } from '../tables/crew.js';
@@ -20,6 +20,24 @@ async function daysToApprove({ user, get }, userId, dates) {
   return Promise.all(dates.map((date) => get('restDays', restDays.idOf({ userId, date }))));
 }
 
+/** The writes that approve or reopen some days of one month, and tell their owner. With no days, nobody is told. */
+function markAndTell({ user, now, key }, days, deed, fields) {
+  if (!days.length) return [];
+  const [{ userId, date }] = days;
+  const notification = {
+    userId,
+    title: `Hours for ${formatMonth(monthOf(date))} ${deed}`,
+    body: `${user.displayName} ${deed} ${formatDays(days.map((day) => day.date))} ${formatMonth(monthOf(date), 'MMMM')}`,
+    link: `/hours?month=${monthOf(date)}`,
+    createdAt: now,
+    updatedAt: now,
+  };
+  return [
+    ...days.map((day) => plainWrite('restDays', day.id, fields)),
+    plainWrite('notifications', `hours_${key}_${userId}`, notification),
+  ];
+}
+
 export const approveHours = {
   verb: 'Approve month',
   input: z.object({
@@ -36,16 +54,15 @@ export const approveHours = {
       days.map((day) => day.date),
     );
     const { user, now } = context;
-    // A day that changed after the captain looked at it stays open.
-    return stored
-      .filter((day, index) => day?.cells === days[index].cells && !day.approvedBy)
-      .map((day) =>
-        plainWrite('restDays', day.id, {
-          approvedBy: user.id,
-          approverName: user.displayName,
-          approvedAt: now,
-        }),
-      );
+    // A day that was changed or cleared after the captain looked at it stays open.
+    const asSeen = stored.filter(
+      (day, index) => day?.cells === days[index].cells && !day.deletedAt && !day.approvedBy,
+    );
+    return markAndTell(context, asSeen, 'approved', {
+      approvedBy: user.id,
+      approverName: user.displayName,
+      approvedAt: now,
+    });
   },
 };
 
@@ -54,10 +71,11 @@ export const reopenHours = {
   input: z.object({ userId: id(), month: month() }),
   async run(input, context) {
     const stored = await daysToApprove(context, input.userId, datesOfMonth(input.month));
-    return stored
-      .filter((day) => day?.approvedBy)
-      .map((day) =>
-        plainWrite('restDays', day.id, { approvedBy: null, approverName: null, approvedAt: null }),
-      );
+    const approved = stored.filter((day) => day?.approvedBy);
+    return markAndTell(context, approved, 'reopened', {
+      approvedBy: null,
+      approverName: null,
+      approvedAt: null,
+    });
   },
 };

@@ -1,5 +1,6 @@
 import { applyFields } from '../records.js';
 import { NOT_ACTIVE, refuseIf } from '../refusal.js';
+import { recordClockChange, removeClockChange } from './clocks.js';
 import { deleteExpense, pay, recategorise, restoreExpense, voidPayment } from './finance.js';
 import { approveHours, reopenHours } from './hours.js';
 import { reportLostEdits, tellLosers } from './lostEdits.js';
@@ -16,6 +17,8 @@ export const COMMANDS = {
   restoreExpense,
   approveHours,
   reopenHours,
+  recordClockChange,
+  removeClockChange,
   acknowledgeAlert,
   closeAlert,
   reportPosition,

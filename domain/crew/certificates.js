@@ -1,5 +1,6 @@
-import { daysBetween } from '../dates.js';
+import { daysBetween, formatDate } from '../dates.js';
 import { countOf } from '../describe.js';
+import { fold } from '../search.js';
 
 const daysLeft = ({ expiresOn }, today) => (expiresOn ? daysBetween(today, expiresOn) : Infinity);
 
@@ -9,8 +10,21 @@ export function certificateStatus(certificate, today) {
   return left <= certificate.remindDays ? 'expiring' : 'valid';
 }
 
-export const expiresWithin = (days, certificate, today) =>
-  daysLeft(certificate, today) >= 0 && daysLeft(certificate, today) <= days;
+const holderOf = ({ userId, vesselId }) => userId ?? vesselId;
+const plainType = ({ type = '' }) => fold(type).replace(/[\s.-]/g, '');
+export const isSameType = (a, b) => plainType(a) === plainType(b);
+
+/** Those of `held` that a new certificate could be the renewal of: of its holder and type, and not issued later. */
+export const renewableBy = (certificate, held) =>
+  held.filter(
+    (old) =>
+      holderOf(old) === holderOf(certificate) &&
+      isSameType(old, certificate) &&
+      !(certificate.issuedOn && certificate.issuedOn < old.issuedOn),
+  );
+
+export const alreadyHeld = ({ type, number, expiresOn }) =>
+  `${[type, number].filter(Boolean).join(' ')} is already here${expiresOn ? `, valid to ${formatDate(expiresOn)}` : ''}.`;
 
 /** The latest reminder that has fallen due, as its days before expiry. It stays due, so a missed day is made up. */
 export function dueReminder(certificate, today) {

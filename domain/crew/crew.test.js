@@ -1,12 +1,14 @@
 import { describe, expect, test } from 'vitest';
-import { addDays } from '../dates.js';
+import { addDays, formatDateRange } from '../dates.js';
+import { writeRefusal } from '../policy.js';
 import { crewListPage } from '../print/crewList.js';
 import { restRecordPage } from '../print/restRecord.js';
 import { cellsOf } from '../rest.js';
 import { calendarEvents, overlappingTrip } from './calendar.js';
-import { certificateStatus, dueReminder } from './certificates.js';
+import { certificateStatus, dueReminder, renewableBy } from './certificates.js';
 import { restComplianceByPerson } from './restCompliance.js';
 import { restMonth } from './restMonth.js';
+import { describeViolation, restNeededAfter, violationsCaused } from './violations.js';
 
 const TODAY = '2027-02-03';
 const day = (date, fields) => ({
@@ -16,6 +18,13 @@ const day = (date, fields) => ({
   cells: cellsOf([8, 17]),
   ...fields,
 });
+const post = (startDate = '2020-01-01') => ({ userId: 'anna', vesselId: 'halcyon', startDate });
+const halcyonWith = (clockChanges) => new Map([['halcyon', { clockChanges }]]);
+const february = (records, { posts = [post()], vessels = halcyonWith() } = {}) =>
+  restMonth({ records, posts, vessels }, '2027-02', TODAY);
+const complianceOf = (records, { posts = [post()], vessels = halcyonWith() } = {}) =>
+  restComplianceByPerson({ records, assignments: posts, vessels }, TODAY).get('anna');
+const wordsOf = ({ html }) => html.replace(/(<[^>]+>|\s)+/g, ' ');
 
 test.each([
   [31, 'valid', undefined],
@@ -40,7 +49,7 @@ describe('a month of hours', () => {
       day('2027-01-31', { vesselId: 'tern', cells: cellsOf([16, 24]) }),
       day('2027-02-01', { cells: cellsOf([0, 7]) }),
     ];
-    const { flagged, unrecorded, rows } = restMonth(days, '2027-02', TODAY);
+    const { flagged, unrecorded, rows } = february(days);
     expect([flagged.map(({ date }) => date), unrecorded, rows[0].weekRest]).toEqual([
       ['2027-02-01'],
       ['2027-02-02', TODAY],
@@ -50,9 +59,100 @@ describe('a month of hours', () => {
 
   test('is up for approval again when a day arrives late', () => {
     const approved = [day('2027-01-04', { approvedBy: 'carl' }), day('2027-02-01')];
-    const due = (days) => restComplianceByPerson(days, TODAY).get('anna').monthsDue;
+    const due = (days) => complianceOf(days).monthsDue;
     expect([due(approved), due([...approved, day('2027-01-05')])]).toEqual([[], ['2027-01']]);
   });
+
+  test('one recorded day in 30 leaves 29 not recorded, less those before joining', () => {
+    expect(complianceOf([day(TODAY)]).unrecorded).toHaveLength(29);
+    const joiner = { posts: [post('2027-02-02')] };
+    expect(complianceOf([day(TODAY)], joiner).unrecorded).toEqual(['2027-02-02']);
+    expect(complianceOf([day('2027-02-02')], joiner).unrecorded).toEqual([]);
+    expect(february([], joiner).unrecorded).toEqual(['2027-02-02', TODAY]);
+  });
+
+  test('a cleared day is not recorded, and a skipped one is not asked for', () => {
+    const records = [day('2027-02-01', { cells: cellsOf([0, 24]), deletedAt: 1 }), day(TODAY)];
+    const aboard = { posts: [post('2027-02-01')], vessels: halcyonWith({ '2027-02-02_line': '00:00 1440' }) };
+    expect(february(records, aboard)).toMatchObject({ flagged: [], unrecorded: ['2027-02-01'] });
+    expect(complianceOf(records, aboard)).toMatchObject({ violations: [], unrecorded: ['2027-02-01'] });
+  });
+
+  test('follows the clocks of the vessel on which each day was worked', () => {
+    const vessels = halcyonWith({
+      '2027-02-01': '02:00 60',
+      '2027-02-02': '02:00 60',
+      '2027-02-04': '00:00 -30',
+    });
+    const { rows } = february([day('2027-02-01', { vesselId: 'tern' }), day('2027-02-02'), day(TODAY)], {
+      vessels,
+    });
+    expect(rows.map(({ rest }) => rest)).toEqual([15, 14, 15.5]);
+  });
+
+  test('prints the watchkeeper, the rest in any 24 h and 7 days, clock changes and the declaration', () => {
+    const records = [
+      day('2027-02-01', { cells: cellsOf([12, 24]) }),
+      day('2027-02-02', { cells: cellsOf([6, 14]) }),
+    ];
+    const record = february(records, { vessels: halcyonWith({ '2027-02-02': '02:00 60' }) });
+    const printed = (watchkeeper) =>
+      wordsOf(restRecordPage({ name: 'Anna', posts: [{ watchkeeper }], vessels: [], record }));
+    expect(printed(true)).toContain('Tue 2 × × 15 5 148 Violation. Clocks forward 1 h at 02:00');
+    expect(printed(true)).toContain('I agree that this record is an accurate reflection');
+    expect(
+      [true, false, undefined].map((answer) => /Watchkeeper (.*?) Date/.exec(printed(answer))[1]),
+    ).toEqual(['Yes', 'No', '☐ Yes ☐ No']);
+  });
+});
+
+describe('a day being marked', () => {
+  const late = day('2027-02-01', { cells: cellsOf([10, 24]) });
+
+  test('names the violation that it causes on the next day, with its figure and window', () => {
+    const caused = (...spell) =>
+      violationsCaused(late, [day('2027-02-02', { cells: cellsOf(spell) })], new Map());
+    expect(caused(6, 10).map(describeViolation)).toEqual([
+      'Less than 10 h of rest in 24 h: 6 h, 1 Feb 10:00 to 2 Feb 10:00',
+    ]);
+    expect(caused(10, 18)).toEqual([]);
+  });
+
+  test('says how long the rest must last when the next day is still to come', () => {
+    expect(restNeededAfter(late, [], new Map())).toEqual({ date: '2027-02-02', time: '10:00' });
+    expect(restNeededAfter(day('2027-02-01'), [], new Map())).toBeUndefined();
+  });
+});
+
+test('a certificate can renew its holder’s earlier one of that type, however the type is typed', () => {
+  const old = { userId: 'anna', type: 'ENG1 medical', issuedOn: '2025-01-01' };
+  const held = [
+    old,
+    { ...old, userId: 'ben' },
+    { ...old, type: 'GMDSS' },
+    { ...old, issuedOn: '2027-02-01' },
+  ];
+  expect(renewableBy({ userId: 'anna', type: ' eng 1 Medical', issuedOn: '2027-01-01' }, held)).toEqual([
+    old,
+  ]);
+});
+
+test.each([
+  ['certificates', 'issuedOn', { userId: 'anna', type: 'ENG1', remindDays: 30 }],
+  ['vesselCertificates', 'issuedOn', { vesselId: 'halcyon', type: 'Class', remindDays: 30 }],
+  ['personalDetails', 'birthDate', { userId: 'anna' }],
+])('in %s, %s cannot be set in the future', (table, field, fields) => {
+  const user = { id: 'anna', role: 'manager', active: true, vesselIds: [] };
+  const on = (date) => ({ id: 'anna', ...fields, [field]: date });
+  const refusal = (after, before) => writeRefusal({ user, table, before, after, now: Date.parse(TODAY) });
+  expect(refusal(on('2027-02-04')).message).toMatch(/cannot be in the future/);
+  expect(refusal(on(TODAY))).toBeUndefined();
+  expect(refusal(on('2027-02-04'), on('2027-02-04'))).toBeUndefined();
+});
+
+test('a trip over New Year shows both years', () => {
+  expect(formatDateRange('2026-12-20', '2027-01-10')).toBe('20 Dec 2026 – 10 Jan 2027');
+  expect(formatDateRange('2027-01-02', '2027-01-10')).toBe('2 Jan – 10 Jan 2027');
 });
 
 test('only the same person’s other trips overlap', () => {
@@ -87,18 +187,14 @@ test('names stay text on the printed pages', () => {
   const pages = [
     crewListPage({
       vessel,
-      voyage: { movement: 'arrival', port: name, lastPort: name, date: TODAY },
+      voyage: { movement: 'arrival', port: name, lastPort: name, voyageNumber: name, date: TODAY },
       crew: [{ displayName: name, rank: name, birthPlace: name }],
     }),
     restRecordPage({
       name,
-      rank: name,
+      posts: [{ rank: name }],
       vessels: [vessel],
-      record: restMonth(
-        [day(TODAY, { approvedBy: 'c', approverName: name, approvedAt: 1 })],
-        '2027-02',
-        TODAY,
-      ),
+      record: february([day(TODAY, { approvedBy: 'c', approverName: name, approvedAt: 1 })]),
     }),
   ];
   for (const { html } of pages) {

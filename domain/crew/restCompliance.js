@@ -1,7 +1,7 @@
 import { addDays, monthOf } from '../dates.js';
-import { countedCopy } from '../records.js';
-import { findViolations } from '../rest.js';
-import { approvalOf } from './restMonth.js';
+import { measureDays, REACH_DAYS, violationsIn } from '../rest.js';
+import { clocksOfPerson } from './clocks.js';
+import { approvalOf, countedDays, whyNoHours } from './restMonth.js';
 
 export const RECENT_DAYS = 30;
 
@@ -12,28 +12,37 @@ function groupBy(items, keyOf) {
   return groups;
 }
 
-/** For each person with hours: their last recorded day, recent violations, and the months that await approval. */
-export function restComplianceByPerson(records, today) {
+/**
+ * For each person with hours: their last recorded day, their recent violations, the recent days before today that
+ * they have not recorded, and the months that await approval.
+ */
+export function restComplianceByPerson({ records, assignments, vessels }, today) {
   const since = addDays(today, -RECENT_DAYS);
-  const weekBefore = addDays(since, -7);
-  const counted = records.flatMap((record) => countedCopy(record) ?? []);
+  const reach = addDays(since, -REACH_DAYS);
+  const pastDates = Array.from({ length: RECENT_DAYS - 1 }, (_, index) => addDays(since, index + 1));
+  const postsOf = groupBy(assignments, (post) => post.userId);
   const isDue = ([month, days]) =>
     approvalOf(days) === 'partly' || (approvalOf(days) === 'open' && month < monthOf(today));
-  return new Map(
-    [...groupBy(counted, (day) => day.userId)].map(([userId, days]) => [
-      userId,
-      {
-        lastRecorded: days.reduce((last, { date }) => (date > last ? date : last), ''),
-        violations: findViolations(days.filter(({ date }) => date > weekBefore)).filter(
-          ({ date }) => date > since,
-        ),
-        monthsDue: [...groupBy(days, (day) => monthOf(day.date))]
-          .filter(isDue)
-          .map(([month]) => month)
-          .sort(),
-      },
-    ]),
-  );
+
+  function complianceOf(all, posts = []) {
+    const days = all.filter(({ date }) => date > reach);
+    const clocks = clocksOfPerson({ days, posts, vessels });
+    const measured = measureDays(days, clocks);
+    return {
+      lastRecorded: all.reduce((last, { date }) => (date > last ? date : last), ''),
+      violations: violationsIn(measured).filter(({ date }) => date > since),
+      unrecorded: pastDates.filter(
+        (date) => !measured.has(date) && !whyNoHours(date, posts, clocks.get(date)),
+      ),
+      monthsDue: [...groupBy(all, (day) => monthOf(day.date))]
+        .filter(isDue)
+        .map(([month]) => month)
+        .sort(),
+    };
+  }
+
+  const daysOf = groupBy(countedDays(records), (day) => day.userId);
+  return new Map([...daysOf].map(([userId, days]) => [userId, complianceOf(days, postsOf.get(userId))]));
 }
 
 export const flaggedDates = (violations) => [...new Set(violations.map(({ date }) => date))];

@@ -10,6 +10,7 @@ export const voyageSchema = z.object({
   port: text(80, 'Enter the port'),
   date: date(),
   lastPort: optional(text(80)),
+  voyageNumber: optional(text(40)),
 });
 
 const dated = (value) => value && formatDate(value);
@@ -22,13 +23,35 @@ const COLUMNS = {
   'Date of birth': (person) => dated(person.birthDate),
   'Place of birth': (person) => person.birthPlace,
   Gender: (person) => person.gender,
-  'Identity document': (person) => person.documentType,
-  Number: (person) => person.documentNumber,
-  'Issuing State': (person) => person.documentIssuer,
-  'Expiry date': (person) => dated(person.documentExpiresOn),
+  'Nature of identity document': (person) => person.documentType,
+  'Number of identity document': (person) => person.documentNumber,
+  'Issuing State of identity document': (person) => person.documentIssuer,
+  'Expiry date of identity document': (person) => dated(person.documentExpiresOn),
 };
 
-export const lacksDetails = (person) => Object.values(COLUMNS).some((valueOf) => !valueOf(person));
+const PERSON_NEEDS = {
+  'family name': ['familyName'],
+  'given names': ['givenNames'],
+  nationality: ['nationality'],
+  'date of birth': ['birthDate'],
+  'place of birth': ['birthPlace'],
+  gender: ['gender'],
+  'document details': ['documentType', 'documentNumber', 'documentIssuer', 'documentExpiresOn'],
+};
+// Not every yacht has an IMO number.
+const VESSEL_NEEDS = { 'flag State': ['flag'], 'call sign': ['callSign'] };
+
+function missingFrom(record, needs) {
+  const missing = Object.keys(needs).filter((words) => needs[words].some((field) => !record[field]));
+  return missing.length > 0 && missing.join(', ').replace(/, ([^,]+)$/, ' or $1');
+}
+
+export const missingFromPerson = (person) => missingFrom(person, PERSON_NEEDS);
+export const missingFromVessel = (vessel) => missingFrom(vessel, VESSEL_NEEDS);
+
+/** Says so if a person's identity document has run out by the list's date. */
+export const expiredDocument = ({ documentType = 'Identity document', documentExpiresOn }, listDate) =>
+  documentExpiresOn < listDate && `${documentType} not valid after ${formatDate(documentExpiresOn)}`;
 
 /** `crew` holds each person's name, rank and personal details in one object. */
 export function crewListPage({ vessel, voyage, crew }) {
@@ -42,6 +65,7 @@ export function crewListPage({ vessel, voyage, crew }) {
       ['Name of ship', vessel.name],
       ['IMO number', vessel.imo],
       ['Call sign', vessel.callSign],
+      ['Voyage number', voyage.voyageNumber],
       ['Flag State of ship', vessel.flag],
       [`Port of ${voyage.movement}`, voyage.port],
       [`Date of ${voyage.movement}`, formatDate(voyage.date)],

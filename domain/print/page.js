@@ -20,26 +20,28 @@ const STYLE = markup`
     @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 7pt sans-serif } }
   * { -webkit-print-color-adjust: exact; print-color-adjust: exact }
   body { margin: 0; font: 8pt/1.2 sans-serif; color: #000; background: #fff }
-  h1 { margin: 0; font-size: 14pt } h2 { margin: 6pt 0 2pt; font-size: 9pt } p { margin: 2pt 0 }
+  h1 { margin: 0; font-size: 14pt } h2 { margin: 6pt 0 2pt; font-size: 9pt; break-after: avoid } p { margin: 2pt 0 }
   table { width: 100%; margin-top: 4pt; border-collapse: collapse; table-layout: fixed }
   th, td { padding: 3pt; border: 0.5pt solid #000; text-align: left; overflow-wrap: break-word }
-  tr, .signatures { break-inside: avoid }
+  tr, footer { break-inside: avoid } footer { margin-top: 4pt; font-size: 7pt; break-before: avoid }
   small { display: block; font-size: 6.5pt }
   .facts td { font-size: 9pt; vertical-align: top }
-  .signatures { display: flex; gap: 30pt; padding-top: 26pt; break-before: avoid }
+  .signatures { display: flex; gap: 30pt; padding-top: 22pt }
   .signatures p { flex: 0 1 50%; border-top: 0.5pt solid #000 }
   .grid { font-size: 7pt; line-height: 1.15 } .grid th, .grid td { padding: 0.5pt 2pt; border-color: #888 }
-  .grid .work { background: #555 } .flagged { font-weight: bold }
-  .notes { columns: 3; font-size: 7pt } .notes p { margin: 0 0 1pt; break-inside: avoid }`;
+  .grid .work { background: #555 } .grid .skipped { padding: 0; text-align: center }
+  .flagged td:not(:last-child) { font-weight: bold }
+  .notes { columns: 3; font-size: 6pt } .notes p { margin: 0 0 1pt; break-inside: avoid }`;
 
 /** A landscape A4 document as `{ name, html }`. `facts` are the `[label, value]` boxes under its title. */
-export function printedPage({ name, title, subtitle, facts, body, signatures }) {
+export function printedPage({ name, title, subtitle, facts, body, declaration, signatures }) {
   const page = markup`<!doctype html>
     <html lang="en"><head><meta charset="utf-8"><title>${name}</title><style>${STYLE}</style></head><body>
     <h1>${title}</h1><p>${subtitle}</p>
     <table class="facts"><tr>${facts.map(([label, value]) => markup`<td><small>${label}</small> ${value}</td>`)}</tr></table>
     ${body}
-    <div class="signatures">${signatures.map((words) => markup`<p>${words}</p>`)}</div>
+    <footer>${declaration}
+    <div class="signatures">${signatures.map((words) => markup`<p>${words}</p>`)}</div></footer>
     </body></html>`;
   return { name, html: page.source };
 }

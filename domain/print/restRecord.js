@@ -1,5 +1,7 @@
+import { describeClock, isSkipped } from '../crew/clocks.js';
+import { describeViolation } from '../crew/violations.js';
 import { formatDate, formatMonth, formatTime } from '../dates.js';
-import { CELLS, REST_RULES, restHours } from '../rest.js';
+import { CELLS } from '../rest.js';
 import { markup, printedPage } from './page.js';
 
 const HOURS = Array.from(
@@ -7,13 +9,33 @@ const HOURS = Array.from(
   (_, hour) => markup`<th colspan="2">${String(hour).padStart(2, '0')}</th>`,
 );
 
-function row({ date, day, weekRest, rules }) {
-  const cells = day
-    ? [...day.cells].map((cell) => markup`<td class="${cell === '1' ? 'work' : ''}"></td>`)
-    : markup`<td colspan="${CELLS}">Not recorded</td>`;
-  return markup`<tr class="${rules.length ? 'flagged' : ''}">
-    <td>${formatDate(date, 'ddd D')}</td>${cells}<td>${day && restHours(day.cells)}</td><td>${day && weekRest}</td>
-    <td>${rules.length ? 'Violation' : ''}</td></tr>`;
+const FIGURES = {
+  rest: 'Rest in the day',
+  leastInDay: 'Rest in any 24 h',
+  leastInWeek: 'Rest in any 7 days',
+};
+
+const BLANK = '_'.repeat(48);
+const DECLARATION = markup`
+  <p><b>I agree that this record is an accurate reflection of the hours of work or rest of the seafarer concerned.</b>
+  A copy of this record is to be given to the seafarer.</p>
+  <p>Laws or agreements that apply to this ship: ${BLANK} Subject to examination and endorsement by: ${BLANK}</p>`;
+
+function gridOf({ day, clock }) {
+  if (!day) return markup`<td colspan="${CELLS}">${isSkipped(clock) ? '' : 'Not recorded'}</td>`;
+  return [...day.cells].map((mark, cell) =>
+    clock && !clock.order.includes(cell)
+      ? markup`<td class="skipped">×</td>`
+      : markup`<td class="${mark === '1' ? 'work' : ''}"></td>`,
+  );
+}
+
+function rowOf(row) {
+  const flagged = row.violations.length > 0;
+  return markup`<tr class="${flagged ? 'flagged' : ''}">
+    <td>${formatDate(row.date, 'ddd D')}</td>${gridOf(row)}
+    ${Object.keys(FIGURES).map((figure) => markup`<td>${row[figure]}</td>`)}
+    <td>${[flagged && 'Violation', describeClock(row.clock)].filter(Boolean).join('. ')}</td></tr>`;
 }
 
 function approvalLine({ approval, recorded }) {
@@ -22,30 +44,43 @@ function approvalLine({ approval, recorded }) {
   return `Approved by ${last.approverName} on ${formatTime(last.approvedAt, 'D MMM YYYY')}.`;
 }
 
-/** `record` is a restMonth, and `vessels` those on which its days were worked. */
-export function restRecordPage({ name, rank, vessels, record }) {
-  const ofVessels = (field) => vessels.flatMap((vessel) => vessel[field] ?? []).join(', ');
+// An assignment that does not say leaves the answer to be marked by hand.
+function watchkeeperIn(posts) {
+  if (posts.some((post) => post.watchkeeper)) return 'Yes';
+  return posts.length && posts.every((post) => post.watchkeeper === false) ? 'No' : '☐ Yes ☐ No';
+}
+
+const listed = (records, field) => [...new Set(records.flatMap((each) => each[field] ?? []))].join(', ');
+
+/** `record` is a restMonth, `posts` that month's assignments, and `vessels` those on which its days were worked. */
+export function restRecordPage({ name, posts, vessels, record }) {
   const violations = record.flagged.map(
-    ({ date, rules }) =>
-      markup`<p>${formatDate(date)}: ${rules.map((rule) => REST_RULES[rule]).join('; ')}</p>`,
+    (row) => markup`<p>${formatDate(row.date)}: ${row.violations.map(describeViolation).join('; ')}</p>`,
   );
   return printedPage({
     name: `Hours of rest ${name} ${record.month}`,
     title: 'Record of hours of rest',
-    subtitle: `Shaded half-hours are work. A day that is not recorded counts as rest. ${approvalLine(record)}`,
+    subtitle: `Shaded half-hours are work. Figures are real hours. A day that is not recorded counts as rest. ${approvalLine(record)}`,
     facts: [
-      ['Name of ship', ofVessels('name')],
-      ['IMO number', ofVessels('imo')],
-      ['Flag of ship', ofVessels('flag')],
+      ['Name of ship', listed(vessels, 'name')],
+      ['IMO number', listed(vessels, 'imo')],
+      ['Flag of ship', listed(vessels, 'flag')],
       ['Seafarer', name],
-      ['Position or rank', rank],
-      ['Month', formatMonth(record.month)],
+      ['Position or rank', listed(posts, 'rank')],
+      ['Month and year', formatMonth(record.month)],
+      ['Watchkeeper', watchkeeperIn(posts)],
     ],
     body: markup`<table class="grid">
       <thead><tr><th width="40">Date</th>${HOURS}
-      <th width="40">Rest, h</th><th width="60">In 7 days, h</th><th width="52">Remark</th></tr></thead>
-      <tbody>${record.rows.map(row)}</tbody></table>
+      ${Object.values(FIGURES).map((title) => markup`<th width="58">${title}</th>`)}
+      <th width="200">Comments</th></tr></thead>
+      <tbody>${record.rows.map(rowOf)}</tbody></table>
       <h2>Violations</h2><div class="notes">${violations.length ? violations : markup`<p>None.</p>`}</div>`,
-    signatures: ['Date and signature of master or authorised person', 'Date and signature of seafarer'],
+    declaration: DECLARATION,
+    signatures: [
+      'Name of master or authorised person',
+      'Date and signature of master or authorised person',
+      'Date and signature of seafarer',
+    ],
   });
 }

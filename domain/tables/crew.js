@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { futureDateRefusal } from '../crew/pastDates.js';
 import { formatDate, latestDate } from '../dates.js';
 import { invalid, locked, NOT_YOUR_VESSEL } from '../refusal.js';
 import { maySendRecord } from '../roles.js';
@@ -60,13 +61,19 @@ const certificateTable = (holder) => ({
   title: ({ type }) => `Certificate · ${type}`,
 });
 
-export const certificates = { ...personalTable, ...certificateTable({ userId: id() }) };
+const issuedInFuture = (write) => futureDateRefusal('issuedOn', write);
+
+export const certificates = {
+  ...personalTable,
+  ...certificateTable({ userId: id() }),
+  refusal: issuedInFuture,
+};
 
 export const vesselCertificates = {
   ...certificateTable({ vesselId: id('Choose a vessel') }),
   fixed: ['vesselId'],
   reads: vesselsRun,
-  refusal: officersOnly('change a vessel’s certificates'),
+  refusal: (write) => officersOnly('change a vessel’s certificates')(write) || issuedInFuture(write),
 };
 
 export const visaTrips = {

@@ -22,6 +22,7 @@ export const organisations = {
   title: () => 'Fleet settings',
 };
 
+// Commands add `clockChanges`; see crew/clocks.js.
 export const vessels = {
   schema: z.object({
     name: text(80, 'Enter the vessel’s name'),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isKnownAccessChange } from '../accessLog.js';
+import { futureDateRefusal } from '../crew/pastDates.js';
 import { utcDate } from '../dates.js';
 import { forbidden, NOT_AVAILABLE } from '../refusal.js';
 import { isCrew, isManager, managesPerson, ROLES, runsVessel } from '../roles.js';
@@ -105,6 +106,7 @@ export const personalDetails = {
   together: [['documentNumber', 'documentType', 'documentIssuer', 'documentExpiresOn']],
   idOf: ({ userId }) => userId,
   reads: ownAndCrews,
+  refusal: (write) => futureDateRefusal('birthDate', write),
   async check({ user, before, after, get }) {
     const person = await get('users', after.userId);
     if (!person) return NOT_AVAILABLE;
@@ -122,6 +124,7 @@ export const assignments = {
       userId: id('Choose a person'),
       vesselId: id('Choose a vessel'),
       rank: text(60, 'Enter a rank'),
+      watchkeeper: optional(z.boolean()),
       startDate: date(),
       endDate: optional(date()),
     })

@@ -4,3 +4,5 @@ export function riskBand(score) {
   if (score >= 15) return 'high';
   return score >= 8 ? 'medium' : 'low';
 }
+
+export const isReviewOverdue = ({ reviewDate }, today) => reviewDate < today;

@@ -1,17 +1,20 @@
 import { useMemo } from 'react';
-import { expiresWithin } from '@/domain/crew/certificates';
+import { certificateStatus } from '@/domain/crew/certificates';
+import { clockChangesOf } from '@/domain/crew/clocks';
 import { restComplianceByPerson } from '@/domain/crew/restCompliance';
-import { monthOf, monthsEnding } from '@/domain/dates';
+import { addMonths, monthOf, monthsEnding } from '@/domain/dates';
 import { coversDate } from '@/domain/reach';
 import { isManager } from '@/domain/roles';
 import { restDays } from '@/domain/tables/crew';
+import { certificateActions } from '@/src/services/certificates';
 import { hoursActions } from '@/src/services/hours';
 import { useActions } from './actions';
 import { useToday } from './clock';
-import { useMonths, useRecords, useRecordsById } from './records';
+import { useMonths, useReceived, useRecords, useRecordsById } from './records';
 import { useFromRuntime } from './session';
 
 export const useHoursActions = () => useActions(hoursActions);
+export const useCertificateActions = () => useActions(certificateActions);
 
 /** Captains and crew with today's `rank` and `vesselNames`: those of one vessel, or all that the user may see. */
 export function useCrew(vesselId) {
@@ -49,45 +52,65 @@ export function useCertificates(vesselId) {
   const ofVessels = useRecords('vesselCertificates');
   const users = useRecordsById('users');
   const vessels = useRecordsById('vessels');
-  return useMemo(
-    () =>
-      [
-        ...personal
-          .filter(({ userId }) => users.get(userId)?.active)
-          .map((held) => ({
-            ...held,
-            table: 'certificates',
-            holder: users.get(held.userId).displayName,
-            vesselIds: users.get(held.userId).vesselIds,
-          })),
-        ...ofVessels.map((held) => ({
+  return useMemo(() => {
+    const isInView = (vesselIds) => !vesselId || vesselIds.includes(vesselId);
+    return [
+      ...personal
+        .filter(({ userId }) => users.get(userId)?.active && isInView(users.get(userId).vesselIds))
+        .map((held) => ({
+          ...held,
+          table: 'certificates',
+          holder: users.get(held.userId).displayName,
+          vesselIds: users.get(held.userId).vesselIds,
+        })),
+      ...ofVessels
+        .filter((held) => isInView([held.vesselId]))
+        .map((held) => ({
           ...held,
           table: 'vesselCertificates',
           holder: vessels.get(held.vesselId)?.name,
           vesselIds: [held.vesselId],
         })),
-      ]
-        .filter(({ vesselIds }) => !vesselId || vesselIds.includes(vesselId))
-        .sort((a, b) => ((a.expiresOn ?? NEVER) + a.id < (b.expiresOn ?? NEVER) + b.id ? -1 : 1)),
-    [personal, ofVessels, users, vessels, vesselId],
-  );
+    ].sort((a, b) => ((a.expiresOn ?? NEVER) + a.id < (b.expiresOn ?? NEVER) + b.id ? -1 : 1));
+  }, [personal, ofVessels, users, vessels, vesselId]);
 }
 
-/** Gives `(vesselId) => count` of its own and its crew's certificates that expire within 30 days. */
+/** Those that are `expired` and those that are `expiring`, as their own tags say. */
+export function useCertificatesToRenew(vesselId) {
+  const certificates = useCertificates(vesselId);
+  const today = useToday();
+  return useMemo(() => {
+    const byStatus = { expired: [], expiring: [] };
+    for (const held of certificates) byStatus[certificateStatus(held, today)]?.push(held);
+    return byStatus;
+  }, [certificates, today]);
+}
+
+/** Gives `(vesselId) => count` of its own and its crew's certificates that are expiring. */
 export function useExpiringCount() {
   const today = useToday();
-  const expiring = useCertificates().filter((held) => expiresWithin(30, held, today));
+  const expiring = useCertificates().filter((held) => certificateStatus(held, today) === 'expiring');
   return (vesselId) => expiring.filter(({ vesselIds }) => vesselIds.includes(vesselId)).length;
 }
 
-/** One person's days, on any vessel, in a month and the one before it. */
+/** The `sources` of one person's restMonth: their days on any vessel, in that month and those beside it. */
 export function useRestDays(userId, month) {
-  const { groups, missing } = useMonths('restDays', monthsEnding(month, 2));
-  const days = useMemo(
-    () => groups.flatMap(({ records }) => records.filter((day) => day.userId === userId)),
-    [groups, userId],
+  const next = addMonths(month, 1);
+  const { groups, missing } = useMonths(
+    'restDays',
+    next > monthOf(useToday()) ? monthsEnding(month, 2) : monthsEnding(next, 3),
   );
-  return { days, complete: missing.length === 0 };
+  const assignments = useRecords('assignments');
+  const vessels = useRecordsById('vessels');
+  const sources = useMemo(() => {
+    const isTheirs = (record) => record.userId === userId;
+    return {
+      records: groups.flatMap(({ records }) => records.filter(isTheirs)),
+      posts: assignments.filter(isTheirs),
+      vessels,
+    };
+  }, [groups, assignments, vessels, userId]);
+  return { sources, complete: useReceived('assignments') && missing.length === 0 };
 }
 
 // Crew and Compliance both open on this, and it reads every person's last three months.
@@ -97,9 +120,15 @@ export function useRestCompliance() {
   const today = useToday();
   const { groups, missing } = useMonths('restDays', monthsEnding(monthOf(today), restDays.monthsKept));
   const version = useFromRuntime((runtime) => runtime.groups('restDays'));
-  if (knownCompliance.get(version)?.today !== today) {
-    const days = groups.flatMap(({ records }) => records);
-    knownCompliance.set(version, { today, byPerson: restComplianceByPerson(days, today) });
+  const assignments = useRecords('assignments');
+  const vessels = useRecordsById('vessels');
+  // A vessel's record changes with every position, and only her clocks matter here.
+  const key = JSON.stringify([today, ...[...vessels.values()].map(clockChangesOf)]);
+  const known = knownCompliance.get(version);
+  if (known?.key !== key || known.assignments !== assignments) {
+    const records = groups.flatMap((group) => group.records);
+    const byPerson = restComplianceByPerson({ records, assignments, vessels }, today);
+    knownCompliance.set(version, { key, assignments, byPerson });
   }
   return { byPerson: knownCompliance.get(version).byPerson, complete: missing.length === 0 };
 }

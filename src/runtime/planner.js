@@ -8,6 +8,9 @@ import { inScope } from '@/domain/tables/access';
 import { newChange } from '@/src/offline/change';
 import { afterWrite } from '@/src/offline/view';
 
+// What a command tells other people is not this device's to show.
+const isShownHere = (write) => hasEffect(write) && write.table !== 'notifications';
+
 /** Checks an edit or a command as the server will, and makes its Change; undefined if it would change nothing. */
 export function createPlanner(stores) {
   const { cache, view, clock, files } = stores;
@@ -22,7 +25,7 @@ export function createPlanner(stores) {
         list: async (table, where) => view.all(table).filter((record) => inScope(record, { where })),
       },
     );
-    return writes.filter(hasEffect).map(({ table, id, fields, stamps }) => ({
+    return writes.filter(isShownHere).map(({ table, id, fields, stamps }) => ({
       table,
       id,
       fields,

@@ -1,5 +1,7 @@
+import { clocksOfVessel } from '@/domain/crew/clocks';
+import { whyNoHours } from '@/domain/crew/restMonth';
 import { coversDate } from '@/domain/reach';
-import { refuseIf } from '@/domain/refusal';
+import { NOT_YOUR_VESSEL, refuseIf } from '@/domain/refusal';
 import { maySendRecord } from '@/domain/roles';
 import { restDays } from '@/domain/tables/crew';
 
@@ -7,23 +9,30 @@ export const hoursActions = (runtime) => ({
   /** A day stays with the vessel it was first recorded on; a new one goes to where the person served that day. */
   async recordDay({ date, cells, vesselInView }) {
     const user = runtime.user();
-    const served = runtime
+    const posts = runtime
       .all('assignments')
-      .filter((post) => post.userId === user.id && coversDate(post, date))
-      .map((post) => post.vesselId);
-    const recordedOn = runtime.get('restDays', restDays.idOf({ userId: user.id, date }))?.vesselId;
+      .filter((post) => post.userId === user.id && coversDate(post, date));
+    const served = posts.map((post) => post.vesselId);
+    const recorded = runtime.get('restDays', restDays.idOf({ userId: user.id, date }));
     const vesselId = [
-      recordedOn,
+      !recorded?.deletedAt && recorded?.vesselId,
       served.includes(vesselInView) && vesselInView,
       ...served,
-      ...user.vesselIds,
     ].find((id) => id && maySendRecord(user, { vesselId: id, date }, runtime.now()));
-    refuseIf(!vesselId && 'You were not assigned to a vessel on this day.');
+    const vessel = runtime.get('vessels', vesselId);
+    refuseIf(whyNoHours(date, posts, vessel && clocksOfVessel(vessel).get(date)));
+    refuseIf(!vesselId && NOT_YOUR_VESSEL);
     await runtime.save('restDays', { vesselId, date, cells });
   },
+
+  clearDay: ({ id }) => runtime.remove('restDays', id),
 
   approveMonth: (userId, { recorded }) =>
     runtime.command('approveHours', { userId, days: recorded.map(({ date, cells }) => ({ date, cells })) }),
 
   reopenMonth: (userId, { month }) => runtime.command('reopenHours', { userId, month }),
+
+  recordClockChange: (vesselId, change) => runtime.command('recordClockChange', { vesselId, ...change }),
+
+  removeClockChange: (vesselId, change) => runtime.command('removeClockChange', { vesselId, ...change }),
 });

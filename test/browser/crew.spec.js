@@ -72,6 +72,13 @@ test('an offline edit to a day that was approved meanwhile fails until it is reo
   await expect.poll(() => fleet.get('restDays', day.id)).not.toHaveProperty('approvedBy');
   await button(crew, 'Retry').click();
   await expect.poll(() => fleet.get('restDays', day.id)).toMatchObject({ cells: cellsOf([8, 17.5]) });
+
+  await crew.goto(`/hours?day=${day.id}`);
+  for (const name of ['Clear day', 'Clear']) await button(crew, name).click();
+  await expect(captain.getByText('Nothing recorded')).toBeVisible();
+  for (const name of ['Record today', 'Save day']) await button(crew, name).click();
+  await expect(captain.getByText('Not approved')).toBeVisible();
+  expect(await fleet.get('restDays', day.id)).toMatchObject({ cells: cellsOf() });
 });
 
 test('acceptance 6: a scanned certificate with 20 days left reads expiring and is in the feed', async ({
@@ -103,6 +110,32 @@ test('acceptance 6: a scanned certificate with 20 days left reads expiring and i
   await expectUpToDate(page);
   await page.goto('/feed');
   await expect(page.getByRole('main').getByText('Security awareness expires in 20 days')).toBeVisible();
+});
+
+test('scanning a certificate of a type already held renews it', async ({ fleet, openAs }) => {
+  const old = await fleet.put('certificates', {
+    ...ownedBy(fleet.crew),
+    type: 'Advanced fire fighting',
+    issuedOn: '2021-01-01',
+    expiresOn: addDays(fleet.today, -1),
+    remindDays: 30,
+  });
+  const page = await openAs(fleet.crew, { path: '/certificates' });
+  const lines = ['Advanced Fire Fighting', 'Issue date (MM/DD/YYYY): 03/10/2026', 'Valid for 5 years'];
+  await button(page, 'Add certificate').click();
+  await chooseFile(button(page, 'Scan certificate'), await photoOf(page, lines));
+  await button(page, 'Renew').click({ timeout: 60_000 });
+  await button(page, 'Save renewal').click();
+  await expect
+    .poll(() => fleet.list('certificates'))
+    .toMatchObject([
+      {
+        id: old.id,
+        issuedOn: '2026-03-10',
+        expiresOn: '2031-03-10',
+        filePath: expect.stringContaining(old.id),
+      },
+    ]);
 });
 
 test('acceptance 9: a trip cannot end before it starts, while an overlap only warns', async ({
@@ -176,10 +209,10 @@ test('31 days with a violation on every other one print on one page with their s
     date,
     cells: index % 4 ? cellsOf([8, 17]) : cellsOf([5, 23]),
   }));
-  const record = restMonth(days, '2026-12', '2027-01-01');
+  const record = restMonth({ records: days, posts: [], vessels: new Map() }, '2026-12', '2027-01-01');
   const { html } = restRecordPage({
     name: 'Łukasz <b>',
-    rank: 'Chef',
+    posts: [{ rank: 'Chef' }],
     vessels: [{ name: 'Halcyon' }],
     record,
   });

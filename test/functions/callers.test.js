@@ -202,6 +202,8 @@ const COMMAND_INPUTS = {
     OFFICERS,
     async () => ({ userId: (await restDay({ approvedBy: 'someone' })).userId, month: '2026-01' }),
   ],
+  recordClockChange: [OFFICERS, () => onHalcyon({ date: '2026-01-05', time: '02:00', minutes: 60 })],
+  removeClockChange: [OFFICERS, () => onHalcyon({ date: '2026-01-05', time: '02:00', minutes: 60 })],
   acknowledgeAlert: [ALL_ABOARD, async () => ({ alertId: (await alert()).id })],
   closeAlert: [OFFICERS, async () => ({ alertId: (await alert()).id })],
   reportPosition: [['captain'], () => onHalcyon({ lat: 43.5, lon: 7.1, at: Date.now() })],

@@ -41,6 +41,18 @@ describe('reminders', () => {
     expect(await told()).toEqual([fleet.otherCaptain.id, fleet.manager.id].sort());
   });
 
+  test('end with a renewal', async () => {
+    const { fleet, held, told } = await fleetWith(
+      'vesselCertificates',
+      ({ halcyon }) => ({ vesselId: halcyon.id }),
+      31,
+    );
+    const fields = { issuedOn: fleet.today, expiresOn: addDays(fleet.today, 730), remindDays: 60 };
+    await command(fleet.captain, 'save', { table: 'vesselCertificates', id: held.id, fields });
+    await runSchedule('remindOfExpiries');
+    expect([await told(), await fleet.list('vesselCertificates')]).toMatchObject([[], [fields]]);
+  });
+
   test('are not sent early', async () => {
     const { told } = await fleetWith('certificates', ({ crew }) => ownedBy(crew), 31);
     await runSchedule('remindOfExpiries');
@@ -71,6 +83,23 @@ describe('approving hours', () => {
     expect(await approvers(fleet)).toEqual([undefined, undefined]);
   });
 
+  test('tells the person once each time, and leaves a cleared day open', async () => {
+    const fleet = await createFleet();
+    const [, second] = await record(fleet, fleet.crew);
+    await fleet.change('restDays', second.id, { deletedAt: 1 });
+    for (const caller of [fleet.captain, fleet.manager]) await approve(caller, fleet.crew);
+    expect(await approvers(fleet)).toEqual([fleet.captain.id, undefined]);
+    for (const caller of [fleet.manager, fleet.captain])
+      await command(caller, 'reopenHours', { userId: fleet.crew.id, month: '2026-03' });
+
+    const told = (await fleet.list('notifications')).sort((a, b) => a.createdAt - b.createdAt);
+    const theirs = { userId: fleet.crew.id, link: '/hours?month=2026-03' };
+    expect(told).toMatchObject([
+      { ...theirs, title: 'Hours for March 2026 approved', body: 'Carl Helm approved 2 March' },
+      { ...theirs, title: 'Hours for March 2026 reopened', body: 'Maria Keel reopened 2 March' },
+    ]);
+  });
+
   test('is refused to crew and other captains, and a captain’s own take a manager', async () => {
     const fleet = await createFleet();
     await record(fleet, fleet.captain);
@@ -83,4 +112,19 @@ describe('approving hours', () => {
     await approve(fleet.manager, fleet.captain);
     expect(await approvers(fleet)).toEqual([fleet.manager.id, fleet.manager.id]);
   });
+});
+
+test('a clock change that two people record counts once, and one made by mistake can be removed', async () => {
+  const fleet = await createFleet();
+  const hour = { vesselId: fleet.halcyon.id, date: '2026-03-02', time: '02:00', minutes: 60 };
+  const stored = async () => (await fleet.get('vessels', fleet.halcyon.id)).clockChanges;
+  await command(fleet.captain, 'recordClockChange', hour);
+  await command(fleet.manager, 'recordClockChange', { ...hour, time: '01:00' });
+  await command(fleet.captain, 'recordClockChange', { ...hour, minutes: -1440 });
+  expect(await stored()).toEqual({ '2026-03-02': '01:00 60', '2026-03-02_line': '00:00 -1440' });
+
+  for (const minutes of [60, -1440]) await command(fleet.captain, 'removeClockChange', { ...hour, minutes });
+  expect(await stored()).toEqual({ '2026-03-02': '01:00 60' });
+  for (const minutes of [0, 20, 780])
+    expect(await command(fleet.captain, 'recordClockChange', { ...hour, minutes })).toHaveProperty('refused');
 });

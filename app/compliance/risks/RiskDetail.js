@@ -1,5 +1,5 @@
-import { formatDate } from '@/domain/dates';
 import { Detail, Facts, RecordNotices, Section, Text } from '@/src/components';
+import { ReviewDate } from './ReviewDate';
 import { RiskTag } from './RiskTag';
 
 export function RiskDetail({ record: risk, overline, buttons, onClose }) {
@@ -11,7 +11,7 @@ export function RiskDetail({ record: risk, overline, buttons, onClose }) {
           ['Score', <RiskTag key="score" risk={risk} />],
           ['Likelihood', `${risk.likelihood} of 5`],
           ['Severity', `${risk.severity} of 5`],
-          ['Review by', formatDate(risk.reviewDate)],
+          ['Review by', <ReviewDate key="review" risk={risk} />],
         ]}
       />
       <Section title="Hazards">

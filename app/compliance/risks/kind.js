@@ -1,6 +1,7 @@
 import { formatDate } from '@/domain/dates';
 import { riskScore } from '@/domain/vessel/risk';
-import { orSyncMark, textColumn } from '@/src/components';
+import { Column, orSyncMark, textColumn } from '@/src/components';
+import { OverdueTag, ReviewDate } from './ReviewDate';
 import { RiskDetail } from './RiskDetail';
 import { RiskForm } from './RiskForm';
 import { RiskTag } from './RiskTag';
@@ -14,8 +15,8 @@ export const RISKS = {
     textColumn('Task', (risk) => risk.task, { flex: 2, variant: 'strong' }),
     textColumn('Hazards', (risk) => risk.hazards, { flex: 2, tone: 'secondary', from: 900 }),
     textColumn('Review', (risk) => risk.reviewDate, {
-      width: 110,
-      render: (risk) => formatDate(risk.reviewDate),
+      width: 190,
+      render: (risk) => <ReviewDate risk={risk} />,
     }),
     textColumn('Score', riskScore, { width: 120, render: orSyncMark((risk) => <RiskTag risk={risk} />) }),
   ],
@@ -23,7 +24,12 @@ export const RISKS = {
     icon: 'construct-outline',
     title: risk.task,
     subtitle: `Review by ${formatDate(risk.reviewDate)}`,
-    status: <RiskTag risk={risk} />,
+    status: (
+      <Column gap="xs" align="flex-end">
+        <RiskTag risk={risk} />
+        <OverdueTag risk={risk} />
+      </Column>
+    ),
   }),
   empty: {
     icon: 'construct-outline',

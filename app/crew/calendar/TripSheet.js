@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { overlappingTrip } from '@/domain/crew/calendar';
-import { formatDate } from '@/domain/dates';
+import { formatDateRange } from '@/domain/dates';
 import {
   DateField,
   EditOrDelete,
@@ -18,7 +18,7 @@ import { useReceived, useRecord, useRecords, useUser } from '@/src/hooks/records
 
 const USUAL_VISAS = ['Schengen', 'B1/B2', 'C1/D', 'Visa-free'];
 
-export const tripDates = (trip) => `${formatDate(trip.entryDate, 'D MMM')} – ${formatDate(trip.exitDate)}`;
+export const tripDates = (trip) => formatDateRange(trip.entryDate, trip.exitDate);
 
 function OverlapWarning({ id }) {
   const other = overlappingTrip({ ...useWatch(), id }, useRecords('visaTrips'));

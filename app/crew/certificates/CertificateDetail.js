@@ -1,6 +1,8 @@
 import { formatDate } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import {
+  Button,
+  Column,
   Detail,
   EditOrDelete,
   Facts,
@@ -16,6 +18,7 @@ import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
 import { CertificateForm } from './CertificateForm';
 import { CertificateTag, expiryOf } from './CertificateRow';
+import { RenewalForm } from './RenewalForm';
 
 export function CertificateDetail({ id, onClose }) {
   const user = useUser();
@@ -26,16 +29,25 @@ export function CertificateDetail({ id, onClose }) {
 
   const { table, type, holder, userId, filePath } = certificate;
   const mayChange = !userId || userId === user.id;
+  const closeForm = () => setParams({ edit: undefined });
 
   const footer = mayChange ? (
-    <EditOrDelete
-      table={table}
-      id={id}
-      noun="certificate"
-      name={type}
-      onEdit={() => setParams({ edit: '1' })}
-      onDeleted={onClose}
-    />
+    <Column gap="sm">
+      <Button
+        kind="primary"
+        icon="refresh-outline"
+        label="Renew"
+        onPress={() => setParams({ edit: 'renew' })}
+      />
+      <EditOrDelete
+        table={table}
+        id={id}
+        noun="certificate"
+        name={type}
+        onEdit={() => setParams({ edit: '1' })}
+        onDeleted={onClose}
+      />
+    </Column>
   ) : (
     <Text variant="small">Only {holder} can change this certificate.</Text>
   );
@@ -56,13 +68,9 @@ export function CertificateDetail({ id, onClose }) {
         ]}
       />
       {filePath && <FileView path={filePath} title={type} height={300} />}
-      {edit && mayChange && (
-        <CertificateForm
-          overline={holder}
-          table={table}
-          record={certificate}
-          onClose={() => setParams({ edit: undefined })}
-        />
+      {edit === 'renew' && mayChange && <RenewalForm held={certificate} onClose={closeForm} />}
+      {edit === '1' && mayChange && (
+        <CertificateForm overline={holder} table={table} record={certificate} onClose={closeForm} />
       )}
     </Detail>
   );

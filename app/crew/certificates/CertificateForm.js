@@ -1,40 +1,49 @@
-import { CERTIFICATE_TYPES } from '@/domain/scan/certificate';
-import { DateField, FileField, Notice, RecordForm, TextField } from '@/src/components';
+import { useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { alreadyHeld, renewableBy } from '@/domain/crew/certificates';
+import { Panel, RecordForm, Toggle } from '@/src/components';
+import { useCertificateActions, useCertificates } from '@/src/hooks/crew';
+import { BLANK, CertificateFields, RENEWAL_WORDS } from './CertificateFields';
 
-const BLANK = { type: '', number: '', issuedOn: '', expiresOn: '', remindDays: 30, filePath: '' };
-const USUAL_TYPES = Object.keys(CERTIFICATE_TYPES);
+function RenewalOffers({ chosen, onChoose }) {
+  const { getFieldState, setValue } = useFormContext();
+  const matches = renewableBy(useWatch(), useCertificates());
+  function choose(held) {
+    if (held && !getFieldState('remindDays').isDirty) setValue('remindDays', held.remindDays);
+    onChoose(held);
+  }
+  return (chosen ? [chosen] : matches).map((held) => (
+    <Panel key={held.id} tone="caution">
+      <Toggle
+        label="Renew the old one"
+        hint={alreadyHeld(held)}
+        value={Boolean(chosen)}
+        onChange={(ticked) => choose(ticked ? held : undefined)}
+      />
+    </Panel>
+  ));
+}
 
-/** Edits `record`, or makes a new one with this `id` that starts with `values`. */
-export function CertificateForm({ table, id, values, scanned, ...form }) {
-  const wasRead = scanned && ['type', 'number', 'issuedOn', 'expiresOn'].some((field) => values[field]);
+/**
+ * Edits `record`, or makes a new one with this `id` that starts with `values`. A new one may instead be saved as
+ * the renewal of one of its type, and opens as that of `renews`.
+ */
+export function CertificateForm({ table, id, values, read, renews, ...form }) {
+  const { renew } = useCertificateActions();
+  const [held, setHeld] = useState(renews);
   return (
     <RecordForm
       table={table}
       noun="certificate"
       blank={{ ...BLANK, ...values, id }}
-      unsaved={scanned}
+      unsaved={Boolean(read)}
       {...form}
+      {...(held && { ...RENEWAL_WORDS, onSubmit: (typed) => renew(held, typed) })}
     >
       {(recordId) => (
-        <>
-          {wasRead && (
-            <Notice tone="accent">Check each field against the certificate before you save.</Notice>
-          )}
-          {scanned && !wasRead && <Notice>Nothing could be read. Fill in the certificate by hand.</Notice>}
-          <TextField name="type" label="Type" suggestions={USUAL_TYPES} />
-          <TextField name="number" label="Number" autoCapitalize="characters" autoCorrect={false} />
-          <DateField name="issuedOn" label="Issued on" />
-          <DateField name="expiresOn" label="Expires on" hint="Leave empty if it does not expire." optional />
-          <TextField name="remindDays" label="Remind, days before expiry" inputMode="numeric" />
-          <FileField
-            name="filePath"
-            label="Copy"
-            addLabel="Attach a photo or PDF"
-            table={table}
-            recordId={recordId}
-            pdf
-          />
-        </>
+        <CertificateFields table={table} recordId={recordId} read={read}>
+          {!form.record && <RenewalOffers chosen={held} onChoose={setHeld} />}
+        </CertificateFields>
       )}
     </RecordForm>
   );

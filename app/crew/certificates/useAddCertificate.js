@@ -1,18 +1,29 @@
 import { useState } from 'react';
+import { alreadyHeld, renewableBy } from '@/domain/crew/certificates';
 import { isCrew, isManager } from '@/domain/roles';
-import { readCertificate } from '@/domain/scan/certificate';
-import { Button, Chips, Column, Field, Sheet, Text, useScanner } from '@/src/components';
+import { Button, Chips, Column, confirm, Field, Sheet, Text } from '@/src/components';
 import { newId } from '@/src/device/ids';
+import { useCertificates } from '@/src/hooks/crew';
 import { useAttach } from '@/src/hooks/files';
 import { useUser } from '@/src/hooks/records';
 import { useVesselScope } from '@/src/hooks/vessels';
 import { CertificateForm } from './CertificateForm';
+import { useCertificateScanner } from './useCertificateScanner';
+
+const askToRenew = (held) =>
+  confirm({
+    title: 'Is this a renewal?',
+    message: `${alreadyHeld(held)} A renewal takes its place, and ends its reminders.`,
+    confirmLabel: 'Renew',
+    cancelLabel: 'Keep both',
+  });
 
 /** `start()` asks whose certificate it is, scans it and opens the form. The caller renders `sheets`. */
 export function useAddCertificate() {
   const user = useUser();
   const { vessel, vessels } = useVesselScope();
   const attach = useAttach();
+  const certificates = useCertificates();
   const [asking, setAsking] = useState(false);
   const [holder, setHolder] = useState();
   const [draft, setDraft] = useState();
@@ -24,17 +35,13 @@ export function useAddCertificate() {
       : { table: 'vesselCertificates', values: { vesselId: holder } }),
   });
 
-  const scanner = useScanner({
-    title: 'Reading the certificate',
-    async onRead(text, file) {
-      const { id, table, values } = blank();
-      setDraft({
-        id,
-        table,
-        scanned: true,
-        values: { ...values, ...readCertificate(text), filePath: await attach(table, id, file) },
-      });
-    },
+  const scanner = useCertificateScanner(async (read, file) => {
+    const { id, table, values: ofHolder } = blank();
+    const values = { ...ofHolder, ...read, filePath: await attach(table, id, file) };
+    const [held] = renewableBy(values, certificates);
+    const renewal = held &&
+      (await askToRenew(held)) && { renews: held, values: { ...values, remindDays: held.remindDays } };
+    setDraft({ id, table, read, values, ...renewal });
   });
 
   function start() {

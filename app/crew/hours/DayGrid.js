@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CELLS, cellTime, flipCells } from '@/domain/rest';
+import { CELLS, cellTime, EVERY_CELL, flipCells } from '@/domain/rest';
 import { Row, Text, Touchable } from '@/src/components';
 import { DragArea } from '@/src/device/DragArea';
 import { colours, radius, TOUCH } from '@/src/theme';
@@ -12,8 +12,8 @@ const upTo = (count) => Array.from({ length: count }, (_, index) => index);
 const slot = (position, size, count) =>
   Math.min(count - 1, Math.max(0, Math.floor((position / size) * count)));
 
-/** A tap flips one cell; a drag flips the stretch of time from where it began. */
-export function DayGrid({ cells, flagged, disabled, onChange }) {
+/** A tap flips one cell; a drag flips the stretch of time from where it began. `order` is the day's clock's. */
+export function DayGrid({ cells, order = EVERY_CELL, flagged, disabled, onChange }) {
   const [width, setWidth] = useState(COLUMNS * TOUCH);
   const drag = useRef();
   const cellAt = ({ x, y }) => slot(y, ROWS * TOUCH, ROWS) * COLUMNS + slot(x, width, COLUMNS);
@@ -38,11 +38,13 @@ export function DayGrid({ cells, flagged, disabled, onChange }) {
 
   function drawCell(cell) {
     const work = cells[cell] === '1';
+    const times = order.filter((lived) => lived === cell).length;
+    const note = times !== 1 && (times ? 'twice' : 'skipped');
     return (
       <Touchable
         key={cell}
         role="checkbox"
-        label={`Work at ${cellTime(cell)}`}
+        label={`Work at ${cellTime(cell)}${note ? `, ${note}` : ''}`}
         aria-checked={work}
         disabled={disabled}
         onPress={() => tap(cell)}
@@ -57,6 +59,16 @@ export function DayGrid({ cells, flagged, disabled, onChange }) {
         >
           {cellTime(cell)}
         </Text>
+        {note && (
+          <Text
+            variant="small"
+            tone={work ? 'ground' : 'accent'}
+            allowFontScaling={false}
+            style={styles.note}
+          >
+            {note}
+          </Text>
+        )}
       </Touchable>
     );
   }
@@ -73,6 +85,7 @@ export function DayGrid({ cells, flagged, disabled, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  note: { fontSize: 9, lineHeight: 11 },
   cell: {
     flex: 1,
     height: TOUCH,

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { describeClock, isSkipped } from '@/domain/crew/clocks';
+import { describeViolation } from '@/domain/crew/violations';
 import { formatDate } from '@/domain/dates';
-import { CELLS, REST_RULES, restHours } from '@/domain/rest';
+import { CELLS } from '@/domain/rest';
 import { Icon, Row, SyncMark, Text, Touchable } from '@/src/components';
 import { colours, radius, ruled, space, TOUCH } from '@/src/theme';
 
 const share = (cells) => `${(100 * cells) / CELLS}%`;
+const inHours = (hours) => (hours === undefined ? '' : `${hours} h`);
 
 const WorkBar = ({ cells, tone }) => (
   <View style={styles.bar}>
@@ -40,8 +43,8 @@ export const HourScale = () => (
   </Row>
 );
 
-export function DayRow({ row: { date, day, sync, weekRest, rules }, onPress }) {
-  const tone = rules.length ? 'danger' : undefined;
+export function DayRow({ row: { date, day, sync, clock, rest, weekRest, violations }, onPress }) {
+  const tone = violations.length ? 'danger' : undefined;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Row>
@@ -55,19 +58,24 @@ export function DayRow({ row: { date, day, sync, weekRest, rules }, onPress }) {
           <WorkBar cells={day.cells} tone={tone ?? 'accent'} />
         ) : (
           <Text tone="muted" grow>
-            Not recorded
+            {isSkipped(clock) ? '' : 'Not recorded'}
           </Text>
         )}
         <Text variant="figure" tone={tone} style={styles.total}>
-          {day ? `${restHours(day.cells)} h` : ''}
+          {inHours(rest)}
         </Text>
         <Text variant="figureSmall" style={styles.total}>
-          {day ? `${weekRest} h` : ''}
+          {inHours(weekRest)}
         </Text>
       </Row>
-      {rules.map((rule) => (
-        <Text key={rule} variant="small" tone="danger">
-          {REST_RULES[rule]}
+      {clock && (
+        <Text variant="small" tone="accent">
+          {describeClock(clock)}
+        </Text>
+      )}
+      {violations.map((violation) => (
+        <Text key={violation.rule} variant="small" tone="danger">
+          {describeViolation(violation)}
         </Text>
       ))}
       <SyncMark sync={sync} />

@@ -6,7 +6,7 @@ import { isCrew } from '@/domain/roles';
 import { Button, confirm, Notice, Row, StatTile, Tag, Text } from '@/src/components';
 import { printPage } from '@/src/device/print';
 import { useHoursActions } from '@/src/hooks/crew';
-import { useRecords, useRecordsById, useUser } from '@/src/hooks/records';
+import { useUser } from '@/src/hooks/records';
 import { HourScale } from './DayRow';
 
 const APPROVALS = {
@@ -16,24 +16,15 @@ const APPROVALS = {
   approved: { label: 'Approved', tone: 'good' },
 };
 
-function PrintButton({ person, record, disabled }) {
-  const vessels = useRecordsById('vessels');
-  const posts = useRecords('assignments').filter(
-    ({ userId, startDate, endDate = '9999' }) =>
-      userId === person.id && startDate <= `${record.month}-31` && endDate >= record.month,
+function PrintButton({ person, sources, record, disabled }) {
+  const posts = sources.posts.filter(
+    ({ startDate, endDate = '9999' }) => startDate <= `${record.month}-31` && endDate >= record.month,
   );
-  const distinct = (records, field) => [...new Set(records.map((each) => each[field]))];
-  const print = () =>
-    printPage(
-      restRecordPage({
-        name: person.displayName,
-        rank: distinct(posts, 'rank').join(', '),
-        vessels: distinct(record.recorded.length ? record.recorded : posts, 'vesselId').map(
-          (id) => vessels.get(id) ?? { name: 'Another vessel' },
-        ),
-        record,
-      }),
-    );
+  const vesselIds = new Set(
+    (record.recorded.length ? record.recorded : posts).map(({ vesselId }) => vesselId),
+  );
+  const vessels = [...vesselIds].map((id) => sources.vessels.get(id) ?? { name: 'Another vessel' });
+  const print = () => printPage(restRecordPage({ name: person.displayName, posts, vessels, record }));
   return <Button icon="print-outline" label="Monthly PDF" disabled={disabled} onPress={print} />;
 }
 
@@ -71,11 +62,11 @@ function ApprovalButtons({ person, record }) {
   );
 }
 
-export function MonthSummary({ person, record, complete }) {
+export function MonthSummary({ person, sources, record, complete }) {
   const user = useUser();
   const refusal = approvalRefusal(user, person);
-  const { rows, recorded, flagged } = record;
-  const last = rows.filter(({ day }) => day).at(-1);
+  const { rows, recorded, unrecorded, flagged } = record;
+  const last = rows.findLast(({ weekRest }) => weekRest !== undefined);
   return (
     <>
       {!complete && (
@@ -91,13 +82,13 @@ export function MonthSummary({ person, record, complete }) {
           label="Days flagged"
           value={flagged.length}
           tone={flagged.length ? 'danger' : undefined}
-          note={`${recorded.length} of ${countOf(rows.length, 'day')} recorded`}
+          note={`${recorded.length} of ${countOf(recorded.length + unrecorded.length, 'day')} recorded`}
         />
       </Row>
       <Row wrap between>
         <Tag {...APPROVALS[record.approval]} />
         <Row wrap style={{ flexShrink: 1 }}>
-          <PrintButton person={person} record={record} disabled={!complete} />
+          <PrintButton person={person} sources={sources} record={record} disabled={!complete} />
           {!refusal && complete && <ApprovalButtons person={person} record={record} />}
         </Row>
       </Row>

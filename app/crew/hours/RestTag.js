@@ -4,14 +4,12 @@ import { countOf } from '@/domain/describe';
 import { Tag } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 
+/** A day that is not recorded has no violations either, which is not compliance. */
 export function RestTag({ compliance }) {
   const since = addDays(useToday(), -RECENT_DAYS);
-  // Someone who has stopped recording has no violations either, which is not compliance.
   if (!compliance || compliance.lastRecorded <= since) return <Tag label="Not recorded" />;
-  const days = flaggedDates(compliance.violations).length;
-  return days ? (
-    <Tag label={`${countOf(days, 'day')} flagged`} tone="danger" />
-  ) : (
-    <Tag label="Compliant" tone="good" />
-  );
+  const [flagged, unrecorded] = [flaggedDates(compliance.violations).length, compliance.unrecorded.length];
+  if (flagged) return <Tag label={`${countOf(flagged, 'day')} flagged`} tone="danger" />;
+  if (unrecorded) return <Tag label={`${countOf(unrecorded, 'day')} not recorded`} tone="caution" />;
+  return <Tag label="Compliant" tone="good" />;
 }

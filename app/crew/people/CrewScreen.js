@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { NewPersonForm } from '@/app/people/NewPersonForm';
+import { RECENT_DAYS } from '@/domain/crew/restCompliance';
 import { countOf } from '@/domain/describe';
 import { mayAddPeople } from '@/domain/roles';
 import { searchFor } from '@/domain/search';
@@ -25,12 +26,15 @@ import { Profile } from './Profile';
 const tagOf = (person) =>
   person.active ? <RestTag compliance={person.compliance} /> : <Tag label="Deactivated" />;
 
+const worstFirst = ({ compliance }) =>
+  compliance ? -(compliance.violations.length * RECENT_DAYS + compliance.unrecorded.length) : 0;
+
 const COLUMNS = [
   PERSON_COLUMN,
   textColumn('Rank', (person) => person.rank),
   textColumn('Vessel', (person) => person.vesselNames || 'No vessel', { tone: 'secondary' }),
-  textColumn('Hours of rest', (person) => -(person.compliance?.violations.length ?? 0), {
-    width: 140,
+  textColumn('Hours of rest', worstFirst, {
+    width: 170,
     render: tagOf,
   }),
 ];

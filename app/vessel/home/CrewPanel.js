@@ -1,4 +1,5 @@
-import { Avatar, Button, Column, ListRow, Panel, Text } from '@/src/components';
+import { ClocksButton } from '@/app/crew/clocks/ClocksButton';
+import { Avatar, Button, Column, ListRow, Panel, Row, Text } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useShipsCompany } from '@/src/hooks/vessels';
 import { headCount, PresenceTag } from '../PresenceSheet';
@@ -20,7 +21,10 @@ export function CrewPanel({ vessel }) {
           />
         ))}
       </Column>
-      <Button icon="people-outline" label="Presence board" onPress={() => openLink('/presence')} />
+      <Row wrap>
+        <Button grow icon="people-outline" label="Presence board" onPress={() => openLink('/presence')} />
+        <ClocksButton grow vessel={vessel} />
+      </Row>
     </Panel>
   );
 }

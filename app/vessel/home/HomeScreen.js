@@ -1,5 +1,6 @@
+import { ClockPrompt } from '@/app/crew/clocks/ClockPrompt';
 import { openEntryForm } from '@/app/finance/entry/EntryFormHost';
-import { isCrew } from '@/domain/roles';
+import { isCaptain, isCrew } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
 import { VESSEL_STATUSES, VESSEL_TYPES } from '@/domain/tables/fleet';
 import {
@@ -70,6 +71,7 @@ const PhonePanels = ({ vessel }) =>
   ));
 
 export function HomeScreen({ vessel }) {
+  const user = useUser();
   const Panels = useOffice() ? OfficePanels : PhonePanels;
   const logExpense = (
     <Button
@@ -83,10 +85,11 @@ export function HomeScreen({ vessel }) {
     <Page
       overline={VESSEL_TYPES[vessel.type]}
       title={vessel.name}
-      actions={mayLogExpenses(useUser()) && logExpense}
+      actions={mayLogExpenses(user) && logExpense}
     >
       <PageBody>
         <StatusLine vessel={vessel} />
+        {isCaptain(user) && <ClockPrompt key={vessel.id} vessel={vessel} />}
         <Panels vessel={vessel} />
       </PageBody>
     </Page>
