@@ -1,6 +1,7 @@
 import { Detail, FileView, RecordNotices } from '@/src/components';
 import { useRecordActions } from '@/src/hooks/actions';
 import { AccessPanel } from './AccessPanel';
+import { KeepDocument } from './KeepOnDevice';
 
 export function DocumentDetail({ record, overline, buttons, onClose }) {
   const { save } = useRecordActions();
@@ -9,6 +10,7 @@ export function DocumentDetail({ record, overline, buttons, onClose }) {
     <Detail overline={`${overline} · ${folder}`} title={title} width={520} footer={buttons} onClose={onClose}>
       <RecordNotices table="documents" id={id} />
       <FileView path={filePath} title={title} height={buttons ? 320 : 520} />
+      <KeepDocument paper={record} />
       {buttons && (
         <AccessPanel {...record} onChange={(change) => save('documents', { id, ...change }, record)} />
       )}

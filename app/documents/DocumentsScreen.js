@@ -1,13 +1,14 @@
 import { formatTime } from '@/domain/dates';
 import { isCrew } from '@/domain/roles';
 import { VISIBILITIES } from '@/domain/tables/documents';
-import { orSyncMark, textColumn, VesselRecords } from '@/src/components';
+import { folderOf } from '@/domain/vessel/papers';
+import { FileMark, orSyncMark, textColumn, VesselRecords } from '@/src/components';
 import { useUser } from '@/src/hooks/records';
 import { DocumentDetail } from './DocumentDetail';
 import { DocumentForm } from './DocumentForm';
+import { KeepFolders } from './KeepOnDevice';
 
-// Headings are in capitals anyway, so "manuals" and "Manuals" are one folder.
-const folderOf = (paper) => paper.folder.toUpperCase();
+const fileMark = (paper) => <FileMark paths={[paper.filePath]} />;
 
 const DOCUMENTS = {
   table: 'documents',
@@ -15,14 +16,16 @@ const DOCUMENTS = {
   parameter: 'document',
   compare: (a, b) => folderOf(a).localeCompare(folderOf(b)) || a.title.localeCompare(b.title),
   sectionOf: folderOf,
+  textsOf: (paper) => [paper.title, paper.folder],
   columns: [
     textColumn('Folder', (paper) => paper.folder, { tone: 'secondary' }),
-    textColumn('Title', (paper) => paper.title, { flex: 2, variant: 'strong' }),
+    textColumn('Title', (paper) => paper.title, { flex: 2, variant: 'strong', lines: 2 }),
     textColumn('Changed', (paper) => paper.updatedAt, {
       width: 110,
       from: 800,
       render: (paper) => formatTime(paper.updatedAt, 'D MMM YYYY'),
     }),
+    { key: 'file', title: 'File', width: 120, from: 700, render: fileMark },
     textColumn('Access', (paper) => paper.visibility, {
       width: 130,
       render: orSyncMark((paper) => VISIBILITIES[paper.visibility]),
@@ -32,6 +35,8 @@ const DOCUMENTS = {
     icon: paper.filePath.endsWith('.pdf') ? 'document-text-outline' : 'image-outline',
     title: paper.title,
     subtitle: VISIBILITIES[paper.visibility],
+    status: fileMark(paper),
+    lines: 2,
   }),
   empty: {
     icon: 'folder-outline',
@@ -46,5 +51,11 @@ const DOCUMENTS = {
 };
 
 export const DocumentsScreen = ({ vessel }) => (
-  <VesselRecords kind={DOCUMENTS} title="Documents" vessel={vessel} mayWrite={!isCrew(useUser())} />
+  <VesselRecords
+    kind={DOCUMENTS}
+    title="Documents"
+    vessel={vessel}
+    actions={<KeepFolders vessel={vessel} />}
+    mayWrite={!isCrew(useUser())}
+  />
 );

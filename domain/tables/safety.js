@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { locked } from '../refusal.js';
 import { ALERT_STATES, alertState } from '../vessel/alerts.js';
+import { LONGEST_FILE_NAME } from '../vessel/papers.js';
 import { riskBand, riskScore } from '../vessel/risk.js';
 import { officersOnly, ownVessels, shipsCompanyOnly } from './access.js';
 import { choice, date, file, id, optional, text, time } from './fields.js';
@@ -37,9 +38,14 @@ export const procedures = {
     title: text(120, 'Enter a title'),
     body: text(20_000, 'Write the procedure'),
     attachments: z.array(file()).max(10, 'Attach at most 10 files').default([]),
+    // Beside the paths rather than with them, since version 1.0 reads those.
+    attachmentNames: optional(z.array(z.object({ path: file(), name: text(LONGEST_FILE_NAME) })).max(100)),
   }),
   files: ['attachments'],
-  lists: ['attachments'],
+  lists: ['attachments', 'attachmentNames'],
+  derive: ({ after: { attachments, attachmentNames } }) => ({
+    attachmentNames: attachmentNames?.filter(({ path }) => attachments.includes(path)),
+  }),
   refusal: officersOnly('change procedures'),
   title: ({ title }) => `Procedure · ${title}`,
 };

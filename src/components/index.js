@@ -7,6 +7,7 @@ export { Chip, ChipBar, Chips, FilterChip, ToggleChip } from './Chips';
 export { EditOrDelete } from './EditOrDelete';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Facts } from './Facts';
+export { FileMark } from './files/FileMark';
 export { FileView } from './files/FileView';
 export { useScanner } from './files/useScanner';
 export { ChoiceField, DateField, SelectField, ToggleField } from './form/choiceFields';

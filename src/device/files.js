@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 /**
  * Files by name in a folder under documents, which the system never purges.
@@ -8,32 +8,43 @@ export function openFileStore(folderName) {
   const folder = new Directory(Paths.document, folderName);
   const fileNamed = (name) => new File(folder, name);
 
-  // A file gets its name only when it is whole, so a kill or a broken download never leaves half of one.
+  function remove(name) {
+    if (fileNamed(name).exists) fileNamed(name).delete();
+  }
+
+  // A file gets its name only when it is whole, so a kill or a full disk never leaves half of one.
   async function place(name, fill) {
     folder.create({ idempotent: true });
     const partial = fileNamed(`partial-${name}`);
-    if (partial.exists) partial.delete();
+    remove(partial.name);
     await fill(partial);
+    remove(name);
     partial.rename(name);
     return fileNamed(name).size;
   }
 
   return {
     keep: (name, uri) => place(name, (partial) => new File(uri).copy(partial)),
-    download: (name, url) => place(name, (partial) => File.downloadFileAsync(url, partial)),
+    write: (name, bytes) => place(name, (partial) => partial.write(bytes)),
     read: async (name) => (fileNamed(name).exists ? fileNamed(name) : undefined),
+    async readStart(name, count) {
+      if (!fileNamed(name).exists) return undefined;
+      const handle = fileNamed(name).open(FileMode.ReadOnly);
+      try {
+        return handle.readBytes(count);
+      } finally {
+        handle.close();
+      }
+    },
     size: async (name) => (fileNamed(name).exists ? fileNamed(name).size : undefined),
     uri: async (name) => fileNamed(name).uri,
     list: async () => (folder.exists ? folder.list().map((file) => file.name) : []),
-    async remove(name) {
-      if (fileNamed(name).exists) fileNamed(name).delete();
-    },
+    remove: async (name) => remove(name),
   };
 }
 
 // iOS's background session would wait out a dead link and retry by itself, behind the queue's back.
 const UPLOAD = { httpMethod: 'PUT', sessionType: 'foreground' };
 
-/** PUTs what `read` gave, and gives the HTTP status. */
-export const putFile = async (url, body, { headers, signal }) =>
-  (await body.upload(url, { ...UPLOAD, headers, signal })).status;
+/** PUTs what `read` gave, and gives the reply's `{ status, body }`. */
+export const putFile = (url, body, { headers, signal }) => body.upload(url, { ...UPLOAD, headers, signal });

@@ -5,18 +5,18 @@ export function openFileStore(databaseName) {
   const store = createStore(databaseName, 'files');
   const addresses = new Map();
 
-  async function keep(name, uri) {
-    const response = await fetch(uri, { cache: 'no-store' });
-    if (!response.ok) throw new Error(`The file could not be fetched (${response.status}).`);
-    const blob = await response.blob();
-    await set(name, blob, store);
-    return blob.size;
-  }
-
   return {
-    keep,
-    download: keep,
+    async keep(name, uri) {
+      const blob = await (await fetch(uri)).blob();
+      await set(name, blob, store);
+      return blob.size;
+    },
+    write: (name, bytes, type) => set(name, new Blob([bytes], { type }), store),
     read: (name) => get(name, store),
+    async readStart(name, count) {
+      const blob = await get(name, store);
+      return blob && new Uint8Array(await blob.slice(0, count).arrayBuffer());
+    },
     size: async (name) => (await get(name, store))?.size,
     async uri(name) {
       if (!addresses.has(name)) addresses.set(name, URL.createObjectURL(await get(name, store)));
@@ -31,6 +31,8 @@ export function openFileStore(databaseName) {
   };
 }
 
-/** PUTs what `read` gave, and gives the HTTP status. */
-export const putFile = async (url, body, { headers, signal }) =>
-  (await fetch(url, { method: 'PUT', body, headers, signal })).status;
+/** PUTs what `read` gave, and gives the reply's `{ status, body }`. */
+export async function putFile(url, body, { headers, signal }) {
+  const response = await fetch(url, { method: 'PUT', body, headers, signal });
+  return { status: response.status, body: await response.text() };
+}

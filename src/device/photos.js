@@ -12,6 +12,9 @@ async function shrunk(result, { maxSide, onChosen } = {}) {
   return { ...(await shrinkPhoto(asset.uri, maxSide)), name: asset.fileName };
 }
 
+// The camera's own name for a photo is a random one.
+const unnamed = (photo) => photo && { ...photo, name: undefined };
+
 /** Each of these gives `{ uri, type, size, name, originalUri }`, or nothing if the user backs out. */
 export const pickPhoto = async (options) =>
   shrunk(await ImagePicker.launchImageLibraryAsync(PHOTOS), options);
@@ -20,8 +23,9 @@ export async function takePhoto(options) {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   const result = granted && (await ImagePicker.launchCameraAsync(PHOTOS).catch(() => undefined));
   if (!result) throw new CameraUnavailable();
-  return shrunk(result, options);
+  return unnamed(await shrunk(result, options));
 }
 
 /** The photo that was being taken when Android killed the app to make room for the camera. */
-export const recoverPhoto = async (options) => shrunk(await ImagePicker.getPendingResultAsync(), options);
+export const recoverPhoto = async (options) =>
+  unnamed(await shrunk(await ImagePicker.getPendingResultAsync(), options));

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { explainError } from '@/src/diagnostics';
+import { Refusal } from '@/domain/refusal';
+import { explainError, noteError } from '@/src/diagnostics';
 import { useFromRuntime, useRuntime } from './session';
 
 /** A stored file's address on the device. It is downloaded once, and tried again when the link returns. */
@@ -15,15 +16,41 @@ export function useFile(path) {
     if (wanted)
       runtime.openFile(path).then(
         (uri) => settle({ uri }),
-        (error) => settle({ error: explainError(error) }),
+        (error) => settle({ error: explainError(error), refused: error instanceof Refusal }),
       );
     return () => {
       wanted = false;
     };
   }, [runtime, path, tries, online]);
 
-  const { uri, error } = result.path === path && result.tries === tries ? result : {};
-  return { uri, error, loading: Boolean(path) && !uri && !error, retry: () => setTries(tries + 1) };
+  const { uri, error, refused } = result.path === path && result.tries === tries ? result : {};
+  return { uri, error, refused, loading: Boolean(path) && !uri && !error, retry: () => setTries(tries + 1) };
+}
+
+const WORST_FIRST = ['missing', 'stuck', 'coming'];
+
+/** `here` if all these files are on the device. Otherwise how fetching them ahead stands, if they are wanted. */
+export function useFilesState(paths) {
+  const runtime = useRuntime();
+  const key = paths.join();
+  const downloadCount = useFromRuntime(() => runtime.downloadCount());
+  const lacking = useFromRuntime(() => {
+    const own = runtime.status().lackingFiles.filter(({ path }) => paths.includes(path));
+    return WORST_FIRST.find((state) => own.some((file) => file.state === state));
+  });
+  const [found, setFound] = useState({});
+
+  useEffect(() => {
+    let wanted = Boolean(key);
+    const settle = (each) => wanted && setFound({ key, here: each.every(Boolean) });
+    if (wanted) Promise.all(key.split(',').map(runtime.isFileHere)).then(settle, noteError);
+    return () => {
+      wanted = false;
+    };
+  }, [runtime, key, downloadCount]);
+
+  if (found.key !== key) return undefined;
+  return found.here ? 'here' : lacking;
 }
 
 export const useAttach = () => useRuntime().attach;

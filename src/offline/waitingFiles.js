@@ -12,7 +12,7 @@ const TABLES_WITH_FILES = Object.keys(TABLES).filter((table) => TABLES[table].fi
 
 export const localName = (path) => parseFilePath(path).name;
 
-/** Files on the device: those that wait to be sent, and those that were opened once and stay for offline use. */
+/** Files on the device: those that wait to be sent, and those that were downloaded and stay for offline use. */
 export function createWaitingFiles({ fileStore, cache, queue, locals, clock, newId }) {
   // A manager looks at what was deleted before restoring it.
   const isOpenable = (record) => !record.deletedAt || isManager(cache.user());
@@ -43,6 +43,13 @@ export function createWaitingFiles({ fileStore, cache, queue, locals, clock, new
       ),
 
     release: (files) => files.forEach(({ path }) => locals.note(ATTACHED + path, undefined)),
+
+    /** Whether the server's copy of a record that the user may open points at this file. */
+    isOnRecord(path) {
+      const { table, recordId } = parseFilePath(path);
+      const record = cache.get(table, recordId);
+      return filesOf(table, record).includes(path) && isOpenable(record);
+    },
 
     /** Removes the files that no record, change, draft or open form points at. */
     async sweep() {

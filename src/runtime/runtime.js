@@ -4,7 +4,6 @@ import { hasOlder, isReceived, missingMonths } from '@/src/offline/progress';
 import { discardedWith, retried } from '@/src/offline/retryPolicy';
 import { syncStatus } from '@/src/sync/status';
 import { createChanges } from './changes';
-import { createFileOpener } from './fileOpener';
 import { openSharedSync } from './sharedSync';
 
 /** Everything that a signed-in user's screens read and do. It opens from the device and waits for no server. */
@@ -18,7 +17,7 @@ export async function openRuntime({ device, profile, remote, mediaStore }) {
     onChange: () => signal.setState({}),
   });
   const { stores } = sync;
-  const { cache, queue, view, locals, clock, files, fileStore } = stores;
+  const { cache, queue, view, locals, clock, files } = stores;
   const stopHints = device.onLinkHint(sync.tryLink);
   let shown = {};
 
@@ -46,7 +45,10 @@ export async function openRuntime({ device, profile, remote, mediaStore }) {
     askForMonths: sync.askForMonths,
 
     attach: files.attach,
-    openFile: createFileOpener({ fileStore, mediaStore }),
+    openFile: sync.downloads.open,
+    isFileHere: sync.downloads.isHere,
+    /** Rises when any tab has stored a download. */
+    downloadCount: sync.downloadCount,
 
     status,
     changes: queue.changes,

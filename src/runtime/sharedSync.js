@@ -2,6 +2,8 @@ import { dequal } from 'dequal/lite';
 import pLimit from 'p-limit';
 import { noteError } from '@/src/diagnostics';
 import { delayAfter } from '@/src/offline/retryPolicy';
+import { PREFERENCE } from '@/src/offline/wantedFiles';
+import { createDownloads } from '@/src/sync/downloads';
 import { startEngine } from '@/src/sync/engine';
 import { createTimer } from '@/src/sync/timer';
 import { openStores } from './stores';
@@ -16,8 +18,10 @@ const ignore = () => {};
 export async function openSharedSync({ device, profile, remote, mediaStore, onChange }) {
   const inOrder = pLimit(1);
   const sweeping = createTimer();
-  let activity = { link: 'connecting', caughtUp: false, sent: 0 };
+  let activity = { link: 'connecting', caughtUp: false, sent: 0, lackingFiles: [] };
   let stores;
+  let downloads;
+  let downloadCount = 0;
   let engine;
   let closed = false;
   const monthsAsked = [];
@@ -30,7 +34,13 @@ export async function openSharedSync({ device, profile, remote, mediaStore, onCh
   const HANDLERS = {
     queue: () => stores.queue.refresh(),
     cache: ({ shards }) => engine || stores.cache.load(shards),
-    local: ({ key }) => stores.locals.reload(key),
+    local: ({ key }) => stores.locals.reload(key).then(() => localChanged(key)),
+    download({ path }) {
+      downloaded(path);
+      // That tab may not yet have heard that the file's record has gone.
+      if (engine) sweepIn(0);
+      onChange();
+    },
     activity: (message) => engine || show(message.activity),
     hello: () => engine && tabs.post({ type: 'activity', activity }),
     leading: () => monthsAsked.forEach((args) => ask('askForMonths', ...args)),
@@ -40,6 +50,16 @@ export async function openSharedSync({ device, profile, remote, mediaStore, onCh
   function ask(action, ...args) {
     if (engine) engine[action](...args);
     else tabs.post({ type: 'ask', action, args });
+  }
+
+  function localChanged(key) {
+    if (key?.startsWith(PREFERENCE)) engine?.preferenceChanged();
+  }
+
+  function downloaded(path) {
+    downloadCount += 1;
+    engine?.fileArrived(path);
+    return { path };
   }
 
   function show(next) {
@@ -52,7 +72,10 @@ export async function openSharedSync({ device, profile, remote, mediaStore, onCh
   const sweepIn = (delay) => sweeping.start(delay, () => stores.files.sweep().catch(noteError));
 
   function lead() {
-    engine = startEngine({ ...stores, remote, mediaStore }, { onActivity: show, onPurge: () => sweepIn(0) });
+    engine = startEngine(
+      { ...stores, remote, mediaStore, downloads },
+      { onActivity: show, onPurge: () => sweepIn(0) },
+    );
     sweepIn(SWEEP_AFTER_OPENING);
     HANDLERS.leading();
     tabs.post({ type: 'leading' });
@@ -77,6 +100,7 @@ export async function openSharedSync({ device, profile, remote, mediaStore, onCh
   async function close() {
     closed = true;
     engine?.stop();
+    downloads?.stop();
     sweeping.stop();
     await stores?.seal();
     tabs.close();
@@ -97,8 +121,12 @@ export async function openSharedSync({ device, profile, remote, mediaStore, onCh
         if (!stored) engine?.cacheChanged();
         return stored && { shards: stored };
       }),
-      onLocals: whenChanged('local', ({ stored }) => stored && { key: stored }),
+      onLocals: whenChanged('local', ({ stored }) => {
+        localChanged(stored);
+        return stored && { key: stored };
+      }),
     });
+    downloads = createDownloads({ ...stores, mediaStore }, whenChanged('download', downloaded));
     if (leads) lead();
     else tabs.post({ type: 'hello' });
   }).catch(async (error) => {
@@ -108,6 +136,8 @@ export async function openSharedSync({ device, profile, remote, mediaStore, onCh
 
   return {
     stores,
+    downloads,
+    downloadCount: () => downloadCount,
     activity: () => activity,
     isLeading: () => Boolean(engine),
     tryLink: () => ask('tryLink'),

@@ -1,6 +1,7 @@
 import { noteError } from '@/src/diagnostics';
 import { isFailed } from '@/src/offline/change';
 import { mayNowBeAllowed, retried } from '@/src/offline/retryPolicy';
+import { createFetchAhead } from './fetchAhead';
 import { createLink } from './link';
 import { createMonthLoader } from './monthLoader';
 import { createReceiver } from './receiver';
@@ -9,7 +10,7 @@ import { createUploads } from './uploads';
 
 /**
  * Sending and receiving for one user. Of several tabs, only one runs this.
- * `onActivity` hears `{ link, caughtUp, sent }`, from which the badge is made.
+ * `onActivity` hears `{ link, caughtUp, sent, lackingFiles }`, from which the badge is made.
  */
 export function startEngine(stores, { onActivity, onPurge }) {
   const { remote, cache, queue, locals, clock } = stores;
@@ -19,6 +20,8 @@ export function startEngine(stores, { onActivity, onPurge }) {
   const uploads = createUploads(parts);
   const receiver = createReceiver(parts, { onChange: advance, onPurge });
   const months = createMonthLoader(parts, { scopes: receiver.scopes, onChange: advance });
+  const isCaughtUp = () => receiver.isCaughtUp() && months.isDone();
+  const fetchAhead = createFetchAhead(parts, { isCaughtUp, onChange: advance });
   let waiting = 0;
   let sent = 0;
   let retrying;
@@ -27,12 +30,12 @@ export function startEngine(stores, { onActivity, onPurge }) {
     const left = queue.changes().filter((change) => !isFailed(change)).length;
     sent = left && link.isOnline() ? sent + Math.max(0, waiting - left) : 0;
     waiting = left;
-    const caughtUp = receiver.isCaughtUp() && months.isDone();
+    const caughtUp = isCaughtUp();
     if (caughtUp && !left && locals.get('lastSyncedAt') !== receiver.confirmedAt()) {
       link.proven();
       locals.note('lastSyncedAt', receiver.confirmedAt());
     }
-    onActivity({ link: link.state(), caughtUp, sent });
+    onActivity({ link: link.state(), caughtUp, sent, lackingFiles: fetchAhead.lacking() });
   }
 
   function retryForbidden() {
@@ -50,6 +53,7 @@ export function startEngine(stores, { onActivity, onPurge }) {
     sender.wake();
     uploads.wake();
     months.wake();
+    fetchAhead.wake();
     report();
   }
 
@@ -74,6 +78,8 @@ export function startEngine(stores, { onActivity, onPurge }) {
 
   return {
     queueChanged: advance,
+    preferenceChanged: advance,
+    fileArrived: fetchAhead.arrived,
     cacheChanged: receiver.review,
     askForMonths: months.ask,
     /** The network or the app's state has changed, so the link may have too. */
@@ -82,10 +88,12 @@ export function startEngine(stores, { onActivity, onPurge }) {
       link.check();
       sender.hurry();
       uploads.hurry();
+      fetchAhead.hurry();
     },
     stop() {
       link.stop();
       sender.stop();
+      fetchAhead.stop();
       hangUp();
     },
   };

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { toastNotifier } from '../../dev/toastNotifier.js';
-import { ServerFault } from '../../domain/faults.js';
 import { createMediaStore } from '../../src/services/mediaStore.js';
 import { createMemoryAuth, createMemoryBackend } from './memoryBackend.js';
+import { bytesOf, reachBucket } from './memoryBucket.js';
 import { createMemoryLink } from './memoryLink.js';
 import { createMemoryTabs } from './memoryTabs.js';
 
 const FOR_EVER = () => new Promise(() => {});
-const WRITES = ['setMany', 'keep', 'download'];
+const WRITES = ['setMany', 'keep', 'write'];
 
 /** What a picker gives. The address carries the size, since there are no bytes. */
 export const pickedPhoto = (size = 90_000) => ({ uri: `picked://${size}`, type: 'jpg' });
@@ -20,10 +20,11 @@ const storageOver = (values) => ({
   clear: () => values.clear(),
 });
 
-const fileStoreOver = (files, fetchFile) => ({
+const fileStoreOver = (files) => ({
   keep: (name, uri) =>
     files.set(name, { size: Number(/^picked:\/\/(\d+)/.exec(uri)?.[1] ?? 90_000) }).get(name).size,
-  download: async (name, url) => files.set(name, await fetchFile(url)),
+  write: (name, bytes) => void files.set(name, { size: bytes.length }),
+  readStart: (name, count) => files.get(name) && bytesOf(files.get(name), count),
   read: (name) => files.get(name),
   size: (name) => files.get(name)?.size,
   uri: (name) => `file:///${name}`,
@@ -44,6 +45,8 @@ export function createMemoryDevice(server, { latency } = {}) {
     auth,
     disk: new Map(),
     clockError: 0,
+    /** For how long it has slept, which its uptime leaves out. */
+    slept: 0,
     /** 'full' fails writes; 'unreadable' fails everything. */
     storageFault: undefined,
     /** The app dies after this many more half-steps: each access to the disk has one before it and one after. */
@@ -90,25 +93,19 @@ export function createMemoryDevice(server, { latency } = {}) {
         ]),
       );
 
-    const fetchFile = (url) => link.carry('download', [url], (path) => server.bucket.get(path));
-    const putFile = (url, body) =>
-      link
-        .carry('upload', [url, body], (path, file) => server.bucket.set(path, file) && 200)
-        .catch((error) => (error instanceof ServerFault ? 503 : Promise.reject(error)));
-
     return {
       settings: {},
       notifier: toastNotifier,
       backend: createMemoryBackend({ server, link, auth }),
-      mediaStoreFor: ({ call }) => createMediaStore({ call, putFile }),
+      mediaStoreFor: ({ call }) => createMediaStore(reachBucket(server, device, call)),
       device: {
         openStorage: (name) => mortal(storageOver(area(name))),
-        openFileStore: (name) => mortal(fileStoreOver(area(name), fetchFile)),
+        openFileStore: (name) => mortal(fileStoreOver(area(name))),
         openTabs: own.openTabs,
         onLinkHint: (hint) => hints.add(hint) && (() => hints.delete(hint)),
         newId: randomUUID,
         now: () => Date.now() + device.clockError,
-        uptime: () => Date.now(),
+        uptime: () => Date.now() - device.slept,
       },
     };
   }

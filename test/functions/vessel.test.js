@@ -106,3 +106,14 @@ test('a grant from a device with a stale list does not undo a revocation', async
   );
   expect((await get('documents', documentId)).allowedUserIds).toEqual([otherCrew.id]);
 });
+
+test('a download is signed with the file’s size, or with none if the bucket lacks it', async () => {
+  const fleet = await createFleet();
+  const attachments = [
+    await fleet.putFile('procedures', 'fire', Buffer.from('%PDF-1.4'), 'pdf'),
+    `procedures/fire/${crypto.randomUUID()}.pdf`,
+  ];
+  await fleet.put('procedures', { id: 'fire', vesselId: fleet.halcyon.id, attachments });
+  const sizeOf = async (path) => (await call(fleet.crew, 'signDownload', { path })).size;
+  expect(await Promise.all(attachments.map(sizeOf))).toEqual([8, null]);
+});

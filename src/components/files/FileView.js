@@ -12,9 +12,10 @@ import { Sheet } from '../overlay/Sheet';
 import { ErrorState, Loading } from '../states';
 
 const MOST_ZOOM = 8;
+const FILE_ENDING = /\.(pdf|jpe?g|png|heic|webp)$/i;
 
 function Viewer({ path, title, height }) {
-  const { uri, error, retry } = useFile(path);
+  const { uri, error, refused, retry } = useFile(path);
   const [zoom, setZoom] = useState(1);
   const [expanded, setExpanded] = useState(false);
   const [unreadable, setUnreadable] = useState(false);
@@ -23,7 +24,14 @@ function Viewer({ path, title, height }) {
   const Content = type === 'pdf' ? PdfView : PhotoView;
   const zoomTo = (wanted) => setZoom(Math.min(MOST_ZOOM, Math.max(1, wanted)));
 
-  if (error) return <ErrorState title="Not on this device yet" text={error} onRetry={retry} />;
+  if (error)
+    return (
+      <ErrorState
+        title={refused ? 'Cannot be opened' : 'Not on this device yet'}
+        text={error}
+        onRetry={retry}
+      />
+    );
   if (!uri) return <Loading label="Fetching the file" />;
   return (
     <>
@@ -58,7 +66,13 @@ function Viewer({ path, title, height }) {
         <IconButton
           icon="download-outline"
           label="Save a copy"
-          onPress={() => shareFile({ name: `${title}.${type}`, mimeType: contentTypeOf(path), uri })}
+          onPress={() =>
+            shareFile({
+              name: `${title.replace(FILE_ENDING, '')}.${type}`,
+              mimeType: contentTypeOf(path),
+              uri,
+            })
+          }
         />
         {height && <IconButton icon="expand-outline" label="Full screen" onPress={() => setExpanded(true)} />}
       </Row>

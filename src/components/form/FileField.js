@@ -35,7 +35,7 @@ export function Attachment({ path, title, children }) {
         hoverStyle={null}
       >
         {path.endsWith('.pdf') ? <Icon name="document-text-outline" size={24} /> : <Thumbnail path={path} />}
-        <Text grow lines={1}>
+        <Text grow lines={2}>
           {title}
         </Text>
       </Touchable>
@@ -45,7 +45,10 @@ export function Attachment({ path, title, children }) {
   );
 }
 
-/** Holds the path of a photo (or with `pdf` a PDF) of the record `table`/`recordId`; with `multiple`, a list of paths. */
+/**
+ * Holds the path of a photo (or with `pdf` a PDF) of the record `table`/`recordId`.
+ * With `multiple` it holds a list of paths, which it shows by their `titles`.
+ */
 export function FileField({
   name,
   label,
@@ -56,6 +59,7 @@ export function FileField({
   pdf,
   maxSide,
   multiple,
+  titles,
   onPick,
 }) {
   const { value, onChange, error } = useField(name);
@@ -69,7 +73,7 @@ export function FileField({
     async onPick(file) {
       const path = await attach(table, recordId, file);
       onChange(multiple ? [...paths, path] : path);
-      onPick?.(file);
+      onPick?.(file, path);
     },
   });
   const busy = Boolean(picker.busy);
@@ -81,7 +85,7 @@ export function FileField({
   return (
     <Field hint={hint} error={picker.error ?? error}>
       {paths.map((path, index) => {
-        const title = multiple ? `${label} ${index + 1}` : label;
+        const title = multiple ? titles[index] : label;
         return (
           <Attachment key={path} path={path} title={title}>
             {!multiple && (

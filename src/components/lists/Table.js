@@ -54,7 +54,7 @@ function ColumnHead({ column, sort, onSort }) {
 
 // Plain words are their own cell: a table's speed goes by how many elements it draws.
 function drawCell(row, column) {
-  const { key, render, variant, tone, align } = column;
+  const { key, render, variant, tone, align, lines = 1 } = column;
   const content = render ? render(row) : row[key];
   if (isValidElement(content)) {
     return (
@@ -64,7 +64,15 @@ function drawCell(row, column) {
     );
   }
   return (
-    <Text key={key} role="cell" variant={variant} tone={tone} align={align} lines={1} style={widthOf(column)}>
+    <Text
+      key={key}
+      role="cell"
+      variant={variant}
+      tone={tone}
+      align={align}
+      lines={lines}
+      style={widthOf(column)}
+    >
       {content}
     </Text>
   );
@@ -85,7 +93,7 @@ const TableRow = memo(function TableRow({ row, columns, onPress, selected, heigh
 
 /**
  * The office's list. A column is `{ key, title, width | flex, align, variant, tone, render(row), sortBy(row) }`.
- * A column with `from` shows only from that width of the table.
+ * A column with `from` shows only from that width of the table. Its words may take 2 `lines`.
  * It fills a page and draws only the rows in view; `inline` draws a few rows inside a Panel instead.
  */
 export function Table({
