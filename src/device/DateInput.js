@@ -7,8 +7,8 @@ import { TOUCH, colours, space, type } from '@/src/theme';
 // Noon is on the same date however the clocks change.
 const atNoon = (date) => (date ? dayjs(date).hour(12).toDate() : undefined);
 
-/** The system's date picker, for YYYY-MM-DD text. */
-export function DateInput({ label, value, words, min, max, onChange, clearButton }) {
+/** The system's date picker, for YYYY-MM-DD text. When empty, it starts from `today`. */
+export function DateInput({ label, value, words, today, min, max, onChange, clearButton }) {
   const picker = {
     mode: 'date',
     minimumDate: atNoon(min),
@@ -16,9 +16,8 @@ export function DateInput({ label, value, words, min, max, onChange, clearButton
     onValueChange: (_event, date) => onChange(localDate(date)),
   };
   function open() {
-    if (Platform.OS === 'android')
-      DateTimePickerAndroid.open({ ...picker, value: atNoon(value) ?? new Date() });
-    else onChange(localDate(Date.now()));
+    if (Platform.OS === 'android') DateTimePickerAndroid.open({ ...picker, value: atNoon(value || today) });
+    else onChange(today);
   }
   return (
     <>

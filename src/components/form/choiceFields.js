@@ -82,7 +82,8 @@ export function SelectField({ name, label, hint, options, placeholder = 'Choose'
 export function DateField({ name, label, hint, optional, grow, min, max }) {
   const { value, onChange, error } = useField(name);
   const { submit } = useSubmit();
-  const words = value === useToday() ? 'Today' : value && formatDate(value);
+  const today = useToday();
+  const words = value === today ? 'Today' : value && formatDate(value);
   return (
     <Field label={label} hint={hint} error={error} grow={grow}>
       <View style={[inputFrame, styles.date, error && styles.invalid]}>
@@ -90,6 +91,7 @@ export function DateField({ name, label, hint, optional, grow, min, max }) {
           label={label}
           value={value ?? ''}
           words={words || 'Choose'}
+          today={today}
           min={min}
           max={max}
           onChange={onChange}
