@@ -1,9 +1,10 @@
 import { formatAge } from '@/domain/dates';
+import { alertIdOf, isUnresolved } from '@/domain/vessel/alerts';
 import { Button, EmptyState, Icon, Page, RecordList, Tag, Text, textColumn } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
 import { useFeedActions, useUnreadCount } from '@/src/hooks/feed';
 import { useOpenLink } from '@/src/hooks/navigation';
-import { useRecords } from '@/src/hooks/records';
+import { useRecords, useRecordsById } from '@/src/hooks/records';
 
 const iconOf = ({ critical }) =>
   critical ? { name: 'warning-outline', tone: 'danger' } : { name: 'notifications-outline' };
@@ -44,8 +45,15 @@ const rowOf = (item) => ({
   sync: undefined,
 });
 
+/** An alert that has been closed must not read as a live one. */
+const asItStands = (item, alert) =>
+  alert && !isUnresolved(alert) ? { ...item, title: `Closed: ${item.title}`, critical: false } : item;
+
 export function FeedScreen() {
-  const notifications = [...useRecords('notifications')].sort((a, b) => b.createdAt - a.createdAt);
+  const alerts = useRecordsById('alerts');
+  const notifications = useRecords('notifications')
+    .map((item) => asItStands(item, alerts.get(alertIdOf(item))))
+    .sort((a, b) => b.createdAt - a.createdAt);
   const unread = useUnreadCount();
   const { markRead } = useFeedActions();
   const openLink = useOpenLink();

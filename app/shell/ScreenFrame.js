@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { AlertBanner } from '@/app/compliance/alerts/AlertBanner';
 import { EmptyState, ErrorBoundary, Loading, NotAvailable, Notice, NoVessels, Page } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
 import { useOrganisation, useReceived, useUser } from '@/src/hooks/records';
@@ -63,6 +64,7 @@ function OpenScreen({ screen }) {
           )
         }
       />
+      <AlertBanner />
       <UpdateNeeded />
       <ErrorBoundary>{content()}</ErrorBoundary>
     </SafeAreaView>

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { AccountGate } from '@/app/account/AccountGate';
+import { AlertHost } from '@/app/compliance/alerts/AlertHost';
 import { ROUTES } from '@/app/routes';
 import { NotAvailable, Overlays } from '@/src/components';
 import { openingLink } from '@/src/device/address';
@@ -102,6 +103,7 @@ export function Shell() {
             <Stack.Screen name="unknown" component={Unknown} />
           </Stack.Navigator>
           {ready && <Backgrounds />}
+          <AlertHost />
         </AccountGate>
       </Overlays>
     </NavigationContainer>

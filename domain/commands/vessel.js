@@ -7,25 +7,33 @@ import { choice, id, time } from '../tables/fields.js';
 import { save } from './save.js';
 import { getLive, plainWrite } from './writes.js';
 
+// A command may reach the server days after the person acted.
+const actedAt = ({ edit, now }) => Math.min(edit.stamp, now);
+
 export const acknowledgeAlert = {
   verb: 'Acknowledge',
   input: z.object({ alertId: id() }),
-  async run({ alertId }, { user, get }) {
+  async run({ alertId }, context) {
+    const { user, get } = context;
     const alert = await getLive(get, 'alerts', alertId);
     refuseIf(shipsCompanyOnly({ user, after: alert }));
-    return alert.state ? [] : [plainWrite('alerts', alertId, { state: 'acknowledged', ackBy: user.id })];
+    const ackAt = actedAt(context);
+    const inTime = !alert.state || (!alert.ackBy && ackAt < alert.closedAt);
+    const fields = { state: alert.state ?? 'acknowledged', ackBy: user.id, ackAt };
+    return inTime ? [plainWrite('alerts', alertId, fields)] : [];
   },
 };
 
 export const closeAlert = {
   verb: 'Close',
   input: z.object({ alertId: id() }),
-  async run({ alertId }, { user, get }) {
+  async run({ alertId }, context) {
+    const { user, get } = context;
     const alert = await getLive(get, 'alerts', alertId);
     refuseIf(officersOnly('close an alert')({ user, after: alert }));
     return alert.state === 'closed'
       ? []
-      : [plainWrite('alerts', alertId, { state: 'closed', closedBy: user.id })];
+      : [plainWrite('alerts', alertId, { state: 'closed', closedBy: user.id, closedAt: actedAt(context) })];
   },
 };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { locked } from '../refusal.js';
-import { ALERT_STATES, alertState } from '../vessel/alerts.js';
+import { ALERT_STATES, alertState, isCritical } from '../vessel/alerts.js';
 import { LONGEST_FILE_NAME } from '../vessel/papers.js';
 import { riskBand, riskScore } from '../vessel/risk.js';
 import { officersOnly, ownVessels, shipsCompanyOnly } from './access.js';
@@ -50,7 +50,7 @@ export const procedures = {
   title: ({ title }) => `Procedure · ${title}`,
 };
 
-// An alert is open until the server adds `state`, with `ackBy` or `closedBy`.
+// An alert is open until the server adds `state`, with `ackBy` and `ackAt`, or `closedBy` and `closedAt`.
 export const alerts = {
   schema: z.object({
     vesselId: id('Choose a vessel'),
@@ -62,7 +62,7 @@ export const alerts = {
   owner: 'raisedBy',
   reads: ownVessels,
   understands: (alert) => alertState(alert) in ALERT_STATES,
-  urgent: ({ level }) => level === 'critical',
+  urgent: isCritical,
   refusal: (write) =>
     write.before ? locked('An alert cannot be edited once raised.') : shipsCompanyOnly(write),
   title: (alert) => `${ALERT_LEVELS[alert.level]} alert · ${alert.text}`,

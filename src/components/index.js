@@ -37,6 +37,7 @@ export { confirm, inform } from './overlay/confirm';
 export { OptionSheet } from './overlay/OptionSheet';
 export { Overlays } from './overlay/Overlays';
 export { Sheet } from './overlay/Sheet';
+export { useAnyLayer } from './overlay/stack';
 export { showToast } from './overlay/toast';
 export { Page, PageBody } from './Page';
 export { Panel } from './Panel';

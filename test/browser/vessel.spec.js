@@ -78,8 +78,10 @@ test('acceptance 10: a critical alert is pushed to the manager, and the push ope
 }) => {
   const [captain, manager] = await Promise.all([
     openAs(fleet.captain),
-    openAs(fleet.manager, { width: 'office' }),
+    openAs(fleet.manager, { width: 'office', path: '/finance', timezoneId: 'America/Antigua' }),
   ]);
+  await button(manager, 'Add expense').click();
+  await fill(manager, { Amount: '250' });
   await captain.context().setOffline(true);
   await button(captain, 'Raise alert').click();
   await radio(captain, 'Critical').click();
@@ -88,11 +90,48 @@ test('acceptance 10: a critical alert is pushed to the manager, and the push ope
   await expect(captain.getByText(/Nobody has been told yet/)).toBeVisible();
 
   await captain.context().setOffline(false);
-  await manager.getByText('Critical alert on Halcyon').click({ timeout: 45_000 });
-  await expect(manager.getByRole('region', { name: 'Alert' })).toContainText('Fire in the galley');
+  await button(manager, 'Critical alert on Halcyon Fire in the galley').click({ timeout: 45_000 });
+  const alert = manager.getByRole('dialog', { name: 'Alert' });
+  await expect(alert).toContainText(/Fire in the galley.*Carl Helm.*UTC-04:00/);
   await expect(captain.getByText(/Nobody has been told yet/)).toBeHidden();
   await button(manager, 'Acknowledge').click();
   await expect(captain.getByText('Acknowledged')).toBeVisible();
+  await expect(captain.getByText('Critical alert on Halcyon')).toBeHidden();
+  await button(alert, 'Close').click();
+  await expect(manager.getByLabel('Amount', { exact: true })).toHaveValue(/^250/);
+});
+
+test('a procedure’s attachment is fetched ahead once a login page is out of the way, and opens offline', async ({
+  fleet,
+  openAs,
+}) => {
+  const page = await openAs(fleet.crew, { path: '/compliance?tab=procedures' });
+  const bucket = `${addressOf('bucket')}/**`;
+  const headers = { 'access-control-allow-origin': '*' };
+  await page.context().route(bucket, (route) => route.fulfill({ headers, body: '<h1>Marina Wi-Fi</h1>' }));
+  const path = await fleet.putFile('procedures', 'fire', textPdf('Muster list', []), 'pdf');
+  await fleet.put('procedures', {
+    id: 'fire',
+    vesselId: fleet.halcyon.id,
+    title: 'Fire',
+    body: 'Muster',
+    attachments: [path],
+    attachmentNames: [{ path, name: 'Muster list.pdf' }],
+  });
+  await page.getByRole('button', { name: /Fire.*To fetch/ }).click();
+  await button(page, 'View Muster list.pdf').click();
+  await expect(page.getByText(/If it has a login page/)).toBeVisible();
+  await expect(page.getByText('Syncing · 1 file')).toBeVisible();
+
+  await page.context().unroute(bucket);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.reload();
+  await expectUpToDate(page);
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(page.getByText('On this device')).toBeVisible();
+  await button(page, 'View Muster list.pdf').click();
+  await expect(page.locator('canvas')).toBeVisible();
 });
 
 test('acceptance 11: going ashore shows on another device within 10 s', async ({ fleet, openAs }) => {

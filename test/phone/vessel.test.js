@@ -83,7 +83,7 @@ test('a fleet card greys an old position and opens Home, whose map needs no link
   });
   const { connect } = await renderApp({ as: 'manager', server });
   expect(await screen.findByText('17°02.4′N 061°45.9′W')).toHaveStyle({ color: colours.muted });
-  await press(/Halcyon/);
+  await press('Halcyon');
   expect(await screen.findByText('Fire in the galley')).toBeOnTheScreen();
   expect(await screen.findByText('Weather unavailable')).toBeOnTheScreen();
   expect(screen.UNSAFE_queryByType('MapView')).not.toBeNull();
@@ -104,7 +104,7 @@ test('crew go from Home to the safety hub, acknowledge an alert and only read th
   });
   await renderApp({ as: 'deckhand', server });
   await press('Safety hub');
-  await press(/Fire in the galley/);
+  await press(/^Critical · /);
   await press('Acknowledge');
   await waitFor(() => expect(server.get('alerts', 'fire').ackBy).toBe('deckhand'));
   await press('Close');
@@ -162,7 +162,7 @@ describe('push', () => {
     expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
       [{ content: { data: { link: LINK } } }],
     ]);
-    await press(/Critical alert on Halcyon/);
+    await press('Unread');
     expect(await screen.findByRole('button', { name: 'Close alert' })).toBeOnTheScreen();
     await waitFor(() => expect(server.get('notifications', 'told')).toHaveProperty('readAt'));
   });
