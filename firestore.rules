@@ -14,11 +14,20 @@ service cloud.firestore {
     function isMe(userId) {
       return request.auth != null && request.auth.uid == userId;
     }
+    // A session counts if it began in a way that we issue, and since the person's last were ended.
+    function isLive(user) {
+      return request.auth.token.firebase.sign_in_provider in ['password', 'custom']
+        && request.auth.token.auth_time >= user.get('signInsFrom', 0);
+    }
+    // A temporary password is good only for choosing a new one.
+    function isAdmitted(user, orgId) {
+      return user.orgId == orgId && user.active == true && !user.get('mustChangePassword', false) && isLive(user);
+    }
     function belongsTo(orgId) {
-      return request.auth != null && me().orgId == orgId;
+      return request.auth != null && me().orgId == orgId && isLive(me());
     }
     function activeIn(orgId) {
-      return belongsTo(orgId) && me().active == true;
+      return request.auth != null && isAdmitted(me(), orgId);
     }
     function isManager() {
       return me().role == 'manager';
@@ -78,8 +87,7 @@ service cloud.firestore {
     // `user` once and hands them on.
 
     function ownerWrites(record, user, orgId, owner) {
-      return user.orgId == orgId
-        && user.active == true
+      return isAdmitted(user, orgId)
         && record[owner] == request.auth.uid
         && record.syncedAt == request.time
         && record.updatedAt is int
@@ -127,9 +135,9 @@ service cloud.firestore {
 
     match /users/{id} {
       // Also when deactivated, which is how a device finds out.
-      allow get: if isMe(id);
+      allow get: if isMe(id) && isLive(me());
       allow read: if request.auth != null
-        && me().active == true
+        && isAdmitted(me(), me().orgId)
         && resource.data.orgId == me().orgId
         && (isManager() || resource.data.vesselIds.hasAny(me().vesselIds));
     }

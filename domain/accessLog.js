@@ -26,6 +26,12 @@ export function accessChanges(table, before, after) {
 export const formatSpell = ({ startDate, endDate }) =>
   endDate ? `${formatDate(startDate)} to ${formatDate(endDate)}` : `from ${formatDate(startDate)}`;
 
+const OWN_PASSWORD = {
+  change: 'Changed their password',
+  reset: 'Reset their password with an e-mailed code',
+  invitation: 'Accepted an invitation and chose a password',
+};
+
 const WORDS = {
   created: ({ to }) => `Added as ${ROLES[to].toLowerCase()}`,
   role: ({ from, to }) => `Role changed from ${ROLES[from].toLowerCase()} to ${ROLES[to].toLowerCase()}`,
@@ -34,6 +40,7 @@ const WORDS = {
   username: ({ from, to }) => `Username changed from ${from} to ${to}`,
   email: ({ to }) => (to ? `E-mail address set to ${to}` : 'E-mail address removed'),
   password: () => 'Given a temporary password',
+  ownPassword: ({ to }) => OWN_PASSWORD[to],
   invitation: ({ to }) => `Invited at ${to}`,
   workAccount: () => 'Linked a work account',
   keysWithdrawn({ from: { email, workAccount, password } }) {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY, MINUTE } from './dates.js';
 import { currency, id, optional } from './tables/fields.js';
 import { organisations } from './tables/fleet.js';
 import { assignments, emailAddress, users } from './tables/people.js';
@@ -9,6 +10,18 @@ import { normaliseFleetCode } from './usernames.js';
 
 export const CODE_DIGITS = 8;
 export const MIN_PASSWORD = 10;
+
+const SHORT = { ms: 30 * MINUTE, words: '30 minutes' };
+export const CODE_LIFETIMES = { setUp: SHORT, reset: SHORT, invitation: { ms: 7 * DAY, words: '7 days' } };
+
+export const isInvited = ({ invitedAt }, now) => now - invitedAt < CODE_LIFETIMES.invitation.ms;
+
+/** `allowed` is a server's setting: addresses, whole domains such as @example.com, or * for anyone. */
+export const isFounderAllowed = (allowed, email) =>
+  allowed
+    .toLowerCase()
+    .split(/[\s,;]+/)
+    .some((entry) => ['*', email].includes(entry) || email.endsWith(entry.replace(/^\*?@?/, '@')));
 
 const { username, displayName, role, crewCanLogExpenses } = users.schema.shape;
 const { vesselId, rank, startDate } = assignments.schema.shape;
@@ -65,6 +78,10 @@ export const passwordChange = newPassword
     path: ['password'],
     error: 'Choose a different password',
   });
+
+export const newEmail = z.object({ email: optional(emailAddress()) });
+
+export const emailChange = newEmail.extend({ current: given('Enter your password') });
 
 export const temporaryPassword = newPassword.extend({ userId: id() });
 

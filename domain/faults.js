@@ -10,6 +10,12 @@ export class NoAnswer extends Error {
   }
 }
 
+/** The device holds no sign-in that the server accepts. Like a dead link, that is no change's fault. */
+export class NotSignedIn extends NoAnswer {
+  name = 'NotSignedIn';
+  message = 'Your session has ended. Sign in again.';
+}
+
 /** Our back end answered, with a fault of its own. */
 export class ServerFault extends Error {
   name = 'ServerFault';

@@ -1,5 +1,10 @@
+import { DAY } from './dates.js';
+
 const MAX_MEGABYTES = 25;
 export const MAX_FILE_BYTES = MAX_MEGABYTES * 2 ** 20;
+
+/** How long the server keeps a file that nothing points at. A device sends its file again well before that. */
+export const UNUSED_FILE_LIFE = 90 * DAY;
 
 export const sizeRefusal = (bytes) =>
   (bytes < 1 && 'This file is empty.') ||

@@ -10,9 +10,14 @@ function scopesOf(user, table) {
   return user && table === 'users' ? [{ id: user.id }] : [];
 }
 
+/** A temporary password is good only for choosing a new one. */
+export const isAdmitted = (user) => user.active && !user.mustChangePassword;
+
 /** Every query that the user's device makes. */
-export const scopesFor = (user, tables = Object.keys(TABLES)) =>
-  tables.flatMap((table) => scopesOf(user, table).map((scope) => ({ table, ...scope })));
+export function scopesFor(user, tables = Object.keys(TABLES)) {
+  const reader = { ...user, active: isAdmitted(user) };
+  return tables.flatMap((table) => scopesOf(reader, table).map((scope) => ({ table, ...scope })));
+}
 
 export function readableBy(user, table) {
   const scopes = scopesOf(user, table);

@@ -43,3 +43,6 @@ export const fromReply = ({ refused, code }) => refused && { code, message: refu
 export const NOT_YOUR_VESSEL = forbidden('You are not assigned to this vessel.');
 export const NOT_ACTIVE = forbidden('Your account is not active.');
 export const NOT_AVAILABLE = gone('This record is not available.');
+export const OWN_ADDRESS = invalid(
+  'Change your own e-mail address in Account, which asks for your password.',
+);

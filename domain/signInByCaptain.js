@@ -13,3 +13,18 @@ export function captainsVesselsAfter({ what }, user, person) {
 
 export const reachesBeyondCaptain = ({ keysGoodFor, ...person }) =>
   Boolean(keysGoodFor) && !(isCrew(person) && person.vesselIds.every((id) => keysGoodFor.includes(id)));
+
+/** Which of a person's ways in a captain was the last to set, from their lines of the access log, oldest first. */
+export function setByCaptain(lines) {
+  const ways = { email: false, workAccount: false, password: false };
+  for (const { what, from, to, by, byRole, userId } of lines) {
+    const byCaptain = byRole === 'captain' && by !== userId;
+    // A captain who invites someone at the address that they already had has chosen nothing.
+    const setsAddress =
+      what === 'invitation' ? !byCaptain || from !== to : ['created', 'email'].includes(what);
+    if (setsAddress) ways.email = byCaptain;
+    if (['created', 'password'].includes(what)) ways.password = byCaptain;
+    if (what === 'workAccount') ways.workAccount = ways.email;
+  }
+  return ways;
+}

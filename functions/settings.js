@@ -8,6 +8,11 @@ const optional = (name, description, fallback = '') => defineString(name, { desc
 
 export const APP_URL = required('APP_URL', 'Address of the web app, for links in e-mail');
 
+export const FLEET_FOUNDERS = optional(
+  'FLEET_FOUNDERS',
+  'Who may set up a fleet: addresses or @domains, or * for anyone; empty for nobody',
+);
+
 export const MAIL_FROM = required('MAIL_FROM', 'Sender of e-mail, as Name <address>');
 export const SMTP_URL = defineSecret('SMTP_URL');
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { PortraitField } from '@/app/people/fields';
 import { PersonalDetails } from '@/app/people/PersonalDetails';
 import { PersonHeading } from '@/app/people/PersonHeading';
 import { isManager } from '@/domain/roles';
@@ -11,6 +12,7 @@ import {
   Page,
   PageBody,
   Panel,
+  RecordForm,
   RecordNotices,
   Text,
 } from '@/src/components';
@@ -18,8 +20,8 @@ import { useOrganisation, useRecord, useUser } from '@/src/hooks/records';
 import { useSession } from '@/src/hooks/session';
 import { useVessels } from '@/src/hooks/vessels';
 import { DevicePanel } from './DevicePanel';
+import { EmailSheet } from './EmailSheet';
 import { PasswordSheet } from './PasswordChange';
-import { ProfileSheet } from './ProfileSheet';
 import { SESSION_ENDED, SignInAgainSheet } from './SignInAgainSheet';
 import { SignOutButton } from './SignOutButton';
 
@@ -50,20 +52,22 @@ export function AccountScreen() {
                   ['Fleet', fleet?.name],
                   ['Fleet code', fleet?.fleetCode],
                   ['Vessels', isManager(user) ? 'All vessels' : vesselNames.join(', ') || 'None'],
-                  ['E-mail', details?.email ?? 'None'],
                 ]}
               />
-              <Button
-                icon="create-outline"
-                label="Edit photo and e-mail"
-                onPress={() => setSheet('profile')}
-              />
+              <Button icon="camera-outline" label="Change photo" onPress={() => setSheet('photo')} />
             </Panel>
             <Panel title="Signing in">
+              <Facts
+                items={[
+                  ['E-mail', details?.email ?? 'None'],
+                  ['Work account', user.hasWorkAccount && 'Linked'],
+                ]}
+              />
               <Text tone="secondary">
                 Signing out removes the fleet’s records from this device. Work that has not been sent is kept
                 for your next sign-in here.
               </Text>
+              <Button icon="mail-outline" label="Change e-mail address" onPress={() => setSheet('email')} />
               <Button icon="key-outline" label="Change password" onPress={() => setSheet('password')} />
               <SignOutButton />
             </Panel>
@@ -74,7 +78,12 @@ export function AccountScreen() {
           </Column>
         </Grid>
       </PageBody>
-      {sheet === 'profile' && <ProfileSheet user={user} details={details} onClose={close} />}
+      {sheet === 'photo' && (
+        <RecordForm table="users" noun="photo" record={user} blank={{ photoPath: '' }} onClose={close}>
+          <PortraitField userId={user.id} />
+        </RecordForm>
+      )}
+      {sheet === 'email' && <EmailSheet email={details?.email} onClose={close} />}
       {sheet === 'password' && <PasswordSheet onClose={close} />}
       {sheet === 'again' && needsPassword && <SignInAgainSheet onClose={close} />}
     </Page>

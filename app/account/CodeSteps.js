@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { CODE_LIFETIMES } from '@/domain/accounts';
 import { Button, Form, FrontPage, Row, showToast, SubmitButton, useZodForm } from '@/src/components';
+import { useSession, useSessionActions } from '@/src/hooks/session';
 import { CodeField } from './fields';
 
 function Step({ title, intro, schema, defaults, fields, submitLabel, onSubmit, children }) {
@@ -17,13 +19,23 @@ function Step({ title, intro, schema, defaults, fields, submitLabel, onSubmit, c
   );
 }
 
+/** `{ page, asked }` if a code has been sent and is still awaited. Fetching it from the mail may reload the app. */
+export function useCodeStep() {
+  const { codeStep } = useSession();
+  const [openedAt] = useState(() => Date.now());
+  return openedAt - codeStep?.at < CODE_LIFETIMES.reset.ms ? codeStep : undefined;
+}
+
 /** Two pages: the form `ask` has a code e-mailed, and the form `answer(asked)` takes that code. */
-export function CodeSteps({ title, ask, answer, onBack }) {
-  const [{ asked, sent }, setProgress] = useState({ asked: ask.defaults });
+export function CodeSteps({ page, title, ask, answer, onBack }) {
+  const { keepCodeStep } = useSessionActions();
+  const sent = useCodeStep();
+  const [asked, setAsked] = useState(sent?.asked ?? ask.defaults);
 
   async function send(values) {
     await ask.onSubmit(values);
-    setProgress({ asked: values, sent: true });
+    setAsked(values);
+    await keepCodeStep({ page, asked: values, at: Date.now() });
   }
 
   if (!sent) {
@@ -48,7 +60,7 @@ export function CodeSteps({ title, ask, answer, onBack }) {
         </>
       }
     >
-      <Button kind="quiet" icon="arrow-back" label="Back" onPress={() => setProgress({ asked })} />
+      <Button kind="quiet" icon="arrow-back" label="Back" onPress={() => keepCodeStep()} />
       <Button
         kind="quiet"
         label="Send a new code"

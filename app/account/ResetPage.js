@@ -10,6 +10,7 @@ export function ResetPage({ member, onBack }) {
   const { requestReset, setPasswordByCode } = useAccountActions();
   return (
     <CodeSteps
+      page="reset"
       title="Reset your password"
       onBack={onBack}
       ask={{

@@ -10,6 +10,7 @@ export function SetUpPage({ onBack }) {
   const { requestSetUp, setUpFleet } = useAccountActions();
   return (
     <CodeSteps
+      page="setUp"
       title="Set up a new fleet"
       onBack={onBack}
       ask={{

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useBackButton } from '@/src/device/backButton';
 import { useInvitation } from '@/src/hooks/account';
+import { useCodeStep } from './CodeSteps';
 import { InvitationPage } from './InvitationPage';
 import { ResetPage } from './ResetPage';
 import { SetUpPage } from './SetUpPage';
@@ -17,7 +18,7 @@ function OtherWayIn({ page, member, onBack }) {
 
 export function SignedOut() {
   const [invitation, dismiss] = useInvitation();
-  const [chosen, choose] = useState();
+  const [chosen, choose] = useState(useCodeStep());
   // Signing in settles the invitation.
   useEffect(() => dismiss, [dismiss]);
 

@@ -5,7 +5,7 @@ import { useAccountActions } from '@/src/hooks/account';
 import { useServices } from '@/src/hooks/session';
 
 /** `readInvitation()` gives the invitation to link by, or false while its fields need correcting. */
-export function WorkAccountButton({ readInvitation }) {
+export function WorkAccountButton({ readInvitation, onSignedIn }) {
   const { workAccount } = useServices();
   const { continueWithWorkAccount } = useAccountActions();
   const [failure, setFailure] = useState();
@@ -14,8 +14,11 @@ export function WorkAccountButton({ readInvitation }) {
   async function signIn() {
     setFailure(undefined);
     const invitation = await readInvitation?.();
-    if (invitation !== false)
-      await continueWithWorkAccount(invitation).catch((error) => setFailure(explainError(error)));
+    if (invitation === false) return;
+    const signedIn = await continueWithWorkAccount(invitation).catch((error) =>
+      setFailure(explainError(error)),
+    );
+    if (signedIn) await onSignedIn?.();
   }
 
   return (

@@ -31,12 +31,15 @@ export async function putAccount({ id, orgId, username }, password) {
   await auth.createUser({ uid: id, email: signInAddress(username, orgId), password });
 }
 
-export async function putFile(orgId, path, bytes) {
-  const bucket = { ...BUCKET, url: `${addressOf('bucket')}/${BUCKET.name}` };
-  const url = await presign(bucket, { method: 'PUT', key: `${orgId}/${path}` });
-  const response = await fetch(url, {
+const fileUrl = (orgId, path, method) =>
+  presign({ ...BUCKET, url: `${addressOf('bucket')}/${BUCKET.name}` }, { method, key: `${orgId}/${path}` });
+
+export const hasFile = async (orgId, path) => (await fetch(await fileUrl(orgId, path, 'GET'))).ok;
+
+export async function putFile(orgId, path, bytes, storedAt = Date.now()) {
+  const response = await fetch(await fileUrl(orgId, path, 'PUT'), {
     method: 'PUT',
-    headers: { 'content-type': contentTypeOf(path) },
+    headers: { 'content-type': contentTypeOf(path), 'last-modified': new Date(storedAt).toUTCString() },
     body: bytes,
   });
   if (!response.ok) throw new Error(`The bucket answered ${response.status} for ${path}.`);

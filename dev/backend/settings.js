@@ -14,6 +14,7 @@ export const QUIET_TOOLS = {
 /** The values of functions/settings.js that lead to the stand-ins. Devices reach those on `host`. */
 export const serverSettings = (host) => ({
   APP_URL: addressOf('app', host === LOOPBACK ? 'localhost' : host),
+  FLEET_FOUNDERS: '*',
   MAIL_FROM: 'Middlewatch <middlewatch@example.com>',
   BUCKET_URL: `${addressOf('bucket', host)}/${BUCKET.name}`,
   BUCKET_REGION: BUCKET.region,

@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { PORTS } from '../addresses.js';
@@ -19,6 +19,24 @@ const failure = (status, code) => ({
   body: `<?xml version="1.0" encoding="UTF-8"?><Error><Code>${code}</Code></Error>`,
 });
 
+// Short, so that every caller meets a second page.
+const PAGE = 4;
+
+async function listing(folder, { pathname, searchParams }) {
+  const keyOf = (name) => decodeURIComponent(name).slice(pathname.length);
+  const names = (await readdir(folder))
+    .filter((name) => keyOf(name).startsWith(searchParams.get('prefix')))
+    .filter((name) => name > (searchParams.get('continuation-token') ?? ''))
+    .sort();
+  const describe = async (name) =>
+    `<Contents><Key>${keyOf(name)}</Key><LastModified>${(await stat(join(folder, name))).mtime.toISOString()}</LastModified></Contents>`;
+  const contents = await Promise.all(names.slice(0, PAGE).map(describe));
+  const more = names.length > PAGE ? `<NextContinuationToken>${names[PAGE - 1]}</NextContinuationToken>` : '';
+  return {
+    body: `<ListBucketResult><IsTruncated>${Boolean(more)}</IsTruncated>${contents.join('')}${more}</ListBucketResult>`,
+  };
+}
+
 /** An S3-protocol bucket for presigned URLs, which keeps its objects in `folder`. */
 export async function startBucket({ bind, folder }) {
   await mkdir(folder, { recursive: true });
@@ -26,9 +44,13 @@ export async function startBucket({ bind, folder }) {
     const fault = signatureFault(request, url, BUCKET);
     if (fault) return failure(403, fault);
 
+    if (url.searchParams.has('list-type')) return listing(folder, url);
     const file = join(folder, encodeURIComponent(url.pathname));
     if (request.method === 'PUT') {
       await writeFile(file, await buffer(request));
+      // Not in the protocol: it lets a test store an old file.
+      const storedAt = new Date(request.headers['last-modified'] ?? Date.now());
+      await utimes(file, storedAt, storedAt);
       return { status: 200 };
     }
     if (request.method === 'DELETE') {

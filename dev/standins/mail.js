@@ -10,13 +10,18 @@ async function readMessage(stream) {
   return { subject, contentType: headers.find(({ key }) => key === 'content-type').value, text: text.trim() };
 }
 
-/** An SMTP server that prints each message. Tests ask its log for one address's mail with `GET /?to=`. */
+/**
+ * An SMTP server that prints each message. Tests ask its log for one address's mail with `GET /?to=`, and have it
+ * refuse that address from then on with a POST.
+ */
 export async function startMail({ log }) {
   const received = [];
+  const refused = new Set();
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _, done) => done(refused.has(address) ? new Error('Mailbox full') : undefined),
     onData(stream, session, done) {
       readMessage(stream).then((message) => {
         const mail = { to: session.envelope.rcptTo.map(({ address }) => address), ...message };
@@ -29,8 +34,10 @@ export async function startMail({ log }) {
   smtp.on('error', (error) => log(`Mail server: ${error.message}`));
   await once(smtp.listen(PORTS.smtp, LOOPBACK), 'listening');
 
-  const stopLog = await serve({ bind: LOOPBACK, port: PORTS.mailLog }, (request, url) =>
-    json(received.filter((mail) => mail.to.includes(url.searchParams.get('to')))),
-  );
+  const stopLog = await serve({ bind: LOOPBACK, port: PORTS.mailLog }, (request, url) => {
+    const to = url.searchParams.get('to');
+    if (request.method === 'POST') refused.add(to);
+    return json(received.filter((mail) => mail.to.includes(to)));
+  });
   return () => Promise.all([stopLog(), new Promise((resolve) => smtp.close(resolve))]);
 }

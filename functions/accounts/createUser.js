@@ -9,6 +9,7 @@ import { MAIL_SECRETS } from '../common/mail.js';
 import { transact } from '../common/store.js';
 import { logAccess } from './logAccess.js';
 import { writeNewMember } from './members.js';
+import { noteTemporaryPassword } from './passwords.js';
 import { refreshReach } from './refreshReach.js';
 import { sendInvitation } from './sendInvitation.js';
 import { writeSignIn } from './signIns.js';
@@ -37,6 +38,7 @@ export const createUser = memberCall(
       writeNewMember(write, person, now);
       for (const change of changes) logAccess(write, { user, person, now }, change);
     });
+    if (password) await noteTemporaryPassword(person, password);
     await Promise.all([writeSignIn(person, password), refreshReach(user.orgId, person.id)]);
 
     // The member stands even if the mail does not go, and the caller is told which it was.

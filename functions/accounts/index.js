@@ -1,7 +1,9 @@
 export { applyAssignmentDates } from './applyAssignmentDates.js';
+export { changeEmail } from './changeEmail.js';
 export { changePassword } from './changePassword.js';
 export { createUser } from './createUser.js';
 export { findFleet } from './findFleet.js';
+export { hasSessionEnded } from './hasSessionEnded.js';
 export { inviteUser } from './inviteUser.js';
 export { requestSetUp } from './requestSetUp.js';
 export { requestReset } from './requestReset.js';

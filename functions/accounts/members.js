@@ -1,9 +1,9 @@
-import { NOT_AVAILABLE, refuseIf } from '../../domain/refusal.js';
+import { NOT_AVAILABLE, Refusal, refuseIf } from '../../domain/refusal.js';
 import { accountRefusal } from '../../domain/tables/people.js';
 import { db } from '../common/admin.js';
 import { denyIf } from '../common/callable.js';
 import { recordsOf, toRecord } from '../common/store.js';
-import { BAD_CODE, issueCode, redeemCode } from './codes.js';
+import { BAD_CODE, redeemCode, sendCode, withdrawCode } from './codes.js';
 
 export const fleetsWithCode = (fleetCode) =>
   db.collection('organisations').where('fleetCode', '==', fleetCode);
@@ -14,26 +14,55 @@ export async function fleetByCode(fleetCode) {
   return toRecord(fleet);
 }
 
-/** `{ person, email }` for an active member who has an e-mail address. */
-export async function findMailbox({ fleetCode, username }) {
+/** `[{ person, email }]` for the active members who have an e-mail address, and this username in the `field`. */
+export async function findMailboxes({ fleetCode, username }, field = 'username') {
   const { get, list } = recordsOf((await fleetByCode(fleetCode)).id);
-  const [person] = await list('users', [['username', '==', username]]);
-  const email = person?.active && (await get('personalDetails', person.id))?.email;
-  return email ? { person, email } : undefined;
+  const people = (await list('users', [[field, '==', username]])).filter(({ active }) => active);
+  const mailboxOf = async (person) => ({ person, email: (await get('personalDetails', person.id))?.email });
+  return (await Promise.all(people.map(mailboxOf))).filter(({ email }) => email);
+}
+
+/** Whom a code may be for. An invitation also answers to the username that was in its mail. */
+export async function findAddressees(purpose, member) {
+  const invited = purpose === 'invitation' ? await findMailboxes(member, 'invitedAs') : [];
+  return [
+    ...invited.filter(({ person }) => person.username !== member.username),
+    ...(await findMailboxes(member)),
+  ];
 }
 
 // A code belongs to the address that it was sent to, so correcting the address withdraws it.
 const subjectOf = ({ person, email }) => `${person.id} ${email}`;
 
-export const issueMemberCode = (purpose, mailbox) => issueCode(purpose, subjectOf(mailbox));
+export const sendMemberCode = (purpose, mailbox, mailWith) =>
+  sendCode(purpose, subjectOf(mailbox), (made) => ({ to: mailbox.email, ...mailWith(made) }));
 
 /** Uses up a member's code and gives their User. */
-export async function redeemMemberCode(purpose, { code, ...member }) {
-  const mailbox = await findMailbox(member);
-  refuseIf(!mailbox && BAD_CODE);
-  await redeemCode(purpose, subjectOf(mailbox), code);
-  return mailbox.person;
+export async function redeemMemberCode(purpose, { code, ...member }, use) {
+  for (const mailbox of await findAddressees(purpose, member)) {
+    if (await redeemCode(purpose, subjectOf(mailbox), code, use)) return mailbox.person;
+  }
+  throw new Refusal(BAD_CODE);
 }
+
+export async function withdrawCodes(person, exceptPurpose) {
+  const email = (await recordsOf(person.orgId).get('personalDetails', person.id))?.email;
+  const subjects = {
+    setUp: email,
+    reset: subjectOf({ person, email }),
+    invitation: subjectOf({ person, email }),
+  };
+  const others = Object.entries(subjects).filter(([purpose]) => email && purpose !== exceptPurpose);
+  await Promise.all(others.map((code) => withdrawCode(...code)));
+}
+
+/** What to write to a person's details to set or remove their address. */
+export const emailFields = (person, details, email, now) => ({
+  userId: person.id,
+  email: email ?? null,
+  vesselIds: person.vesselIds,
+  updatedAt: Math.max(now, (details?.updatedAt ?? 0) + 1),
+});
 
 /** The User of someone whose account the caller may manage. */
 export async function managedPerson(user, userId) {

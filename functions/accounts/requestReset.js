@@ -1,9 +1,9 @@
 import { resetRequest } from '../../domain/accounts.js';
 import { openCall } from '../common/callable.js';
-import { MAIL_SECRETS, sendMail } from '../common/mail.js';
+import { MAIL_SECRETS } from '../common/mail.js';
 import { limitRate } from '../common/rateLimit.js';
 import { CODES_SENT } from './codes.js';
-import { findMailbox, issueMemberCode } from './members.js';
+import { findMailboxes, sendMemberCode } from './members.js';
 
 const limit = { name: 'requestReset', calls: 20, minutes: 60 };
 
@@ -12,13 +12,11 @@ export const requestReset = openCall(
   { input: resetRequest, limit, secrets: MAIL_SECRETS },
   async (member) => {
     await limitRate(CODES_SENT, `${member.fleetCode} ${member.username}`);
-    const mailbox = await findMailbox(member);
+    const [mailbox] = await findMailboxes(member);
     if (!mailbox) return;
-    const { notice } = await issueMemberCode('reset', mailbox);
-    await sendMail({
-      to: mailbox.email,
+    await sendMemberCode('reset', mailbox, ({ notice }) => ({
       subject: 'Reset your Middlewatch password',
       text: `${notice}\n\nIf you did not ask for a new password for ${member.username}, ignore this message.`,
-    });
+    }));
   },
 );

@@ -2,28 +2,30 @@ import { randomUUID } from 'node:crypto';
 import { workAccountSignIn } from '../../domain/accounts.js';
 import { NOT_ACTIVE, refuseIf } from '../../domain/refusal.js';
 import { auth } from '../common/admin.js';
-import { denyIf, openCall, readUser } from '../common/callable.js';
-import { transact } from '../common/store.js';
+import { denyIf, openCall } from '../common/callable.js';
+import { readUser, transact } from '../common/store.js';
 import { logAccess } from './logAccess.js';
-import { findMailbox, redeemMemberCode } from './members.js';
-import { replacePassword } from './signIns.js';
+import { findAddressees, redeemMemberCode } from './members.js';
+import { replacePassword } from './passwords.js';
 import { verifyWorkToken } from './verifyWorkToken.js';
-import { unlinkWorkAccount, workAccountLink } from './workAccounts.js';
+import { setWorkAccount, workAccountLink } from './workAccounts.js';
 
 const limit = { name: 'signInWithWorkAccount', calls: 120, minutes: 5 };
 
 async function acceptInvitation(invitation, { link, holder, now }) {
-  const heldByAnother = holder?.active && holder.id !== (await findMailbox(invitation))?.person.id;
+  const isInvitee = ({ person }) => person.id === holder.id;
+  const heldByAnother = holder?.active && !(await findAddressees('invitation', invitation)).some(isInvitee);
   refuseIf(heldByAnother && 'This work account is already linked to someone else.');
 
-  const user = await redeemMemberCode('invitation', invitation);
-  await transact(user.orgId, async ({ write, transaction }) => {
-    await unlinkWorkAccount(transaction, user.id);
-    transaction.set(link, { userId: user.id });
-    logAccess(write, { user, person: user, now }, { what: 'workAccount' });
+  const user = await redeemMemberCode('invitation', invitation, link.id);
+  await transact(user.orgId, async (store) => {
+    await setWorkAccount(store, user.id, link);
+    if (holder && holder.id !== user.id) store.write('users', holder.id, { hasWorkAccount: null });
+    store.write('users', user.id, { invitedAt: null });
+    logAccess(store.write, { user, person: user, now }, { what: 'workAccount' });
   });
   // Whoever set a temporary password must not keep a way in.
-  if (user.mustChangePassword) await replacePassword(user, randomUUID());
+  if (user.mustChangePassword) await replacePassword(user, randomUUID(), { byCode: 'invitation' });
   return user;
 }
 

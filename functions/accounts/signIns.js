@@ -1,7 +1,6 @@
 import { signInAddress } from '../../domain/usernames.js';
 import { auth } from '../common/admin.js';
-import { readUser } from '../common/callable.js';
-import { transact } from '../common/store.js';
+import { readUser } from '../common/store.js';
 
 const addressOf = (user) => signInAddress(user.username, user.orgId);
 
@@ -12,7 +11,7 @@ async function evict(account) {
   await (member ? auth.updateUser(account.uid, { email: addressOf(member) }) : auth.deleteUser(account.uid));
 }
 
-/** Makes the user's Auth account exist under their username, with a new `password` if one is given. */
+/** Makes the user's Auth account exist under their username and no other provider, with a new `password` if one is given. */
 export async function writeSignIn(user, password) {
   const email = addressOf(user);
   const { users: accounts } = await auth.getUsers([{ uid: user.id }, { email }]);
@@ -20,14 +19,12 @@ export async function writeSignIn(user, password) {
   const other = accounts.find((account) => account.uid !== user.id);
   if (other) await evict(other);
 
-  const fields = { ...(own?.email !== email && { email }), ...(password && { password }) };
+  const foreign = own?.providerData.map(({ providerId }) => providerId).filter((id) => id !== 'password');
+  const fields = {
+    ...(own?.email !== email && { email }),
+    ...(password && { password }),
+    ...(foreign?.length && { providersToUnlink: foreign }),
+  };
   if (!own) await auth.createUser({ uid: user.id, ...fields });
   else if (Object.keys(fields).length) await auth.updateUser(user.id, fields);
-}
-
-/** Sets a password that is not temporary. Auth then ends the sessions begun with the old one. */
-export async function replacePassword(user, password) {
-  await writeSignIn(user, password);
-  if (!user.mustChangePassword) return;
-  await transact(user.orgId, async ({ write }) => write('users', user.id, { mustChangePassword: null }));
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describeAccessChange } from '../../domain/accessLog.js';
-import { reachesBeyondCaptain } from '../../domain/signInByCaptain.js';
-import { auth } from '../common/admin.js';
+import { reachesBeyondCaptain, setByCaptain } from '../../domain/signInByCaptain.js';
 import { sendPush } from '../common/push.js';
 import { recordsOf, transact } from '../common/store.js';
 import { logAccess } from './logAccess.js';
+import { endSessions } from './passwords.js';
 import { writeSignIn } from './signIns.js';
-import { linksOf, unlinkWorkAccount } from './workAccounts.js';
+import { linksOf, setWorkAccount } from './workAccounts.js';
 
 const THE_SERVER = { displayName: 'Middlewatch' };
 
@@ -32,28 +32,39 @@ async function tell(person, change) {
   );
 }
 
+async function accessLogOf({ id, orgId }) {
+  const { get, list } = recordsOf(orgId);
+  const lines = (await list('accessLog', [['userId', '==', id]])).sort((a, b) => a.at - b.at);
+  // A line of format 1 does not say what role its author had.
+  const withRole = async (line) => ({
+    ...line,
+    byRole: line.byRole ?? (line.by && (await get('users', line.by)).role),
+  });
+  return Promise.all(lines.map(withRole));
+}
+
 /** Closes the ways into an account that a captain chose, once the account reaches further than that captain did. */
 export async function withdrawCaptainsSignIn(orgId, userId) {
   const { get } = recordsOf(orgId);
   const person = await get('users', userId);
   if (!reachesBeyondCaptain(person)) return;
 
-  const email = (await get('personalDetails', userId))?.email ?? false;
-  const workAccount = !(await linksOf(userId).get()).empty;
-  const password = Boolean(person.mustChangePassword);
+  const chosen = setByCaptain(await accessLogOf(person));
+  const email = chosen.email && ((await get('personalDetails', userId))?.email ?? false);
+  const workAccount = chosen.workAccount && !(await linksOf(userId).get()).empty;
+  const password = chosen.password && Boolean(person.mustChangePassword);
   const change = (email || workAccount || password) && {
     what: 'keysWithdrawn',
     from: { email, workAccount, password },
   };
 
   if (password) await writeSignIn(person, randomUUID());
-  if (workAccount) await auth.revokeRefreshTokens(userId);
-  await transact(orgId, async ({ write, transaction }) => {
-    const now = Date.now();
-    await unlinkWorkAccount(transaction, userId);
-    write('users', userId, { keysGoodFor: null });
+  if (workAccount) await transact(orgId, (store) => setWorkAccount(store, userId));
+  if (password || workAccount) await endSessions(person);
+  await transact(orgId, async ({ write }) => {
+    write('users', userId, { keysGoodFor: null, ...(email && { invitedAt: null }) });
     if (email) write('personalDetails', userId, { email: null });
-    if (change) logAccess(write, { user: THE_SERVER, person, now }, change);
+    if (change) logAccess(write, { user: THE_SERVER, person, now: Date.now() }, change);
   });
   if (change) await tell(person, change);
 }

@@ -4,8 +4,10 @@ export const workAccountLink = ({ tid, oid }) => privateDoc('workAccounts', tid,
 
 export const linksOf = (userId) => db.collection('workAccounts').where('userId', '==', userId);
 
-/** It reads, so it comes before the transaction's other writes. */
-export async function unlinkWorkAccount(transaction, userId) {
+/** Makes `link` the member's only work account, or with none unlinks theirs. It reads, so it comes before other writes. */
+export async function setWorkAccount({ transaction, write }, userId, link) {
   const links = await transaction.get(linksOf(userId));
   for (const { ref } of links.docs) transaction.delete(ref);
+  if (link) transaction.set(link, { userId });
+  write('users', userId, { hasWorkAccount: Boolean(link) || null });
 }

@@ -1,10 +1,11 @@
 import { HttpsError, onCall } from 'firebase-functions/https';
-import { NOT_ACTIVE, Refusal } from '../../domain/refusal.js';
-import { db } from './admin.js';
+import { MINUTE } from '../../domain/dates.js';
+import { NOT_ACTIVE, Refusal, refuseIf } from '../../domain/refusal.js';
+import { writeSignIn } from '../accounts/signIns.js';
 import { callerAddress, limitRate } from './rateLimit.js';
-import { toRecord } from './store.js';
+import { readUser } from './store.js';
 
-export const readUser = async (id) => toRecord(await db.collection('users').doc(id).get());
+const RECENT = 5 * MINUTE;
 
 export function denyIf(reason) {
   if (reason) throw new HttpsError('permission-denied', reason.message ?? reason);
@@ -20,18 +21,33 @@ async function answer(input, data, run) {
   }
 }
 
+/** As in firestore.rules, a session counts if it began in a way that we issue, and since the last were ended. */
+async function requireLiveSession(user, token) {
+  const isOurs = ['password', 'custom'].includes(token.firebase.sign_in_provider);
+  // Auth lets anyone link another provider to their own account.
+  if (!isOurs) await writeSignIn(user);
+  if (!isOurs || token.auth_time < user.signInsFrom)
+    throw new HttpsError('unauthenticated', 'Your session has ended. Sign in again.');
+}
+
 /**
- * A function for an active member of a fleet: `run(input, { user, now, signedInAt })`.
- * `input` is a zod schema; the other options are onCall's. A Refusal reaches the caller as its sentence.
+ * A function for an active member of a fleet who has a password of their own: `run(input, { user, now })`.
+ * `input` is a zod schema; options not named here are onCall's. A Refusal reaches the caller as its sentence.
  */
-export const memberCall = ({ input, evenIfInactive = false, ...options }, run) =>
+export const memberCall = ({ input, evenIfInactive, evenIfTemporary, recentSignIn, ...options }, run) =>
   onCall(options, async ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
-    const user = await readUser(auth.uid);
+    const [user, now] = [await readUser(auth.uid), Date.now()];
     denyIf(!user && 'This account does not belong to a fleet.');
+    await requireLiveSession(user, auth.token);
     denyIf(!user.active && !evenIfInactive && NOT_ACTIVE);
-    const context = { user, now: Date.now(), signedInAt: auth.token.auth_time * 1000 };
-    return answer(input, data, (parsed) => run(parsed, context));
+    denyIf(user.mustChangePassword && !evenIfTemporary && 'Choose your own password first.');
+    return answer(input, data, (parsed) => {
+      refuseIf(
+        recentSignIn && now - auth.token.auth_time * 1000 > RECENT && 'Enter your present password again.',
+      );
+      return run(parsed, { user, now });
+    });
   });
 
 /** A function that needs no sign-in, and so has a `limit` for each network address: `run(input, { now })`. */

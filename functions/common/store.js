@@ -14,6 +14,8 @@ export function toRecord(snapshot) {
   return { ...fields, id: snapshot.id, syncedAt: fields.syncedAt ? syncedMillis(fields.syncedAt) : 0 };
 }
 
+export const readUser = async (id) => toRecord(await db.collection('users').doc(id).get());
+
 /** One organisation's records and no other's: `get(table, id)` and `list(table, where)`. */
 export function recordsOf(orgId, read = (target) => target.get()) {
   return {

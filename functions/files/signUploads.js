@@ -3,6 +3,7 @@ import { contentTypeOf, sizeRefusal } from '../../domain/files.js';
 import { invalid, toReply } from '../../domain/refusal.js';
 import { memberCall } from '../common/callable.js';
 import { fileAccess, pathInput } from './access.js';
+import { withinAllowance } from './allowance.js';
 import { BUCKET_SECRETS, fileUrl } from './bucket.js';
 
 const input = z.object({
@@ -11,18 +12,32 @@ const input = z.object({
     .max(100, 'Send at most 100 files at once.'),
 });
 
-async function signUpload({ path, size }, context) {
+const SPENT = invalid('You have sent as many files as one day allows. Retry this tomorrow.');
+
+/** The answer for a file that is not to be sent; undefined for one that is. */
+async function answerWithoutUrl({ path, size }, context) {
   // Checked here, so that one bad file does not fail those sent with it.
   const fault = pathInput.safeParse(path).error?.issues[0].message ?? sizeRefusal(size);
   if (fault) return { path, ...toReply(invalid(fault)) };
 
   const { inUse, readable, whyNotWritable } = await fileAccess(path, context);
   if (whyNotWritable && !readable) return { path, ...toReply(whyNotWritable) };
-  if (inUse) return { path, stored: true };
-  const headers = { 'content-type': contentTypeOf(path), 'content-length': String(size) };
-  return { path, url: await fileUrl(context.user, path, 'PUT', headers) };
+  return inUse ? { path, stored: true } : undefined;
 }
 
-export const signUploads = memberCall({ input, secrets: BUCKET_SECRETS }, async ({ files }, context) => ({
-  results: await Promise.all(files.map((each) => signUpload(each, context))),
-}));
+async function answerWithUrl({ path, size }, { user }) {
+  const headers = { 'content-type': contentTypeOf(path), 'content-length': String(size) };
+  return { path, url: await fileUrl(user, path, 'PUT', headers) };
+}
+
+export const signUploads = memberCall({ input, secrets: BUCKET_SECRETS }, async ({ files }, context) => {
+  const answers = await Promise.all(files.map((file) => answerWithoutUrl(file, context)));
+  const allowed = await withinAllowance(
+    context,
+    files.filter((_, index) => !answers[index]),
+  );
+  const answer = (file, index) =>
+    answers[index] ??
+    (allowed.includes(file) ? answerWithUrl(file, context) : { path: file.path, ...toReply(SPENT) });
+  return { results: await Promise.all(files.map(answer)) };
+});

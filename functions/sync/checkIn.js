@@ -27,18 +27,21 @@ const input = z.object({
 });
 
 /** Gives a device the server's clock and its User. Notes the device's version, and that the vessel was heard from. */
-export const checkIn = memberCall({ input, evenIfInactive: true }, async (device, { user, now }) => {
-  if (user.active) {
-    const vessel = await vesselOf(user);
-    await transact(user.orgId, async ({ get, write }) => {
-      const last = await get('checkIns', user.id);
-      const { devices, oldest } = noteDevice(last?.devices, device, now);
-      // Each of the user's devices waits for a note no older than its own check-in.
-      write('checkIns', user.id, { at: Math.max(now, last?.at ?? 0), devices });
-      if (oldest !== user.appVersion) write('users', user.id, { appVersion: oldest });
-      if (vessel && now - (vessel.lastHeardAt ?? 0) >= HEARD_EVERY)
-        write('vessels', vessel.id, { lastHeardAt: now });
-    });
-  }
-  return { now, user };
-});
+export const checkIn = memberCall(
+  { input, evenIfInactive: true, evenIfTemporary: true },
+  async (device, { user, now }) => {
+    if (user.active) {
+      const vessel = await vesselOf(user);
+      await transact(user.orgId, async ({ get, write }) => {
+        const last = await get('checkIns', user.id);
+        const { devices, oldest } = noteDevice(last?.devices, device, now);
+        // Each of the user's devices waits for a note no older than its own check-in.
+        write('checkIns', user.id, { at: Math.max(now, last?.at ?? 0), devices });
+        if (oldest !== user.appVersion) write('users', user.id, { appVersion: oldest });
+        if (vessel && now - (vessel.lastHeardAt ?? 0) >= HEARD_EVERY)
+          write('vessels', vessel.id, { lastHeardAt: now });
+      });
+    }
+    return { now, user };
+  },
+);

@@ -1,4 +1,4 @@
-import { NoAnswer, ServerFault } from '@/domain/faults';
+import { NoAnswer, NotSignedIn, ServerFault } from '@/domain/faults';
 import { forbidden, Refusal } from '@/domain/refusal';
 
 // A satellite link can stall for 70 s and then carry on, at a few kilobytes a second.
@@ -31,8 +31,8 @@ const FUNCTION_FAULTS = ['internal', 'unavailable', 'unknown', 'deadline-exceede
 export function rethrowCallable(cause) {
   const code = cause.code?.replace('functions/', '');
   const [, text] = /^(.*) \[\d+\]$/s.exec(cause.message) ?? [];
-  // A token that could not be renewed is no reason to fail a change.
-  if (!text || text === code || code === 'unauthenticated') throw new NoAnswer({ cause });
+  if (!text || text === code) throw new NoAnswer({ cause });
+  if (code === 'unauthenticated') throw new NotSignedIn({ cause });
   if (FUNCTION_FAULTS.includes(code)) throw new ServerFault({ cause });
   throw new Refusal(code === 'permission-denied' ? forbidden(text) : text);
 }

@@ -2,7 +2,7 @@ import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
-import { NoAnswer } from '@/domain/faults';
+import { NotSignedIn } from '@/domain/faults';
 import { rethrowCallable, timeFor, withinTime } from './answers';
 import { createAuth } from './auth';
 import { authPersistence } from './authPersistence';
@@ -41,7 +41,7 @@ export function createBackend(firebaseOptions, configure = {}) {
     const asUser =
       (request) =>
       async (...args) => {
-        if (!(await auth.holds(profile.id))) throw new NoAnswer();
+        if (!(await auth.holds(profile.id))) throw new NotSignedIn();
         return request(...args);
       };
     const requests = Object.entries({ call, ...createRequests(sdk.requests, profile) });

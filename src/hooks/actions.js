@@ -7,10 +7,9 @@ export function useActions(service) {
   return useMemo(() => service(runtime), [service, runtime]);
 }
 
-const recordActions = ({ save, remove, together, get }) => ({
+const recordActions = ({ save, remove, get }) => ({
   save,
   remove,
-  together,
   isSaved: (table, id) => Boolean(get(table, id)),
 });
 

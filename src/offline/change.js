@@ -18,7 +18,7 @@ import { REFERENCES } from '@/domain/tables';
  * @property {ChangeState} state
  * @property {{ table, id, fields, creates?, stamped? }[]} writes  The first is to the record that it is about.
  * @property {{ name, input }} [command]  If the server makes the writes; `writes` is then the expected result.
- * @property {{ path, size, uploaded? }[]} files
+ * @property {{ path, size, uploaded?, uploadedAt? }[]} files
  * @property {number} stamp
  * @property {number} after  The `updatedAt` of the copy on which it was made.
  * @property {object} [was]

@@ -1,13 +1,17 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { HOUR } from '@/domain/dates';
 import { Refusal, refuseIf } from '@/domain/refusal';
 import { normaliseFleetCode, signInAddress } from '@/domain/usernames';
 import { APP_VERSION } from '@/domain/versions';
 import { keepErrorsIn, noteError } from '@/src/diagnostics';
 import { storedValues } from '@/src/offline/storedValues';
 import { openRuntime } from './runtime';
+import { watchSession } from './sessionWatch';
 import { wipeCacheOf } from './sharedSync';
 
+const ENDED =
+  'You were signed out because your password or access has changed. Your unsent work is kept on this device.';
 const DEACTIVATED = 'This account has been deactivated. Ask your captain or manager.';
 
 /**
@@ -21,22 +25,34 @@ export function createSession({ device, backend, mediaStoreFor, fleetCode }) {
   const running = () => state.getState().runtime;
   let tabs;
   let auth;
+  let renewing = false;
 
   function compareWithAuth() {
     const userId = running()?.user().id;
     state.setState({ needsPassword: Boolean(userId && auth && auth.userId !== userId) });
   }
 
+  const onEnded = (user) =>
+    inOrder(async () => {
+      const { profile, changingPassword } = (await stored.read('session')) ?? {};
+      const isCurrent = profile?.id === user.id && !(profile.signInsFrom > (user.signInsFrom ?? 0));
+      if (!isCurrent) return;
+      // A change of password ends this session too, but the device that makes it only has to sign in again.
+      if (Math.abs(device.now() - changingPassword) < HOUR) state.setState({ needsPassword: !renewing });
+      else await leave(ENDED);
+    });
+
+  const noteInSession = async (fields) =>
+    stored.write({ session: { ...(await stored.read('session')), ...fields } });
+
   async function start(profile) {
-    const remote = backend.remoteFor(profile);
-    const runtime = await openRuntime({ device, profile, remote, mediaStore: mediaStoreFor(remote) });
     let known = profile;
+    const remote = watchSession(backend.remoteFor(profile), { backend, device, user: () => known, onEnded });
+    const runtime = await openRuntime({ device, profile, remote, mediaStore: mediaStoreFor(remote) });
     const follow = () => {
       if (runtime !== running() || runtime.user().syncedAt === known.syncedAt) return;
       known = runtime.user();
-      const update = known.active
-        ? () => stored.write({ session: { profile: known } })
-        : () => leave(DEACTIVATED);
+      const update = known.active ? () => noteInSession({ profile: known }) : () => leave(DEACTIVATED);
       inOrder(() => runtime === running() && update()).catch(noteError);
     };
     runtime.signal.subscribe(follow);
@@ -67,15 +83,16 @@ export function createSession({ device, backend, mediaStoreFor, fleetCode }) {
       await stored.write({ session: { profile, notice }, waiting });
     }
     state.setState({ leftWaiting: Object.values({ ...waiting, [profile?.id]: undefined }).filter(Boolean) });
-    if (!profile) state.setState({ state: 'signedOut', notice });
-    else if (!running()) await start(profile);
+    if (!profile) state.setState({ state: 'signedOut', notice, codeStep: await stored.read('codeStep') });
+    else if (running()) compareWithAuth();
+    else await start(profile);
   }
 
   async function change(session) {
     const user = running()?.user();
     const leaving =
       user && user.id !== session.profile?.id ? { id: user.id, displayName: user.displayName } : undefined;
-    await stored.write({ session: { ...session, leaving } });
+    await stored.write({ session: { ...session, leaving }, codeStep: null });
     tabs.post({ type: 'session' });
     await align();
   }
@@ -88,6 +105,7 @@ export function createSession({ device, backend, mediaStoreFor, fleetCode }) {
     });
 
   async function enter() {
+    const wasRunning = Boolean(running());
     const { user } = await backend.call('checkIn', { version: APP_VERSION });
     if (!user.active) {
       await backend.auth.signOut();
@@ -95,6 +113,7 @@ export function createSession({ device, backend, mediaStoreFor, fleetCode }) {
       throw new Refusal(DEACTIVATED);
     }
     await inOrder(() => change({ profile: user }));
+    if (wasRunning) running()?.tryLink();
   }
 
   async function findOrganisation(typedCode) {
@@ -127,6 +146,16 @@ export function createSession({ device, backend, mediaStoreFor, fleetCode }) {
       async signInWithToken(token) {
         await backend.auth.signInWithToken(token);
         await enter();
+      },
+      async whileChangingPassword(work) {
+        await inOrder(() => noteInSession({ changingPassword: device.now() }));
+        renewing = true;
+        await work().finally(() => (renewing = false));
+      },
+      /** Where someone is in setting up a fleet or resetting a password, so that a reload carries on from there. */
+      keepCodeStep(codeStep) {
+        state.setState({ codeStep });
+        return stored.write({ codeStep: codeStep ?? null }).catch(noteError);
       },
       signOut: () => inOrder(() => leave()),
       reopen,

@@ -16,8 +16,8 @@ export function startEngine(stores, { onActivity, onPurge }) {
   const { remote, cache, queue, locals, clock } = stores;
   const link = createLink({ remote, clock, queue, onAnswer, onLoss });
   const parts = { ...stores, link };
-  const sender = createSender(parts);
   const uploads = createUploads(parts);
+  const sender = createSender(parts, { beforeSending: uploads.forgetOldUploads });
   const receiver = createReceiver(parts, { onChange: advance, onPurge });
   const months = createMonthLoader(parts, { scopes: receiver.scopes, onChange: advance });
   const isCaughtUp = () => receiver.isCaughtUp() && months.isDone();

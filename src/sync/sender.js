@@ -1,4 +1,5 @@
 import { isExpected, NoAnswer, StorageFault } from '@/domain/faults';
+import { isAdmitted } from '@/domain/policy';
 import { noteError } from '@/src/diagnostics';
 import { asFailed, isFailed } from '@/src/offline/change';
 import { afterServerFault, APP_FAULT, delayAfter } from '@/src/offline/retryPolicy';
@@ -11,7 +12,7 @@ import { createTimer } from './timer';
 const SMALLEST_FOR_BAD_LINK = 25;
 
 /** Works through the queue in order while the link is up. */
-export function createSender(parts) {
+export function createSender(parts, { beforeSending }) {
   const { queue, cache, clock, link } = parts;
   const sendWrites = createOwnerWrites(parts);
   const backoff = createTimer();
@@ -52,12 +53,12 @@ export function createSender(parts) {
     return undefined;
   }
 
-  const hasWork = () => link.isOnline() && cache.user().active && pick(queue.changes()).length > 0;
+  const hasWork = () => link.isOnline() && isAdmitted(cache.user()) && pick(queue.changes()).length > 0;
 
   async function drain() {
     try {
-      do await sendNext();
-      while (hasWork());
+      await beforeSending();
+      while (hasWork()) await sendNext();
     } catch (error) {
       noteError(error);
       if (error instanceof NoAnswer) link.lost();

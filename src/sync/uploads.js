@@ -1,4 +1,6 @@
 import { isExpected, ServerFault, StorageFault } from '@/domain/faults';
+import { UNUSED_FILE_LIFE } from '@/domain/files';
+import { isAdmitted } from '@/domain/policy';
 import { gone, Refusal, refuseIf } from '@/domain/refusal';
 import { noteError } from '@/src/diagnostics';
 import { asFailed, isFailed } from '@/src/offline/change';
@@ -13,7 +15,7 @@ const isLarge = (file) => file.size > 1_000_000;
 
 /** Sends waiting files, a few at a time. Large ones share one lane, so receipts always get past them. */
 export function createUploads(parts) {
-  const { queue, cache, link, fileStore, mediaStore } = parts;
+  const { queue, cache, clock, link, fileStore, mediaStore } = parts;
   const underWay = new Map();
   const backoffs = new Map();
 
@@ -54,7 +56,9 @@ export function createUploads(parts) {
     backoffs.delete(path);
     return updateChangeWith(path, (change) => ({
       ...change,
-      files: change.files.map((file) => (file.path === path ? { ...file, uploaded: true } : file)),
+      files: change.files.map((file) =>
+        file.path === path ? { ...file, uploaded: true, uploadedAt: clock.now() } : file,
+      ),
     }));
   }
 
@@ -79,7 +83,7 @@ export function createUploads(parts) {
   }
 
   function wake() {
-    for (const file of link.isOnline() ? waiting() : []) {
+    for (const file of link.isOnline() && isAdmitted(cache.user()) ? waiting() : []) {
       if (underWay.size >= LANES) return;
       if (!isLarge(file) || ![...underWay.values()].some(isLarge)) start(file);
     }
@@ -89,6 +93,19 @@ export function createUploads(parts) {
 
   return {
     wake,
+    /** The server removes a file whose record does not follow, so after a long wait it is sent again. */
+    async forgetOldUploads() {
+      const isOld = ({ files, savedAt }) =>
+        files.some(
+          ({ uploaded, uploadedAt = savedAt }) => uploaded && clock.now() - uploadedAt > UNUSED_FILE_LIFE / 2,
+        );
+      const old = queue.changes().filter(isOld);
+      const asUnsent = (change) => ({
+        ...change,
+        files: change.files.map(({ path, size }) => ({ path, size })),
+      });
+      if (old.length) await queue.update(old, asUnsent);
+    },
     hurry() {
       stopBackoffs();
       wake();

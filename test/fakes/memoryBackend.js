@@ -1,6 +1,7 @@
-import { NoAnswer } from '../../domain/faults.js';
+import { NoAnswer, NotSignedIn } from '../../domain/faults.js';
 import { refuseIf } from '../../domain/refusal.js';
 import { signInAddress } from '../../domain/usernames.js';
+import { DENIED } from './memoryServer.js';
 import { createMemoryStream } from './memoryStream.js';
 
 export const passwordOf = (user) => `${user.username} at sea`;
@@ -15,6 +16,7 @@ export function createMemoryAuth(server, link) {
     ready: Promise.resolve(),
     become(userId) {
       auth.userId = userId;
+      auth.signedInAt = Date.now() / 1000;
       watchers.forEach((watcher) => watcher(userId));
     },
     watch(watcher) {
@@ -38,11 +40,14 @@ export function createMemoryAuth(server, link) {
 
 /** Stands in for src/firebase/backend.js. */
 export function createMemoryBackend({ server, link, auth }) {
-  function call(name, data) {
-    const { userId } = auth;
+  const hasEnded = ({ userId, signedInAt }) => signedInAt < server.get('users', userId)?.signInsFrom;
+
+  function call(name, data, isOpen = true) {
+    const session = { ...auth };
     return link.carry(name, [data ?? {}], (sent) => {
       if (!server.functions[name]) throw new NoAnswer();
-      return server.functions[name](sent, userId);
+      if (!isOpen && hasEnded(session)) throw new NotSignedIn();
+      return server.functions[name](sent, session.userId);
     });
   }
 
@@ -59,19 +64,25 @@ export function createMemoryBackend({ server, link, auth }) {
       (request) =>
       async (...args) => {
         await auth.ready;
-        if (auth.userId !== userId) throw new NoAnswer();
+        if (auth.userId !== userId) throw new NotSignedIn();
         return request(...args);
       };
-    const served = (name, serve) => asUser((...args) => link.carry(name, args, serve));
+    const served = (name, serve) =>
+      asUser((...args) =>
+        link.carry(name, args, (...sent) => {
+          refuseIf(hasEnded(auth) && DENIED);
+          return serve(...sent);
+        }),
+      );
     return {
-      call: asUser(call),
+      call: asUser((name, data) => call(name, data, false)),
       commit: served('commit', (...args) => server.commit(userId, ...args)),
       readLastCommit: served('readLastCommit', (deviceId) => server.readLastCommit(userId, deviceId)),
       read: served('read', (...args) => server.read(userId, ...args)),
       readDated: served('readDated', (...args) => readDated(userId, ...args)),
-      ...createMemoryStream(server, link, userId),
+      ...createMemoryStream(server, link, userId, () => hasEnded(auth)),
     };
   }
 
-  return { auth, call, remoteFor };
+  return { auth, call: (name, data) => call(name, data), remoteFor };
 }

@@ -8,7 +8,7 @@ import { inScope } from '../../domain/tables/access.js';
 import { filesOf, TABLES } from '../../domain/tables/index.js';
 import { noteDevice } from '../../domain/versions.js';
 
-const DENIED = 'The server did not accept this.';
+export const DENIED = 'The server did not accept this.';
 
 /** One fleet's back end in memory. It judges by the policy in domain/, which the rules test holds to the rules. */
 export function createMemoryServer() {
@@ -121,6 +121,10 @@ export function createMemoryServer() {
         const [fleet] = all('organisations');
         refuseIf(fleet.fleetCode !== fleetCode && 'No fleet has that code.');
         return { orgId: fleet.id, fleetCode, name: fleet.name };
+      },
+      hasSessionEnded({ userId, signInsFrom }) {
+        const user = get('users', userId);
+        return { ended: !user.active || user.signInsFrom > signInsFrom };
       },
       checkIn(device, userId) {
         const [now, user] = [Date.now(), get('users', userId)];

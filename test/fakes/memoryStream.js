@@ -1,11 +1,12 @@
 /** Listeners as Firestore runs them: one ordered stream of snapshots, each of a single moment, a little behind. */
-export function createMemoryStream(server, link, userId) {
+export function createMemoryStream(server, link, userId, hasSessionEnded) {
   const listeners = new Set();
   let planned = false;
 
   function snapshotFor(listener) {
     const { scope, since = 0, seen } = listener;
-    if (!server.mayQuery(userId, scope)) return () => listeners.delete(listener) && listener.error();
+    if (hasSessionEnded() || !server.mayQuery(userId, scope))
+      return () => listeners.delete(listener) && listener.error();
     const matching = server.query(userId, scope).filter((record) => scope.id || record.syncedAt >= since);
     const records = matching.filter((record) => !seen?.has(record));
     if (seen && !records.length) return undefined;

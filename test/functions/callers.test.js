@@ -28,6 +28,8 @@ beforeAll(async () => {
       role: 'manager',
       active: false,
     }),
+    endedSession: await fleet.addPerson({ ...newName(), role: 'manager', signInsFrom: 2 ** 32 }),
+    temporaryPassword: await fleet.addPerson({ ...newName(), role: 'manager', mustChangePassword: true }),
     outsider: (await createFleet({ empty: true })).manager,
     stranger: { idToken: stranger.idToken },
     signedOut: undefined,
@@ -80,13 +82,26 @@ const createUser = (caller, role) =>
   );
 
 const FUNCTIONS = [
-  // These two concern only the caller's own account, whichever fleet it is in.
+  // These concern only the caller's own account, whichever fleet it is in.
   [
     'changePassword',
-    [...WHOLE_FLEET, 'outsider'],
-    (caller) => call(caller, 'changePassword', { password: caller?.password ?? randomUUID() }),
+    [...WHOLE_FLEET, 'temporaryPassword', 'outsider'],
+    async (caller) => {
+      const reply = await call(caller, 'changePassword', { password: caller?.password ?? randomUUID() });
+      if (caller.mustChangePassword) await fleet.change('users', caller.id, { mustChangePassword: true });
+      return reply;
+    },
   ],
-  ['checkIn', [...WHOLE_FLEET, 'deactivated', 'outsider'], (caller) => call(caller, 'checkIn')],
+  [
+    'changeEmail',
+    [...WHOLE_FLEET, 'outsider'],
+    (caller) => call(caller, 'changeEmail', { email: newAddress() }),
+  ],
+  [
+    'checkIn',
+    [...WHOLE_FLEET, 'deactivated', 'temporaryPassword', 'outsider'],
+    (caller) => call(caller, 'checkIn'),
+  ],
   [
     'exportRecap',
     OFFICERS,
@@ -231,6 +246,7 @@ async function whoSucceeds(attempt) {
 // These take no notice of who is signed in. A code or a token is the proof, and other files test those.
 const OPEN = [
   'findFleet',
+  'hasSessionEnded',
   'requestSetUp',
   'setUpFleet',
   'requestReset',

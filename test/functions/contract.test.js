@@ -6,6 +6,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { addressOf, LOOPBACK, PORTS, PROJECT_ID } from '../../dev/addresses.js';
 import { DAY, HOUR, MINUTE } from '../../domain/dates.js';
+import { NotSignedIn } from '../../domain/faults.js';
 import { Refusal } from '../../domain/refusal.js';
 import { onVessel } from '../../domain/tables/access.js';
 import { signInAddress } from '../../domain/usernames.js';
@@ -26,6 +27,7 @@ function inMemory() {
   return {
     captain: server.get('users', 'captain'),
     manager: server.get('users', 'manager'),
+    call: backend.call,
     vessels: ['halcyon', 'tern'],
     put: async (table, record) => server.put(table, record),
     as: async (user) => (backend.auth.become(user.id), backend.remoteFor(user)),
@@ -47,6 +49,7 @@ async function onEmulators() {
   return {
     captain,
     manager,
+    call: firebase.call,
     vessels: [halcyon.id, seaLark.id],
     put: (table, { id, ...fields }) => change(table, id, fields),
     async as(user) {
@@ -211,6 +214,16 @@ describe.each([
     expect(await oldestAfter({})).toBe('1.0.0');
     expect(await oldestAfter({ deviceId, version: '1.10.0' })).toBe('1.0.0');
     expect(await oldestAfter({ deviceId: randomUUID(), version: '1.9.0' })).toBe('1.9.0');
+  });
+
+  test('takes nothing from a session that has ended, and confirms that it has', async () => {
+    await fleet.put('users', { id: fleet.captain.id, signInsFrom: Math.ceil(Date.now() / 1000) + 1 });
+    await expect(remote.call('checkIn', {})).rejects.toThrow(NotSignedIn);
+    await expect(commit([creating('b')])).rejects.toThrow(Refusal);
+    await expect(remote.read('users', fleet.captain.id)).rejects.toThrow(Refusal);
+    expect(await fleet.call('hasSessionEnded', { userId: fleet.captain.id, signInsFrom: 0 })).toEqual({
+      ended: true,
+    });
   });
 
   test('tells a deactivated user so, and takes nothing from them', async () => {

@@ -18,7 +18,7 @@ describe('a new fleet', () => {
     return { ...founder, email, code: await codeSentTo(email), name: 'Blue Water', baseCurrency: 'GBP' };
   }
 
-  it('gets its first manager and the usual categories, once for each code', async () => {
+  it('gets its first manager and the usual categories, once however often it is asked', async () => {
     const form = await ask();
     const stored = (await privateDoc('codes', 'setUp', form.email).get()).data();
     expect(Object.keys(stored).sort()).toEqual(['expiresAt', 'hash', 'salt', 'tries']);
@@ -32,7 +32,13 @@ describe('a new fleet', () => {
     });
     expect(await recordsOf(orgId).list('categories')).toHaveLength(16);
     expect((await mailTo(form.email)).at(-1).text).toContain(fleetCode);
-    await expect(open('setUpFleet', form)).rejects.toThrow(BAD_CODE);
+    await expect(open('setUpFleet', { ...form, name: 'Grey Water' })).rejects.toThrow(BAD_CODE);
+
+    expect(await open('setUpFleet', form)).toEqual({ fleetCode, username: 'zoe' });
+    await open('requestSetUp', form);
+    expect(await open('setUpFleet', { ...form, code: await codeSentTo(form.email) })).toMatchObject({
+      fleetCode,
+    });
   });
 
   it('refuses a code that has expired, or is another address’s', async () => {

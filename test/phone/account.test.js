@@ -4,8 +4,8 @@ import { createMemoryFleet, FLEET_CODE } from '../fakes/memoryFleet.js';
 import { press, type } from './gestures.js';
 import { renderApp } from './renderApp.js';
 
-test('setting up a fleet names a bad address, then asks for the code', async () => {
-  const { server } = await renderApp();
+test('setting up a fleet names a bad address, then asks for the code, after a restart too', async () => {
+  const { server, device } = await renderApp();
   server.functions.requestSetUp = () => ({});
   await press('Set up a new fleet');
   await type('E-mail address', 'zoe@');
@@ -13,15 +13,18 @@ test('setting up a fleet names a bad address, then asks for the code', async () 
   expect(await screen.findByText('Check the e-mail address')).toBeOnTheScreen();
   await type('E-mail address', ' Zoe@Example.com ');
   await press('Send code');
+  await screen.findByLabelText('Code from the e-mail');
+  screen.unmount();
+  await renderApp({ server, device });
   expect(await screen.findByText('We have sent a code to zoe@example.com.')).toBeOnTheScreen();
 });
 
 test('unsent work gets a warning at sign-out, and outlasts a lost session', async () => {
   const { server, device, connect } = await renderApp({ as: 'chef', path: '/account' });
   await connect('down');
-  await press('Edit photo and e-mail');
-  await type('E-mail address', 'chiara@example.com');
-  await press('Save');
+  await press('Edit details');
+  await type('Nationality', 'Italian');
+  await press('Save details');
   await press('Sign out');
   expect(await screen.findByText('Sign out with 1 unsent change?')).toBeOnTheScreen();
   await press('Cancel');
@@ -30,7 +33,7 @@ test('unsent work gets a warning at sign-out, and outlasts a lost session', asyn
   await connect('up');
   await type('Password', passwordOf(server.get('users', 'chef')));
   await press('Sign in');
-  await waitFor(() => expect(server.get('personalDetails', 'chef')?.email).toBe('chiara@example.com'));
+  await waitFor(() => expect(server.get('personalDetails', 'chef')?.nationality).toBe('Italian'));
 });
 
 test('a temporary password has to be changed before any screen opens', async () => {

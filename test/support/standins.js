@@ -10,6 +10,8 @@ export const newAddress = () => `${randomUUID()}@example.com`;
 export const mailTo = async (to) =>
   (await fetch(`${addressOf('mailLog')}/?${new URLSearchParams({ to })}`)).json();
 
+export const refuseMailTo = (to) => post(`${addressOf('mailLog')}/?${new URLSearchParams({ to })}`);
+
 export const codeSentTo = async (address) => (await mailTo(address)).at(-1).text.match(/Your code: (\d+)/)[1];
 
 /** An ID token from the local issuer. It is valid unless one of `claims` makes it otherwise. */

@@ -1,5 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../domain/dates.js';
+import { ServerFault } from '../../domain/faults.js';
+import { accountActions } from '../../src/services/accounts.js';
+import { passwordOf } from '../fakes/memoryBackend.js';
 import { pickedPhoto } from '../fakes/memoryDevice.js';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
 import { boardAs, expense, launch, pass, restart, runInFakeTime } from './harness.js';
@@ -112,6 +115,46 @@ describe('the end of a session', () => {
     await captain.signOut();
     expect(captain.session().leftWaiting).toEqual([]);
     expect(server.applied).toMatchObject([{ id: 'a', hasFiles: true, fields: { createdBy: 'captain' } }]);
+  });
+
+  test.each([
+    ['still has its token', () => {}],
+    ['has lost its user', () => captain.device.auth.become(undefined)],
+  ])('follows a new password on a phone whose Auth %s, and keeps unsent work', async (_, happen) => {
+    captain.device.connect('down');
+    await logWithPhoto(captain, 'a');
+    server.put('users', { id: 'captain', signInsFrom: Date.now() / 1000, active: false });
+    happen();
+    await pass(DAY);
+    captain.link.intercept = () => {
+      throw new ServerFault();
+    };
+    captain.device.connect('up');
+    await pass(10 * MINUTE);
+    expect(wholeDisk()).toContain('Secret wage');
+
+    captain.link.intercept = undefined;
+    await pass(MINUTE);
+    expect(captain.session()).toMatchObject({ state: 'signedOut', leftWaiting: [{ count: 1 }] });
+    expect([wholeDisk().includes('Secret wage'), stored('files').size]).toEqual([false, 1]);
+  });
+
+  test('does not come to the device that changed the password, even if the link drops half-way', async () => {
+    server.functions.changePassword = () => {
+      server.put('users', { id: 'captain', signInsFrom: Date.now() / 1000 });
+      captain.link.intercept = (name) => name === 'signIn' && 'down';
+    };
+    const password = passwordOf({ username: 'captain' });
+    const { changePassword } = accountActions({ session: captain.actions, runtime: captain.runtime });
+    await Promise.all([
+      expect(changePassword({ current: password, password })).rejects.toThrow(),
+      pass(MINUTE),
+    ]);
+    expect(captain.session()).toMatchObject({ state: 'signedIn', needsPassword: true });
+    captain.link.intercept = undefined;
+    await captain.signIn('captain');
+    await pass(DAY);
+    expect([captain.session().needsPassword, captain.badge()]).toEqual([false, 'Up to date']);
   });
 
   test('is finished at the next start if the app is killed half-way', async () => {

@@ -34,6 +34,7 @@ export async function launch(device) {
     link: device.link,
     alive: true,
     close,
+    actions: session.actions,
     session: session.state.getState,
     signOut: () => Promise.all([session.actions.signOut(), pass(100)]),
     async signIn(username, fleetCode = FLEET_CODE) {

@@ -82,3 +82,18 @@ it('what a manager set up stays', async () => {
   await signIn(person);
   expect(await fleet.get('personalDetails', person.id)).toMatchObject({ email: person.email });
 });
+
+it('an address that the person typed, and a work account that a manager invited, stay', async () => {
+  const added = await addDeckhand(fleet.captain, { email: newAddress(), password: randomUUID() });
+  const person = { ...added, email: newAddress(), password: randomUUID() };
+  await call(added, 'changePassword', person);
+  await call(person, 'changeEmail', person);
+  await call(fleet.manager, 'inviteUser', { userId: person.id, email: person.email });
+  const account = { oid: randomUUID() };
+  await enterByWorkAccount(workToken(account), { ...person, code: await codeSentTo(person.email) });
+
+  await assignTo(fleet.seaLark, person);
+  expect(await enterByWorkAccount(workToken(account))).toMatchObject({ id: person.id, hasWorkAccount: true });
+  expect(await fleet.get('personalDetails', person.id)).toMatchObject({ email: person.email });
+  expect(await fleet.list('notifications', [['userId', '==', person.id]])).toEqual([]);
+});
