@@ -29,31 +29,47 @@ service cloud.firestore {
     function activeIn(orgId) {
       return request.auth != null && isAdmitted(me(), orgId);
     }
-    function isManager() {
+    // A viewer has a manager's or captain's vessels, and of those sees only the money.
+    function isViewer(user) {
+      return user.role != 'crew' && user.get('viewOnly', false);
+    }
+    function seesWholeFleet() {
       return me().role == 'manager';
     }
+    function isManager() {
+      return seesWholeFleet() && !isViewer(me());
+    }
     function isCaptain() {
-      return me().role == 'captain';
+      return me().role == 'captain' && !isViewer(me());
     }
     function isCrew() {
       return me().role == 'crew';
     }
-    function serves(vesselId) {
-      return vesselId in me().vesselIds;
+    function keepsBooks() {
+      return isCrew() && me().get('keepsBooks', false);
+    }
+    function keepsSafety() {
+      return isCrew() && me().get('keepsSafety', false);
+    }
+    function seesItsVessel() {
+      return seesWholeFleet() || resource.data.vesselId in me().vesselIds;
     }
 
     // Who reads a record
 
     function forShipsCompany() {
-      return isManager() || serves(resource.data.vesselId);
+      return !isViewer(me()) && seesItsVessel();
+    }
+    function forThoseWhoSeeWages() {
+      return !isCrew() && seesItsVessel();
     }
     function forOfficers() {
-      return isManager() || (isCaptain() && serves(resource.data.vesselId));
+      return !isCrew() && forShipsCompany();
     }
-    function forPersonAndCaptains() {
+    function forPersonAnd(overseesCrew) {
       return isManager()
         || isMe(resource.data.userId)
-        || (isCaptain() && resource.data.vesselIds.hasAny(me().vesselIds));
+        || (overseesCrew && resource.data.vesselIds.hasAny(me().vesselIds));
     }
 
     // Values
@@ -79,6 +95,10 @@ service cloud.firestore {
         || value.matches('(19|20)[0-9]{2}-((0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)')
         || value.matches('(19|20)([02468][048]|[13579][26])-02-29');
     }
+    // Somewhere on Earth.
+    function hasBegun(date) {
+      return timestamp.date(int(date[0:4]), int(date[5:7]), int(date[8:10])) <= request.time + duration.value(14, 'h');
+    }
     function isFileOf(path, table, id) {
       return path.matches(table + '/' + id + '/[0-9a-f-]{36}[.](jpg|pdf)');
     }
@@ -86,12 +106,15 @@ service cloud.firestore {
     // Writes by a record's owner. A commit holds up to 500, so each looks up its `record` and the caller's
     // `user` once and hands them on.
 
-    function ownerWrites(record, user, orgId, owner) {
+    function isOwnWrite(record, user, orgId, owner) {
       return isAdmitted(user, orgId)
         && record[owner] == request.auth.uid
         && record.syncedAt == request.time
         && record.updatedAt is int
         && record.updatedAt <= request.time.toMillis() + 60000;
+    }
+    function ownerWrites(record, user, orgId, owner) {
+      return !isViewer(user) && isOwnWrite(record, user, orgId, owner);
     }
     // When each part of a record was last changed.
     function isEditLog(edits, fields) {
@@ -120,8 +143,12 @@ service cloud.firestore {
     function touchesOnly(record, stored, id, fixed, editable) {
       return stored == null ? creates(record, id, fixed.concat(editable)) : updates(record, stored, editable);
     }
+    // A new personal record is shown to the person's captains, and to none on whose vessel they are not listed.
     function carriesOwnVessels(record, stored, user) {
-      return stored != null || record.vesselIds == user.vesselIds;
+      return stored != null
+        || (record.vesselIds.hasAll(user.vesselIds)
+          && record.vesselIds.hasOnly(user.vesselIds.concat(user.get('alsoListedOn', [])))
+          && record.vesselIds.size() <= 100);
     }
     function reaches(user, vesselId) {
       return vesselId in user.vesselIds || user.role == 'manager';
@@ -139,7 +166,9 @@ service cloud.firestore {
       allow read: if request.auth != null
         && isAdmitted(me(), me().orgId)
         && resource.data.orgId == me().orgId
-        && (isManager() || resource.data.vesselIds.hasAny(me().vesselIds));
+        && (isManager()
+          || (!isViewer(me()) && resource.data.vesselIds.hasAny(me().vesselIds))
+          || ((isCaptain() || keepsSafety()) && resource.data.alsoListedOn.hasAny(me().vesselIds)));
     }
 
     match /organisations/{orgId} {
@@ -155,11 +184,15 @@ service cloud.firestore {
       }
       match /vessels/{id} {
         allow get: if activeIn(orgId) && reaches(me(), id);
-        allow list: if activeIn(orgId) && isManager();
+        allow list: if activeIn(orgId) && seesWholeFleet();
       }
       match /weather/{id} {
         allow get: if activeIn(orgId) && reaches(me(), id);
-        allow list: if activeIn(orgId) && isManager();
+        allow list: if activeIn(orgId) && seesWholeFleet();
+      }
+      match /rosters/{id} {
+        allow get: if activeIn(orgId) && reaches(me(), id);
+        allow list: if activeIn(orgId) && seesWholeFleet();
       }
       match /riskAssessments/{id} {
         allow read: if activeIn(orgId) && forShipsCompany();
@@ -168,19 +201,21 @@ service cloud.firestore {
         allow read: if activeIn(orgId) && forShipsCompany();
       }
       match /budgets/{id} {
-        allow read: if activeIn(orgId) && forOfficers();
+        allow read: if activeIn(orgId)
+          && (forThoseWhoSeeWages() || (keepsBooks() && seesItsVessel() && resource.data.categoryId != 'crew-wages'));
       }
       match /history/{id} {
-        allow read: if activeIn(orgId) && forOfficers();
+        allow read: if activeIn(orgId) && forThoseWhoSeeWages();
       }
       match /vesselCertificates/{id} {
         allow read: if activeIn(orgId) && forOfficers();
       }
       match /assignments/{id} {
-        allow read: if activeIn(orgId) && (forOfficers() || isMe(resource.data.userId));
+        allow read: if activeIn(orgId)
+          && (forOfficers() || (keepsSafety() && seesItsVessel()) || isMe(resource.data.userId));
       }
       match /personalDetails/{id} {
-        allow read: if activeIn(orgId) && forPersonAndCaptains();
+        allow read: if activeIn(orgId) && forPersonAnd(isCaptain());
       }
       match /accessLog/{id} {
         allow read: if activeIn(orgId) && isManager();
@@ -194,7 +229,7 @@ service cloud.firestore {
             || (resource.data.visibility == 'list'
               && (isCaptain() || request.auth.uid in resource.data.allowedUserIds));
         }
-        allow read: if activeIn(orgId) && (isManager() || (serves(resource.data.vesselId) && isShownToMe()));
+        allow read: if activeIn(orgId) && (isManager() || (forShipsCompany() && isShownToMe()));
       }
 
       // Written by their owner
@@ -202,7 +237,8 @@ service cloud.firestore {
       match /expenses/{id} {
         function mayLog(user, kind) {
           return user.role == 'crew'
-            ? user.crewCanLogExpenses == true && kind in ['expense', 'refund']
+            ? (user.crewCanLogExpenses == true && kind in ['expense', 'refund'])
+              || (user.get('keepsBooks', false) && kind in ['expense', 'invoice', 'refund'])
             : kind in ['expense', 'invoice', 'wage', 'fee', 'refund'];
         }
         function isFirstPayment(payment, entry, user) {
@@ -235,6 +271,7 @@ service cloud.firestore {
             && touchesOnly(entry, stored, id, ['createdBy', 'vesselId', 'payments'], ['kind', 'categoryId', 'cents',
               'currency', 'date', 'dueDate', 'supplier', 'crewUserId', 'note', 'ownPocket', 'receiptPath', 'deletedAt'])
             && mayLog(user, entry.kind)
+            && (stored == null || mayLog(user, stored.kind))
             && isId(entry.vesselId)
             && isId(entry.categoryId)
             && isAmount(entry.cents)
@@ -250,7 +287,12 @@ service cloud.firestore {
             && (!('payments' in entry) || respectsPayments(stored, entry, user))
             && maySend(user, entry);
         }
-        allow read: if activeIn(orgId) && (forOfficers() || (isCrew() && isMe(resource.data.createdBy)));
+        function isShownToMe() {
+          return keepsBooks()
+            ? resource.data.kind != 'wage' && (seesItsVessel() || isMe(resource.data.createdBy))
+            : forThoseWhoSeeWages() || (isMe(resource.data.createdBy) && (isCrew() || resource.data.ownPocket == true));
+        }
+        allow read: if activeIn(orgId) && isShownToMe();
         allow create: if isAllowed(null, request.resource.data, me());
         allow update: if isAllowed(resource.data, request.resource.data, me());
       }
@@ -269,12 +311,10 @@ service cloud.firestore {
             && isId(day.vesselId)
             && day.cells.matches('[01]{48}')
             && isDate(day.date)
-            // The day has begun somewhere on Earth.
-            && timestamp.date(int(day.date[0:4]), int(day.date[5:7]), int(day.date[8:10]))
-              <= request.time + duration.value(14, 'h')
+            && hasBegun(day.date)
             && maySend(user, day);
         }
-        allow read: if activeIn(orgId) && forPersonAndCaptains();
+        allow read: if activeIn(orgId) && forPersonAnd(isCaptain() || keepsSafety());
         allow create: if isAllowed(null, request.resource.data, me());
         allow update: if isAllowed(resource.data, request.resource.data, me());
       }
@@ -287,13 +327,14 @@ service cloud.firestore {
             && carriesOwnVessels(held, stored, user)
             && isText(held.type, 120)
             && isDate(held.issuedOn)
+            && ((stored != null && held.issuedOn == stored.issuedOn) || hasBegun(held.issuedOn))
             && held.remindDays is int && held.remindDays >= 1 && held.remindDays <= 365
             && (!('number' in held) || isText(held.number, 60))
             && (!('expiresOn' in held) || (isDate(held.expiresOn) && held.expiresOn >= held.issuedOn))
             && (!('filePath' in held) || isFileOf(held.filePath, 'certificates', id))
             && (!('deletedAt' in held) || isAboutNow(held.deletedAt));
         }
-        allow read: if activeIn(orgId) && forPersonAndCaptains();
+        allow read: if activeIn(orgId) && forPersonAnd(isCaptain() || keepsSafety());
         allow create: if isAllowed(null, request.resource.data, me());
         allow update: if isAllowed(resource.data, request.resource.data, me());
       }
@@ -310,7 +351,7 @@ service cloud.firestore {
             && (!('note' in trip) || isText(trip.note, 500))
             && (!('deletedAt' in trip) || isAboutNow(trip.deletedAt));
         }
-        allow read: if activeIn(orgId) && forPersonAndCaptains();
+        allow read: if activeIn(orgId) && forPersonAnd(isCaptain());
         allow create: if isAllowed(null, request.resource.data, me());
         allow update: if isAllowed(resource.data, request.resource.data, me());
       }
@@ -345,7 +386,7 @@ service cloud.firestore {
 
       match /notifications/{id} {
         function isAllowed(stored, item, user) {
-          return ownerWrites(item, user, orgId, 'userId')
+          return isOwnWrite(item, user, orgId, 'userId')
             && updates(item, stored, ['readAt', 'deletedAt'])
             && (!('deletedAt' in item) || isAboutNow(item.deletedAt))
             && (!('readAt' in item) || isTime(item.readAt));

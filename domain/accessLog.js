@@ -1,9 +1,9 @@
 import { dequal } from 'dequal/lite';
 import { formatDate } from './dates.js';
-import { ROLES } from './roles.js';
+import { PERMISSIONS, ROLES } from './roles.js';
 
 const LOGGED_FIELDS = {
-  users: ['role', 'active', 'crewCanLogExpenses', 'username'],
+  users: ['role', 'active', 'username', ...Object.keys(PERMISSIONS)],
   personalDetails: ['email'],
 };
 
@@ -20,7 +20,7 @@ export function accessChanges(table, before, after) {
     table === 'assignments'
       ? [{ userId, what: 'assignment', from: termsOf(before), to: termsOf(after) }]
       : (LOGGED_FIELDS[table] ?? []).map((what) => ({ userId, what, from: before?.[what], to: after[what] }));
-  return candidates.filter(({ from, to }) => !dequal(from, to));
+  return candidates.filter(({ from, to }) => !dequal(from || undefined, to || undefined));
 }
 
 export const formatSpell = ({ startDate, endDate }) =>
@@ -37,6 +37,9 @@ const WORDS = {
   role: ({ from, to }) => `Role changed from ${ROLES[from].toLowerCase()} to ${ROLES[to].toLowerCase()}`,
   active: ({ to }) => (to ? 'Reactivated' : 'Deactivated'),
   crewCanLogExpenses: ({ to }) => (to ? 'Allowed to log expenses' : 'No longer allowed to log expenses'),
+  keepsBooks: ({ to }) => (to ? 'Now keeps the books' : 'No longer keeps the books'),
+  keepsSafety: ({ to }) => (to ? 'Now keeps safety' : 'No longer keeps safety'),
+  viewOnly: ({ to }) => (to ? 'Limited to viewing' : 'No longer limited to viewing'),
   username: ({ from, to }) => `Username changed from ${from} to ${to}`,
   email: ({ to }) => (to ? `E-mail address set to ${to}` : 'E-mail address removed'),
   password: () => 'Given a temporary password',

@@ -23,7 +23,8 @@ export const isFounderAllowed = (allowed, email) =>
     .split(/[\s,;]+/)
     .some((entry) => ['*', email].includes(entry) || email.endsWith(entry.replace(/^\*?@?/, '@')));
 
-const { username, displayName, role, crewCanLogExpenses } = users.schema.shape;
+const { username, displayName, role, crewCanLogExpenses, keepsBooks, keepsSafety, viewOnly } =
+  users.schema.shape;
 const { vesselId, rank, startDate } = assignments.schema.shape;
 
 const given = (missing) => z.string(missing).min(1, missing).max(200, 'That is too long');
@@ -98,6 +99,9 @@ export const newUser = z
     username,
     role,
     crewCanLogExpenses,
+    keepsBooks,
+    keepsSafety,
+    viewOnly,
     email: optional(emailAddress()),
     password: optional(password),
     vesselId: optional(vesselId),

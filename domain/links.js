@@ -13,3 +13,9 @@ const SCREENS = {
 
 /** The path that opens a record, for tables whose records have a screen of their own. */
 export const recordLink = (table, id) => SCREENS[table] && SCREENS[table] + id;
+
+/** The records that a link may name, as `[{ table, id }]`. */
+export const linkedRecords = (link = '') =>
+  Object.entries(SCREENS).flatMap(([table, start]) =>
+    link.startsWith(start) ? { table, id: link.slice(start.length) } : [],
+  );

@@ -1,15 +1,20 @@
-export const NAMED_TABLES = ['vessels', 'categories', 'users', 'assignments'];
+export const NAMED_TABLES = ['vessels', 'categories', 'users', 'assignments', 'rosters'];
 
-const UNKNOWN = { vessels: 'A former vessel', categories: 'No category', users: 'The office' };
+const UNKNOWN = { vessels: 'Another vessel', categories: 'No category', users: 'Someone in the fleet' };
 
 /** Gives `nameOf(table, id)` for the vessels, categories and people that records point at. */
-export function namesFrom({ vessels, categories, users, assignments }) {
-  const byName = (records) => new Map(records.map(({ id, name }) => [id, name]));
+export function namesFrom({ vessels, categories, users, assignments, rosters = [] }) {
+  const named = (records) => records.map(({ id, name }) => [id, name]);
   const names = {
-    vessels: byName(vessels),
-    categories: byName(categories),
-    // A captain cannot read the User of a manager, or of someone who has left; their assignment has the name.
+    // Of a vessel that they have left, a person can read only what their assignment says.
+    vessels: new Map([
+      ...assignments.flatMap((post) => (post.vessel ? [[post.vesselId, post.vessel.name]] : [])),
+      ...named(vessels),
+    ]),
+    categories: new Map(named(categories)),
+    // Most people can read no User but their shipmates'.
     users: new Map([
+      ...rosters.flatMap(({ people }) => Object.entries(people).map(([id, { name }]) => [id, name])),
       ...assignments.map((post) => [post.userId, post.personName]),
       ...users.map((user) => [user.id, user.displayName]),
     ]),

@@ -1,6 +1,7 @@
 import { parseFilePath } from './files.js';
 import { changedFields } from './records.js';
 import { forbidden, gone, invalid, NOT_ACTIVE, NOT_AVAILABLE, schemaRefusal } from './refusal.js';
+import { isViewer } from './roles.js';
 import { inScope } from './tables/access.js';
 import { filesOf, TABLES } from './tables/index.js';
 
@@ -31,6 +32,8 @@ function writerRefusal({ user, table, before, after }) {
   const { schema, owner, createdByServer, idOf } = TABLES[table];
   if (!user?.active) return NOT_ACTIVE;
   if (!schema || (createdByServer && !before)) return NOT_AVAILABLE;
+  if (owner && isViewer(user) && table !== 'notifications')
+    return forbidden('Your account is for viewing only.');
   if (owner && [before ?? after, after].some((copy) => copy[owner] !== user.id)) {
     return forbidden('Only the person who entered this can change it.');
   }

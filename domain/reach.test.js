@@ -23,5 +23,22 @@ it('joins assignments that adjoin, and not those with leave between', () => {
 });
 
 it('gives nothing for an assignment that was removed', () => {
-  expect(at('2027-01-15T00:00', { ...post, deletedAt: 1 })).toEqual({ vesselIds: [], formerVessels: {} });
+  expect(at('2027-01-15T00:00', { ...post, deletedAt: 1 })).toEqual({
+    vesselIds: [],
+    formerVessels: {},
+    alsoListedOn: [],
+  });
+});
+
+it('lists a joiner from the start, and a leaver for 60 days', () => {
+  const times = ['2026-06-01T00:00', '2027-01-15T00:00', '2027-03-21T23:59', '2027-03-22T00:01'];
+  expect(times.map((time) => at(time, post).alsoListedOn)).toEqual([['a'], [], ['a'], []]);
+});
+
+it('stops access at a sign-off, and still takes that day’s work, on a first day too', () => {
+  const signedOff = { ...post, endDate: post.startDate, signedOff: true };
+  expect(at('2027-01-10T09:00', signedOff)).toMatchObject({
+    vesselIds: [],
+    formerVessels: { a: { to: '2027-01-10' } },
+  });
 });

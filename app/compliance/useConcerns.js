@@ -127,7 +127,9 @@ export function useConcerns(vesselId) {
       certificateConcerns(useCertificatesToRenew(vesselId)),
       hoursConcerns(crew),
       [
-        monthsToApprove(crew.filter((person) => !approvalRefusal(user, person))),
+        monthsToApprove(
+          crew.filter((person) => person.vesselIds.some((id) => !approvalRefusal(user, person, id))),
+        ),
         risksToReview(overdue, useNameOf()),
       ],
     ],

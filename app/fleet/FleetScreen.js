@@ -1,6 +1,5 @@
 import { countOf } from '@/domain/describe';
 import { Grid, NoVessels, Page, PageBody } from '@/src/components';
-import { useExpiringCount } from '@/src/hooks/crew';
 import { useMonthToDate } from '@/src/hooks/finance';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useVesselScope } from '@/src/hooks/vessels';
@@ -10,7 +9,6 @@ export function FleetScreen() {
   const { vessels, select } = useVesselScope();
   const openLink = useOpenLink();
   const { byVessel, missing } = useMonthToDate();
-  const expiringOn = useExpiringCount();
   const underway = vessels.filter(({ status }) => status === 'underway').length;
 
   function open({ id }) {
@@ -32,7 +30,6 @@ export function FleetScreen() {
               vessel={vessel}
               spent={byVessel.get(vessel.id)}
               spentKnown={missing.length === 0}
-              expiring={expiringOn(vessel.id)}
               onPress={() => open(vessel)}
             />
           ))}

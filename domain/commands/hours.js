@@ -1,23 +1,36 @@
 import { z } from 'zod';
 import { datesOfMonth, formatDays, formatMonth, monthOf } from '../dates.js';
-import { forbidden, refuseIf } from '../refusal.js';
-import { isCaptain, managesPerson } from '../roles.js';
+import { forbidden, NOT_AVAILABLE, refuseIf } from '../refusal.js';
+import { isCaptain, isCrew, isManager, looksAfterSafety, reachesVessel } from '../roles.js';
 import { restDays } from '../tables/crew.js';
 import { id, month } from '../tables/fields.js';
-import { getLive, plainWrite } from './writes.js';
+import { plainWrite } from './writes.js';
 
-export function approvalRefusal(user, person) {
-  if (managesPerson(user, person) && user.id !== person.id) return undefined;
-  return forbidden(
-    isCaptain(person)
-      ? 'A manager approves a captain’s hours.'
-      : 'Only this person’s captain or a manager can approve or reopen their hours.',
+const CAPTAINS_HOURS = 'A manager approves a captain’s hours.';
+
+/** Hours are approved on the vessel where they were worked, wherever the person is now. */
+export function approvalRefusal(user, person, vesselId) {
+  if (user.id === person.id)
+    return forbidden(isCaptain(user) ? CAPTAINS_HOURS : 'Nobody approves their own hours.');
+  if (isManager(user)) return undefined;
+  if (!isCrew(person)) return forbidden(CAPTAINS_HOURS);
+  const mayApprove = looksAfterSafety(user) && reachesVessel(user, vesselId);
+  return (
+    !mayApprove &&
+    forbidden(
+      'Only the captain of the vessel where these hours were worked, or a manager, can approve or reopen them.',
+    )
   );
 }
 
+/** The stored day for each date, where there is one that the user may approve. */
 async function daysToApprove({ user, get }, userId, dates) {
-  refuseIf(approvalRefusal(user, await getLive(get, 'users', userId)));
-  return Promise.all(dates.map((date) => get('restDays', restDays.idOf({ userId, date }))));
+  // A device holds no User for someone who left long ago. The server does.
+  const person = (await get('users', userId)) ?? { id: userId, role: 'crew' };
+  const days = await Promise.all(dates.map((date) => get('restDays', restDays.idOf({ userId, date }))));
+  const allowed = days.map((day) => (day && !approvalRefusal(user, person, day.vesselId) ? day : undefined));
+  refuseIf(!allowed.some(Boolean) && (approvalRefusal(user, person) || NOT_AVAILABLE));
+  return allowed;
 }
 
 /** The writes that approve or reopen some days of one month, and tell their owner. With no days, nobody is told. */

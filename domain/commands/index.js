@@ -4,6 +4,7 @@ import { recordClockChange, removeClockChange } from './clocks.js';
 import { deleteExpense, pay, recategorise, restoreExpense, voidPayment } from './finance.js';
 import { approveHours, reopenHours } from './hours.js';
 import { reportLostEdits, tellLosers } from './lostEdits.js';
+import { movePerson } from './people.js';
 import { save } from './save.js';
 import { acknowledgeAlert, closeAlert, reportPosition, setDocumentAccess } from './vessel.js';
 
@@ -15,6 +16,7 @@ export const COMMANDS = {
   recategorise,
   deleteExpense,
   restoreExpense,
+  movePerson,
   approveHours,
   reopenHours,
   recordClockChange,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { writeRefusal } from '../policy.js';
 import { applyFields, changedFields, valuesOf } from '../records.js';
 import { NOT_AVAILABLE, refuseIf } from '../refusal.js';
+import { listedOn } from '../roles.js';
 import { fieldValues, id } from '../tables/fields.js';
 import { TABLES } from '../tables/index.js';
 import { competingWrite, getLive } from './writes.js';
@@ -30,7 +31,7 @@ export const save = {
     if (!before && after.vesselId) await getLive(get, 'vessels', after.vesselId);
     refuseIf(await check?.(write));
 
-    const reach = personal && { vesselIds: (await get('users', after.userId)).vesselIds };
+    const reach = personal && { vesselIds: listedOn(await get('users', after.userId)) };
     const added = changedFields(before, { ...reach, ...(await derive?.(write)) });
     return [{ ...settled, fields: { ...clean, ...added } }, ...((await alsoWrites?.(write)) ?? [])];
   },

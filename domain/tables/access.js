@@ -1,34 +1,44 @@
 import { forbidden, NOT_YOUR_VESSEL } from '../refusal.js';
-import { isCrew, isManager, reachesVessel } from '../roles.js';
+import { isManager, isOfficer, isViewer, looksAfterSafety, reachesVessel, seesWholeFleet } from '../roles.js';
 
 // A scope is one query that a user may make: `{ id }` for a single record, or `{ where }`.
 // `relist` names a counter on a vessel that moves when records may have left the scope.
+// Of a monthly table's past, a scope that is `keptOnly` fetches only the records that are kept however old.
 
 export const wholeFleet = () => [{ where: [] }];
 
 export const onVessel = (vesselId) => ['vesselId', '==', vesselId];
 
 export const ownVessels = (user) =>
-  isManager(user) ? wholeFleet() : user.vesselIds.map((vesselId) => ({ where: [onVessel(vesselId)] }));
+  seesWholeFleet(user) ? wholeFleet() : user.vesselIds.map((vesselId) => ({ where: [onVessel(vesselId)] }));
 
-export const vesselsRun = (user) => (isCrew(user) ? [] : ownVessels(user));
+/** Their own vessels' records, for those who pass the test. */
+export const ownVesselsIf = (test) => (user) => (test(user) ? ownVessels(user) : []);
+
+export const vesselsRun = ownVesselsIf(isOfficer);
+
+export const vesselsServed = ownVesselsIf((user) => !isViewer(user));
 
 /** For tables whose record has the id of its vessel. */
 export const ownVesselsById = (user) =>
-  isManager(user) ? wholeFleet() : user.vesselIds.map((id) => ({ id }));
+  seesWholeFleet(user) ? wholeFleet() : user.vesselIds.map((id) => ({ id }));
 
 export const own = (user, field = 'userId') => [{ where: [[field, '==', user.id]] }];
 
 export const servingOn = (vesselId) => ['vesselIds', 'array-contains', vesselId];
 
-export function ownAndCrews(user) {
+/** One's own personal records and, for those who pass the test, their crews'. */
+export const ownAndCrewsIf = (test) => (user) => {
   if (isManager(user)) return wholeFleet();
-  if (isCrew(user)) return own(user);
-  return [...own(user), ...user.vesselIds.map((vesselId) => ({ where: [servingOn(vesselId)] }))];
-}
+  return [
+    ...own(user),
+    ...(test(user) ? user.vesselIds : []).map((vesselId) => ({ where: [servingOn(vesselId)] })),
+  ];
+};
 
 const TESTS = {
   '==': (value, wanted) => value === wanted,
+  '!=': (value, wanted) => value !== undefined && value !== wanted,
   in: (value, wanted) => wanted.includes(value),
   'array-contains': (value, wanted) => Boolean(value?.includes(wanted)),
 };
@@ -45,5 +55,9 @@ export const managersOnly =
 
 export const shipsCompanyOnly = ({ user, after }) => !reachesVessel(user, after.vesselId) && NOT_YOUR_VESSEL;
 
-export const officersOnly = (action) => (write) =>
-  isCrew(write.user) ? forbidden(`Only a captain or manager can ${action}.`) : shipsCompanyOnly(write);
+const onlyThose = (test) => (action) => (write) =>
+  test(write.user) ? shipsCompanyOnly(write) : forbidden(`Only a captain or manager can ${action}.`);
+
+export const officersOnly = onlyThose(isOfficer);
+
+export const safetyOfficersOnly = onlyThose(looksAfterSafety);

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { futureDateRefusal } from '../crew/pastDates.js';
 import { formatDate, latestDate } from '../dates.js';
 import { invalid, locked, NOT_YOUR_VESSEL } from '../refusal.js';
-import { maySendRecord } from '../roles.js';
-import { officersOnly, ownAndCrews, vesselsRun } from './access.js';
+import { isOfficer, listedOn, looksAfterSafety, maySendRecord } from '../roles.js';
+import { officersOnly, ownAndCrewsIf, vesselsRun } from './access.js';
 import { date, file, id, optional, text } from './fields.js';
 
 export const APPROVED_DAY = locked('Approved by captain; ask to reopen');
@@ -13,8 +13,8 @@ export const LONGEST_REMINDER = 365;
 const personalTable = {
   owner: 'userId',
   personal: true,
-  reads: ownAndCrews,
-  atCreation: (_, { vesselIds }) => ({ vesselIds }),
+  reads: ownAndCrewsIf(looksAfterSafety),
+  atCreation: (_, user) => ({ vesselIds: listedOn(user) }),
 };
 
 // The server adds `approvedBy`, `approverName` and `approvedAt`.
@@ -22,6 +22,9 @@ export const restDays = {
   ...personalTable,
   schema: z.object({ userId: id(), vesselId: id(), date: date(), cells: z.string().regex(/^[01]{48}$/) }),
   idOf: (day) => `${day.userId}_${day.date}`,
+  atCreation: (day, user) => ({
+    vesselIds: listedOn(user).filter((each) => each === day.vesselId || user.vesselIds.includes(each)),
+  }),
   fixed: ['date'],
   deletable: true,
   monthsKept: 3,
@@ -78,6 +81,7 @@ export const vesselCertificates = {
 
 export const visaTrips = {
   ...personalTable,
+  reads: ownAndCrewsIf(isOfficer),
   schema: z
     .object({
       userId: id(),

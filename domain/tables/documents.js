@@ -2,8 +2,8 @@ import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 import { valuesOf, without } from '../records.js';
 import { forbidden } from '../refusal.js';
-import { isCrew, isManager } from '../roles.js';
-import { officersOnly, onVessel, wholeFleet } from './access.js';
+import { isCrew, isManager, isViewer } from '../roles.js';
+import { safetyOfficersOnly, onVessel, wholeFleet } from './access.js';
 import { choice, file, id, text } from './fields.js';
 
 export const VISIBILITIES = { all: 'Everyone aboard', list: 'Chosen members', managers: 'Managers only' };
@@ -27,6 +27,7 @@ export const documents = {
   deletable: true,
   reads(user) {
     if (isManager(user)) return wholeFleet();
+    if (isViewer(user)) return [];
     const visible = isCrew(user)
       ? [
           [['visibility', '==', 'all']],
@@ -47,7 +48,15 @@ export const documents = {
     const reserved = [write.before, write.after].some((copy) => copy?.visibility === 'managers');
     if (reserved && !isManager(write.user))
       return forbidden('Only a manager can handle documents for managers.');
-    return officersOnly('change documents')(write);
+    const isHidden = (copy) => copy?.visibility === 'list' && !copy.allowedUserIds?.includes?.(write.user.id);
+    return (
+      safetyOfficersOnly('change documents')(write) ||
+      (isCrew(write.user) &&
+        [write.before, write.after].some(isHidden) &&
+        forbidden(
+          'You can handle only documents that you can see. Tick yourself, or choose “Everyone aboard”.',
+        ))
+    );
   },
   withdrawal({ fields: { visibility, allowedUserIds }, was }) {
     const revoked = without(was.allowedUserIds, allowedUserIds);

@@ -1,11 +1,20 @@
 import { z } from 'zod';
-import { formatMonth } from '../dates.js';
+import { DAY, formatMonth } from '../dates.js';
 import { isRestorable } from '../finance/deleted.js';
 import { hasPayment, isPaidOnEntry, owedAmount } from '../finance/payments.js';
 import { formatMoney } from '../money.js';
+import { valuesOf, without } from '../records.js';
 import { forbidden, invalid, locked, NOT_YOUR_VESSEL, schemaRefusal } from '../refusal.js';
-import { maySendRecord, isCrew } from '../roles.js';
-import { managersOnly, own, ownVessels, vesselsRun, wholeFleet } from './access.js';
+import {
+  hasPermission,
+  isCrew,
+  isOfficer,
+  keepsBooks,
+  maySendRecord,
+  seesWages,
+  seesWholeFleet,
+} from '../roles.js';
+import { managersOnly, own, ownVessels, ownVesselsIf, wholeFleet } from './access.js';
 import { cents, choice, currency, date, file, id, month, optional, text } from './fields.js';
 
 export const EXPENSE_KINDS = {
@@ -15,13 +24,32 @@ export const EXPENSE_KINDS = {
   fee: 'Fee',
   refund: 'Refund',
 };
-const CREW_KINDS = ['expense', 'refund'];
+const WITHOUT_WAGES = ['kind', 'in', without(Object.keys(EXPENSE_KINDS), ['wage'])];
+/** Its budget would give the wages away. */
+export const WAGES_CATEGORY = 'crew-wages';
 
-export const mayLogExpenses = (user) => !isCrew(user) || Boolean(user.crewCanLogExpenses);
+export const mayLogExpenses = (user) =>
+  isOfficer(user) || keepsBooks(user) || hasPermission(user, 'crewCanLogExpenses');
 
 /** The types of entry that a user can record, with their names. */
 export const kindsFor = (user) =>
-  isCrew(user) ? Object.fromEntries(CREW_KINDS.map((kind) => [kind, EXPENSE_KINDS[kind]])) : EXPENSE_KINDS;
+  isCrew(user)
+    ? valuesOf(EXPENSE_KINDS, ['expense', ...(keepsBooks(user) ? ['invoice'] : []), 'refund'])
+    : EXPENSE_KINDS;
+
+// A slip in the year would otherwise put an entry where nobody looks.
+const isMisdated = ({ date, updatedAt }) => updatedAt - Date.parse(date) > 4 * 365 * DAY;
+
+const narrowed = (scopes, filter) => scopes.map(({ where }) => ({ where: [...where, filter] }));
+
+function entryScopes(user) {
+  const mine = own(user, 'createdBy');
+  if (keepsBooks(user)) return narrowed([...mine, ...ownVessels(user)], WITHOUT_WAGES);
+  if (isCrew(user)) return mine;
+  // A captain who has left a vessel can still see what it owes them.
+  const claims = { ...narrowed(mine, ['ownPocket', '==', true])[0], keptOnly: true };
+  return seesWholeFleet(user) ? wholeFleet() : [...ownVessels(user), claims];
+}
 
 export const payment = z.object({ cents: cents(), date: date(), reference: optional(text(80)) });
 
@@ -70,12 +98,15 @@ export const expenses = {
   deletable: true,
   restorable: true,
   monthsKept: 13,
-  keptWhile: (entry, now) => (entry.deletedAt ? isRestorable(entry, now) : owedAmount(entry) > 0),
-  reads: (user) => (isCrew(user) ? own(user, 'createdBy') : ownVessels(user)),
+  keptWhile: (entry, now) =>
+    entry.deletedAt ? isRestorable(entry, now) : owedAmount(entry) > 0 || isMisdated(entry),
+  reads: entryScopes,
   refusal({ user, before, after, changed = [], now }) {
     if (!mayLogExpenses(user)) return forbidden('Ask your captain for permission to log expenses.');
-    if (isCrew(user) && !CREW_KINDS.includes(after.kind)) {
-      return forbidden('Only a captain or manager can record invoices, wages and fees.');
+    if (isCrew(user) && ![before ?? after, after].every(({ kind }) => kind in kindsFor(user))) {
+      return forbidden(
+        `Only a captain or manager can record ${keepsBooks(user) ? '' : 'invoices, '}wages and fees.`,
+      );
     }
     if (!maySendRecord(user, after, now)) return NOT_YOUR_VESSEL;
     if (!before) return after.payments && firstPaymentRefusal(user, after);
@@ -90,7 +121,7 @@ export const expenses = {
 };
 
 /** Each line carries its expense's `vesselId` and `date`, so that it travels with that month. */
-export const history = { monthsKept: expenses.monthsKept, reads: vesselsRun };
+export const history = { monthsKept: expenses.monthsKept, reads: ownVesselsIf(seesWages) };
 
 export const fxRates = {
   schema: z
@@ -124,7 +155,8 @@ export const budgets = {
   fixed: ['vesselId', 'month', 'categoryId', 'baseCurrency'],
   idOf: (budget) => `${budget.vesselId}_${budget.month}_${budget.categoryId}_${budget.baseCurrency}`,
   deletable: true,
-  reads: vesselsRun,
+  reads: (user) =>
+    keepsBooks(user) ? narrowed(ownVessels(user), ['categoryId', '!=', WAGES_CATEGORY]) : history.reads(user),
   refusal: managersOnly('set budgets'),
   title: (budget, { nameOf }) =>
     `Budget · ${nameOf('categories', budget.categoryId)}, ${formatMonth(budget.month)}`,

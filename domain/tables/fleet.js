@@ -31,6 +31,7 @@ export const vessels = {
     imo: optional(text(20).overwrite(normaliseImo)),
     flag: optional(text(60)),
     callSign: optional(text(20)),
+    archived: optional(z.boolean()),
   }),
   labels: { type: VESSEL_TYPES, status: VESSEL_STATUSES },
   reads: ownVesselsById,

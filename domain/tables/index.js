@@ -2,7 +2,15 @@ import { certificates, restDays, vesselCertificates, visaTrips } from './crew.js
 import { documents } from './documents.js';
 import { budgets, expenses, fxRates, history } from './finance.js';
 import { categories, organisations, vessels, weather } from './fleet.js';
-import { accessLog, assignments, checkIns, notifications, personalDetails, users } from './people.js';
+import {
+  accessLog,
+  assignments,
+  checkIns,
+  notifications,
+  personalDetails,
+  rosters,
+  users,
+} from './people.js';
 import { presence } from './presence.js';
 import { alerts, procedures, riskAssessments } from './safety.js';
 
@@ -23,7 +31,7 @@ import { alerts, procedures, riskAssessments } from './safety.js';
  * withdrawal(edit) the fields of an edit that may take access away, and so must not wait for its files
  * idOf(record)     the id, where it follows from the fields
  * files            fields that hold file paths
- * personal         carries its person's `vesselIds`, so that their captains can query it
+ * personal         carries `vesselIds`: the vessels whose captains can query it
  * monthsKept       stored by the month of `date`; a new device fetches this many months
  * keptWhile(record, now)  and also these records, however old
  * understands(record)  false for a record that only a later version can show
@@ -41,6 +49,7 @@ export const TABLES = {
   history,
   assignments,
   personalDetails,
+  rosters,
   accessLog,
   restDays,
   certificates,

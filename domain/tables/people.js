@@ -1,11 +1,20 @@
 import { z } from 'zod';
 import { isKnownAccessChange } from '../accessLog.js';
 import { futureDateRefusal } from '../crew/pastDates.js';
-import { utcDate } from '../dates.js';
-import { forbidden, NOT_AVAILABLE } from '../refusal.js';
-import { isCrew, isManager, managesPerson, ROLES, runsVessel } from '../roles.js';
+import { without } from '../records.js';
+import { forbidden, NOT_AVAILABLE, OWN_ADDRESS } from '../refusal.js';
+import {
+  isManager,
+  isOfficer,
+  isViewer,
+  listedOn,
+  looksAfterSafety,
+  managesPerson,
+  ROLES,
+  runsVessel,
+} from '../roles.js';
 import { normaliseUsername } from '../usernames.js';
-import { officersOnly, own, ownAndCrews, servingOn, vesselsRun, wholeFleet } from './access.js';
+import { officersOnly, own, ownAndCrewsIf, ownVesselsById, ownVesselsIf, wholeFleet } from './access.js';
 import { choice, date, file, id, optional, text, time } from './fields.js';
 
 const OWN_CREW_ONLY = forbidden('You can manage only the crew of your own vessels.');
@@ -24,16 +33,21 @@ export const emailAddress = () =>
 
 /**
  * Why the user may not change how this person signs in, or what they may do. Whoever can set a password can
- * act as that person, so a captain must run every vessel that the person reaches.
+ * act as that person, so a captain must run every vessel that the person reaches or is due to join.
  */
 export function accountRefusal(user, person) {
   if (!managesPerson(user, person)) return OWN_CREW_ONLY;
-  const servesElsewhere = person.vesselIds.some((vesselId) => !runsVessel(user, vesselId));
+  const servesElsewhere = without(listedOn(person), Object.keys(person.formerVessels ?? {})).some(
+    (vesselId) => !runsVessel(user, vesselId),
+  );
   return (
     servesElsewhere &&
     forbidden('This person also serves on another vessel, so only a manager can change their account.')
   );
 }
+
+export const GIVEN_BY_MANAGER = ['keepsBooks', 'keepsSafety', 'viewOnly'];
+export const MANAGER_GIVES = forbidden('Only a manager can give or take that permission.');
 
 const PROFILE_FIELDS = ['displayName', 'photoPath'];
 
@@ -51,6 +65,9 @@ export const users = {
     role: choice(ROLES),
     photoPath: optional(file()),
     crewCanLogExpenses: z.boolean(),
+    keepsBooks: optional(z.boolean()),
+    keepsSafety: optional(z.boolean()),
+    viewOnly: optional(z.boolean()),
     active: z.boolean(),
   }),
   labels: { role: ROLES },
@@ -60,15 +77,18 @@ export const users = {
   reads(user) {
     const inFleet = ['orgId', '==', user.orgId];
     if (isManager(user)) return [{ id: user.id }, { where: [inFleet] }];
-    const shipmates = (vesselId) => ({
-      where: [inFleet, servingOn(vesselId)],
-      relist: { vesselId, counter: 'rosterVersion' },
-    });
-    return [{ id: user.id }, ...user.vesselIds.map(shipmates)];
+    if (isViewer(user)) return [{ id: user.id }];
+    const peopleOf = (vesselId) =>
+      ['vesselIds', ...(looksAfterSafety(user) ? ['alsoListedOn'] : [])].map((field) => ({
+        where: [inFleet, [field, 'array-contains', vesselId]],
+        relist: { vesselId, counter: 'rosterVersion' },
+      }));
+    return [{ id: user.id }, ...user.vesselIds.flatMap(peopleOf)];
   },
   refusal({ user, before, changed }) {
     if (before.id === user.id && changed.every((field) => field === 'photoPath')) return undefined;
     if (!isManager(user) && changed.includes('role')) return forbidden('Only a manager can change a role.');
+    if (!isManager(user) && changed.some((field) => GIVEN_BY_MANAGER.includes(field))) return MANAGER_GIVES;
     if (changed.some((field) => !PROFILE_FIELDS.includes(field))) return accountRefusal(user, before);
     return !managesPerson(user, before) && OWN_CREW_ONLY;
   },
@@ -105,15 +125,15 @@ export const personalDetails = {
   fixed: ['userId'],
   together: [['documentNumber', 'documentType', 'documentIssuer', 'documentExpiresOn']],
   idOf: ({ userId }) => userId,
-  reads: ownAndCrews,
+  reads: ownAndCrewsIf(isOfficer),
   refusal: (write) => futureDateRefusal('birthDate', write),
   async check({ user, before, after, get }) {
     const person = await get('users', after.userId);
     if (!person) return NOT_AVAILABLE;
-    if (person.id === user.id) return undefined;
+    const isOwn = person.id === user.id;
     // Reset codes go to this address.
-    if (before?.email !== after.email) return accountRefusal(user, person);
-    return !managesPerson(user, person) && OWN_CREW_ONLY;
+    if (before?.email !== after.email) return isOwn ? OWN_ADDRESS : accountRefusal(user, person);
+    return !isOwn && !managesPerson(user, person) && OWN_CREW_ONLY;
   },
   title: ({ userId }, { nameOf }) => `Personal details · ${nameOf('users', userId)}`,
 };
@@ -127,29 +147,31 @@ export const assignments = {
       watchkeeper: optional(z.boolean()),
       startDate: date(),
       endDate: optional(date()),
+      signedOff: optional(z.boolean()),
     })
     .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
       path: ['endDate'],
       error: 'End must be on or after the start',
     }),
   fixed: ['userId', 'vesselId'],
+  together: [['endDate', 'signedOff']],
   deletable: true,
-  reads: (user) => (isManager(user) ? wholeFleet() : [...own(user), ...vesselsRun(user)]),
+  reads: (user) => (isManager(user) ? wholeFleet() : [...own(user), ...ownVesselsIf(looksAfterSafety)(user)]),
   refusal: officersOnly('change assignments'),
-  async check({ user, before, after, now, get }) {
+  async check({ user, after, get }) {
     const person = await get('users', after.userId);
-    // Crew who are yet to join are that captain's too, though only the server can see their User.
-    const ashore = !person || (isCrew(person) && person.vesselIds.length === 0);
-    if (ashore && before?.startDate > utcDate(now)) return undefined;
-    if (!person) return NOT_AVAILABLE;
-    return !managesPerson(user, person) && OWN_CREW_ONLY;
+    return person ? !managesPerson(user, person) && OWN_CREW_ONLY : NOT_AVAILABLE;
   },
-  // A captain cannot read the User of someone who has left or is yet to join.
-  derive: async ({ after, get }) => ({
-    personName: (await get('users', after.userId))?.displayName ?? after.personName,
+  derive: async ({ before, after, get }) => ({
+    // A captain cannot read the User of someone who left long ago.
+    personName: (await get('users', after.userId)).displayName,
+    ...(before?.signedOff && before.endDate !== after.endDate && { signedOff: null }),
   }),
   title: ({ userId }, { nameOf }) => `Assignment · ${nameOf('users', userId)}`,
 };
+
+/** The names of all who may have made a vessel's records, and the ranks of those aboard: `{ people }`. */
+export const rosters = { reads: ownVesselsById };
 
 export const accessLog = {
   reads: (user) => (isManager(user) ? wholeFleet() : []),

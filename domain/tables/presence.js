@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ownVessels, shipsCompanyOnly } from './access.js';
+import { vesselsServed, shipsCompanyOnly } from './access.js';
 import { choice, id, time } from './fields.js';
 
 export const PRESENCE_STATES = { aboard: 'Aboard', ashore: 'Ashore', leave: 'On leave' };
@@ -12,7 +12,7 @@ export const presence = {
   idOf: ({ userId, vesselId }) => `${userId}_${vesselId}`,
   fixed: ['vesselId'],
   together: [['state', 'changedAt']],
-  reads: ownVessels,
+  reads: vesselsServed,
   refusal: shipsCompanyOnly,
   title: ({ state }) => `Presence · ${PRESENCE_STATES[state]}`,
 };

@@ -3,13 +3,13 @@ import { locked } from '../refusal.js';
 import { ALERT_STATES, alertState, isCritical } from '../vessel/alerts.js';
 import { LONGEST_FILE_NAME } from '../vessel/papers.js';
 import { riskBand, riskScore } from '../vessel/risk.js';
-import { officersOnly, ownVessels, shipsCompanyOnly } from './access.js';
+import { safetyOfficersOnly, vesselsServed, shipsCompanyOnly } from './access.js';
 import { choice, date, file, id, optional, text, time } from './fields.js';
 
 export const ALERT_LEVELS = { info: 'Info', warning: 'Warning', critical: 'Critical' };
 
 const rating = () => z.int('Choose 1 to 5').min(1).max(5);
-const vesselTable = { fixed: ['vesselId'], deletable: true, reads: ownVessels };
+const vesselTable = { fixed: ['vesselId'], deletable: true, reads: vesselsServed };
 
 export const riskAssessments = {
   ...vesselTable,
@@ -27,7 +27,7 @@ export const riskAssessments = {
       path: ['controls'],
       error: 'Controls required for high risk',
     }),
-  refusal: officersOnly('change risk assessments'),
+  refusal: safetyOfficersOnly('change risk assessments'),
   title: ({ task }) => `Risk assessment · ${task}`,
 };
 
@@ -46,7 +46,7 @@ export const procedures = {
   derive: ({ after: { attachments, attachmentNames } }) => ({
     attachmentNames: attachmentNames?.filter(({ path }) => attachments.includes(path)),
   }),
-  refusal: officersOnly('change procedures'),
+  refusal: safetyOfficersOnly('change procedures'),
   title: ({ title }) => `Procedure · ${title}`,
 };
 
@@ -60,7 +60,7 @@ export const alerts = {
     raisedAt: time(),
   }),
   owner: 'raisedBy',
-  reads: ownVessels,
+  reads: vesselsServed,
   understands: (alert) => alertState(alert) in ALERT_STATES,
   urgent: isCritical,
   refusal: (write) =>

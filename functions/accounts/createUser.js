@@ -3,7 +3,13 @@ import { accessChanges } from '../../domain/accessLog.js';
 import { newUser } from '../../domain/accounts.js';
 import { getLive } from '../../domain/commands/writes.js';
 import { refuseIf } from '../../domain/refusal.js';
-import { accountRefusal, USERNAME_TAKEN } from '../../domain/tables/people.js';
+import { isManager } from '../../domain/roles.js';
+import {
+  accountRefusal,
+  GIVEN_BY_MANAGER,
+  MANAGER_GIVES,
+  USERNAME_TAKEN,
+} from '../../domain/tables/people.js';
 import { denyIf, memberCall } from '../common/callable.js';
 import { MAIL_SECRETS } from '../common/mail.js';
 import { transact } from '../common/store.js';
@@ -11,6 +17,7 @@ import { logAccess } from './logAccess.js';
 import { writeNewMember } from './members.js';
 import { noteTemporaryPassword } from './passwords.js';
 import { refreshReach } from './refreshReach.js';
+import { refreshRostersOf } from './rosters.js';
 import { sendInvitation } from './sendInvitation.js';
 import { writeSignIn } from './signIns.js';
 
@@ -19,6 +26,7 @@ export const createUser = memberCall(
   { input: newUser, secrets: MAIL_SECRETS },
   async ({ password, vesselId, rank, startDate, ...fields }, { user, now }) => {
     denyIf(accountRefusal(user, { role: fields.role, vesselIds: vesselId ? [vesselId] : [] }));
+    denyIf(!isManager(user) && GIVEN_BY_MANAGER.some((name) => fields[name]) && MANAGER_GIVES);
     const person = {
       ...fields,
       id: randomUUID(),
@@ -39,7 +47,11 @@ export const createUser = memberCall(
       for (const change of changes) logAccess(write, { user, person, now }, change);
     });
     if (password) await noteTemporaryPassword(person, password);
-    await Promise.all([writeSignIn(person, password), refreshReach(user.orgId, person.id)]);
+    await Promise.all([
+      writeSignIn(person, password),
+      refreshReach(user.orgId, person.id),
+      refreshRostersOf(person),
+    ]);
 
     // The member stands even if the mail does not go, and the caller is told which it was.
     const invited =

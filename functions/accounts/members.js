@@ -1,4 +1,5 @@
 import { NOT_AVAILABLE, Refusal, refuseIf } from '../../domain/refusal.js';
+import { listedOn } from '../../domain/roles.js';
 import { accountRefusal } from '../../domain/tables/people.js';
 import { db } from '../common/admin.js';
 import { denyIf } from '../common/callable.js';
@@ -60,7 +61,7 @@ export async function withdrawCodes(person, exceptPurpose) {
 export const emailFields = (person, details, email, now) => ({
   userId: person.id,
   email: email ?? null,
-  vesselIds: person.vesselIds,
+  vesselIds: listedOn(person),
   updatedAt: Math.max(now, (details?.updatedAt ?? 0) + 1),
 });
 
@@ -79,6 +80,7 @@ export function writeNewMember(write, { id, email, ...fields }, now) {
     active: true,
     vesselIds: [],
     formerVessels: {},
+    alsoListedOn: [],
     updatedAt: now,
   });
   if (email) write('personalDetails', id, { userId: id, email, vesselIds: [], updatedAt: now });

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { filePath, parseFilePath } from '../../domain/files.js';
 import { canRead, writeRefusal } from '../../domain/policy.js';
 import { forbidden } from '../../domain/refusal.js';
-import { isCrew, isManager } from '../../domain/roles.js';
+import { isManager, isOfficer, isViewer, looksAfterSafety } from '../../domain/roles.js';
+import { mayLogExpenses } from '../../domain/tables/finance.js';
 import { filesOf, TABLES } from '../../domain/tables/index.js';
 import { recordsOf } from '../common/store.js';
 
@@ -14,8 +15,13 @@ export const pathInput = z
 
 // A file goes up before its record, when there is only the role to go by.
 function newRecordRefusal(user, table) {
-  const crewMay = { certificates: true, expenses: user.crewCanLogExpenses };
-  const allowed = !TABLES[table].createdByServer && (!isCrew(user) || crewMay[table]);
+  const mayAdd = {
+    certificates: !isViewer(user),
+    expenses: mayLogExpenses(user),
+    documents: looksAfterSafety(user),
+    procedures: looksAfterSafety(user),
+  };
+  const allowed = !TABLES[table].createdByServer && (mayAdd[table] ?? isOfficer(user));
   return !allowed && forbidden('You do not have permission to add this kind of record.');
 }
 

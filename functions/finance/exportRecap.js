@@ -3,8 +3,9 @@ import { formatMonth } from '../../domain/dates.js';
 import { rateBook } from '../../domain/finance/rates.js';
 import { recapOf } from '../../domain/finance/recap.js';
 import { namesFrom } from '../../domain/names.js';
+import { readableBy } from '../../domain/policy.js';
 import { NOT_YOUR_VESSEL } from '../../domain/refusal.js';
-import { isCrew } from '../../domain/roles.js';
+import { seesSpending, seesWages } from '../../domain/roles.js';
 import { onVessel } from '../../domain/tables/access.js';
 import { date, id, month, optional } from '../../domain/tables/fields.js';
 import { TABLES } from '../../domain/tables/index.js';
@@ -21,7 +22,9 @@ function readerFor(user) {
     const found = await Promise.all(
       scopes.map((scope) => (scope.id ? get(table, scope.id) : list(table, [...scope.where, ...filters]))),
     );
-    return found.flat().filter((record) => record && !record.deletedAt);
+    const live = found.flat().filter((record) => record && !record.deletedAt);
+    // Scopes may overlap.
+    return [...new Map(live.filter(readableBy(user, table)).map((record) => [record.id, record])).values()];
   };
 }
 
@@ -29,7 +32,7 @@ function readerFor(user) {
 export const exportRecap = memberCall(
   { input, memory: '1GiB', concurrency: 2, timeoutSeconds: 120 },
   async ({ month, today, vesselId }, { user }) => {
-    denyIf(isCrew(user) && 'Only a captain or manager can export a recap.');
+    denyIf(!seesSpending(user) && 'Only a captain or manager can export a recap.');
     const read = readerFor(user);
     const reached = await read('vessels');
     const vessels = reached.filter((vessel) => !vesselId || vessel.id === vesselId);
@@ -39,7 +42,7 @@ export const exportRecap = memberCall(
       ['date', '>=', `${month}-01`],
       ['date', '<=', `${month}-31`],
     ];
-    const [{ recapPdf }, [organisation], entries, fxRates, categories, users, assignments] =
+    const [{ recapPdf }, [organisation], entries, fxRates, categories, users, assignments, rosters] =
       await Promise.all([
         import('./recapPdf.js'),
         read('organisations'),
@@ -48,11 +51,12 @@ export const exportRecap = memberCall(
         read('categories'),
         read('users'),
         read('assignments'),
+        read('rosters'),
       ]);
 
     const rates = rateBook(fxRates, organisation.baseCurrency);
-    const title = `${vessels.length === 1 ? vessels[0].name : organisation.name} recap, ${formatMonth(month)}`;
-    const nameOf = namesFrom({ vessels, categories, users, assignments });
+    const title = `${vessels.length === 1 ? vessels[0].name : organisation.name} recap, ${formatMonth(month)}${seesWages(user) ? '' : ', without wages'}`;
+    const nameOf = namesFrom({ vessels, categories, users, assignments, rosters });
     const pdf = await recapPdf(recapOf(entries, { month, rates, today }), {
       title,
       vessels,

@@ -16,7 +16,7 @@ async function accessChangesOf(writes, get) {
   return found;
 }
 
-/** Applies a command once, however often it is sent, and gives the `{ table, id }` of what it wrote. */
+/** Applies a command once, however often it is sent, and gives the `{ table, id, fields }` of what it wrote. */
 export const applyCommand = (command, caller) =>
   transact(caller.orgId, async ({ get, list, write }) => {
     const appliedId = `${caller.id}_${command.id}`;
@@ -36,7 +36,7 @@ export const applyCommand = (command, caller) =>
       const changedBy = table === 'expenses' ? { id: user.id, commandId: command.id } : undefined;
       write(table, id, { ...fields, changedBy });
     }
-    const touched = writes.map(({ table, id }) => ({ table, id }));
+    const touched = writes.map(({ table, id, fields }) => ({ table, id, fields: Object.keys(fields) }));
     write('commands', appliedId, { userId: user.id, name: command.name, at: now, touched });
     return touched;
   });

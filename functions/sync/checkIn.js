@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MINUTE } from '../../domain/dates.js';
-import { isManager } from '../../domain/roles.js';
+import { isManager, isViewer } from '../../domain/roles.js';
 import { optional } from '../../domain/tables/fields.js';
 import { presence } from '../../domain/tables/presence.js';
 import { noteDevice } from '../../domain/versions.js';
@@ -12,7 +12,7 @@ import { recordsOf, transact } from '../common/store.js';
 const HEARD_EVERY = 10 * MINUTE;
 
 async function vesselOf(user) {
-  if (isManager(user)) return undefined;
+  if (isManager(user) || isViewer(user)) return undefined;
   const { get } = recordsOf(user.orgId);
   const tiles = await Promise.all(
     user.vesselIds.map((vesselId) => get('presence', presence.idOf({ userId: user.id, vesselId }))),

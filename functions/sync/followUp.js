@@ -1,6 +1,7 @@
+import { PERMISSIONS } from '../../domain/roles.js';
 import { refreshReach } from '../accounts/refreshReach.js';
+import { refreshRosters, refreshRostersOf } from '../accounts/rosters.js';
 import { writeSignIn } from '../accounts/signIns.js';
-import { withdrawCaptainsSignIn } from '../accounts/withdrawCaptainsSignIn.js';
 import { transact } from '../common/store.js';
 
 const renameOnAssignments = ({ id, orgId, displayName }) =>
@@ -12,9 +13,11 @@ const renameOnAssignments = ({ id, orgId, displayName }) =>
   });
 
 /** What follows from a record that a command wrote. It is safe to repeat, and a resent command does so. */
-export async function followUp(orgId, table, record) {
-  if (table === 'assignments') await refreshReach(orgId, record.userId);
+export async function followUp(orgId, { table, record, fields = [] }) {
+  if (table === 'assignments')
+    await Promise.all([refreshReach(orgId, record.userId), refreshRosters(orgId, [record.vesselId])]);
   if (table !== 'users') return;
-  await withdrawCaptainsSignIn(orgId, record.id);
   await Promise.all([writeSignIn(record), renameOnAssignments(record)]);
+  if (fields.some((field) => field === 'role' || field in PERMISSIONS)) await refreshReach(orgId, record.id);
+  if (fields.some((field) => ['role', 'displayName'].includes(field))) await refreshRostersOf(record);
 }

@@ -29,10 +29,12 @@ async function carryOut(command, caller) {
   const touched = await applyCommand(command, caller);
   const [user, ...written] = await Promise.all([
     get('users', caller.id),
-    ...touched.map(async (write) => ({ table: write.table, record: await get(write.table, write.id) })),
+    ...touched.map(async (write) => ({ ...write, record: await get(write.table, write.id) })),
   ]);
-  for (const { table, record } of written) await followUp(caller.orgId, table, record);
-  return written.filter(({ table, record }) => canRead(user, table, record));
+  for (const write of written) await followUp(caller.orgId, write);
+  return written
+    .filter(({ table, record }) => canRead(user, table, record))
+    .map(({ table, record }) => ({ table, record }));
 }
 
 async function resultOf(command, caller) {

@@ -50,7 +50,9 @@ export const announceAlert = onDocumentCreated(
 
     const raised = `Raised by ${sender.displayName} on ${formatDate(alert.raisedAt, 'D MMM YYYY [at] HH:mm')} UTC.`;
     const mail = { subject: title, text: [alert.text, raised, new URL(link, APP_URL.value())].join('\n\n') };
-    const mailing = managers.filter(({ active }) => active).map((manager) => mailOnce(manager, key, mail));
+    const mailing = managers
+      .filter((manager) => people.includes(manager))
+      .map((manager) => mailOnce(manager, key, mail));
     await Promise.allSettled(mailing);
     await Promise.all(mailing);
   },

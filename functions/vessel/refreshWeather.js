@@ -1,7 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { NOT_YOUR_VESSEL, refuseIf } from '../../domain/refusal.js';
-import { reachesVessel } from '../../domain/roles.js';
+import { seesVessel } from '../../domain/roles.js';
 import { id } from '../../domain/tables/fields.js';
 import { isWeatherStale } from '../../domain/vessel/weather.js';
 import { WEATHER_API_KEY, WEATHER_CREDIT, WEATHER_FORECAST_URL, WEATHER_MARINE_URL } from '../settings.js';
@@ -40,7 +40,7 @@ export const refreshWeather = memberCall(
   async ({ vesselId }, { user, now }) => {
     const { get } = recordsOf(user.orgId);
     const [vessel, last] = await Promise.all([get('vessels', vesselId), get('weather', vesselId)]);
-    denyIf(!(vessel && reachesVessel(user, vesselId)) && NOT_YOUR_VESSEL);
+    denyIf(!(vessel && seesVessel(user, vesselId)) && NOT_YOUR_VESSEL);
     if (!vessel.positionAt || !isWeatherStale(last, now)) return;
 
     // To about half a mile: the source needs no more of a yacht's whereabouts.

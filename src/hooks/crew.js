@@ -86,13 +86,6 @@ export function useCertificatesToRenew(vesselId) {
   }, [certificates, today]);
 }
 
-/** Gives `(vesselId) => count` of its own and its crew's certificates that are expiring. */
-export function useExpiringCount() {
-  const today = useToday();
-  const expiring = useCertificates().filter((held) => certificateStatus(held, today) === 'expiring');
-  return (vesselId) => expiring.filter(({ vesselIds }) => vesselIds.includes(vesselId)).length;
-}
-
 /** The `sources` of one person's restMonth: their days on any vessel, in that month and those beside it. */
 export function useRestDays(userId, month) {
   const next = addMonths(month, 1);

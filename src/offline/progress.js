@@ -13,8 +13,10 @@ export const noteProgress = (cache, key, fields) =>
 export const holdsMonth = (progress, month) =>
   Boolean(progress?.from && (month >= progress.from || progress.months.includes(month)));
 
-const progressOf = (cache, table) =>
-  scopesFor(cache.user(), [table]).map((scope) => cache.progress()[scopeKey(scope)]);
+const progressOf = (cache, table, counts = (scope) => !scope.keptOnly) =>
+  scopesFor(cache.user(), [table])
+    .filter(counts)
+    .map((scope) => cache.progress()[scopeKey(scope)]);
 
 export const isReceived = (cache, table) => progressOf(cache, table).every((progress) => progress?.cursor);
 
@@ -23,4 +25,5 @@ export function missingMonths(cache, table, months) {
   return months.filter((month) => !all.every((progress) => holdsMonth(progress, month)));
 }
 
-export const hasOlder = (cache, table) => progressOf(cache, table).every((progress) => progress?.older);
+export const hasOlder = (cache, table) =>
+  progressOf(cache, table, () => true).every((progress) => progress?.older);

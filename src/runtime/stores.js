@@ -2,6 +2,7 @@ import { StorageFault } from '@/domain/faults';
 import { openCache } from '@/src/offline/cache';
 import { createClock } from '@/src/offline/clock';
 import { openLocals } from '@/src/offline/locals';
+import { purgeDrafts } from '@/src/offline/purge';
 import { openQueue } from '@/src/offline/queue';
 import { storedValues } from '@/src/offline/storedValues';
 import { FORMAT_1_NOTES, upgradeQueue } from '@/src/offline/upgradeQueue';
@@ -57,6 +58,7 @@ export async function openStores({ device, profile, tabs, leads, onQueue, onCach
     async wipeCache() {
       await copies.clear();
       await cache.load();
+      await purgeDrafts({ cache, locals });
       await files.sweep();
     },
   };

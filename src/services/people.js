@@ -1,4 +1,5 @@
-import { addDays, localDate, utcDate } from '@/domain/dates';
+import { localDate, utcDate } from '@/domain/dates';
+import { newId } from '@/src/device/ids';
 
 export function peopleActions(runtime) {
   // These carry a password or a code, so they never wait in the queue. What does wait there goes first,
@@ -8,20 +9,24 @@ export function peopleActions(runtime) {
     return runtime.call(name, input);
   };
 
+  /** Today, or the date in UTC where that is still yesterday, so that access begins at once. */
+  const startingToday = () => [localDate(runtime.now()), utcDate(runtime.now())].sort()[0];
+
   return {
     createUser: online('createUser'),
     inviteUser: online('inviteUser'),
     setTemporaryPassword: online('setTemporaryPassword'),
 
-    /** Today, or the date in UTC where that is still yesterday, so that access begins at once. */
-    startingToday: () => [localDate(runtime.now()), utcDate(runtime.now())].sort()[0],
+    startingToday,
 
-    /** An assignment covers its last day, so to end access at once that day is yesterday. */
+    /** Access stops at once, and today stays the last day, so that its work can still be sent. */
     endAssignmentNow(assignment) {
-      const endDate = addDays(utcDate(runtime.now()), -1);
-      return endDate < assignment.startDate
-        ? runtime.remove('assignments', assignment.id)
-        : runtime.save('assignments', { id: assignment.id, endDate }, assignment);
+      const endDate = [assignment.startDate, localDate(runtime.now())].sort()[1];
+      return runtime.save('assignments', { id: assignment.id, endDate, signedOff: true }, assignment);
     },
+
+    /** `next` is `{ vesselId, rank, startDate }`. */
+    movePerson: ({ id }, next) =>
+      runtime.command('movePerson', { ...next, assignmentId: id, spareId: newId(), today: startingToday() }),
   };
 }

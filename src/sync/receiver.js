@@ -2,7 +2,7 @@ import { MINUTE } from '@/domain/dates';
 import { scopesFor } from '@/domain/policy';
 import { noteError } from '@/src/diagnostics';
 import { noteProgress, scopeKey } from '@/src/offline/progress';
-import { purgeOutOfScope } from '@/src/offline/purge';
+import { purgeDrafts, purgeNewWages, purgeOutOfScope, purgeUnlistedPeople } from '@/src/offline/purge';
 import { delayAfter } from '@/src/offline/retryPolicy';
 import { subscribe } from './subscription';
 import { createTimer } from './timer';
@@ -35,7 +35,7 @@ export function createReceiver(parts, { onChange, onPurge }) {
 
   /** Makes the listeners match the User and the vessels' counters as they are now. */
   function reconcile() {
-    if (purgeOutOfScope(cache)) onPurge();
+    if ([purgeOutOfScope(cache), purgeNewWages(cache)].includes(true)) onPurge();
     if (!serverTime) return;
     const scopes = new Map(scopesFor(cache.user()).map((scope) => [scopeKey(scope), scope]));
     for (const key of [...subscriptions.keys()]) if (!scopes.has(key)) drop(key);
@@ -54,6 +54,8 @@ export function createReceiver(parts, { onChange, onPurge }) {
       if (state === 'live' && cache.progress()[key].cursor < at) noteProgress(cache, key, { cursor: at });
     }
     if (at >= serverTime && allLive()) {
+      if (purgeUnlistedPeople(cache)) onPurge();
+      purgeDrafts(parts).catch(noteError);
       watchdog.stop();
       patience = FIRST_PATIENCE;
       refusals = 0;

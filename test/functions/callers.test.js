@@ -11,14 +11,16 @@ import { newAddress } from '../support/standins.js';
 // Who gets their way with each function and command, written out from the specification.
 const OFFICERS = ['manager', 'captain'];
 const OFFICERS_AND_OWNER = [...OFFICERS, 'crew'];
-const ALL_ABOARD = [...OFFICERS_AND_OWNER, 'otherCrew'];
-const WHOLE_FLEET = ['manager', 'captain', 'otherCaptain', 'crew', 'otherCrew'];
+const SAFETY = [...OFFICERS, 'safetyOfficer'];
+const VIEWERS = ['accountant', 'yachtOwner'];
+const ALL_ABOARD = [...OFFICERS_AND_OWNER, 'otherCrew', 'bookkeeper', 'safetyOfficer'];
+const WHOLE_FLEET = [...OFFICERS, 'otherCaptain', ...ALL_ABOARD.slice(2), ...VIEWERS];
 
 let fleet;
 let callers;
 
 beforeAll(async () => {
-  fleet = await createFleet();
+  fleet = await createFleet({ also: ['bookkeeper', 'safetyOfficer', ...VIEWERS] });
   const stranger = await askAuth('signUp', { email: newAddress(), password: randomUUID() });
   callers = {
     ...Object.fromEntries(WHOLE_FLEET.map((key) => [key, fleet[key]])),
@@ -104,12 +106,12 @@ const FUNCTIONS = [
   ],
   [
     'exportRecap',
-    OFFICERS,
+    [...OFFICERS, 'bookkeeper', ...VIEWERS],
     (caller) => call(caller, 'exportRecap', onHalcyon({ month: '2026-01', today: fleet.today })),
   ],
   [
     'readOlder',
-    ['captain'],
+    ['captain', 'yachtOwner'],
     (caller) =>
       call(caller, 'readOlder', {
         table: 'expenses',
@@ -121,10 +123,10 @@ const FUNCTIONS = [
   // An outsider's whole fleet is their own.
   [
     'readOlder for the whole fleet',
-    ['manager', 'outsider'],
+    ['manager', 'accountant', 'outsider'],
     (caller) => call(caller, 'readOlder', { table: 'expenses', where: [], before: fleet.today, limit: 1 }),
   ],
-  ['refreshWeather', ALL_ABOARD, (caller) => call(caller, 'refreshWeather', onHalcyon())],
+  ['refreshWeather', [...ALL_ABOARD, ...VIEWERS], (caller) => call(caller, 'refreshWeather', onHalcyon())],
   ['createUser for crew', OFFICERS, (caller) => createUser(caller, 'crew')],
   ['createUser for a captain', ['manager'], (caller) => createUser(caller, 'captain')],
   [
@@ -145,7 +147,7 @@ const FUNCTIONS = [
   ],
   [
     'signDownload for a receipt',
-    OFFICERS_AND_OWNER,
+    [...OFFICERS_AND_OWNER, 'bookkeeper', ...VIEWERS],
     async (caller) => download(caller, (await crewExpense()).receiptPath),
   ],
   [
@@ -176,12 +178,12 @@ const FUNCTIONS = [
   ],
   [
     'signUploads for a new expense',
-    ['manager', 'captain', 'otherCaptain', 'crew', 'outsider'],
+    ['manager', 'captain', 'otherCaptain', 'crew', 'bookkeeper', 'outsider'],
     (caller) => upload(caller, newPath('expenses')),
   ],
   [
     'signUploads for a document',
-    [...OFFICERS, 'outsider'],
+    [...SAFETY, 'outsider'],
     async (caller) => upload(caller, newPath('documents', (await documentFor('all')).id)),
   ],
   [
@@ -200,7 +202,7 @@ const onExpense = (input, fields) => async () => ({ expenseId: (await crewExpens
 
 const COMMAND_INPUTS = {
   save: [
-    OFFICERS,
+    SAFETY,
     () => ({
       table: 'procedures',
       id: randomUUID(),
@@ -212,13 +214,24 @@ const COMMAND_INPUTS = {
   recategorise: [OFFICERS, onExpense({ categoryId: 'deck' })],
   deleteExpense: [OFFICERS, onExpense()],
   restoreExpense: [['manager'], onExpense({}, { deletedAt: Date.now() })],
-  approveHours: [OFFICERS, async () => ({ userId: fleet.crew.id, days: [await restDay()] })],
+  approveHours: [SAFETY, async () => ({ userId: fleet.crew.id, days: [await restDay()] })],
   reopenHours: [
-    OFFICERS,
+    SAFETY,
     async () => ({ userId: (await restDay({ approvedBy: 'someone' })).userId, month: '2026-01' }),
   ],
   recordClockChange: [OFFICERS, () => onHalcyon({ date: '2026-01-05', time: '02:00', minutes: 60 })],
   removeClockChange: [OFFICERS, () => onHalcyon({ date: '2026-01-05', time: '02:00', minutes: 60 })],
+  movePerson: [
+    ['manager'],
+    async () => ({
+      assignmentId: (await newHand()).assignment.id,
+      spareId: 'spare',
+      today: fleet.today,
+      vesselId: fleet.seaLark.id,
+      rank: 'Bosun',
+      startDate: fleet.today,
+    }),
+  ],
   acknowledgeAlert: [ALL_ABOARD, async () => ({ alertId: (await alert()).id })],
   closeAlert: [OFFICERS, async () => ({ alertId: (await alert()).id })],
   reportPosition: [['captain'], () => onHalcyon({ lat: 43.5, lon: 7.1, at: Date.now() })],

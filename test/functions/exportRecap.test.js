@@ -11,7 +11,7 @@ async function recap(caller, request) {
 }
 
 beforeAll(async () => {
-  fleet = await createFleet();
+  fleet = await createFleet({ also: ['bookkeeper'] });
   const entry = (fields) => fleet.expense({ date: '2026-03-01', ...fields });
   const payments = { first: { cents: 40_000, date: '2026-03-05', reference: 'TRF 7' } };
   await fleet.putAll(
@@ -77,4 +77,20 @@ it('adds 2,000 lines to the cent, with the table’s head and a number on every 
     expect(page).toContain('Invoices Date Details Payment Unpaid Amount In EUR');
     expect(page).toContain(`Page ${index + 1} of ${pages.length}`);
   }
+});
+
+it('leaves wages out for someone who keeps the books, and signs them no wage’s file', async () => {
+  for (const vesselId of [undefined, fleet.halcyon.id]) {
+    const text = (await recap(fleet.bookkeeper, { vesselId })).join();
+    expect(text).toMatch(/without wages.*Łukasz/);
+    expect(text).not.toMatch(/3,000|4,135/);
+  }
+  const path = `expenses/payslip/${crypto.randomUUID()}.pdf`;
+  await fleet.put('expenses', fleet.expense({ id: 'payslip', kind: 'wage', receiptPath: path }));
+  await expect(call(fleet.bookkeeper, 'signDownload', { path })).rejects.toThrow('not available');
+});
+
+it('counts a captain’s own claim once', async () => {
+  await fleet.put('expenses', fleet.expense({ date: '2026-07-01', ownPocket: true }));
+  expect((await recap(fleet.captain, { month: '2026-07' }))[0]).toContain('1 entry');
 });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { scopesFor } from '../../domain/policy.js';
-import { ROLES } from '../../domain/roles.js';
+import { PERMISSIONS, ROLES } from '../../domain/roles.js';
 import { TABLES } from '../../domain/tables/index.js';
 
 const indexField = ([fieldPath, test]) =>
@@ -10,7 +10,8 @@ const indexField = ([fieldPath, test]) =>
 /** The composite indexes that devices need: each scope's filters, then a range on `syncedAt` or `date`. */
 function neededIndexes() {
   const indexes = Object.keys(ROLES)
-    .flatMap((role) => scopesFor({ id: 'me', orgId: 'fleet', role, active: true, vesselIds: ['vessel'] }))
+    .flatMap((role) => Object.keys(PERMISSIONS).map((permission) => ({ role, [permission]: true })))
+    .flatMap((user) => scopesFor({ ...user, id: 'me', orgId: 'fleet', active: true, vesselIds: ['vessel'] }))
     .filter(({ where }) => where?.length)
     .flatMap(({ table, where }) =>
       ['syncedAt', ...(TABLES[table].monthsKept ? ['date'] : [])].map((range) => ({

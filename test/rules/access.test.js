@@ -17,9 +17,13 @@ async function whoMay(attempt) {
   return allowed;
 }
 
-// The policy is only ever asked about a member's own organisation.
+// The policy is only ever asked about a member's own organisation, and once their session has been accepted.
+const TURNED_AWAY = ['endedSession', 'temporaryPassword', 'otherProvider'];
 const whomPolicyLets = (attempt) =>
-  whoMay((caller) => CALLERS[caller]?.orgId === 'fleet' && attempt(CALLERS[caller]));
+  whoMay(
+    (caller) =>
+      CALLERS[caller]?.orgId === 'fleet' && !TURNED_AWAY.includes(caller) && attempt(CALLERS[caller]),
+  );
 
 it('has a row for every table, and for every collection in the rules', () => {
   const inRules = [...RULES.matchAll(/match \/(?!databases)(\w+)\//g)].map(([, name]) => name);
@@ -87,15 +91,38 @@ describe.each(EXPECTED.map((row) => [row.name ?? row.table, row]))('%s', (_, row
   });
 });
 
-it.each(['manager', 'captain', 'crew', 'deactivated'])(
-  'answers every query that the device of %s makes',
-  async (caller) => {
-    for (const { table, id, where } of scopesFor(CALLERS[caller])) {
-      const collection = world.as(caller, table);
-      const target = id
-        ? collection.doc(id)
-        : narrow(collection, [...where, ['syncedAt', '>=', new Date(0)]]);
-      expect(await allows(target.get()), `${table} ${id ?? JSON.stringify(where)}`).toBe(true);
-    }
+it.each([
+  'manager',
+  'captain',
+  'crew',
+  'bookkeeper',
+  'safetyOfficer',
+  'accountant',
+  'yachtOwner',
+  'leaver',
+  'temporaryPassword',
+  'deactivated',
+])('answers every query that the device of %s makes', async (caller) => {
+  for (const { table, id, where } of scopesFor(CALLERS[caller])) {
+    const collection = world.as(caller, table);
+    const target = id ? collection.doc(id) : narrow(collection, [...where, ['syncedAt', '>=', new Date(0)]]);
+    expect(await allows(target.get()), `${table} ${id ?? JSON.stringify(where)}`).toBe(true);
+  }
+});
+
+it.each([
+  ['expenses', []],
+  ['expenses', [['createdBy', '==', 'bookkeeper']]],
+  ['expenses', [['kind', 'in', ['expense', 'wage']]]],
+  ['expenses', [['kind', '!=', 'expense']]],
+  ['expenses', [['kind', '>', 'refund']]],
+  ['expenses', [['ownPocket', '==', true]]],
+  ['history', []],
+  ['budgets', []],
+])(
+  'refuses someone who keeps the books the vessel’s %s where %j, which could hold a wage',
+  async (table, where) => {
+    const query = narrow(world.as('bookkeeper', table), [['vesselId', '==', 'halcyon'], ...where]);
+    expect(await allows(query.get())).toBe(false);
   },
 );

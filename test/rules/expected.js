@@ -13,8 +13,11 @@ const MANAGER = ['manager'];
 const OWNER = ['crew'];
 const OFFICERS = ['manager', 'captain'];
 const OFFICERS_AND_OWNER = ['manager', 'captain', 'crew'];
-const ALL_ABOARD = ['manager', 'captain', 'crew', 'otherCrew'];
-const WHOLE_FLEET = ['manager', 'captain', 'otherCaptain', 'crew', 'otherCrew'];
+const SAFETY = [...OFFICERS, 'safetyOfficer'];
+const VIEWERS = ['accountant', 'yachtOwner'];
+const OFFICE = ['manager', 'accountant'];
+const ALL_ABOARD = [...OFFICERS_AND_OWNER, 'otherCrew', 'bookkeeper', 'safetyOfficer'];
+const WHOLE_FLEET = [...OFFICERS, 'otherCaptain', ...ALL_ABOARD.slice(2), ...VIEWERS, 'joiner', 'leaver'];
 
 const vesselId = 'halcyon';
 const personal = { userId: 'crew', vesselIds: [vesselId] };
@@ -32,6 +35,16 @@ const personalRecord = {
   list: OFFICERS_AND_OWNER,
   listAll: MANAGER,
 };
+const safetyRecord = {
+  ...personalRecord,
+  get: [...OFFICERS_AND_OWNER, 'safetyOfficer'],
+  list: [...OFFICERS_AND_OWNER, 'safetyOfficer'],
+};
+const moneyRecord = (...readers) => ({
+  ...vesselRecord([...OFFICERS, ...readers, ...VIEWERS]),
+  listAll: OFFICE,
+});
+const byVesselId = { get: [...ALL_ABOARD, ...VIEWERS], list: OFFICE, listAll: OFFICE };
 const serversOwn = (table, path) => ({ table, path, record: { id: 'x', userId: 'crew' } });
 
 const document = (visibility, readers, writers) => ({
@@ -52,6 +65,41 @@ const document = (visibility, readers, writers) => ({
   byCommand: all(writers),
 });
 
+const budget = (categoryId, ...readers) => ({
+  table: 'budgets',
+  name: `budgets for ${categoryId}`,
+  record: {
+    id: `halcyon_2026-01_${categoryId}_EUR`,
+    vesselId,
+    month: '2026-01',
+    categoryId,
+    baseCurrency: 'EUR',
+    cents: 100,
+  },
+  edit: { cents: 200 },
+  ...moneyRecord(...readers),
+  where: [...ofVessel, ['categoryId', '==', categoryId]],
+  byCommand: all(MANAGER),
+});
+
+const entry = (kind, createdBy, ...readers) => ({
+  table: 'expenses',
+  name: `${kind}s`,
+  record: {
+    id: 'e',
+    vesselId,
+    kind,
+    categoryId: 'fuel',
+    cents: 100,
+    currency: 'EUR',
+    date: '2026-01-05',
+    createdBy,
+  },
+  edit: { cents: 200 },
+  ...moneyRecord(...readers),
+  where: [...ofVessel, ['createdBy', '==', createdBy], ['kind', '==', kind]],
+});
+
 export const EXPECTED = [
   {
     table: 'users',
@@ -67,6 +115,19 @@ export const EXPECTED = [
     byCommand: { update: OFFICERS },
   },
   {
+    table: 'users',
+    name: 'users who are joining or have left',
+    record: { ...CALLERS.crew, id: 'hand', username: 'hand', vesselIds: [], alsoListedOn: [vesselId] },
+    edit: { displayName: 'Renamed' },
+    where: [
+      ['orgId', '==', 'fleet'],
+      ['alsoListedOn', 'array-contains', vesselId],
+    ],
+    get: SAFETY,
+    list: SAFETY,
+    byCommand: { update: OFFICERS },
+  },
+  {
     table: 'organisations',
     record: { id: 'fleet', name: 'Fleet', baseCurrency: 'EUR' },
     edit: { baseCurrency: 'USD' },
@@ -77,18 +138,15 @@ export const EXPECTED = [
     table: 'vessels',
     record: { id: vesselId, name: 'Halcyon', type: 'ship', status: 'in_port' },
     edit: { status: 'underway' },
-    get: ALL_ABOARD,
-    list: MANAGER,
-    listAll: MANAGER,
+    ...byVesselId,
     byCommand: { create: MANAGER, update: OFFICERS },
   },
   {
     table: 'weather',
     record: { id: vesselId, windKn: 12 },
-    get: ALL_ABOARD,
-    list: MANAGER,
-    listAll: MANAGER,
+    ...byVesselId,
   },
+  { table: 'rosters', record: { id: vesselId, people: {} }, ...byVesselId },
   {
     table: 'categories',
     record: { id: 'fuel', name: 'Fuel', archived: false },
@@ -107,43 +165,18 @@ export const EXPECTED = [
     listAll: WHOLE_FLEET,
     byCommand: all(MANAGER),
   },
-  {
-    table: 'budgets',
-    record: {
-      id: 'halcyon_2026-01_fuel_EUR',
-      vesselId,
-      month: '2026-01',
-      categoryId: 'fuel',
-      baseCurrency: 'EUR',
-      cents: 100,
-    },
-    edit: { cents: 200 },
-    ...vesselRecord(OFFICERS),
-    byCommand: all(MANAGER),
-  },
-  {
-    table: 'expenses',
-    record: {
-      id: 'e',
-      vesselId,
-      kind: 'expense',
-      categoryId: 'fuel',
-      cents: 100,
-      currency: 'EUR',
-      date: '2026-01-05',
-      createdBy: 'crew',
-    },
-    edit: { cents: 200 },
-    ...vesselRecord(OFFICERS_AND_OWNER),
-    where: [...ofVessel, ['createdBy', '==', 'crew']],
-    ...all(OWNER),
-  },
-  { table: 'history', record: { id: 'h', vesselId, by: 'crew' }, ...vesselRecord(OFFICERS) },
+  budget('fuel', 'bookkeeper'),
+  budget('crew-wages'),
+  { ...entry('expense', 'crew', 'crew', 'bookkeeper'), ...all(OWNER) },
+  { ...entry('invoice', 'bookkeeper', 'bookkeeper'), ...all(['bookkeeper']) },
+  // Not even one that they logged while they were a captain.
+  entry('wage', 'bookkeeper'),
+  { table: 'history', record: { id: 'h', vesselId, by: 'crew' }, ...moneyRecord() },
   {
     table: 'assignments',
     record: { id: 'a', userId: 'crew', vesselId, rank: 'Chef', startDate: '2026-01-01' },
     edit: { rank: 'Bosun' },
-    ...vesselRecord(OFFICERS_AND_OWNER),
+    ...vesselRecord([...OFFICERS_AND_OWNER, 'safetyOfficer']),
     where: [...ofVessel, ['userId', '==', 'crew']],
     byCommand: all(OFFICERS),
   },
@@ -160,7 +193,7 @@ export const EXPECTED = [
     table: 'restDays',
     record: { id: 'crew_2026-01-05', ...personal, vesselId, date: '2026-01-05', cells: '0'.repeat(48) },
     edit: { cells: '1'.repeat(48) },
-    ...personalRecord,
+    ...safetyRecord,
     create: OWNER,
     update: OWNER,
     delete: OWNER,
@@ -169,7 +202,7 @@ export const EXPECTED = [
     table: 'certificates',
     record: { id: 'c', ...personal, type: 'ENG1', issuedOn: '2026-01-05', remindDays: 30 },
     edit: { expiresOn: '2028-02-29' },
-    ...personalRecord,
+    ...safetyRecord,
     ...all(OWNER),
   },
   {
@@ -193,7 +226,7 @@ export const EXPECTED = [
     ...personalRecord,
     ...all(OWNER),
   },
-  document('all', ALL_ABOARD, OFFICERS),
+  document('all', ALL_ABOARD, SAFETY),
   document('list', OFFICERS_AND_OWNER, OFFICERS),
   document('managers', MANAGER, MANAGER),
   {
@@ -209,14 +242,14 @@ export const EXPECTED = [
     },
     edit: { likelihood: 3 },
     ...vesselRecord(ALL_ABOARD),
-    byCommand: all(OFFICERS),
+    byCommand: all(SAFETY),
   },
   {
     table: 'procedures',
     record: { id: 'p', vesselId, title: 'Bunkering', body: 'Plug the scuppers.', attachments: [] },
     edit: { title: 'Fuelling' },
     ...vesselRecord(ALL_ABOARD),
-    byCommand: all(OFFICERS),
+    byCommand: all(SAFETY),
   },
   {
     table: 'alerts',
@@ -254,5 +287,7 @@ export const EXPECTED = [
   serversOwn('commands'),
   serversOwn('codes', 'codes'),
   serversOwn('rateLimits', 'rateLimits'),
+  serversOwn('setUps', 'setUps'),
+  serversOwn('temporaryPasswords', 'temporaryPasswords'),
   serversOwn('workAccounts', 'workAccounts'),
 ];

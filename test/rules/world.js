@@ -8,6 +8,13 @@ import { tablePath } from '../../domain/tables/index.js';
 
 export const RULES = readFileSync(new URL('../../firestore.rules', import.meta.url), 'utf8');
 
+const SIGNED_IN = 1_700_000_000;
+
+const tokenOf = (caller) => ({
+  auth_time: SIGNED_IN,
+  firebase: { sign_in_provider: caller === 'otherProvider' ? 'microsoft.com' : 'password' },
+});
+
 const person = (id, role, vesselIds, more) => ({
   id,
   orgId: 'fleet',
@@ -18,6 +25,7 @@ const person = (id, role, vesselIds, more) => ({
   vesselIds,
   crewCanLogExpenses: true,
   active: true,
+  signInsFrom: SIGNED_IN,
   ...more,
 });
 
@@ -28,6 +36,19 @@ export const CALLERS = {
   otherCaptain: person('otherCaptain', 'captain', ['seaLark']),
   crew: person('crew', 'crew', ['halcyon']),
   otherCrew: person('otherCrew', 'crew', ['halcyon']),
+  bookkeeper: person('bookkeeper', 'crew', ['halcyon'], { keepsBooks: true }),
+  safetyOfficer: person('safetyOfficer', 'crew', ['halcyon'], { keepsSafety: true }),
+  accountant: person('accountant', 'manager', [], { viewOnly: true }),
+  yachtOwner: person('yachtOwner', 'captain', ['halcyon'], { viewOnly: true }),
+  // Both are captains, so that whatever their listing gave them would show.
+  joiner: person('joiner', 'captain', [], { alsoListedOn: ['halcyon'] }),
+  leaver: person('leaver', 'captain', [], {
+    alsoListedOn: ['halcyon'],
+    formerVessels: { halcyon: { from: '2026-01-01', to: '2026-01-10', until: 2 ** 50 } },
+  }),
+  endedSession: person('endedSession', 'manager', [], { signInsFrom: SIGNED_IN + 1 }),
+  temporaryPassword: person('temporaryPassword', 'manager', [], { mustChangePassword: true }),
+  otherProvider: person('otherProvider', 'manager', []),
   deactivated: person('deactivated', 'manager', ['halcyon'], { active: false }),
   outsider: person('outsider', 'manager', ['halcyon'], { orgId: 'rival' }),
   stranger: undefined,
@@ -56,7 +77,8 @@ export async function openWorld() {
   afterAll(() => environment.cleanup());
 
   const databases = { signedOut: environment.unauthenticatedContext().firestore() };
-  const database = (caller) => (databases[caller] ??= environment.authenticatedContext(caller).firestore());
+  const database = (caller) =>
+    (databases[caller] ??= environment.authenticatedContext(caller, tokenOf(caller)).firestore());
   const pastRules = (path, id, job) =>
     environment.withSecurityRulesDisabled((context) => job(context.firestore().collection(path).doc(id)));
 

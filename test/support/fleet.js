@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { putAccount, putFile, putRecords, recordsOf, transact } from '../../dev/backend/data.js';
 import { addDays, HOUR, utcDate } from '../../domain/dates.js';
 import { filePath } from '../../domain/files.js';
+import { valuesOf } from '../../domain/records.js';
 import { TABLES } from '../../domain/tables/index.js';
 import { USUAL_CATEGORIES } from '../../domain/usualCategories.js';
 
@@ -14,6 +15,19 @@ const PEOPLE = {
   otherCaptain: { displayName: 'Olga Stern', role: 'captain', vessel: 'seaLark', rank: 'Captain' },
   crew: { displayName: 'Anna Bow', role: 'crew', vessel: 'halcyon', rank: 'Chef', crewCanLogExpenses: true },
   otherCrew: { displayName: 'Ben Cleat', role: 'crew', vessel: 'halcyon', rank: 'Deckhand' },
+};
+
+const WITH_PERMISSIONS = {
+  bookkeeper: { displayName: 'Pia Ledger', vessel: 'halcyon', rank: 'Purser', keepsBooks: true },
+  safetyOfficer: { displayName: 'Sam Davit', vessel: 'halcyon', rank: 'Chief officer', keepsSafety: true },
+  accountant: { displayName: 'Ada Tally', role: 'manager', viewOnly: true },
+  yachtOwner: {
+    displayName: 'Otto Burgee',
+    role: 'captain',
+    vessel: 'halcyon',
+    rank: 'Owner',
+    viewOnly: true,
+  },
 };
 
 function fleetHandle(orgId, fleetCode) {
@@ -43,6 +57,7 @@ function fleetHandle(orgId, fleetCode) {
       active: true,
       vesselIds: vessel ? [vessel.id] : [],
       formerVessels: {},
+      alsoListedOn: [],
     };
     const user = await put('users', { id, role: 'crew', crewCanLogExpenses: false, ...access, ...fields });
     const post = { userId: id, personName: user.displayName, rank, startDate: addDays(today, -400) };
@@ -70,9 +85,9 @@ function fleetHandle(orgId, fleetCode) {
 
 /**
  * A small organisation for one test: base EUR, the usual categories, and the VESSELS and PEOPLE above under
- * their keys (`empty` leaves only the manager). Its methods read and write past the rules.
+ * their keys (`empty` leaves only the manager; `also` adds those WITH_PERMISSIONS). Its methods read and write past the rules.
  */
-export async function createFleet({ empty = false } = {}) {
+export async function createFleet({ empty = false, also = [] } = {}) {
   const fleet = fleetHandle(randomUUID(), randomUUID().slice(0, 8).toUpperCase());
   const { orgId: id, fleetCode } = fleet;
   await fleet.put('organisations', {
@@ -87,7 +102,9 @@ export async function createFleet({ empty = false } = {}) {
     fleet[key] = await fleet.put('vessels', { name, type: 'motor_yacht', status: 'in_port' });
   }
   await Promise.all(
-    Object.entries(empty ? { manager: PEOPLE.manager } : PEOPLE).map(async ([key, person]) => {
+    Object.entries(
+      empty ? { manager: PEOPLE.manager } : { ...PEOPLE, ...valuesOf(WITH_PERMISSIONS, also) },
+    ).map(async ([key, person]) => {
       fleet[key] = await fleet.addPerson({
         ...person,
         username: key.toLowerCase(),

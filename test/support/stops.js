@@ -18,6 +18,7 @@ export const STOPS = {
   Home: [ALL, '/home'],
   'Vessel switcher': [ALL, '/home', /^Switch vessel/],
   'Vessel status': [OFFICERS, '/home', /^Status/],
+  'Clock change': [OFFICERS, '/home', 'Ship’s clocks', 'Record a change'],
   'Pending changes': [ALL, '/home', /^Sync:/],
   More: [ALL, '/more'],
   Presence: [ALL, '/presence'],
@@ -98,7 +99,8 @@ export const STOPS = {
 
   Feed: [ALL, '/feed'],
   Account: [ALL, '/account'],
-  'Photo and e-mail': [ALL, '/account', 'Edit photo and e-mail'],
+  Photo: [ALL, '/account', 'Change photo'],
+  'E-mail address': [ALL, '/account', 'Change e-mail address'],
   Password: [ALL, '/account', 'Change password'],
   'Personal details': [ALL, '/account', 'Edit details'],
 

@@ -95,9 +95,11 @@ test('a new device gets what is unpaid however old it is, and hears when it is p
   server.put('expenses', [old('unpaid'), old('paid', { payments }), old('other', { vesselId: 'tern' })], 1);
   const captain = await boardAs(server, 'captain');
   expect([ids(captain, 'expenses'), captain.runtime.hasOlder('expenses')]).toEqual([['unpaid'], true]);
+  const timesAsked = () => captain.link.requests.filter(({ name }) => name === 'readOlder').length;
+  const asked = timesAsked();
   await awayWhile(captain, () => server.put('expenses', { id: 'unpaid', payments }));
   expect(captain.runtime.get('expenses', 'unpaid').payments).toEqual(payments);
-  expect(captain.link.requests.filter(({ name }) => name === 'readOlder')).toHaveLength(1);
+  expect(timesAsked()).toBe(asked);
 });
 
 test('records from a later version are skipped but kept, and the device says that it needs an update', async () => {
@@ -186,20 +188,35 @@ describe('what leaves a user’s scope leaves their device', () => {
     expect(ids(chef, 'documents')).toEqual(['kept']);
   });
 
-  test('a shipmate who signed off, with their certificates', async () => {
+  test('a leaver’s certificates and the drafts about them, once they are no longer listed', async () => {
     server.put(
       'certificates',
       ['chef', 'deckhand'].map((id) => ({ id, userId: id, vesselIds: ['halcyon'] })),
     );
     const captain = await boardAs(server, 'captain');
-    await awayWhile(captain, () => {
-      server.put('users', { id: 'chef', vesselIds: [] });
-      server.put('certificates', { id: 'chef', vesselIds: [] });
-      server.put('vessels', { id: 'halcyon', rosterVersion: 1 });
-    });
-    expect([ids(captain, 'users'), ids(captain, 'certificates')]).toEqual([
-      ['captain', 'deckhand'],
-      ['deckhand'],
-    ]);
+    const { locals } = captain.runtime;
+    for (const userId of ['chef', 'captain'])
+      await locals.set(`draft/personalDetails/${userId}`, { typed: { userId } });
+    const held = () => [ids(captain, 'users'), ids(captain, 'certificates'), locals.entries('draft/').length];
+    const list = (alsoListedOn, rosterVersion) => () => {
+      server.put('users', { id: 'chef', vesselIds: [], alsoListedOn });
+      server.put('vessels', { id: 'halcyon', rosterVersion });
+    };
+    await awayWhile(captain, list(['halcyon'], 1));
+    expect(held()).toEqual([['captain', 'chef', 'deckhand'], ['chef', 'deckhand'], 2]);
+    server.put('certificates', { id: 'chef', vesselIds: [] });
+    await awayWhile(captain, list([], 2));
+    expect(held()).toEqual([['captain', 'deckhand'], ['deckhand'], 1]);
+  });
+
+  test('an entry that is turned into a wage, from someone who keeps the books', async () => {
+    server.put('users', { id: 'chef', keepsBooks: true });
+    server.put('expenses', [entry('fee'), entry('fuel'), entry('wage', { kind: 'wage' })]);
+    const chef = await boardAs(server, 'chef');
+    expect(ids(chef, 'expenses')).toEqual(['fee', 'fuel']);
+    server.put('expenses', { id: 'fee', kind: 'wage' });
+    server.put('vessels', { id: 'halcyon', becameWages: { fee: server.get('expenses', 'fee').syncedAt } });
+    await pass();
+    expect(ids(chef, 'expenses')).toEqual(['fuel']);
   });
 });

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { DAY, MINUTE } from '../../domain/dates.js';
 import { ServerFault } from '../../domain/faults.js';
 import { countedCopy } from '../../domain/records.js';
@@ -216,6 +216,18 @@ test('an export can wait for unsent changes, and hears if the link is down', asy
   captain.link.set('down');
   await log('b');
   await Promise.all([expect(captain.runtime.flush()).rejects.toThrow('No connection'), pass()]);
+});
+
+test('a file whose record has waited 45 days is sent again, in case the server has tidied it away', async () => {
+  captain.link.intercept = (name) => name === 'commit' && (captain.link.set('silent'), 'down');
+  await logWithPhoto('a');
+  await pass();
+  vi.setSystemTime(Date.now() + 46 * DAY);
+  server.bucket.clear();
+  captain.link.intercept = undefined;
+  captain.link.set('up');
+  await pass(5 * MINUTE);
+  expect([requests('upload').length, server.applied]).toMatchObject([2, [{ hasFiles: true }]]);
 });
 
 test('files are signed in bulk and each arrives before its record', async () => {

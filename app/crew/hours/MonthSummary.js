@@ -64,7 +64,7 @@ function ApprovalButtons({ person, record }) {
 
 export function MonthSummary({ person, sources, record, complete }) {
   const user = useUser();
-  const refusal = approvalRefusal(user, person);
+  const refusal = approvalRefusal(user, person, record.recorded[0]?.vesselId ?? person.vesselIds[0]);
   const { rows, recorded, unrecorded, flagged } = record;
   const last = rows.findLast(({ weekRest }) => weekRest !== undefined);
   return (
