@@ -1,10 +1,13 @@
 import { Column, EmptyState, Grid, List, ListRow, Notice, Row, StatTile } from '@/src/components';
 import { useOffice } from '@/src/hooks/layout';
 import { useOpenLink } from '@/src/hooks/navigation';
+import { useReceived } from '@/src/hooks/records';
+import { useAlertsConcern } from './alerts/concern';
 import { useConcerns } from './useConcerns';
 
-function ConcernList({ concerns, complete }) {
+function ConcernList({ concerns, complete, allInOrder }) {
   const openLink = useOpenLink();
+  const tiles = concerns.filter(({ label }) => label);
   return (
     <List
       items={concerns.flatMap(({ title, rows }) =>
@@ -14,8 +17,8 @@ function ConcernList({ concerns, complete }) {
       renderItem={({ row, link }) => <ListRow lines={2} {...row} onPress={() => openLink(link)} />}
       header={
         <>
-          <Grid min={100} most={Math.min(concerns.length, 3)} gap="sm">
-            {concerns.map(({ label, tone, unit: [one, many = `${one}s`], rows }) => (
+          <Grid min={100} most={Math.min(tiles.length, 3)} gap="sm">
+            {tiles.map(({ label, tone, unit: [one, many = `${one}s`], rows }) => (
               <StatTile
                 key={label}
                 label={label}
@@ -33,7 +36,7 @@ function ConcernList({ concerns, complete }) {
           <EmptyState
             icon="checkmark-circle-outline"
             tone="good"
-            title="All in order"
+            title={allInOrder ? 'All in order' : 'None of these'}
             text={concerns.map(({ none }) => none).join(' ')}
           />
         ) : undefined
@@ -44,13 +47,21 @@ function ConcernList({ concerns, complete }) {
 
 /** What a captain or manager has to see to: side by side in the office, in one list on a phone. */
 export function Overview({ vessel }) {
-  const { groups, complete } = useConcerns(vessel?.id);
-  if (!useOffice()) return <ConcernList concerns={groups.flat()} complete={complete} />;
+  const {
+    groups: [first, ...others],
+    complete,
+  } = useConcerns(vessel?.id);
+  const groups = [[useAlertsConcern(vessel?.id), ...first], ...others];
+  const whole = {
+    complete: useReceived('alerts') && complete,
+    allInOrder: groups.flat().every(({ rows }) => rows.length === 0),
+  };
+  if (!useOffice()) return <ConcernList concerns={groups.flat()} {...whole} />;
   return (
     <Row grow gap="none" align="stretch">
       {groups.map((concerns, index) => (
-        <Column key={concerns[0].label} grow style={index > 0 && { marginLeft: -24 }}>
-          <ConcernList concerns={concerns} complete={complete} />
+        <Column key={concerns[0].title} grow style={index > 0 && { marginLeft: -24 }}>
+          <ConcernList concerns={concerns} {...whole} />
         </Column>
       ))}
     </Row>

@@ -1,27 +1,28 @@
 import { ConvertedSum } from '@/app/finance/figures';
-import { NO_WEATHER, PositionLine, WEATHER_PARTS } from '@/app/vessel/Conditions';
+import { PositionLine, WEATHER_PARTS, whyNoWeather } from '@/app/vessel/Conditions';
 import { formatAge } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { isUnresolved } from '@/domain/vessel/alerts';
-import { isWeatherStale, weatherInWords } from '@/domain/vessel/weather';
+import { isWeatherStale, olderParts, weatherInWords } from '@/domain/vessel/weather';
 import { Column, Divider, Icon, Panel, Row, SyncMark, Tag, Text, VesselStatusTag } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
+import { useWeather } from '@/src/hooks/conditions';
 import { useCertificatesToRenew } from '@/src/hooks/crew';
 import { useRates } from '@/src/hooks/finance';
-import { useRecord } from '@/src/hooks/records';
 import { useVesselRecords } from '@/src/hooks/vessels';
 
-function WeatherLine({ vesselId }) {
-  const snapshot = useRecord('weather', vesselId);
+function WeatherLine({ vessel }) {
+  const { snapshot, refreshing } = useWeather(vessel);
   const now = useNow();
-  if (!snapshot) return <Text variant="small">{NO_WEATHER}</Text>;
+  if (!snapshot) return <Text variant="small">{whyNoWeather(refreshing)}</Text>;
   const words = weatherInWords(snapshot);
+  const older = olderParts(snapshot, now);
   return (
     <Row gap="md" wrap>
       {WEATHER_PARTS.map(({ part, icon }) => (
         <Row key={part} gap="xs">
           <Icon name={icon} size={14} />
-          <Text variant="small">{words[part]}</Text>
+          <Text variant="small">{older[part] ? `${words[part]} (${older[part]})` : words[part]}</Text>
         </Row>
       ))}
       {isWeatherStale(snapshot, now) && (
@@ -62,7 +63,7 @@ export function VesselCard({ vessel, spent, spentKnown, onPress }) {
         <VesselStatusTag status={vessel.status} />
       </Row>
       <PositionLine vessel={vessel} />
-      <WeatherLine vesselId={vessel.id} />
+      <WeatherLine vessel={vessel} />
       <Divider />
       <Row align="flex-start">
         <Figure label="Month to date" flex={1.7}>

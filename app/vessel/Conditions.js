@@ -3,7 +3,7 @@ import { formatPosition, isPositionOld } from '@/domain/vessel/position';
 import { Row, Text } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
 
-export const NO_WEATHER = 'Weather unavailable';
+export const whyNoWeather = (refreshing) => (refreshing ? 'Fetching the weather' : 'Weather unavailable');
 
 export const WEATHER_PARTS = [
   { part: 'wind', label: 'Wind', icon: 'navigate-outline' },

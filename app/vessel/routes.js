@@ -1,6 +1,6 @@
 import { isCaptain, isManager } from '@/domain/roles';
+import { usePositionReports } from '@/src/hooks/conditions';
 import { useUser } from '@/src/hooks/records';
-import { usePositionReports } from '@/src/hooks/vessels';
 import { HomeScreen } from './home/HomeScreen';
 import { PresenceScreen } from './PresenceScreen';
 

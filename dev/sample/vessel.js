@@ -140,7 +140,8 @@ export function addVesselRecords(sample) {
         state,
         raisedBy: company.at(-1).id,
         raisedAt: now - age,
-        ackBy: state && captain.id,
+        ...(state && { ackBy: captain.id, ackAt: now - age + 6 * MINUTE }),
+        ...(state === 'closed' && { closedBy: captain.id, closedAt: now - age + 5 * HOUR }),
       });
     }
     addPapers(sample, vessel, company);

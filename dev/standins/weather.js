@@ -22,7 +22,8 @@ function conditions(latitude, longitude, unit) {
 
 /**
  * A weather source in Open-Meteo's format. `POST /faults` with `{ latitude, longitude, fault }` makes one
- * position answer with an 'error', with 'silence' or with 'noWaves'; leaving `fault` out mends it.
+ * position answer with an 'error', with 'silence' or with 'noWaves', or fail for waves alone with 'marineError'.
+ * Leaving `fault` out mends it.
  */
 export function startWeather() {
   const faults = new Map();
@@ -42,7 +43,8 @@ export function startWeather() {
 
     const fault = faults.get(placeKey(latitude, longitude));
     if (fault === 'silence') return undefined;
-    if (fault === 'error') return refusal('The service is overloaded', 503);
+    if (fault === 'error' || (fault === 'marineError' && 'wave_height' in values))
+      return refusal('The service is overloaded', 503);
     if (fault === 'noWaves' && 'wave_height' in values) values.wave_height = null;
 
     const wanted = (searchParams.get('current') ?? '').split(',');

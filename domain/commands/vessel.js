@@ -4,6 +4,7 @@ import { isCaptain, reachesVessel } from '../roles.js';
 import { officersOnly, shipsCompanyOnly } from '../tables/access.js';
 import { VISIBILITIES } from '../tables/documents.js';
 import { choice, id, time } from '../tables/fields.js';
+import { vesselAboard } from '../vessel/whereabouts.js';
 import { save } from './save.js';
 import { getLive, plainWrite } from './writes.js';
 
@@ -46,14 +47,17 @@ export const reportPosition = {
     lon: z.number().min(-180).max(180),
     at: time(),
   }),
-  async run({ vesselId, lat, lon, at }, { user, now, get }) {
+  async run({ vesselId, lat, lon, at }, context) {
+    const { user, now, get } = context;
     refuseIf(
       !(isCaptain(user) && reachesVessel(user, vesselId)) &&
         forbidden('Only its captain can share a vessel’s position.'),
     );
     const { positionAt = 0 } = await getLive(get, 'vessels', vesselId);
     const fix = { lastLat: lat, lastLon: lon, positionAt: Math.min(at, now) };
-    return fix.positionAt > positionAt ? [plainWrite('vessels', vesselId, fix)] : [];
+    // The device may not have heard that its captain has since said that they are elsewhere.
+    const counts = fix.positionAt > positionAt && (await vesselAboard(user, context)) === vesselId;
+    return counts ? [plainWrite('vessels', vesselId, fix)] : [];
   },
 };
 

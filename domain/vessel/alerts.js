@@ -1,5 +1,5 @@
 import { formatTime } from '../dates.js';
-import { recordLink } from '../links.js';
+import { linkedRecords } from '../links.js';
 
 export const ALERT_STATES = { open: 'Open', acknowledged: 'Acknowledged', closed: 'Closed' };
 
@@ -23,7 +23,7 @@ const urgencyOf = (alert) => (isUnresolved(alert) ? WEIGHTS[alert.level] + (aler
 export const byUrgency = (a, b) => urgencyOf(b) - urgencyOf(a) || b.raisedAt - a.raisedAt;
 
 /** The alert that a notification tells of, if any. */
-export const alertIdOf = ({ link }) => link?.split(recordLink('alerts', ''))[1];
+export const alertIdOf = ({ link }) => linkedRecords(link).find(({ table }) => table === 'alerts')?.id;
 
 /** Ship and office are seldom in one zone, so an alert's times name the reader's: "15 Jan 2027, 02:10 UTC-04:00". */
 export const formatWithZone = (time) =>

@@ -1,6 +1,13 @@
 import { HOUR, MINUTE } from '../dates.js';
 
-export const isFixDue = ({ positionAt = 0 }, now) => now - positionAt >= 15 * MINUTE;
+// Satellites do better than this. A place guessed from an IP address, a mast or Wi-Fi seldom does.
+const ROUGHEST_METRES = 50;
+
+export const isRough = ({ accuracy }) => (accuracy ?? Infinity) > ROUGHEST_METRES;
+
+/** Every 15 minutes, and as soon as the captain's `tile` says that they are aboard. */
+export const isFixDue = ({ positionAt = 0 }, tile, now) =>
+  now - positionAt >= 15 * MINUTE || (positionAt < tile.changedAt && tile.changedAt <= now);
 
 export const isPositionOld = ({ positionAt }, now) => now - positionAt > 6 * HOUR;
 
@@ -13,7 +20,3 @@ function angle(value, digits, [positive, negative]) {
 
 export const formatPosition = ({ lastLat, lastLon }) =>
   `${angle(lastLat, 2, 'NS')} ${angle(lastLon, 3, 'EW')}`;
-
-/** The vessel that a person last said they were aboard, from their presence records. */
-export const vesselAboard = (tiles) =>
-  tiles.filter((tile) => tile?.state === 'aboard').sort((a, b) => b.changedAt - a.changedAt)[0]?.vesselId;

@@ -2,22 +2,18 @@ import { z } from 'zod';
 import { MINUTE } from '../../domain/dates.js';
 import { isManager, isViewer } from '../../domain/roles.js';
 import { optional } from '../../domain/tables/fields.js';
-import { presence } from '../../domain/tables/presence.js';
 import { noteDevice } from '../../domain/versions.js';
-import { vesselAboard } from '../../domain/vessel/position.js';
+import { vesselAboard } from '../../domain/vessel/whereabouts.js';
 import { memberCall } from '../common/callable.js';
 import { recordsOf, transact } from '../common/store.js';
 
 // Each change to a vessel is sent to everyone who can see it.
 const HEARD_EVERY = 10 * MINUTE;
 
-async function vesselOf(user) {
+async function vesselOf(user, now) {
   if (isManager(user) || isViewer(user)) return undefined;
-  const { get } = recordsOf(user.orgId);
-  const tiles = await Promise.all(
-    user.vesselIds.map((vesselId) => get('presence', presence.idOf({ userId: user.id, vesselId }))),
-  );
-  const vesselId = tiles.length === 1 && !tiles[0] ? user.vesselIds[0] : vesselAboard(tiles);
+  const { get, list } = recordsOf(user.orgId);
+  const vesselId = await vesselAboard(user, { get, list, now });
   return vesselId && get('vessels', vesselId);
 }
 
@@ -31,7 +27,7 @@ export const checkIn = memberCall(
   { input, evenIfInactive: true, evenIfTemporary: true },
   async (device, { user, now }) => {
     if (user.active) {
-      const vessel = await vesselOf(user);
+      const vessel = await vesselOf(user, now);
       await transact(user.orgId, async ({ get, write }) => {
         const last = await get('checkIns', user.id);
         const { devices, oldest } = noteDevice(last?.devices, device, now);

@@ -3,6 +3,7 @@ import { formatDate } from '../../domain/dates.js';
 import { recordLink } from '../../domain/links.js';
 import { canRead } from '../../domain/policy.js';
 import { servingOn } from '../../domain/tables/access.js';
+import { isCritical } from '../../domain/vessel/alerts.js';
 import { APP_URL } from '../settings.js';
 import { MAIL_SECRETS, sendMail } from '../common/mail.js';
 import { notificationId, sendPush } from '../common/push.js';
@@ -26,7 +27,7 @@ export const announceAlert = onDocumentCreated(
   { document: 'organisations/{orgId}/alerts/{alertId}', secrets: MAIL_SECRETS, retry: true },
   async ({ data, params: { orgId } }) => {
     const alert = toRecord(data);
-    if (alert.level !== 'critical') return;
+    if (!isCritical(alert)) return;
     const { get, list } = recordsOf(orgId);
     const [vessel, sender, company, managers] = await Promise.all([
       get('vessels', alert.vesselId),

@@ -1,13 +1,12 @@
-import { useEffect, useMemo, useState } from 'react';
-import { MINUTE } from '@/domain/dates';
+import { useMemo } from 'react';
 import { isManager, ROLES } from '@/domain/roles';
-import { presence } from '@/domain/tables/presence';
+import { currentTiles } from '@/domain/vessel/whereabouts';
 import { vesselActions } from '@/src/services/vessel';
 import { useActions } from './actions';
+import { useNow } from './clock';
 import { useCrew } from './crew';
 import { usePreference } from './local';
-import { useRecord, useRecords, useRecordsById, useUser } from './records';
-import { useOnline } from './sync';
+import { useRecords, useUser } from './records';
 
 export const useVesselActions = () => useActions(vesselActions);
 
@@ -36,38 +35,13 @@ export function useVesselRecords(table, vesselId, compare) {
 
 /** Today's crew of a vessel, each with their presence `tile` if they have set one. */
 export function useShipsCompany(vesselId) {
-  const tiles = useRecordsById('presence');
+  const facts = { tiles: useRecords('presence'), assignments: useRecords('assignments'), now: useNow() };
   return useCrew(vesselId)
     .filter(({ active }) => active)
     .map((person) => ({
       ...person,
       // Crew cannot read their shipmates' assignments.
       rank: person.rank ?? ROLES[person.role],
-      tile: tiles.get(presence.idOf({ userId: person.id, vesselId })),
+      tile: currentTiles(person, facts).find((tile) => tile.vesselId === vesselId),
     }));
-}
-
-/** The vessel's last weather, refreshed if it is stale. Whatever goes wrong, the last one stays. */
-export function useWeather({ id, positionAt, sync }) {
-  const { refreshWeather } = useVesselActions();
-  const [settled, setSettled] = useState();
-  // The server can only look up a position that has reached it.
-  const request = useOnline() && positionAt && !sync && `${id} ${positionAt}`;
-  useEffect(() => {
-    const settle = () => setSettled(request);
-    if (request) refreshWeather(id).then(settle, settle);
-  }, [refreshWeather, id, request]);
-  return { snapshot: useRecord('weather', id), refreshing: Boolean(request) && settled !== request };
-}
-
-export function usePositionReports() {
-  const { reportPositionIfDue } = useVesselActions();
-  const [tiles, vessels] = [useRecords('presence'), useRecords('vessels')];
-  useEffect(() => {
-    // With no fix to be had, the position shows its age and the next minute tries again.
-    const report = () => reportPositionIfDue().catch(() => {});
-    report();
-    const timer = setInterval(report, MINUTE);
-    return () => clearInterval(timer);
-  }, [reportPositionIfDue, tiles, vessels.length]);
 }

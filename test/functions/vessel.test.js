@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { HOUR, MINUTE } from '../../domain/dates.js';
+import { addDays, DAY, HOUR, MINUTE } from '../../domain/dates.js';
 import { call, command, save } from '../support/calls.js';
 import { createFleet } from '../support/fleet.js';
 import { mailTo, newAddress, setWeatherFault } from '../support/standins.js';
@@ -14,6 +14,8 @@ describe('weather', () => {
     await fleet.put('weather', { id: vesselId, vesselId, fetchedAt: Date.now() - age, tempC: 99, waveM: 9 });
     await setWeatherFault(lastLat, 10, fault);
     return {
+      change: (table, fields) => fleet.change(table, vesselId, fields),
+      mend: () => setWeatherFault(lastLat, 10),
       refresh: () => call(fleet.crew, 'refreshWeather', { vesselId }),
       snapshot: () => fleet.get('weather', vesselId),
     };
@@ -35,11 +37,72 @@ describe('weather', () => {
     expect([tempC < 40, windKn <= 21, typeof waveM]).toEqual([true, true, waves]);
   });
 
+  test('keeps the wave height, with its age, while the marine source alone fails, and tries again soon', async () => {
+    const { refresh, snapshot, change, mend } = await fleetAt('marineError', 61 * MINUTE);
+    const { fetchedAt } = await snapshot();
+    await refresh();
+    expect(await snapshot()).toMatchObject({ windKn: expect.any(Number), waveM: 9, wavesAt: fetchedAt });
+    await Promise.all([mend(), change('weather', { fetchedAt: Date.now() - 11 * MINUTE })]);
+    await refresh();
+    const { waveM, wavesAt } = await snapshot();
+    expect([waveM < 9, wavesAt]).toEqual([true, undefined]);
+  });
+
+  test('follows a position that is corrected, without the waves of the wrong one', async () => {
+    const { refresh, snapshot, change } = await fleetAt(undefined, 61 * MINUTE);
+    await refresh();
+    await Promise.all([change('vessels', { lastLat: 5 }), setWeatherFault(5, 10, 'marineError')]);
+    await refresh();
+    const { tempC, waveM } = await snapshot();
+    expect([tempC > 25, waveM]).toEqual([true, undefined]);
+  });
+
   test.each(['error', 'silence'])('stays as it was when the source answers with %s', async (fault) => {
     const { refresh, snapshot } = await fleetAt(fault, 3 * HOUR);
     await expect(refresh()).rejects.toThrow('Weather unavailable');
     expect(await snapshot()).toMatchObject({ tempC: 99, waveM: 9 });
   });
+});
+
+test.each([
+  ['is aboard', true, () => {}],
+  [
+    'was reassigned since saying so',
+    false,
+    ({ change, captain, today }) =>
+      change('assignments', captain.assignment.id, { startDate: addDays(today, -2) }),
+  ],
+  [
+    'has since gone on leave from his other vessel',
+    false,
+    async ({ change, put, captain: { id: userId }, halcyon, seaLark }) => {
+      await change('users', userId, { vesselIds: [halcyon.id, seaLark.id] });
+      await put('presence', { userId, vesselId: seaLark.id, state: 'leave', changedAt: Date.now() - HOUR });
+    },
+  ],
+])('an "Aboard" captain who %s speaks for the vessel: %s', async (_, speaks, arrange) => {
+  const fleet = await createFleet();
+  const [{ captain }, vesselId] = [fleet, fleet.halcyon.id];
+  await fleet.put('presence', {
+    userId: captain.id,
+    vesselId,
+    state: 'aboard',
+    changedAt: Date.now() - 90 * DAY,
+  });
+  await arrange(fleet);
+  await call(captain, 'checkIn', {});
+  const reply = await command(captain, 'reportPosition', {
+    vesselId,
+    lat: 51.47,
+    lon: -0.45,
+    at: Date.now(),
+  });
+  const vessel = await fleet.get('vessels', vesselId);
+  expect([reply.records.length > 0, 'lastLat' in vessel, 'lastHeardAt' in vessel]).toEqual([
+    speaks,
+    speaks,
+    speaks,
+  ]);
 });
 
 test('only a critical alert reaches the vessel’s active people and the managers, and these by mail too', async () => {

@@ -74,6 +74,20 @@ test('the banner leads to each of many alerts, on whichever vessel', async () =>
   expect(screen.queryByText(/Fire|Flood/)).toBeNull();
 });
 
+test('three newer Info alerts do not push critical ones off Home, and Compliance is not all in order', async () => {
+  const server = createMemoryFleet();
+  for (const text of ['Fire', 'Flood', 'Smoke', 'Blackout']) raise(server, text);
+  for (const text of ['Wet paint', 'Drill', 'Laundry']) raise(server, text, { level: 'info' });
+  await renderApp({ as: 'captain', server });
+  const levels = async () =>
+    (await screen.findAllByText(/^(Critical|Info) · /)).map(({ props }) => props.children[0]).join('');
+  expect(await levels()).toBe('CCCC');
+  await press('Compliance');
+  await screen.findByText('Alerts to see to');
+  expect(await levels()).toBe('CCCCIII');
+  expect(screen.queryByText('All in order')).toBeNull();
+});
+
 test('closing a critical alert asks first, and the alert then shows who did what and when', async () => {
   const server = createMemoryFleet();
   raise(server, 'Fire');

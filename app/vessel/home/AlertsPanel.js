@@ -3,15 +3,16 @@ import { AlertForm } from '@/app/compliance/alerts/AlertForm';
 import { ALERTS } from '@/app/compliance/alerts/kind';
 import { UnsentAlertNotice } from '@/app/compliance/alerts/UnsentAlertNotice';
 import { recordLink } from '@/domain/links';
-import { byUrgency } from '@/domain/vessel/alerts';
+import { byUrgency, isCritical, isUnresolved } from '@/domain/vessel/alerts';
 import { Button, Column, ListRow, Panel, Row, Text } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useVesselRecords } from '@/src/hooks/vessels';
 
-const SHOWN = 3;
+const USUALLY_SHOWN = 3;
+const isShown = (alert, index) => index < USUALLY_SHOWN || (isCritical(alert) && isUnresolved(alert));
 
 export function AlertsPanel({ vessel }) {
-  const alerts = useVesselRecords('alerts', vessel.id, byUrgency).slice(0, SHOWN);
+  const alerts = useVesselRecords('alerts', vessel.id, byUrgency).filter(isShown);
   const openLink = useOpenLink();
   const [raising, setRaising] = useState(false);
   return (

@@ -1,9 +1,32 @@
+import { Linking } from 'react-native';
 import { formatAge } from '@/domain/dates';
-import { isWeatherStale, weatherInWords } from '@/domain/vessel/weather';
-import { Column, Icon, Panel, Row, Text } from '@/src/components';
+import { isWeatherStale, olderParts, readCredit, weatherInWords } from '@/domain/vessel/weather';
+import { Column, Icon, Panel, Row, Text, Touchable } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
-import { useWeather } from '@/src/hooks/vessels';
-import { NO_WEATHER, WEATHER_PARTS } from '../Conditions';
+import { useWeather } from '@/src/hooks/conditions';
+import { TOUCH, space } from '@/src/theme';
+import { WEATHER_PARTS, whyNoWeather } from '../Conditions';
+
+const CREDIT_LINK = {
+  minHeight: TOUCH,
+  justifyContent: 'center',
+  alignSelf: 'flex-start',
+  marginVertical: -space.md,
+};
+
+function Credit({ words, url }) {
+  const text = (
+    <Text variant="small" tone={url ? 'accent' : 'muted'}>
+      {words}
+    </Text>
+  );
+  if (!url) return text;
+  return (
+    <Touchable role="link" onPress={() => Linking.openURL(url)} style={CREDIT_LINK} hoverStyle={null}>
+      {text}
+    </Touchable>
+  );
+}
 
 export function WeatherPanel({ vessel }) {
   const { snapshot, refreshing } = useWeather(vessel);
@@ -11,12 +34,13 @@ export function WeatherPanel({ vessel }) {
   if (!snapshot) {
     return (
       <Panel title="Weather">
-        <Text tone="muted">{refreshing ? 'Fetching the weather' : NO_WEATHER}</Text>
+        <Text tone="muted">{whyNoWeather(refreshing)}</Text>
       </Panel>
     );
   }
 
   const words = weatherInWords(snapshot);
+  const older = olderParts(snapshot, now);
   const outdated = isWeatherStale(snapshot, now) && !refreshing;
   const age = (
     <Text
@@ -26,7 +50,7 @@ export function WeatherPanel({ vessel }) {
   );
   return (
     <Panel title="Weather" aside={age}>
-      <Row>
+      <Row align="flex-start">
         {WEATHER_PARTS.map(({ part, label, icon }) => (
           <Column key={part} gap="none" grow>
             <Row gap="xs">
@@ -34,14 +58,15 @@ export function WeatherPanel({ vessel }) {
               <Text variant="small">{label}</Text>
             </Row>
             <Text variant="heading">{words[part]}</Text>
+            {older[part] && (
+              <Text variant="small" tone="caution">
+                {older[part]}
+              </Text>
+            )}
           </Column>
         ))}
       </Row>
-      {snapshot.credit && (
-        <Text variant="small" tone="muted">
-          {snapshot.credit}
-        </Text>
-      )}
+      {snapshot.credit && <Credit {...readCredit(snapshot.credit)} />}
     </Panel>
   );
 }
