@@ -15,10 +15,12 @@ import { routes as vessel } from './vessel/routes';
  * title       words, or (user) => words
  * icon        an Ionicons name that also has an -outline form
  * component   drawn with `vessel`, the one in scope (undefined for all vessels)
- * order       { manager, captain, crew }: its place in each role's menu. A role left out cannot open it.
- *             The first is the role's landing screen, and the first four are a phone's tabs.
+ * order       { manager, captain, crew, viewer }: its place in each one's menu, or (user) => that. Whoever is left out
+ *             cannot open it. The first is the landing screen, and the first four are a phone's tabs.
+ * openTo      (user) => false closes it to some of those
  * vessel      'one' or 'any' (which offers "All vessels") shows the switcher; or (user, params) => either
- * listed      false, or (user) => false, keeps it out of the menu; `under` then names the item to highlight
+ * listed      false, or (user, holds) => false, keeps it out of the menu; `under` then names the item to highlight.
+ *             `holds(table)` says whether the device has any such record.
  * atFoot      at the bottom of the sidebar
  * inHeader    also a button in a phone's header
  * useCount    a hook that gives its unread count

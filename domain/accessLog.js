@@ -26,6 +26,11 @@ export function accessChanges(table, before, after) {
 export const formatSpell = ({ startDate, endDate }) =>
   endDate ? `${formatDate(startDate)} to ${formatDate(endDate)}` : `from ${formatDate(startDate)}`;
 
+export const describeWaysIn = ({ email, workAccount, password }) =>
+  [email && `the address ${email}`, workAccount && 'the work account', password && 'the temporary password']
+    .filter(Boolean)
+    .join(', ');
+
 const OWN_PASSWORD = {
   change: 'Changed their password',
   reset: 'Reset their password with an e-mailed code',
@@ -46,14 +51,8 @@ const WORDS = {
   ownPassword: ({ to }) => OWN_PASSWORD[to],
   invitation: ({ to }) => `Invited at ${to}`,
   workAccount: () => 'Linked a work account',
-  keysWithdrawn({ from: { email, workAccount, password } }) {
-    const keys = [
-      email && `the address ${email}`,
-      workAccount && 'the work account',
-      password && 'the temporary password',
-    ];
-    return `A new role or vessel withdrew what a captain had set up: ${keys.filter(Boolean).join(', ')}`;
-  },
+  keysWithdrawn: ({ from }) =>
+    `A new role or vessel withdrew what a captain had set up: ${describeWaysIn(from)}`,
   assignment({ from, to }, vesselName) {
     const post = (terms) => `${terms.rank}, ${formatSpell(terms)}`;
     if (!to) return `Assignment to ${vesselName(from.vesselId)} removed (was ${post(from)})`;

@@ -25,7 +25,7 @@ export const isFounderAllowed = (allowed, email) =>
 
 const { username, displayName, role, crewCanLogExpenses, keepsBooks, keepsSafety, viewOnly } =
   users.schema.shape;
-const { vesselId, rank, startDate } = assignments.schema.shape;
+const { vesselId, rank, watchkeeper, startDate } = assignments.schema.shape;
 
 const given = (missing) => z.string(missing).min(1, missing).max(200, 'That is too long');
 
@@ -106,6 +106,7 @@ export const newUser = z
     password: optional(password),
     vesselId: optional(vesselId),
     rank: optional(rank),
+    watchkeeper,
     startDate: optional(startDate),
   })
   .refine((person) => person.password || person.email, {

@@ -2,16 +2,18 @@ export const NAMED_TABLES = ['vessels', 'categories', 'users', 'assignments', 'r
 
 const UNKNOWN = { vessels: 'Another vessel', categories: 'No category', users: 'Someone in the fleet' };
 
+/** Vessels by id. Of one that they are not on, a person can read only what their assignment says. */
+export const knownVessels = ({ vessels, assignments }) =>
+  new Map([
+    ...assignments.flatMap((post) => (post.vessel ? [[post.vesselId, post.vessel]] : [])),
+    ...vessels.map((vessel) => [vessel.id, vessel]),
+  ]);
+
 /** Gives `nameOf(table, id)` for the vessels, categories and people that records point at. */
 export function namesFrom({ vessels, categories, users, assignments, rosters = [] }) {
-  const named = (records) => records.map(({ id, name }) => [id, name]);
   const names = {
-    // Of a vessel that they have left, a person can read only what their assignment says.
-    vessels: new Map([
-      ...assignments.flatMap((post) => (post.vessel ? [[post.vesselId, post.vessel.name]] : [])),
-      ...named(vessels),
-    ]),
-    categories: new Map(named(categories)),
+    vessels: new Map([...knownVessels({ vessels, assignments })].map(([id, { name }]) => [id, name])),
+    categories: new Map(categories.map(({ id, name }) => [id, name])),
     // Most people can read no User but their shipmates'.
     users: new Map([
       ...rosters.flatMap(({ people }) => Object.entries(people).map(([id, { name }]) => [id, name])),

@@ -7,8 +7,19 @@ export const DELIVERY_DAYS = 60;
 export const coversDate = ({ startDate, endDate }, date) =>
   startDate <= date && (!endDate || date <= endDate);
 
+export const isWorkedUnder = (assignment, day) =>
+  day.vesselId === assignment.vesselId && coversDate(assignment, day.date);
+
 /** An assignment gives access to the end of its last day, unless the person was `signedOff` during that day. */
 export const givesAccess = (assignment, today) => coversDate(assignment, today) && !assignment.signedOff;
+
+export const hasEnded = ({ endDate, signedOff }, today) => Boolean(signedOff) || endDate < today;
+
+/** Where an assignment puts its person today: `aboard`, `joining` or `left`. */
+export function stageOf(assignment, today) {
+  if (hasEnded(assignment, today)) return 'left';
+  return assignment.startDate > today ? 'joining' : 'aboard';
+}
 
 /**
  * The vessels that a person's assignments reach at `now`, those to which they may still send records, and those

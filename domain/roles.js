@@ -21,6 +21,10 @@ export const isCaptain = (user) => user.role === 'captain' && !isViewer(user);
 export const isCrew = (user) => user.role === 'crew';
 export const isOfficer = (user) => isManager(user) || isCaptain(user);
 
+export const permissionsOf = (user) => Object.keys(PERMISSIONS).filter((name) => hasPermission(user, name));
+
+export const roleName = (user) => (isViewer(user) ? `${ROLES[user.role]}, view only` : ROLES[user.role]);
+
 export const seesWages = (user) => !isCrew(user);
 /** Whether the user sees their vessels' spending, and not only their own. */
 export const seesSpending = (user) => seesWages(user) || keepsBooks(user);
@@ -28,6 +32,9 @@ export const looksAfterSafety = (user) => isOfficer(user) || keepsSafety(user);
 
 export const seesWholeFleet = (user) => user.role === 'manager';
 export const seesVessel = (user, vesselId) => seesWholeFleet(user) || user.vesselIds.includes(vesselId);
+
+/** A yacht's owner follows her status and position. The fleet's accountant sees only money. */
+export const seesPositions = (user) => !(isViewer(user) && seesWholeFleet(user));
 
 /** Managers reach every vessel; captains and crew those they are assigned to today. */
 export const reachesVessel = (user, vesselId) => !isViewer(user) && seesVessel(user, vesselId);

@@ -15,7 +15,7 @@ export const reachesBeyondCaptain = ({ keysGoodFor, ...person }) =>
   Boolean(keysGoodFor) && !(isCrew(person) && person.vesselIds.every((id) => keysGoodFor.includes(id)));
 
 /** Which of a person's ways in a captain was the last to set, from their lines of the access log, oldest first. */
-export function setByCaptain(lines) {
+function setByCaptain(lines) {
   const ways = { email: false, workAccount: false, password: false };
   for (const { what, from, to, by, byRole, userId } of lines) {
     const byCaptain = byRole === 'captain' && by !== userId;
@@ -27,4 +27,16 @@ export function setByCaptain(lines) {
     if (what === 'workAccount') ways.workAccount = ways.email;
   }
   return ways;
+}
+
+/** Those of a person's present ways in that a captain set. `roleOf(userId)` serves for log lines of format 1. */
+export function waysToWithdraw({ email, hasWorkAccount, mustChangePassword }, lines, roleOf) {
+  const chosen = setByCaptain(
+    lines.map((line) => ({ byRole: roleOf(line.by), ...line })).sort((a, b) => a.at - b.at),
+  );
+  return {
+    email: chosen.email && (email ?? false),
+    workAccount: chosen.workAccount && Boolean(hasWorkAccount),
+    password: chosen.password && Boolean(mustChangePassword),
+  };
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { permissionNames } from '@/app/people/accessWords';
 import { PortraitField } from '@/app/people/fields';
 import { PersonalDetails } from '@/app/people/PersonalDetails';
 import { PersonHeading } from '@/app/people/PersonHeading';
-import { isManager } from '@/domain/roles';
+import { isCrew, isViewer, seesWholeFleet } from '@/domain/roles';
 import {
   Button,
   Column,
@@ -51,7 +52,8 @@ export function AccountScreen() {
                 items={[
                   ['Fleet', fleet?.name],
                   ['Fleet code', fleet?.fleetCode],
-                  ['Vessels', isManager(user) ? 'All vessels' : vesselNames.join(', ') || 'None'],
+                  ['Vessels', seesWholeFleet(user) ? 'All vessels' : vesselNames.join(', ') || 'None'],
+                  ['Permissions', isCrew(user) && permissionNames(user)],
                 ]}
               />
               <Button icon="camera-outline" label="Change photo" onPress={() => setSheet('photo')} />
@@ -73,7 +75,7 @@ export function AccountScreen() {
             </Panel>
           </Column>
           <Column>
-            <PersonalDetails person={user} />
+            {!isViewer(user) && <PersonalDetails person={user} />}
             <DevicePanel />
           </Column>
         </Grid>

@@ -6,7 +6,7 @@ export const routes = [
     title: 'Account',
     icon: 'person-circle',
     component: AccountScreen,
-    order: { manager: 90, captain: 90, crew: 90 },
+    order: { manager: 90, captain: 90, crew: 90, viewer: 90 },
     atFoot: true,
   },
 ];

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { Joiners } from '@/app/people/Assignments';
 import { NewPersonForm } from '@/app/people/NewPersonForm';
-import { ActiveTag } from '@/app/people/PersonHeading';
-import { isManager, ROLES } from '@/domain/roles';
+import { ACTIVE, PersonTag } from '@/app/people/PersonHeading';
+import { describePlace } from '@/domain/crew/people';
+import { roleName, seesWholeFleet } from '@/domain/roles';
 import { searchFor } from '@/domain/search';
 import {
   Avatar,
@@ -15,55 +15,56 @@ import {
   Tag,
   textColumn,
 } from '@/src/components';
+import { usePeople } from '@/src/hooks/crew';
 import { useParams } from '@/src/hooks/navigation';
-import { useRecords, useRecordsById } from '@/src/hooks/records';
+import { useNameOf } from '@/src/hooks/records';
 import { PersonDetail } from './PersonDetail';
 import { isBehind, VersionsBehind } from './VersionsBehind';
 
 const BEHIND = <Tag label="Needs update" tone="caution" />;
 
+const tagOf = (person, otherwise) =>
+  isBehind(person) ? BEHIND : <PersonTag person={person} otherwise={otherwise} />;
+
 const COLUMNS = [
   PERSON_COLUMN,
-  textColumn('Username', (person) => person.username, { tone: 'secondary' }),
-  textColumn('Role', (person) => ROLES[person.role], { width: 90 }),
-  textColumn('Vessels', (person) => person.reach),
+  textColumn('Username', (person) => person.username, { tone: 'secondary', from: 800 }),
+  textColumn('Role', roleName, { width: 140 }),
+  textColumn('Vessels', (person) => person.place, { flex: 1.3 }),
   textColumn('Status', (person) => !person.active, {
     width: 120,
-    render: orSyncMark((person) => (isBehind(person) ? BEHIND : <ActiveTag active={person.active} />)),
+    render: orSyncMark((person) => tagOf(person, ACTIVE)),
   }),
 ];
 
-const rowOf = ({ displayName, photoPath, role, reach, ...person }) => ({
-  leading: <Avatar name={displayName} photoPath={photoPath} />,
-  title: displayName,
-  subtitle: `${ROLES[role]} · ${reach}`,
-  status: person.active ? isBehind(person) && BEHIND : <ActiveTag active={false} />,
+const rowOf = (person) => ({
+  leading: <Avatar name={person.displayName} photoPath={person.photoPath} />,
+  title: person.displayName,
+  subtitle: `${roleName(person)} · ${person.place}`,
+  status: tagOf(person),
 });
 
-function usePeople() {
-  const users = useRecords('users');
-  const vessels = useRecordsById('vessels');
-  return useMemo(() => {
-    const names = ({ vesselIds }) =>
-      vesselIds
-        .flatMap((id) => vessels.get(id)?.name ?? [])
-        .sort()
-        .join(', ');
-    return users
-      .map((person) => ({
-        ...person,
-        reach: isManager(person) ? 'All vessels' : names(person) || 'No vessel',
-      }))
-      .sort((a, b) => b.active - a.active || a.displayName.localeCompare(b.displayName));
-  }, [users, vessels]);
+function useListedPeople() {
+  const people = usePeople();
+  const nameOf = useNameOf();
+  return useMemo(
+    () =>
+      people
+        .map((person) => ({
+          ...person,
+          place: seesWholeFleet(person) ? 'All vessels' : describePlace(person, nameOf),
+        }))
+        .sort((a, b) => b.active - a.active || a.displayName.localeCompare(b.displayName)),
+    [people, nameOf],
+  );
 }
 
 export function PeopleTab({ adding, onAddClose }) {
   const [{ person: id }, setParams] = useParams();
   const [query, setQuery] = useState('');
   const matches = searchFor(query);
-  const people = usePeople().filter((person) =>
-    matches(person.displayName, person.username, person.role, person.reach),
+  const people = useListedPeople().filter((person) =>
+    matches(person.displayName, person.username, roleName(person), person.place),
   );
   const open = (person) => setParams({ person: person?.id });
   return (
@@ -79,7 +80,6 @@ export function PeopleTab({ adding, onAddClose }) {
         header={
           <>
             <VersionsBehind />
-            <Joiners />
             <SearchBox label="Search people" value={query} onChange={setQuery} />
           </>
         }

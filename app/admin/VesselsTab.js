@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { VESSEL_STATUSES, VESSEL_TYPES } from '@/domain/tables/fleet';
-import { EmptyState, orSyncMark, RecordList, textColumn, VesselStatusTag } from '@/src/components';
+import { EmptyState, orSyncMark, RecordList, Tag, textColumn, VesselStatusTag } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useVessels } from '@/src/hooks/vessels';
 import { VesselForm } from './VesselForm';
+
+const tagOf = ({ archived, status }) =>
+  archived ? <Tag label="Archived" /> : <VesselStatusTag status={status} />;
 
 const COLUMNS = [
   textColumn('Name', (vessel) => vessel.name, { variant: 'strong', flex: 2 }),
@@ -13,15 +16,15 @@ const COLUMNS = [
   textColumn('Call sign', (vessel) => vessel.callSign, { variant: 'figure' }),
   textColumn('Status', (vessel) => VESSEL_STATUSES[vessel.status], {
     width: 130,
-    render: orSyncMark(({ status }) => <VesselStatusTag status={status} />),
+    render: orSyncMark(tagOf),
   }),
 ];
 
-const rowOf = ({ name, type, flag, imo, status }) => ({
+const rowOf = ({ name, type, flag, imo, ...vessel }) => ({
   icon: 'boat-outline',
   title: name,
   subtitle: [VESSEL_TYPES[type], imo ? `IMO ${imo}` : flag].filter(Boolean).join(' · '),
-  status: <VesselStatusTag status={status} />,
+  status: tagOf(vessel),
 });
 
 export function VesselsTab({ adding, onAddClose }) {

@@ -1,4 +1,4 @@
-import { isCrew } from '@/domain/roles';
+import { looksAfterSafety } from '@/domain/roles';
 import { byUrgency, isUnresolved } from '@/domain/vessel/alerts';
 import { NoVessels, Page, VesselRecords } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
@@ -13,15 +13,15 @@ import { RISKS } from './risks/kind';
 const KINDS = { alerts: ALERTS, risks: RISKS, procedures: PROCEDURES };
 const NOTHING_OPEN = { alert: undefined, risk: undefined, procedure: undefined, edit: undefined };
 
-export const complianceTitle = (user) => (isCrew(user) ? 'Safety hub' : 'Compliance');
+export const complianceTitle = (user) => (looksAfterSafety(user) ? 'Compliance' : 'Safety hub');
 
 export function ComplianceScreen({ vessel }) {
   const user = useUser();
   const [params, setParams] = useParams();
   const hasVessels = useVessels().length > 0;
-  const officer = !isCrew(user);
+  const inCharge = looksAfterSafety(user);
   const options = [
-    officer && { value: 'overview', label: 'Overview' },
+    inCharge && { value: 'overview', label: 'Overview' },
     {
       value: 'alerts',
       label: 'Alerts',
@@ -48,7 +48,7 @@ export function ComplianceScreen({ vessel }) {
       key={tab}
       kind={KINDS[tab]}
       vessel={vessel}
-      mayWrite={officer || tab === 'alerts'}
+      mayWrite={inCharge || tab === 'alerts'}
       header={tab === 'alerts' && <UnsentAlertNotice />}
       {...page}
     />

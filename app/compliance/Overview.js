@@ -45,7 +45,7 @@ function ConcernList({ concerns, complete, allInOrder }) {
   );
 }
 
-/** What a captain or manager has to see to: side by side in the office, in one list on a phone. */
+/** What has to be seen to: side by side in the office, in one list on a phone. */
 export function Overview({ vessel }) {
   const {
     groups: [first, ...others],

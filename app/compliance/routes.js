@@ -1,4 +1,4 @@
-import { isCrew } from '@/domain/roles';
+import { looksAfterSafety } from '@/domain/roles';
 import { ComplianceScreen, complianceTitle } from './ComplianceScreen';
 
 export const routes = [
@@ -8,6 +8,6 @@ export const routes = [
     icon: 'shield-checkmark',
     component: ComplianceScreen,
     order: { manager: 30, captain: 30, crew: 60 },
-    vessel: (user) => (isCrew(user) ? 'one' : 'any'),
+    vessel: (user) => (looksAfterSafety(user) ? 'any' : 'one'),
   },
 ];

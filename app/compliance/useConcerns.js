@@ -6,10 +6,11 @@ import { describeViolation } from '@/domain/crew/violations';
 import { formatDate, formatMonth, monthOf } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { recordLink } from '@/domain/links';
+import { isViewer } from '@/domain/roles';
 import { isReviewOverdue } from '@/domain/vessel/risk';
 import { Avatar, Tag } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { useCertificatesToRenew, useCrew, useRestCompliance } from '@/src/hooks/crew';
+import { useCertificatesToRenew, usePersonOf, useRestCompliance } from '@/src/hooks/crew';
 import { useNameOf, useReceived, useUser } from '@/src/hooks/records';
 import { useVesselRecords } from '@/src/hooks/vessels';
 import { OverdueTag } from './risks/ReviewDate';
@@ -18,8 +19,8 @@ import { OverdueTag } from './risks/ReviewDate';
 
 const PEOPLE = ['person', 'people'];
 
-const personRow = (person, month) => ({
-  link: `/hours?person=${person.id}&month=${month}`,
+const personRow = (person, month, vesselId) => ({
+  link: `/hours?person=${person.id}&month=${month}${vesselId ? `&vessel=${vesselId}` : ''}`,
   leading: <Avatar name={person.displayName} photoPath={person.photoPath} />,
   title: person.displayName,
 });
@@ -55,7 +56,7 @@ const hoursConcerns = (crew) => [
     none: 'No recorded day is short of rest.',
     rows: crew.flatMap((person) =>
       person.compliance.violations.slice(-1).map((violation) => ({
-        ...personRow(person, monthOf(violation.date)),
+        ...personRow(person, monthOf(violation.date), violation.vesselId),
         subtitle: describeViolation(violation),
         lines: 4,
         status: <RestTag compliance={person.compliance} />,
@@ -78,18 +79,20 @@ const hoursConcerns = (crew) => [
   },
 ];
 
-const monthsToApprove = (crew) => ({
+const monthsToApprove = (crew, user, nameOf) => ({
   label: 'To approve',
   title: 'Months to approve',
   tone: 'accent',
   unit: ['month'],
   none: 'No month awaits approval.',
   rows: crew.flatMap((person) =>
-    person.compliance.monthsDue.map((month) => ({
-      ...personRow(person, month),
-      subtitle: formatMonth(month),
-      status: <Tag label="To approve" tone="accent" />,
-    })),
+    person.compliance.monthsDue
+      .filter(({ vesselId }) => !approvalRefusal(user, person, vesselId))
+      .map(({ month, vesselId }) => ({
+        ...personRow(person, month, vesselId),
+        subtitle: `${formatMonth(month)} · ${nameOf('vessels', vesselId)}`,
+        status: <Tag label="To approve" tone="accent" />,
+      })),
   ),
 });
 
@@ -114,10 +117,13 @@ const byReviewDate = (a, b) => a.reviewDate.localeCompare(b.reviewDate);
 export function useConcerns(vesselId) {
   const user = useUser();
   const today = useToday();
-  const { byPerson, complete } = useRestCompliance();
-  const crew = useCrew(vesselId)
-    .filter((person) => byPerson.has(person.id))
-    .map((person) => ({ ...person, compliance: byPerson.get(person.id) }));
+  const nameOf = useNameOf();
+  const personOf = usePersonOf();
+  const { byPerson, complete } = useRestCompliance(vesselId);
+  const crew = [...byPerson]
+    .map(([userId, compliance]) => ({ ...personOf(userId), compliance }))
+    .filter((person) => person.id && !isViewer(person))
+    .sort((a, b) => a.displayName.localeCompare(b.displayName));
   const overdue = useVesselRecords('riskAssessments', vesselId, byReviewDate).filter((risk) =>
     isReviewOverdue(risk, today),
   );
@@ -126,12 +132,7 @@ export function useConcerns(vesselId) {
     groups: [
       certificateConcerns(useCertificatesToRenew(vesselId)),
       hoursConcerns(crew),
-      [
-        monthsToApprove(
-          crew.filter((person) => person.vesselIds.some((id) => !approvalRefusal(user, person, id))),
-        ),
-        risksToReview(overdue, useNameOf()),
-      ],
+      [monthsToApprove(crew, user, nameOf), risksToReview(overdue, nameOf)],
     ],
     complete: received.every(Boolean),
   };

@@ -1,16 +1,16 @@
-import { isCaptain, isCrew } from '@/domain/roles';
+import { isCaptain, looksAfterSafety } from '@/domain/roles';
 import { Page } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
 
 const TABS = { crew: 'People', certificates: 'Certificates', calendar: 'Calendar' };
 
-/** A page of its own for crew, and a tab of Crew for captains and managers. */
+/** A tab of Crew for those who look after the crew's records, and otherwise a page of its own. */
 export function CrewPage({ tab, ...page }) {
   const user = useUser();
   const openLink = useOpenLink();
-  if (isCrew(user) || !tab) return <Page {...page} />;
   const options = isCaptain(user) ? { ...TABS, hours: 'My hours' } : TABS;
+  if (!looksAfterSafety(user) || !options[tab]) return <Page {...page} />;
   return (
     <Page {...page} title="Crew" tabs={{ options, value: tab, onChange: (name) => openLink(`/${name}`) }} />
   );

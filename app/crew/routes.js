@@ -1,15 +1,15 @@
-import { isCrew } from '@/domain/roles';
+import { isCrew, looksAfterSafety } from '@/domain/roles';
 import { CalendarScreen } from './calendar/CalendarScreen';
 import { CertificatesScreen } from './certificates/CertificatesScreen';
 import { HoursScreen } from './hours/HoursScreen';
 import { CrewScreen } from './people/CrewScreen';
 
-// Crew have these in their menu. Captains and managers reach them as tabs of Crew.
+// Those who have Crew reach these as its tabs. The others have them in their menu.
 const partOfCrew = (crew) => ({
   order: { manager: 41, captain: 41, crew },
-  listed: isCrew,
+  listed: (user) => !looksAfterSafety(user),
   under: 'crew',
-  vessel: (user) => (isCrew(user) ? undefined : 'any'),
+  vessel: (user) => (looksAfterSafety(user) ? 'any' : undefined),
 });
 
 export const routes = [
@@ -18,7 +18,8 @@ export const routes = [
     title: 'Crew',
     icon: 'people',
     component: CrewScreen,
-    order: { manager: 40, captain: 40 },
+    order: { manager: 40, captain: 40, crew: 25 },
+    openTo: looksAfterSafety,
     vessel: 'any',
   },
   {
@@ -27,11 +28,12 @@ export const routes = [
     icon: 'time',
     component: HoursScreen,
     ...partOfCrew(10),
+    listed: isCrew,
     vessel: undefined,
   },
   {
     name: 'certificates',
-    title: (user) => (isCrew(user) ? 'My Certificates' : 'Certificates'),
+    title: (user) => (looksAfterSafety(user) ? 'Certificates' : 'My Certificates'),
     icon: 'ribbon',
     component: CertificatesScreen,
     ...partOfCrew(40),

@@ -1,6 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
+import { isCrew } from '@/domain/roles';
 import { FileField, RecordForm, TextField } from '@/src/components';
-import { useRecords } from '@/src/hooks/records';
+import { useRecords, useUser } from '@/src/hooks/records';
 import { AccessPanel } from './AccessPanel';
 
 const USUAL_FOLDERS = ['Ship’s papers', 'Manuals', 'Plans'];
@@ -32,7 +33,10 @@ function Fields({ id, isNew }) {
 }
 
 export function DocumentForm({ vesselId, ...form }) {
-  const blank = { vesselId, folder: '', title: '', filePath: '', visibility: 'list', allowedUserIds: [] };
+  const user = useUser();
+  // Crew can handle only a document that they can see.
+  const allowedUserIds = isCrew(user) ? [user.id] : [];
+  const blank = { vesselId, folder: '', title: '', filePath: '', visibility: 'list', allowedUserIds };
   return (
     <RecordForm table="documents" noun="document" blank={blank} {...form}>
       {(id) => <Fields id={id} isNew={!form.record} />}

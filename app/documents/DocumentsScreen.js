@@ -1,5 +1,5 @@
 import { formatTime } from '@/domain/dates';
-import { isCrew } from '@/domain/roles';
+import { looksAfterSafety } from '@/domain/roles';
 import { VISIBILITIES } from '@/domain/tables/documents';
 import { folderOf } from '@/domain/vessel/papers';
 import { FileMark, orSyncMark, textColumn, VesselRecords } from '@/src/components';
@@ -56,6 +56,6 @@ export const DocumentsScreen = ({ vessel }) => (
     title="Documents"
     vessel={vessel}
     actions={<KeepFolders vessel={vessel} />}
-    mayWrite={!isCrew(useUser())}
+    mayWrite={looksAfterSafety(useUser())}
   />
 );

@@ -1,10 +1,11 @@
 import { formatAge } from '@/domain/dates';
+import { isViewer } from '@/domain/roles';
 import { alertIdOf, isUnresolved } from '@/domain/vessel/alerts';
 import { Button, EmptyState, Icon, Page, RecordList, Tag, Text, textColumn } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
 import { useFeedActions, useUnreadCount } from '@/src/hooks/feed';
 import { useOpenLink } from '@/src/hooks/navigation';
-import { useRecords, useRecordsById } from '@/src/hooks/records';
+import { useRecords, useRecordsById, useUser } from '@/src/hooks/records';
 
 const iconOf = ({ critical }) =>
   critical ? { name: 'warning-outline', tone: 'danger' } : { name: 'notifications-outline' };
@@ -54,6 +55,7 @@ export function FeedScreen() {
   const notifications = useRecords('notifications')
     .map((item) => asItStands(item, alerts.get(alertIdOf(item))))
     .sort((a, b) => b.createdAt - a.createdAt);
+  const viewing = isViewer(useUser());
   const unread = useUnreadCount();
   const { markRead } = useFeedActions();
   const openLink = useOpenLink();
@@ -88,7 +90,7 @@ export function FeedScreen() {
           <EmptyState
             icon="notifications-outline"
             title="Nothing yet"
-            text="Critical alerts and certificate reminders will appear here."
+            text={`${viewing ? 'Notices about your account' : 'Critical alerts and certificate reminders'} will appear here.`}
           />
         }
       />

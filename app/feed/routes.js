@@ -8,7 +8,7 @@ export const routes = [
     title: 'Feed',
     icon: 'notifications',
     component: FeedScreen,
-    order: { manager: 80, captain: 80, crew: 80 },
+    order: { manager: 80, captain: 80, crew: 80, viewer: 80 },
     inHeader: true,
     useCount: useUnreadCount,
     Background: PushListener,

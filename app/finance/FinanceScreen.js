@@ -1,21 +1,25 @@
 import { useState } from 'react';
 import { formatMonth, monthOf } from '@/domain/dates';
-import { isCrew, isManager } from '@/domain/roles';
+import { hasOnlyOwnExpenses } from '@/domain/finance/own';
+import { isManager, seesWages } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
-import { IconButton, NoVessels, Page, useWhyHidden } from '@/src/components';
-import { useOffice } from '@/src/hooks/layout';
+import { IconButton, NoVessels, Page, Text, useWhyHidden } from '@/src/components';
+import { OWN, useEntryGroups } from '@/src/hooks/finance';
+import { useGutter, useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
 import { useOrganisation, useUser } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
+import { space } from '@/src/theme';
 import { Budgets } from './budgets/Budgets';
 import { Dashboard } from './dashboard/Dashboard';
 import { NO_ORIGIN, SystemBack, useBackToFigures } from './drillDown';
 import { openEntryForm } from './entry/EntryFormHost';
+import { showsOwnExpenses } from './ownExpenses';
 import { PeriodStepper, SpanChips, usePeriod } from './period';
 import { Rates } from './rates/Rates';
 import { Recap } from './Recap';
 import { ScanButton } from './ScanButton';
-import { debtsTitle } from './toPay/DebtTile';
+import { OWED_TO_YOU } from './toPay/DebtTile';
 import { ToPay } from './toPay/ToPay';
 import { RecentlyDeleted } from './transactions/RecentlyDeleted';
 import { Transactions } from './transactions/Transactions';
@@ -30,21 +34,47 @@ const TABS = [
   { value: 'deleted', label: 'Recently deleted', Content: RecentlyDeleted },
 ];
 
-export const financeTitle = (user) => (isCrew(user) ? 'My Expenses' : 'Finance');
+const OWN_TABS = [TABS[0], { ...TABS[1], label: OWED_TO_YOU }];
+const MINE = { value: 'mine', label: 'My expenses' };
 
-function tabsOf(user) {
-  if (isCrew(user)) return [TABS[0], { ...TABS[1], label: debtsTitle(user) }];
-  return isManager(user) ? TABS : TABS.slice(0, -1);
+export const financeTitle = (user) => (hasOnlyOwnExpenses(user) ? 'My Expenses' : 'Finance');
+
+const tabsOf = (user) => (isManager(user) ? TABS : TABS.slice(0, -1));
+
+/** The strip of tabs. Someone aboard who sees spending has their own expenses as one more. */
+function useTabStrip(tab, own) {
+  const user = useUser();
+  const [, setParams] = useParams();
+  const hasOwn = useEntryGroups(OWN).some(({ records }) => records.length > 0);
+  if (hasOnlyOwnExpenses(user)) return undefined;
+  return {
+    options: hasOwn || own ? [...tabsOf(user), MINE] : tabsOf(user),
+    value: own ? MINE.value : tab,
+    onChange: (next) =>
+      setParams({
+        ...NO_ORIGIN,
+        ...(next === MINE.value ? { tab: undefined, mine: '1' } : { tab: next, mine: undefined }),
+        entry: undefined,
+      }),
+  };
 }
+
+const WithoutWages = () => (
+  <Text variant="small" style={{ paddingHorizontal: useGutter(), paddingTop: space.sm }}>
+    Wages are not included in these figures.
+  </Text>
+);
 
 export function FinanceScreen({ vessel }) {
   const user = useUser();
   const office = useOffice();
   const { baseCurrency } = useOrganisation();
-  const hasVessels = useVessels().length > 0;
+  const vessels = useVessels();
+  const hasVessels = vessels.length > 0;
   const [params, setParams] = useParams();
   const [searching, setSearching] = useState(false);
-  const tabs = tabsOf(user);
+  const own = showsOwnExpenses(user, params);
+  const tabs = own ? OWN_TABS : tabsOf(user);
   const {
     value: tab,
     label,
@@ -55,7 +85,9 @@ export function FinanceScreen({ vessel }) {
   const period = usePeriod({ oneMonth });
   const byMonth = stepped && period.span !== 'all';
   const backToFigures = useBackToFigures();
-  const officer = !isCrew(user);
+  const tabStrip = useTabStrip(tab, own);
+  // Someone who has left can still send a late receipt.
+  const mayAdd = mayLogExpenses(user) && (hasVessels || Object.keys(user.formerVessels ?? {}).length > 0);
 
   // An entry dated in another month would otherwise seem to vanish.
   const isOutside = ({ date }) => byMonth && !period.months.includes(monthOf(date));
@@ -64,28 +96,22 @@ export function FinanceScreen({ vessel }) {
     (saved, table) =>
       table === 'expenses' && isOutside(saved) && `It is listed in ${formatMonth(saved.date)}.`,
   );
-  const add = (request) => openEntryForm({ vesselId: vessel?.id, onSaved: follow, ...request });
+  const inService = vessels.filter(({ archived }) => !archived);
+  const vesselId = vessel?.id ?? (inService.length === 1 ? inService[0].id : undefined);
+  const add = (request) => openEntryForm({ vesselId, onSaved: follow, ...request });
   // A phone's bare "+" would read as a new rate or budget on those tabs.
   const offersEntry = office || ['transactions', 'to-pay', 'dashboard', 'recap'].includes(tab);
-  const main = offersEntry &&
-    hasVessels &&
-    mayLogExpenses(user) && { label: 'Add expense', onPress: () => add() };
+  const main = offersEntry && mayAdd && { label: 'Add expense', onPress: () => add() };
 
   return (
     <Page
-      overline={[stepped ? period.label : label, office && officer && `base ${baseCurrency}`]
+      overline={[stepped ? period.label : label, office && !own && `base ${baseCurrency}`]
         .filter(Boolean)
         .join(' · ')}
       title={financeTitle(user)}
       main={main}
       onBack={backToFigures}
-      tabs={
-        officer && {
-          options: tabs,
-          value: tab,
-          onChange: (next) => setParams({ ...NO_ORIGIN, tab: next, entry: undefined }),
-        }
-      }
+      tabs={tabStrip}
       actions={
         <>
           {office && tab === 'dashboard' && <SpanChips />}
@@ -98,13 +124,14 @@ export function FinanceScreen({ vessel }) {
               onPress={() => setSearching(!searching)}
             />
           )}
-          {officer && hasVessels && <ScanButton onScanned={add} />}
+          {mayAdd && !own && <ScanButton onScanned={add} />}
         </>
       }
     >
       {backToFigures ? <SystemBack onBack={backToFigures} /> : null}
-      {hasVessels || !officer ? (
-        <Content vessel={vessel} period={period} searching={searching} />
+      {!own && !seesWages(user) && <WithoutWages />}
+      {hasVessels || own ? (
+        <Content vessel={vessel} own={own} period={period} searching={searching} />
       ) : (
         <NoVessels />
       )}

@@ -3,12 +3,13 @@ import { monthOf } from '@/domain/dates';
 import { RECAP_COLUMNS, recapOf } from '@/domain/finance/recap';
 import { describeTally, owedTally } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';
+import { kindsSeenBy } from '@/domain/tables/finance';
 import { Button, Column, EmptyState, Grid, Notice, PageBody, Row, StatTile, Text } from '@/src/components';
 import { shareFile } from '@/src/device/share';
 import { useToday } from '@/src/hooks/clock';
-import { useDebts, useFinanceActions, useRates } from '@/src/hooks/finance';
+import { useDebts, useEntryMonths, useFinanceActions, useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
-import { useMonths } from '@/src/hooks/records';
+import { useUser } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
 import { useShowDebts } from './drillDown';
 import { noteFor } from './figures';
@@ -57,14 +58,15 @@ export function Recap({ vessel, period: { month, months, label } }) {
   const office = useOffice();
   const today = useToday();
   const rates = useRates();
-  const { groups, missing } = useMonths('expenses', months, vessel?.id);
+  const { groups, missing } = useEntryMonths(months, vessel?.id);
+  const user = useUser();
   const { whole, sections, ratesUsed } = useMemo(
     () =>
       recapOf(
         groups.flatMap((group) => group.records),
-        { month, rates, today },
+        { month, rates, today, kinds: kindsSeenBy(user) },
       ),
-    [groups, month, rates, today],
+    [groups, month, rates, today, user],
   );
   const tile = (column) => (
     <StatTile
@@ -93,7 +95,7 @@ export function Recap({ vessel, period: { month, months, label } }) {
           <EmptyState
             icon="document-text-outline"
             title={`Nothing to recap for ${label}`}
-            text="Add an invoice, wage or fee, or choose another month."
+            text="No entry is dated in it. Choose another month."
           />
         )
       ) : (

@@ -1,7 +1,8 @@
-import { isCrew } from '@/domain/roles';
+import { seesSpending } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
 import { EntryFormHost } from './entry/EntryFormHost';
 import { FinanceScreen, financeTitle } from './FinanceScreen';
+import { showsOwnExpenses } from './ownExpenses';
 
 export const routes = [
   {
@@ -9,9 +10,9 @@ export const routes = [
     title: financeTitle,
     icon: 'wallet',
     component: FinanceScreen,
-    order: { manager: 20, captain: 20, crew: 55 },
-    listed: mayLogExpenses,
-    vessel: (user, { tab }) => (tab === 'rates' && !isCrew(user) ? undefined : 'any'),
+    order: { manager: 20, captain: 20, crew: (user) => (seesSpending(user) ? 15 : 55), viewer: 20 },
+    listed: (user, holds) => seesSpending(user) || mayLogExpenses(user) || holds('expenses'),
+    vessel: (user, params) => (params.tab === 'rates' || showsOwnExpenses(user, params) ? undefined : 'any'),
     Background: EntryFormHost,
   },
 ];

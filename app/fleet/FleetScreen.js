@@ -6,7 +6,8 @@ import { useVesselScope } from '@/src/hooks/vessels';
 import { VesselCard } from './VesselCard';
 
 export function FleetScreen() {
-  const { vessels, select } = useVesselScope();
+  const { vessels: all, select } = useVesselScope();
+  const vessels = all.filter(({ archived }) => !archived);
   const openLink = useOpenLink();
   const { byVessel, missing } = useMonthToDate();
   const underway = vessels.filter(({ status }) => status === 'underway').length;

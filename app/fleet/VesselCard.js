@@ -2,6 +2,7 @@ import { ConvertedSum } from '@/app/finance/figures';
 import { PositionLine, WEATHER_PARTS, whyNoWeather } from '@/app/vessel/Conditions';
 import { formatAge } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
+import { isViewer } from '@/domain/roles';
 import { isUnresolved } from '@/domain/vessel/alerts';
 import { isWeatherStale, olderParts, weatherInWords } from '@/domain/vessel/weather';
 import { Column, Divider, Icon, Panel, Row, SyncMark, Tag, Text, VesselStatusTag } from '@/src/components';
@@ -9,6 +10,7 @@ import { useNow } from '@/src/hooks/clock';
 import { useWeather } from '@/src/hooks/conditions';
 import { useCertificatesToRenew } from '@/src/hooks/crew';
 import { useRates } from '@/src/hooks/finance';
+import { useUser } from '@/src/hooks/records';
 import { useVesselRecords } from '@/src/hooks/vessels';
 
 function WeatherLine({ vessel }) {
@@ -73,8 +75,12 @@ export function VesselCard({ vessel, spent, spentKnown, onPress }) {
             <Text tone="muted">Not received yet</Text>
           )}
         </Figure>
-        <Tally label="Alerts" count={alerts.length} tone="danger" />
-        <Tally label="Expiring" count={expiring.length} tone="caution" />
+        {!isViewer(useUser()) && (
+          <>
+            <Tally label="Alerts" count={alerts.length} tone="danger" />
+            <Tally label="Expiring" count={expiring.length} tone="caution" />
+          </>
+        )}
       </Row>
       {expired.length > 0 && (
         <Row>

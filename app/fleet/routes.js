@@ -1,3 +1,4 @@
+import { seesPositions } from '@/domain/roles';
 import { FleetScreen } from './FleetScreen';
 
 export const routes = [
@@ -6,6 +7,7 @@ export const routes = [
     title: 'Fleet',
     icon: 'boat',
     component: FleetScreen,
-    order: { manager: 10, captain: 45 },
+    order: { manager: 10, captain: 45, viewer: 45 },
+    openTo: seesPositions,
   },
 ];

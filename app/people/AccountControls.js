@@ -7,6 +7,7 @@ import { useRecordActions } from '@/src/hooks/actions';
 import { useRecord, useUser } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
 import { EmailField, TemporaryPasswordField } from './fields';
+import { useLooseEnds } from './useLooseEnds';
 
 function OnlineSheet({ person, defaults, ...sheet }) {
   const { offline } = useSyncState();
@@ -22,14 +23,14 @@ function OnlineSheet({ person, defaults, ...sheet }) {
 
 function ActiveButton({ person }) {
   const { save } = useRecordActions();
+  const looseEnds = useLooseEnds(person.id);
   const setActive = (active) => save('users', { id: person.id, active }, person);
   if (!person.active)
     return <Button icon="person-add-outline" label="Reactivate" onPress={() => setActive(true)} />;
 
   const question = {
     title: `Deactivate ${person.displayName}?`,
-    message:
-      'Their access stops, and their devices are signed out and cleared at the next sync. Their records are kept.',
+    message: `Their access stops, and their devices are signed out and cleared at the next sync. Their records are kept.\n\n${looseEnds}`,
     confirmLabel: 'Deactivate',
     danger: true,
   };
@@ -89,7 +90,10 @@ export function AccountControls({ person }) {
           done="Temporary password set"
           onSubmit={setTemporaryPassword}
         >
-          <Text tone="secondary">Their present password, and any work account, will stop working.</Text>
+          <Text tone="secondary">
+            Their present password and any work account stop working, and their devices are signed out and
+            cleared.
+          </Text>
           <TemporaryPasswordField autoFocus />
         </OnlineSheet>
       )}

@@ -1,113 +1,64 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { utcDate } from '@/domain/dates';
-import { coversDate, DELIVERY_DAYS } from '@/domain/reach';
-import {
-  Button,
-  ChoiceField,
-  confirm,
-  DateField,
-  RecordForm,
-  Row,
-  Text,
-  VesselField,
-} from '@/src/components';
+import { DateField, Notice, RecordForm, Row, Text } from '@/src/components';
 import { usePeopleActions } from '@/src/hooks/account';
-import { useRecordActions } from '@/src/hooks/actions';
-import { useNow } from '@/src/hooks/clock';
-import { useRecord } from '@/src/hooks/records';
+import { useNameOf } from '@/src/hooks/records';
 import { useVesselScope } from '@/src/hooks/vessels';
-import { SignInWarning, RankField } from './fields';
+import { Endings } from './Endings';
+import { RankFields } from './fields';
+import { MoveForm } from './MoveForm';
+import { NextVesselField } from './NextVesselField';
+import { useLooseEnds } from './useLooseEnds';
 
-const END = {
-  title: 'End this assignment now?',
-  message: `Its last day becomes yesterday, and access to the vessel stops at once. For ${DELIVERY_DAYS} days they can still send their own records dated inside it.`,
-  confirmLabel: 'End assignment',
-};
-const REMOVE = {
-  title: 'Remove this assignment?',
-  message:
-    'This is for one entered by mistake. Access stops at once, and unsent work for the vessel is refused.',
-  confirmLabel: 'Remove assignment',
-};
-
-const YES_OR_NO = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
-
-function Endings({ assignment, onDone }) {
-  const { remove } = useRecordActions();
-  const { endAssignmentNow } = usePeopleActions();
-  const current = coversDate(assignment, utcDate(useNow()));
-
-  async function ask(question, action) {
-    if (!(await confirm({ ...question, danger: true }))) return;
-    await action();
-    onDone();
-  }
-
-  return (
-    <Row>
-      {current && (
-        <Button grow label="End now" onPress={() => ask(END, () => endAssignmentNow(assignment))} />
-      )}
-      <Button
-        grow
-        kind="danger"
-        label="Remove"
-        onPress={() => ask(REMOVE, () => remove('assignments', assignment.id))}
-      />
-    </Row>
-  );
+function NewLastDay({ assignment }) {
+  const looseEnds = useLooseEnds(assignment.userId);
+  const isNew = useWatch({
+    name: 'endDate',
+    compute: (date) => Boolean(date) && date !== assignment.endDate,
+  });
+  return isNew && <Notice tone="accent">{looseEnds}</Notice>;
 }
 
-function NewVessel({ userId }) {
-  const person = useRecord('users', userId);
-  const vesselId = useWatch({ name: 'vesselId' });
-  return (
-    <>
-      <VesselField />
-      {vesselId ? <SignInWarning person={{ ...person, vesselIds: [vesselId] }} /> : null}
-    </>
-  );
-}
-
-/** `assignment` is one to edit, or just `{ userId, personName }` for a new one. */
-export function AssignmentForm({ assignment, onClose }) {
-  const original = assignment.id ? assignment : undefined;
+/** Edits an `assignment`, or gives the person a new one. */
+export function AssignmentForm({ person, assignment, onClose }) {
   const { startingToday } = usePeopleActions();
   const inScope = useVesselScope().vessel;
-  const vessel = useRecord('vessels', assignment.vesselId);
+  const nameOf = useNameOf();
+  const [moving, setMoving] = useState(false);
+  if (moving) return <MoveForm person={person} assignment={assignment} onClose={onClose} />;
   return (
     <RecordForm
       table="assignments"
       noun="assignment"
-      record={original}
-      overline={[assignment.personName, vessel?.name].filter(Boolean).join(' · ')}
+      record={assignment}
+      overline={[person.displayName, assignment && nameOf('vessels', assignment.vesselId)]
+        .filter(Boolean)
+        .join(' · ')}
       blank={{
-        userId: assignment.userId,
-        vesselId: assignment.vesselId ?? inScope?.id ?? '',
+        userId: person.id,
+        vesselId: assignment?.vesselId ?? inScope?.id ?? '',
         rank: '',
         watchkeeper: '',
         startDate: startingToday(),
         endDate: '',
       }}
-      footer={original && <Endings assignment={original} onDone={onClose} />}
+      footer={
+        assignment && <Endings assignment={assignment} onMove={() => setMoving(true)} onDone={onClose} />
+      }
       onClose={onClose}
     >
-      {!original && <NewVessel userId={assignment.userId} />}
-      <RankField />
-      <ChoiceField
-        name="watchkeeper"
-        label="Watchkeeper"
-        options={YES_OR_NO}
-        hint="Printed on the record of hours of rest."
-      />
+      {!assignment && <NextVesselField person={person} />}
+      <RankFields person={person} />
       <Row align="flex-start">
         <DateField name="startDate" label="First day" grow />
         <DateField name="endDate" label="Last day" optional grow />
       </Row>
-      <Text variant="small">Access runs from the first day to the end of the last, in UTC.</Text>
+      <Text variant="small">
+        {assignment?.signedOff
+          ? 'Access was stopped during the last day. To give it back, clear that day or choose one to come.'
+          : 'Access runs from the first day to the end of the last, in UTC.'}
+      </Text>
+      {assignment && <NewLastDay assignment={assignment} />}
     </RecordForm>
   );
 }

@@ -6,16 +6,17 @@ import { usePeopleActions } from '@/src/hooks/account';
 import { useUser } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
 import { useVesselScope } from '@/src/hooks/vessels';
-import { EmailField, RankField, PersonFields, TemporaryPasswordField } from './fields';
+import { EmailField, RankFields, TemporaryPasswordField } from './fields';
+import { NO_PERMISSIONS, PersonFields } from './PersonFields';
 
 function FirstAssignment({ optional }) {
-  const vesselId = useWatch({ name: 'vesselId' });
+  const [vesselId, role, viewOnly] = useWatch({ name: ['vesselId', 'role', 'viewOnly'] });
   return (
     <>
       <VesselField none={optional ? 'None' : undefined} />
       {vesselId ? (
         <>
-          <RankField />
+          <RankFields person={{ role, viewOnly }} />
           <DateField name="startDate" label="First day" />
         </>
       ) : null}
@@ -25,7 +26,7 @@ function FirstAssignment({ optional }) {
 
 export function NewPersonForm({ onClose }) {
   const manages = isManager(useUser());
-  const { vessel, vessels } = useVesselScope();
+  const { vessel, lastVessel } = useVesselScope();
   const { offline } = useSyncState();
   const { createUser, startingToday } = usePeopleActions();
 
@@ -49,9 +50,10 @@ export function NewPersonForm({ onClose }) {
         displayName: '',
         username: '',
         role: 'crew',
-        crewCanLogExpenses: false,
-        vesselId: (manages ? vessel : (vessel ?? vessels[0]))?.id ?? '',
+        ...NO_PERMISSIONS,
+        vesselId: (manages ? vessel : lastVessel)?.id ?? '',
         rank: '',
+        watchkeeper: '',
         startDate: startingToday(),
         password: '',
         email: '',
@@ -61,7 +63,7 @@ export function NewPersonForm({ onClose }) {
       onSubmit={add}
       onClose={onClose}
     >
-      <PersonFields autoFocus />
+      <PersonFields />
       <SectionTitle>Assignment</SectionTitle>
       <FirstAssignment optional={manages} />
       <SectionTitle>First sign-in: one or both</SectionTitle>

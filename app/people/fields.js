@@ -1,15 +1,7 @@
-import { useWatch } from 'react-hook-form';
 import { MIN_PASSWORD } from '@/domain/accounts';
-import { isManager, ROLES } from '@/domain/roles';
-import { reachesBeyondCaptain } from '@/domain/signInByCaptain';
-import { ChoiceField, FileField, Notice, TextField, ToggleField } from '@/src/components';
-import { useUser } from '@/src/hooks/records';
+import { isViewer } from '@/domain/roles';
+import { ChoiceField, FileField, TextField } from '@/src/components';
 
-const REACH = {
-  manager: 'Sees and manages the whole fleet.',
-  captain: 'Runs the vessels they are assigned to, and manages their crew.',
-  crew: 'Sees their own records, and what is shared aboard.',
-};
 const RANKS = [
   'Captain',
   'Deckhand',
@@ -23,6 +15,7 @@ const RANKS = [
   'Chief steward',
   'Purser',
 ];
+const VIEWERS = ['Owner', 'Owner’s representative'];
 
 export const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -45,35 +38,26 @@ export const PortraitField = ({ userId }) => (
   <FileField name="photoPath" label="Photo" table="users" recordId={userId} maxSide={400} />
 );
 
-/** Name, username, role and permission. A captain sees the role but cannot choose another. */
-export function PersonFields({ autoFocus }) {
-  const mayChoose = isManager(useUser());
-  const role = useWatch({ name: 'role' });
-  return (
+const YES_OR_NO = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+];
+
+/** What a person is aboard. Someone who only views keeps no watch. */
+export const RankFields = ({ person }) =>
+  isViewer(person) ? (
+    <TextField name="rank" label="Position" suggestions={VIEWERS} />
+  ) : (
     <>
-      <TextField name="displayName" label="Full name" autoCapitalize="words" autoFocus={autoFocus} />
-      <UsernameField autoComplete="off" />
+      <TextField name="rank" label="Rank" suggestions={RANKS} />
       <ChoiceField
-        name="role"
-        label="Role"
-        options={mayChoose ? ROLES : { [role]: ROLES[role] }}
-        hint={mayChoose ? REACH[role] : 'Only a manager can change a role.'}
+        name="watchkeeper"
+        label="Watchkeeper"
+        options={YES_OR_NO}
+        hint="Printed on the record of hours of rest."
       />
-      {role === 'crew' && <ToggleField name="crewCanLogExpenses" label="May log expenses" />}
     </>
   );
-}
-
-/** `person` is as they would be once the form is saved. */
-export const SignInWarning = ({ person }) =>
-  reachesBeyondCaptain(person) && (
-    <Notice>
-      A captain set up this person’s sign-in, so this withdraws their e-mail address, work account and any
-      temporary password. Invite them again afterwards.
-    </Notice>
-  );
-
-export const RankField = () => <TextField name="rank" label="Rank" suggestions={RANKS} />;
 
 // Shown as typed, since it has to be read out or written down.
 export const TemporaryPasswordField = (props) => (

@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SyncBadge } from '@/app/sync/SyncBadge';
-import { TABLES } from '@/domain/tables';
+import { seesVessel } from '@/domain/roles';
 import { IconButton, Row, Wordmark, useWhyHidden } from '@/src/components';
 import { useGutter, useOffice } from '@/src/hooks/layout';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useNameOf, useUser } from '@/src/hooks/records';
 import { useVesselScope } from '@/src/hooks/vessels';
 import { colours, ruled } from '@/src/theme';
-import { menuOf, titleOf, useCountOf } from './routing';
+import { titleOf, useCountOf, useMenu } from './routing';
 import { WrongClock } from './WrongClock';
 
 export const HEADER_HEIGHT = 56;
@@ -28,13 +28,11 @@ function HeaderButton({ route, user }) {
 /** On a screen that is `scoped` to one vessel, says so when a saved record is not that vessel's. */
 function useOtherVesselNote(scoped) {
   const { vessel } = useVesselScope();
-  const { vesselIds } = useUser();
   const nameOf = useNameOf();
-  useWhyHidden(({ vesselId }, table) => {
-    if (!scoped || !vessel) return undefined;
-    if (vesselId) return vesselId !== vessel.id && `It is listed under ${nameOf('vessels', vesselId)}.`;
-    const servesElsewhere = TABLES[table].personal && !vesselIds.includes(vessel.id);
-    return servesElsewhere && `It is your own, so it is not listed under ${vessel.name}.`;
+  const user = useUser();
+  useWhyHidden(({ vesselId }) => {
+    if (!scoped || !vessel || !vesselId || vesselId === vessel.id) return undefined;
+    return `It ${seesVessel(user, vesselId) ? 'is listed under' : 'goes to'} ${nameOf('vessels', vesselId)}.`;
   });
 }
 
@@ -42,7 +40,7 @@ export function Header({ switcher }) {
   useOtherVesselNote(Boolean(switcher));
   const user = useUser();
   const office = useOffice();
-  const buttons = office ? [] : menuOf(user).filter((route) => route.inHeader);
+  const buttons = useMenu().filter((route) => route.inHeader && !office);
   return (
     <SafeAreaView edges={['top']} role="banner" style={styles.header}>
       <Row style={{ minHeight: HEADER_HEIGHT - 1, paddingHorizontal: useGutter() }}>

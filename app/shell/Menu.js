@@ -4,7 +4,7 @@ import { Count, Icon, Text, Touchable, Wordmark } from '@/src/components';
 import { useUser } from '@/src/hooks/records';
 import { TOUCH, colours, radius, space } from '@/src/theme';
 import { HEADER_HEIGHT } from './Header';
-import { itemFor, menuOf, tabsOf, titleOf, useCountOf } from './routing';
+import { itemFor, titleOf, useCountOf, useMenu, usePhoneMenu } from './routing';
 
 const MORE = { name: 'more', title: 'More', icon: 'ellipsis-horizontal' };
 
@@ -37,11 +37,11 @@ function MenuItem({ route, selected, onOpen, tab }) {
 }
 
 export function TabBar({ current, onOpen }) {
-  const tabs = tabsOf(useUser());
+  const { tabs, more } = usePhoneMenu();
   const selected = itemFor(tabs, current) ?? MORE;
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} role="navigation" style={styles.tabBar}>
-      {[...tabs, MORE].map((route) => (
+      {(more.length ? [...tabs, MORE] : tabs).map((route) => (
         <MenuItem key={route.name} tab route={route} selected={route === selected} onOpen={onOpen} />
       ))}
     </SafeAreaView>
@@ -49,7 +49,7 @@ export function TabBar({ current, onOpen }) {
 }
 
 export function Sidebar({ current, onOpen }) {
-  const items = menuOf(useUser());
+  const items = useMenu();
   const selected = itemFor(items, current);
   const draw = (route) => (
     <MenuItem key={route.name} route={route} selected={route === selected} onOpen={onOpen} />

@@ -1,8 +1,8 @@
-import { ROLES } from '@/domain/roles';
+import { roleName } from '@/domain/roles';
 import { Column, Count, Icon, ListRow, Page, PageBody } from '@/src/components';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
-import { moreOf, titleOf, useCountOf } from './routing';
+import { titleOf, useCountOf, usePhoneMenu } from './routing';
 
 function MoreRow({ route, user }) {
   const openLink = useOpenLink();
@@ -19,11 +19,12 @@ function MoreRow({ route, user }) {
 
 export function MoreScreen() {
   const user = useUser();
+  const { more } = usePhoneMenu();
   return (
-    <Page overline={`${user.displayName} · ${ROLES[user.role]}`} title="More">
+    <Page overline={`${user.displayName} · ${roleName(user)}`} title="More">
       <PageBody>
         <Column gap="none">
-          {moreOf(user).map((route) => (
+          {more.map((route) => (
             <MoreRow key={route.name} route={route} user={user} />
           ))}
         </Column>

@@ -37,10 +37,10 @@ function OpenScreen({ screen }) {
   const [params] = useParams();
   const organisation = useOrganisation();
   const received = useReceived('vessels') && organisation;
-  const { vessel: chosen, vessels, select } = useVesselScope();
+  const { vessel: chosen, lastVessel, vessels, select } = useVesselScope();
   const scoping = settingOf(screen.vessel, user, params);
   const offerAll = scoping === 'any' && vessels.length > 1;
-  const vessel = offerAll ? chosen : (chosen ?? vessels[0]);
+  const vessel = offerAll ? chosen : lastVessel;
   const Content = screen.component;
 
   function content() {

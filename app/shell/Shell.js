@@ -14,7 +14,7 @@ import { useUser } from '@/src/hooks/records';
 import { colours } from '@/src/theme';
 import { Sidebar, TabBar } from './Menu';
 import { MoreScreen } from './MoreScreen';
-import { mayOpen, menuOf, titleOf } from './routing';
+import { mayOpen, titleOf, useMenu } from './routing';
 import { ScreenFrame } from './ScreenFrame';
 
 const Stack = createNativeStackNavigator();
@@ -54,10 +54,11 @@ const linkingOptions = () => ({
 function Screens() {
   const user = useUser();
   const office = useOffice();
+  const [landing] = useMenu();
   const Menu = office ? Sidebar : TabBar;
   return (
     <Tabs.Navigator
-      initialRouteName={menuOf(user)[0].name}
+      initialRouteName={landing.name}
       backBehavior="history"
       tabBar={({ state, navigation }) => (
         <Menu current={state.routes[state.index].name} onOpen={(name) => navigation.navigate(name)} />

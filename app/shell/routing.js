@@ -1,21 +1,34 @@
+import { useShallow } from 'zustand/react/shallow';
 import { ROUTES } from '@/app/routes';
+import { isViewer } from '@/domain/roles';
+import { useFromRuntime } from '@/src/hooks/session';
 
-const TABS_BESIDE_MORE = 4;
+const MOST_TABS = 5;
 
 export const settingOf = (setting, ...facts) => (typeof setting === 'function' ? setting(...facts) : setting);
 
 export const titleOf = (route, user) => settingOf(route.title, user);
 
-export const mayOpen = (route, user) => user.role in route.order;
+const placeOf = (route, user) => settingOf(route.order[isViewer(user) ? 'viewer' : user.role], user);
 
-/** The user's screens in order. They land on the first. */
-export const menuOf = (user) =>
-  ROUTES.filter((route) => mayOpen(route, user) && settingOf(route.listed ?? true, user)).sort(
-    (a, b) => a.order[user.role] - b.order[user.role],
+export const mayOpen = (route, user) =>
+  placeOf(route, user) !== undefined && settingOf(route.openTo ?? true, user);
+
+const menuOf = (user, holds) =>
+  ROUTES.filter((route) => mayOpen(route, user) && settingOf(route.listed ?? true, user, holds)).sort(
+    (a, b) => placeOf(a, user) - placeOf(b, user),
   );
 
-export const tabsOf = (user) => menuOf(user).slice(0, TABS_BESIDE_MORE);
-export const moreOf = (user) => menuOf(user).slice(TABS_BESIDE_MORE);
+/** The user's screens in order. They land on the first. */
+export const useMenu = () =>
+  useFromRuntime(useShallow((runtime) => menuOf(runtime.user(), (table) => runtime.all(table).length > 0)));
+
+/** A phone's menu, as its `tabs` and the rest, which are under `more`. */
+export function usePhoneMenu() {
+  const menu = useMenu();
+  const count = menu.length > MOST_TABS ? MOST_TABS - 1 : MOST_TABS;
+  return { tabs: menu.slice(0, count), more: menu.slice(count) };
+}
 
 /** Which of `items` stands for the open screen, if any. */
 export function itemFor(items, name) {

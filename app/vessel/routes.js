@@ -1,4 +1,4 @@
-import { isCaptain, isManager } from '@/domain/roles';
+import { isCaptain, isManager, seesPositions } from '@/domain/roles';
 import { usePositionReports } from '@/src/hooks/conditions';
 import { useUser } from '@/src/hooks/records';
 import { HomeScreen } from './home/HomeScreen';
@@ -15,7 +15,8 @@ export const routes = [
     title: 'Home',
     icon: 'compass',
     component: HomeScreen,
-    order: { manager: 15, captain: 5, crew: 5 },
+    order: { manager: 15, captain: 5, crew: 5, viewer: 5 },
+    openTo: seesPositions,
     vessel: 'one',
     listed: (user) => !isManager(user),
     under: 'fleet',

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { addDays, addMonths, DAY, monthOf } from '../../domain/dates.js';
 import { filePath } from '../../domain/files.js';
+import { coversDate, hasEnded } from '../../domain/reach.js';
 import { ALL_REST, cellsOf } from '../../domain/rest.js';
-import { isCaptain, isManager } from '../../domain/roles.js';
+import { isCaptain, isManager, isViewer, listedOn } from '../../domain/roles.js';
 import { CERTIFICATE_TYPES } from '../../domain/scan/certificate.js';
 import { textPdf } from './pdf.js';
 
@@ -53,12 +54,13 @@ function addPortrait({ records, addFile }, person, place) {
 
 function addHours({ records, add, random, size, today, now }, own, approver) {
   const routine = random.pick(ROUTINES);
-  for (const post of records.assignments.filter(({ userId }) => userId === own.userId))
-    post.watchkeeper = routine === WATCH;
+  const posts = records.assignments.filter(({ userId }) => userId === own.userId);
+  for (const post of posts) post.watchkeeper = routine === WATCH;
   const hardPressed = random.chance(0.2);
-  const approvedBefore = addMonths(monthOf(today), random.chance(0.3) ? -1 : 0);
+  const approvedBefore = addMonths(monthOf(today), random.chance(0.3) || hasEnded(posts[0], today) ? -1 : 0);
   for (let back = size.restDays ?? 70; back > 0; back -= 1) {
     const date = addDays(today, -back);
+    if (!coversDate(posts[0], date)) continue;
     const usual = back % 7 === 3 ? ALL_REST : routine;
     const approval = monthOf(date) < approvedBefore && {
       approvedBy: approver.id,
@@ -100,11 +102,11 @@ function addTrip({ add, random, today }, own) {
 
 export function addCrewRecords(sample) {
   const { records, random, size, accounts } = sample;
-  for (const person of records.users.filter((user) => !isManager(user))) {
-    const own = { userId: person.id, vesselIds: person.vesselIds };
+  for (const person of records.users.filter((user) => !isManager(user) && !isViewer(user))) {
+    const own = { userId: person.id, vesselIds: listedOn(person) };
     const hasLogin = accounts.some(({ username }) => username === person.username);
     const approves = (user) =>
-      isCaptain(person) ? isManager(user) : isCaptain(user) && user.vesselIds.includes(person.vesselIds[0]);
+      isCaptain(person) ? isManager(user) : isCaptain(user) && user.vesselIds.includes(own.vesselIds[0]);
     addDetails(sample, person);
     addPortrait(sample, person, records.users.indexOf(person));
     addHours(sample, own, records.users.find(approves));

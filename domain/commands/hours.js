@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { datesOfMonth, formatDays, formatMonth, monthOf } from '../dates.js';
+import { isWorkedUnder } from '../reach.js';
+import { without } from '../records.js';
 import { forbidden, NOT_AVAILABLE, refuseIf } from '../refusal.js';
 import { isCaptain, isCrew, isManager, looksAfterSafety, reachesVessel } from '../roles.js';
 import { restDays } from '../tables/crew.js';
-import { id, month } from '../tables/fields.js';
+import { id, month, optional } from '../tables/fields.js';
 import { plainWrite } from './writes.js';
 
 const CAPTAINS_HOURS = 'A manager approves a captain’s hours.';
@@ -36,12 +38,12 @@ async function daysToApprove({ user, get }, userId, dates) {
 /** The writes that approve or reopen some days of one month, and tell their owner. With no days, nobody is told. */
 function markAndTell({ user, now, key }, days, deed, fields) {
   if (!days.length) return [];
-  const [{ userId, date }] = days;
+  const [{ userId, vesselId, date }] = days;
   const notification = {
     userId,
     title: `Hours for ${formatMonth(monthOf(date))} ${deed}`,
     body: `${user.displayName} ${deed} ${formatDays(days.map((day) => day.date))} ${formatMonth(monthOf(date), 'MMMM')}`,
-    link: `/hours?month=${monthOf(date)}`,
+    link: `/hours?month=${monthOf(date)}&vessel=${vesselId}`,
     createdAt: now,
     updatedAt: now,
   };
@@ -49,6 +51,21 @@ function markAndTell({ user, now, key }, days, deed, fields) {
     ...days.map((day) => plainWrite('restDays', day.id, fields)),
     plainWrite('notifications', `hours_${key}_${userId}`, notification),
   ];
+}
+
+/** An assignment that has ended lists its `unapprovedMonths`. These writes keep that true once `days` are marked. */
+async function noteOnAssignments({ list }, days, { approved }) {
+  if (!days.length) return [];
+  const marked = monthOf(days[0].date);
+  const posts = await list('assignments', [['userId', '==', days[0].userId]]);
+  return posts
+    .filter((post) => post.unapprovedMonths?.includes(marked) === approved)
+    .filter((post) => days.some((day) => isWorkedUnder(post, day)))
+    .map(({ id: postId, unapprovedMonths: months }) =>
+      plainWrite('assignments', postId, {
+        unapprovedMonths: approved ? without(months, marked) : [...months, marked].sort(),
+      }),
+    );
 }
 
 export const approveHours = {
@@ -71,24 +88,27 @@ export const approveHours = {
     const asSeen = stored.filter(
       (day, index) => day?.cells === days[index].cells && !day.deletedAt && !day.approvedBy,
     );
-    return markAndTell(context, asSeen, 'approved', {
-      approvedBy: user.id,
-      approverName: user.displayName,
-      approvedAt: now,
-    });
+    const mark = { approvedBy: user.id, approverName: user.displayName, approvedAt: now };
+    return [
+      ...markAndTell(context, asSeen, 'approved', mark),
+      ...(await noteOnAssignments(context, asSeen, { approved: true })),
+    ];
   },
 };
 
+/** Version 1.0 names no vessel, and so reopens the month on each that the user runs. */
 export const reopenHours = {
   verb: 'Reopen month',
-  input: z.object({ userId: id(), month: month() }),
+  input: z.object({ userId: id(), month: month(), vesselId: optional(id()) }),
   async run(input, context) {
     const stored = await daysToApprove(context, input.userId, datesOfMonth(input.month));
-    const approved = stored.filter((day) => day?.approvedBy);
-    return markAndTell(context, approved, 'reopened', {
-      approvedBy: null,
-      approverName: null,
-      approvedAt: null,
-    });
+    const approved = stored.filter(
+      (day) => day?.approvedBy && day.vesselId === (input.vesselId ?? day.vesselId),
+    );
+    const mark = { approvedBy: null, approverName: null, approvedAt: null };
+    return [
+      ...markAndTell(context, approved, 'reopened', mark),
+      ...(await noteOnAssignments(context, approved, { approved: false })),
+    ];
   },
 };

@@ -15,7 +15,7 @@ export function calendarEvents({ trips, certificates, assignments, nameOf }, mon
     kind,
     record,
     ...on(date),
-    who: record.personName,
+    who: nameOf('users', record.userId),
     title: `${kind === 'joins' ? 'Joins' : 'Leaves'} ${nameOf('vessels', record.vesselId)}`,
   });
   return [

@@ -6,8 +6,8 @@ import { restRecordPage } from '../print/restRecord.js';
 import { cellsOf } from '../rest.js';
 import { calendarEvents, overlappingTrip } from './calendar.js';
 import { certificateStatus, dueReminder, renewableBy } from './certificates.js';
-import { restComplianceByPerson } from './restCompliance.js';
-import { restMonth } from './restMonth.js';
+import { flaggedDates, restComplianceByPerson } from './restCompliance.js';
+import { ranksIn, restMonth } from './restMonth.js';
 import { describeViolation, restNeededAfter, violationsCaused } from './violations.js';
 
 const TODAY = '2027-02-03';
@@ -20,10 +20,11 @@ const day = (date, fields) => ({
 });
 const post = (startDate = '2020-01-01') => ({ userId: 'anna', vesselId: 'halcyon', startDate });
 const halcyonWith = (clockChanges) => new Map([['halcyon', { clockChanges }]]);
-const february = (records, { posts = [post()], vessels = halcyonWith() } = {}) =>
-  restMonth({ records, posts, vessels }, '2027-02', TODAY);
-const complianceOf = (records, { posts = [post()], vessels = halcyonWith() } = {}) =>
-  restComplianceByPerson({ records, assignments: posts, vessels }, TODAY).get('anna');
+const recordsOf = (records, { posts = [post()], vessels = halcyonWith(), isShown } = {}) =>
+  restMonth({ records, posts, vessels }, '2027-02', TODAY, isShown);
+const february = (...given) => recordsOf(...given)[0];
+const complianceOf = (records, { posts = [post()], vessels = halcyonWith(), isShown } = {}) =>
+  restComplianceByPerson({ records, assignments: posts, vessels }, TODAY, isShown).get('anna');
 const wordsOf = ({ html }) => html.replace(/(<[^>]+>|\s)+/g, ' ');
 
 test.each([
@@ -59,7 +60,7 @@ describe('a month of hours', () => {
 
   test('is up for approval again when a day arrives late', () => {
     const approved = [day('2027-01-04', { approvedBy: 'carl' }), day('2027-02-01')];
-    const due = (days) => complianceOf(days).monthsDue;
+    const due = (days) => complianceOf(days).monthsDue.map(({ month }) => month);
     expect([due(approved), due([...approved, day('2027-01-05')])]).toEqual([[], ['2027-01']]);
   });
 
@@ -84,9 +85,8 @@ describe('a month of hours', () => {
       '2027-02-02': '02:00 60',
       '2027-02-04': '00:00 -30',
     });
-    const { rows } = february([day('2027-02-01', { vesselId: 'tern' }), day('2027-02-02'), day(TODAY)], {
-      vessels,
-    });
+    const days = [day('2027-02-01', { vesselId: 'tern' }), day('2027-02-02'), day(TODAY)];
+    const rows = recordsOf(days, { vessels }).flatMap((record) => record.rows);
     expect(rows.map(({ rest }) => rest)).toEqual([15, 14, 15.5]);
   });
 
@@ -96,14 +96,55 @@ describe('a month of hours', () => {
       day('2027-02-02', { cells: cellsOf([6, 14]) }),
     ];
     const record = february(records, { vessels: halcyonWith({ '2027-02-02': '02:00 60' }) });
-    const printed = (watchkeeper) =>
-      wordsOf(restRecordPage({ name: 'Anna', posts: [{ watchkeeper }], vessels: [], record }));
+    const printed = (watchkeeper) => wordsOf(restRecordPage('Anna', { ...record, posts: [{ watchkeeper }] }));
     expect(printed(true)).toContain('Tue 2 × × 15 5 148 Violation. Clocks forward 1 h at 02:00');
     expect(printed(true)).toContain('I agree that this record is an accurate reflection');
     expect(
       [true, false, undefined].map((answer) => /Watchkeeper (.*?) Date/.exec(printed(answer))[1]),
     ).toEqual(['Yes', 'No', '☐ Yes ☐ No']);
   });
+});
+
+describe('the hours of someone who moved on 2 February', () => {
+  const posts = [
+    {
+      ...post(),
+      rank: 'Deckhand',
+      endDate: '2027-02-01',
+      unapprovedMonths: ['2026-08', '2027-01', '2027-02'],
+    },
+    { ...post('2027-02-02'), vesselId: 'tern', rank: 'Bosun' },
+  ];
+  const days = [
+    day('2027-01-31', { approvedBy: 'carl' }),
+    day('2027-02-01', { cells: cellsOf([8, 24]) }),
+    day('2027-02-02', { vesselId: 'tern', cells: cellsOf([2, 9]) }),
+  ];
+  const seenFrom = (vesselId) => ({ posts, isShown: (id) => id === vesselId });
+
+  test('make a record for each vessel, with the rank held there', () => {
+    const brief = (record) => [record.vesselId, ranksIn(record), record.rows.map(({ date }) => date)];
+    const onTern = ['tern', 'Bosun', ['2027-02-02', TODAY]];
+    expect(recordsOf(days, { posts }).map(brief)).toEqual([['halcyon', 'Deckhand', ['2027-02-01']], onTern]);
+    expect(recordsOf(days, seenFrom('tern')).map(brief)).toEqual([onTern]);
+  });
+
+  test('count on the new vessel only for the rolling limits', () => {
+    const { violations, ...others } = complianceOf(days, seenFrom('tern'));
+    expect(flaggedDates(violations)).toEqual(['2027-02-02']);
+    expect(others).toEqual({ lastRecorded: '2027-02-02', unrecorded: [], monthsDue: [] });
+    expect(complianceOf(days.slice(0, 2), seenFrom('tern'))).toBeUndefined();
+  });
+
+  test('are due on the old vessel at once, with the months that are too old to be on the device', () => {
+    const due = (records) => complianceOf(records, seenFrom('halcyon')).monthsDue.map(({ month }) => month);
+    expect([due(days), due([])]).toEqual([['2026-08', '2027-02'], ['2026-08']]);
+  });
+});
+
+test('a captain of two vessels who keeps hours on one has one record', () => {
+  const posts = [post(), { ...post(), vesselId: 'tern' }];
+  expect(recordsOf([day(TODAY)], { posts })).toMatchObject([{ vesselId: 'halcyon' }]);
 });
 
 describe('a day being marked', () => {
@@ -190,11 +231,10 @@ test('names stay text on the printed pages', () => {
       voyage: { movement: 'arrival', port: name, lastPort: name, voyageNumber: name, date: TODAY },
       crew: [{ displayName: name, rank: name, birthPlace: name }],
     }),
-    restRecordPage({
-      name,
+    restRecordPage(name, {
+      ...february([day(TODAY, { approvedBy: 'c', approverName: name, approvedAt: 1 })]),
       posts: [{ rank: name }],
-      vessels: [vessel],
-      record: february([day(TODAY, { approvedBy: 'c', approverName: name, approvedAt: 1 })]),
+      vessel,
     }),
   ];
   for (const { html } of pages) {

@@ -1,4 +1,4 @@
-import { datesOfMonth } from '../dates.js';
+import { datesOfMonth, monthOf } from '../dates.js';
 import { coversDate } from '../reach.js';
 import { countedCopy } from '../records.js';
 import { measureDays } from '../rest.js';
@@ -19,28 +19,27 @@ export function approvalOf(days) {
 
 export const countedDays = (records) => records.map(countedCopy).filter(Boolean);
 
-/**
- * One person's month up to today: a row for each day that is recorded, or on which they were assigned. `records`
- * includes the days on either side, which the rules reach into. `posts` are their assignments; `vessels` is by id.
- */
-export function restMonth({ records, posts, vessels }, month, today) {
+/** The months, oldest first, in which some of these days are not approved. */
+export const unapprovedMonthsOf = (days) =>
+  [...new Set(days.filter((day) => !day.approvedBy).map((day) => monthOf(day.date)))].sort();
+
+function rowsOf({ records, posts, vessels }, month) {
   const days = countedDays(records);
   const clocks = clocksOfPerson({ days, posts, vessels });
   const measured = measureDays(days, clocks);
-  const rows = datesOfMonth(month)
-    .map((date) => ({
-      date,
-      day: days.find((day) => day.date === date),
-      sync: records.find((record) => record.date === date)?.sync,
-      clock: clocks.get(date),
-      violations: [],
-      ...measured.get(date),
-    }))
-    // A vessel further east may have recorded a day that has not begun here.
-    .filter(({ date, day }) => day || (date <= today && posts.some((post) => coversDate(post, date))));
+  return datesOfMonth(month).map((date) => ({
+    date,
+    day: days.find((day) => day.date === date),
+    sync: records.find((record) => record.date === date)?.sync,
+    clock: clocks.get(date),
+    violations: [],
+    ...measured.get(date),
+  }));
+}
+
+function summaryOf(rows) {
   const recorded = rows.flatMap(({ day }) => day ?? []);
   return {
-    month,
     rows,
     recorded,
     flagged: rows.filter(({ violations }) => violations.length),
@@ -48,3 +47,39 @@ export function restMonth({ records, posts, vessels }, month, today) {
     approval: approvalOf(recorded),
   };
 }
+
+/**
+ * One person's month up to today, as a record for each vessel that `isShown`, the earliest first. A record has the
+ * `posts` held there, and a row for each day recorded there or spent there with no record.
+ * The sources' `records` include the days on either side and on other vessels, which the rules reach into.
+ */
+export function restMonth(sources, month, today, isShown = () => true) {
+  const rows = rowsOf(sources, month);
+
+  function recordFor(vesselId) {
+    const posts = sources.posts
+      .filter((post) => post.vesselId === vesselId && rows.some(({ date }) => coversDate(post, date)))
+      .sort((a, b) => a.startDate.localeCompare(b.startDate));
+    // A vessel further east may have recorded a day that has not begun here.
+    const isHers = ({ date, day }) =>
+      day ? day.vesselId === vesselId : date <= today && posts.some((post) => coversDate(post, date));
+    return {
+      month,
+      vesselId,
+      vessel: sources.vessels.get(vesselId),
+      posts,
+      ...summaryOf(rows.filter(isHers)),
+    };
+  }
+
+  const records = [...new Set([...sources.records, ...sources.posts].map(({ vesselId }) => vesselId))]
+    .filter(isShown)
+    .map(recordFor);
+  // Someone who is assigned to two vessels at once need not keep hours on both.
+  const kept = records.flatMap((record) => (record.recorded.length ? record.rows : []));
+  return records
+    .filter((record) => record.recorded.length || record.rows.some((row) => !kept.includes(row)))
+    .sort((a, b) => a.rows[0].date.localeCompare(b.rows[0].date));
+}
+
+export const ranksIn = ({ posts }) => [...new Set(posts.map(({ rank }) => rank))].join(', ');

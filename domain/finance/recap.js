@@ -34,8 +34,8 @@ function rowsOf(sums, base) {
   ];
 }
 
-/** A month's entries by type. The screen and the PDF both show exactly this. */
-export function recapOf(records, { month, rates, today }) {
+/** A month's entries by type, for the `kinds` that the reader sees. The screen and the PDF both show exactly this. */
+export function recapOf(records, { month, rates, today, kinds = SECTIONS }) {
   const counted = records.map(countedCopy).filter(Boolean);
   function section(title, entries, kind) {
     const sums = settlementOf(entries, rates, today);
@@ -46,13 +46,15 @@ export function recapOf(records, { month, rates, today }) {
   const foreign = currenciesIn(whole.sums.total).filter((currency) => currency !== rates.base);
   return {
     whole,
-    sections: Object.entries(SECTIONS).map(([kind, title]) =>
-      section(
-        title,
-        counted.filter((entry) => entry.kind === kind),
-        kind,
+    sections: Object.entries(SECTIONS)
+      .filter(([kind]) => kind in kinds)
+      .map(([kind, title]) =>
+        section(
+          title,
+          counted.filter((entry) => entry.kind === kind),
+          kind,
+        ),
       ),
-    ),
     ratesUsed: foreign.map((currency) => {
       const toBase = rates.rateFor(month, currency);
       return toBase ? describeRate(currency, toBase, rates.base) : describeGap({ month, currency });

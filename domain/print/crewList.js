@@ -53,8 +53,13 @@ export const missingFromVessel = (vessel) => missingFrom(vessel, VESSEL_NEEDS);
 export const expiredDocument = ({ documentType = 'Identity document', documentExpiresOn }, listDate) =>
   documentExpiresOn < listDate && `${documentType} not valid after ${formatDate(documentExpiresOn)}`;
 
-/** `crew` holds each person's name, rank and personal details in one object. */
-export function crewListPage({ vessel, voyage, crew }) {
+/** Says so if some people who were aboard cannot be listed. */
+export const incompleteList = (unknown) =>
+  unknown.length > 0 &&
+  `Not complete. Also aboard on this date: ${unknown.map(({ displayName }) => displayName).join(', ')}.`;
+
+/** `crew` holds each person's name, rank and personal details in one object. Of the `unknown` there is only a name. */
+export function crewListPage({ vessel, voyage, crew, unknown = [] }) {
   const row = (person, index) =>
     markup`<tr><td>${index + 1}</td>${Object.values(COLUMNS).map((valueOf) => markup`<td>${valueOf(person)}</td>`)}</tr>`;
   return printedPage({
@@ -73,7 +78,7 @@ export function crewListPage({ vessel, voyage, crew }) {
     ],
     body: markup`<table>
       <thead><tr><th width="22">No.</th>${Object.keys(COLUMNS).map((title) => markup`<th>${title}</th>`)}</tr></thead>
-      <tbody>${crew.map(row)}</tbody></table>`,
+      <tbody>${crew.map(row)}</tbody></table><p><b>${incompleteList(unknown) || ''}</b></p>`,
     signatures: ['Date and signature by master, authorised agent or officer'],
   });
 }

@@ -1,4 +1,5 @@
 import { describeClock, isSkipped } from '../crew/clocks.js';
+import { ranksIn } from '../crew/restMonth.js';
 import { describeViolation } from '../crew/violations.js';
 import { formatDate, formatMonth, formatTime } from '../dates.js';
 import { CELLS } from '../rest.js';
@@ -50,23 +51,22 @@ function watchkeeperIn(posts) {
   return posts.length && posts.every((post) => post.watchkeeper === false) ? 'No' : '☐ Yes ☐ No';
 }
 
-const listed = (records, field) => [...new Set(records.flatMap((each) => each[field] ?? []))].join(', ');
-
-/** `record` is a restMonth, `posts` that month's assignments, and `vessels` those on which its days were worked. */
-export function restRecordPage({ name, posts, vessels, record }) {
+/** `record` is one vessel's, from restMonth. */
+export function restRecordPage(name, record) {
+  const { vessel = {}, posts } = record;
   const violations = record.flagged.map(
     (row) => markup`<p>${formatDate(row.date)}: ${row.violations.map(describeViolation).join('; ')}</p>`,
   );
   return printedPage({
-    name: `Hours of rest ${name} ${record.month}`,
+    name: ['Hours of rest', name, record.month, vessel.name].filter(Boolean).join(' '),
     title: 'Record of hours of rest',
     subtitle: `Shaded half-hours are work. Figures are real hours. A day that is not recorded counts as rest. ${approvalLine(record)}`,
     facts: [
-      ['Name of ship', listed(vessels, 'name')],
-      ['IMO number', listed(vessels, 'imo')],
-      ['Flag of ship', listed(vessels, 'flag')],
+      ['Name of ship', vessel.name],
+      ['IMO number', vessel.imo],
+      ['Flag of ship', vessel.flag],
       ['Seafarer', name],
-      ['Position or rank', listed(posts, 'rank')],
+      ['Position or rank', ranksIn(record)],
       ['Month and year', formatMonth(record.month)],
       ['Watchkeeper', watchkeeperIn(posts)],
     ],

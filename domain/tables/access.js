@@ -3,7 +3,7 @@ import { isManager, isOfficer, isViewer, looksAfterSafety, reachesVessel, seesWh
 
 // A scope is one query that a user may make: `{ id }` for a single record, or `{ where }`.
 // `relist` names a counter on a vessel that moves when records may have left the scope.
-// Of a monthly table's past, a scope that is `keptOnly` fetches only the records that are kept however old.
+// In a monthly table, a scope of few records is `fetchedWhole` rather than month by month.
 
 export const wholeFleet = () => [{ where: [] }];
 

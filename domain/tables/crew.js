@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { futureDateRefusal } from '../crew/pastDates.js';
-import { formatDate, latestDate } from '../dates.js';
+import { addDays, formatDate, latestDate } from '../dates.js';
 import { invalid, locked, NOT_YOUR_VESSEL } from '../refusal.js';
 import { isOfficer, listedOn, looksAfterSafety, maySendRecord } from '../roles.js';
 import { officersOnly, ownAndCrewsIf, vesselsRun } from './access.js';
@@ -22,9 +22,13 @@ export const restDays = {
   ...personalTable,
   schema: z.object({ userId: id(), vesselId: id(), date: date(), cells: z.string().regex(/^[01]{48}$/) }),
   idOf: (day) => `${day.userId}_${day.date}`,
-  atCreation: (day, user) => ({
-    vesselIds: listedOn(user).filter((each) => each === day.vesselId || user.vesselIds.includes(each)),
-  }),
+  atCreation(day, user) {
+    const isConcerned = (vesselId) =>
+      vesselId === day.vesselId ||
+      user.vesselIds.includes(vesselId) ||
+      addDays(day.date, -1) <= user.formerVessels?.[vesselId]?.to;
+    return { vesselIds: listedOn(user).filter(isConcerned) };
+  },
   fixed: ['date'],
   deletable: true,
   monthsKept: 3,

@@ -24,7 +24,7 @@ export const EXPENSE_KINDS = {
   fee: 'Fee',
   refund: 'Refund',
 };
-const WITHOUT_WAGES = ['kind', 'in', without(Object.keys(EXPENSE_KINDS), ['wage'])];
+const ALL_BUT_WAGES = without(Object.keys(EXPENSE_KINDS), ['wage']);
 /** Its budget would give the wages away. */
 export const WAGES_CATEGORY = 'crew-wages';
 
@@ -37,6 +37,10 @@ export const kindsFor = (user) =>
     ? valuesOf(EXPENSE_KINDS, ['expense', ...(keepsBooks(user) ? ['invoice'] : []), 'refund'])
     : EXPENSE_KINDS;
 
+/** The types of entry that a user may find in their lists. */
+export const kindsSeenBy = (user) =>
+  keepsBooks(user) ? valuesOf(EXPENSE_KINDS, ALL_BUT_WAGES) : kindsFor(user);
+
 // A slip in the year would otherwise put an entry where nobody looks.
 const isMisdated = ({ date, updatedAt }) => updatedAt - Date.parse(date) > 4 * 365 * DAY;
 
@@ -44,10 +48,10 @@ const narrowed = (scopes, filter) => scopes.map(({ where }) => ({ where: [...whe
 
 function entryScopes(user) {
   const mine = own(user, 'createdBy');
-  if (keepsBooks(user)) return narrowed([...mine, ...ownVessels(user)], WITHOUT_WAGES);
+  if (keepsBooks(user)) return narrowed([...mine, ...ownVessels(user)], ['kind', 'in', ALL_BUT_WAGES]);
   if (isCrew(user)) return mine;
-  // A captain who has left a vessel can still see what it owes them.
-  const claims = { ...narrowed(mine, ['ownPocket', '==', true])[0], keptOnly: true };
+  // A captain who has left a vessel still has their claims on it, paid or not.
+  const claims = { ...narrowed(mine, ['ownPocket', '==', true])[0], fetchedWhole: true };
   return seesWholeFleet(user) ? wholeFleet() : [...ownVessels(user), claims];
 }
 

@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { utcDate } from '../dates.js';
 import { normaliseImo } from '../imo.js';
-import { forbidden } from '../refusal.js';
+import { hasEnded } from '../reach.js';
+import { forbidden, locked } from '../refusal.js';
 import { isManager, runsVessel } from '../roles.js';
-import { managersOnly, ownVesselsById, wholeFleet } from './access.js';
+import { managersOnly, onVessel, ownVesselsById, wholeFleet } from './access.js';
 import { choice, currency, optional, text } from './fields.js';
 
 export const VESSEL_TYPES = { motor_yacht: 'Motor yacht', ship: 'Ship' };
@@ -21,6 +23,8 @@ export const organisations = {
   refusal: managersOnly('change the fleet’s settings'),
   title: () => 'Fleet settings',
 };
+
+export const ARCHIVED_VESSEL = locked('This vessel is archived, so nobody can be assigned to her.');
 
 // Commands add `clockChanges`; see crew/clocks.js.
 export const vessels = {
@@ -42,6 +46,13 @@ export const vessels = {
     return (
       !runsVessel(user, after.id) && forbidden('Only its captain or a manager can change a vessel’s status.')
     );
+  },
+  async check({ before, after, list, now }) {
+    if (!after.archived || before?.archived) return undefined;
+    const posts = await list('assignments', [onVessel(after.id)]);
+    const open = posts.filter((post) => !post.deletedAt && !hasEnded(post, utcDate(now)));
+    const names = [...new Set(open.map(({ personName }) => personName))].sort().join(', ');
+    return names && locked(`End every assignment to her first. Still assigned: ${names}.`);
   },
   title: (vessel, { changed }) =>
     changed.join() === 'status'

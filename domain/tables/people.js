@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { isKnownAccessChange } from '../accessLog.js';
 import { futureDateRefusal } from '../crew/pastDates.js';
+import { utcDate } from '../dates.js';
+import { hasEnded } from '../reach.js';
 import { without } from '../records.js';
 import { forbidden, NOT_AVAILABLE, OWN_ADDRESS } from '../refusal.js';
 import {
@@ -16,6 +18,7 @@ import {
 import { normaliseUsername } from '../usernames.js';
 import { officersOnly, own, ownAndCrewsIf, ownVesselsById, ownVesselsIf, wholeFleet } from './access.js';
 import { choice, date, file, id, optional, text, time } from './fields.js';
+import { ARCHIVED_VESSEL } from './fleet.js';
 
 const OWN_CREW_ONLY = forbidden('You can manage only the crew of your own vessels.');
 export const USERNAME_TAKEN = 'That username is taken.';
@@ -138,6 +141,7 @@ export const personalDetails = {
   title: ({ userId }, { nameOf }) => `Personal details · ${nameOf('users', userId)}`,
 };
 
+// The server adds `personName` and, for readers who lack those records, `vessel`, `person` and `unapprovedMonths`.
 export const assignments = {
   schema: z
     .object({
@@ -158,9 +162,11 @@ export const assignments = {
   deletable: true,
   reads: (user) => (isManager(user) ? wholeFleet() : [...own(user), ...ownVesselsIf(looksAfterSafety)(user)]),
   refusal: officersOnly('change assignments'),
-  async check({ user, after, get }) {
-    const person = await get('users', after.userId);
-    return person ? !managesPerson(user, person) && OWN_CREW_ONLY : NOT_AVAILABLE;
+  async check({ user, after, get, now }) {
+    const [person, vessel] = await Promise.all([get('users', after.userId), get('vessels', after.vesselId)]);
+    if (!person) return NOT_AVAILABLE;
+    if (!managesPerson(user, person)) return OWN_CREW_ONLY;
+    return vessel?.archived && !after.deletedAt && !hasEnded(after, utcDate(now)) && ARCHIVED_VESSEL;
   },
   derive: async ({ before, after, get }) => ({
     // A captain cannot read the User of someone who left long ago.

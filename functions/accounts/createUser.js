@@ -3,7 +3,8 @@ import { accessChanges } from '../../domain/accessLog.js';
 import { newUser } from '../../domain/accounts.js';
 import { getLive } from '../../domain/commands/writes.js';
 import { refuseIf } from '../../domain/refusal.js';
-import { isManager } from '../../domain/roles.js';
+import { isManager, permissionsOf } from '../../domain/roles.js';
+import { ARCHIVED_VESSEL } from '../../domain/tables/fleet.js';
 import {
   accountRefusal,
   GIVEN_BY_MANAGER,
@@ -24,7 +25,7 @@ import { writeSignIn } from './signIns.js';
 /** Adds a member with a first assignment, and a temporary password, an invitation or both. */
 export const createUser = memberCall(
   { input: newUser, secrets: MAIL_SECRETS },
-  async ({ password, vesselId, rank, startDate, ...fields }, { user, now }) => {
+  async ({ password, vesselId, rank, watchkeeper, startDate, ...fields }, { user, now }) => {
     denyIf(accountRefusal(user, { role: fields.role, vesselIds: vesselId ? [vesselId] : [] }));
     denyIf(!isManager(user) && GIVEN_BY_MANAGER.some((name) => fields[name]) && MANAGER_GIVES);
     const person = {
@@ -36,11 +37,14 @@ export const createUser = memberCall(
 
     await transact(user.orgId, async ({ get, list, write }) => {
       refuseIf((await list('users', [['username', '==', person.username]])).length && USERNAME_TAKEN);
-      const changes = [{ what: 'created', to: person.role }];
+      const changes = [
+        { what: 'created', to: person.role },
+        ...permissionsOf(person).map((what) => ({ what, to: true })),
+      ];
       if (vesselId) {
-        await getLive(get, 'vessels', vesselId);
+        refuseIf((await getLive(get, 'vessels', vesselId)).archived && ARCHIVED_VESSEL);
         const assignment = { userId: person.id, personName: person.displayName, vesselId, rank, startDate };
-        write('assignments', randomUUID(), { ...assignment, updatedAt: now });
+        write('assignments', randomUUID(), { ...assignment, watchkeeper, updatedAt: now });
         changes.push(...accessChanges('assignments', undefined, assignment));
       }
       writeNewMember(write, person, now);

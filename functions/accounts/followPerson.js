@@ -1,9 +1,11 @@
 import { dequal } from 'dequal/lite';
 import { FieldValue } from 'firebase-admin/firestore';
+import { countedDays, unapprovedMonthsOf } from '../../domain/crew/restMonth.js';
+import { utcDate } from '../../domain/dates.js';
 import { linkedRecords } from '../../domain/links.js';
 import { canRead } from '../../domain/policy.js';
-import { vesselsConcernedWith } from '../../domain/reach.js';
-import { applyFields, valuesOf } from '../../domain/records.js';
+import { hasEnded, isWorkedUnder, vesselsConcernedWith } from '../../domain/reach.js';
+import { applyFields, changedFields, valuesOf, without } from '../../domain/records.js';
 import { isViewer, listedOn } from '../../domain/roles.js';
 import { PERSONAL_TABLES } from '../../domain/tables/index.js';
 import { recordsOf } from '../common/store.js';
@@ -13,16 +15,40 @@ import { recordsOf } from '../common/store.js';
 
 const ofPerson = (person) => [['userId', '==', person.id]];
 
-async function showRecordsToCaptains(person, assignments, { list }) {
+/** The writes that give each of the records its `fieldsFor(record)`. */
+const bringIntoLine = (table, records, fieldsFor) =>
+  records
+    .map((record) => [table, record.id, changedFields(record, fieldsFor(record))])
+    .filter(([, , fields]) => Object.keys(fields).length > 0);
+
+async function showRecordsToCaptains(person, _, { list }) {
   const writes = [];
-  for (const table of PERSONAL_TABLES) {
-    for (const record of await list(table, ofPerson(person))) {
-      const vesselIds = table === 'restDays' ? vesselsConcernedWith(record, assignments) : listedOn(person);
-      if (!dequal(record.vesselIds, vesselIds)) writes.push([table, record.id, { vesselIds }]);
-    }
-  }
+  for (const table of without(PERSONAL_TABLES, 'restDays'))
+    writes.push(
+      ...bringIntoLine(table, await list(table, ofPerson(person)), () => ({ vesselIds: listedOn(person) })),
+    );
   return writes;
 }
+
+/** Devices hold only recent hours, so an assignment that has ended lists the months that are still to approve. */
+async function leaveHoursWithVessels(person, assignments, { list }) {
+  const days = await list('restDays', ofPerson(person));
+  const ended = assignments.filter((post) => hasEnded(post, utcDate(Date.now())));
+  return [
+    ...bringIntoLine('assignments', ended, (post) => ({
+      unapprovedMonths: unapprovedMonthsOf(countedDays(days).filter((day) => isWorkedUnder(post, day))),
+    })),
+    ...bringIntoLine('restDays', days, (day) => ({ vesselIds: vesselsConcernedWith(day, assignments) })),
+  ];
+}
+
+/** A vessel that a person left long ago cannot read their User, but has to know who approves their hours. */
+const describeLeaver = (person, assignments) =>
+  bringIntoLine(
+    'assignments',
+    assignments.filter(({ vesselId }) => !listedOn(person).includes(vesselId)),
+    () => ({ person: { role: person.role, viewOnly: isViewer(person) } }),
+  );
 
 /** A person cannot read a vessel that they are not on, so their assignment carries what their own records need of it. */
 async function describeOtherVessels(person, assignments, { get }) {
@@ -66,7 +92,15 @@ async function clearFeed(person, _, { get, list }) {
   return writes;
 }
 
-const STEPS = [takeOffDocuments, endPresence, clearFeed, describeOtherVessels, showRecordsToCaptains];
+const STEPS = [
+  takeOffDocuments,
+  endPresence,
+  clearFeed,
+  describeOtherVessels,
+  describeLeaver,
+  showRecordsToCaptains,
+  leaveHoursWithVessels,
+];
 
 export async function writesThatFollow(person) {
   const records = recordsOf(person.orgId);

@@ -5,12 +5,12 @@ import { onVessel } from '../../domain/tables/access.js';
 import { recordsOf, transact } from '../common/store.js';
 
 export async function refreshRosters(orgId, vesselIds) {
+  const managers = await recordsOf(orgId).list('users', [['role', '==', 'manager']]);
   for (const vesselId of new Set(vesselIds)) {
     await transact(orgId, async ({ get, list, write }) => {
-      const [roster, assignments, managers] = await Promise.all([
+      const [roster, assignments] = await Promise.all([
         get('rosters', vesselId),
         list('assignments', [onVessel(vesselId)]),
-        list('users', [['role', '==', 'manager']]),
       ]);
       const people = { ...roster?.people, ...rosterOf(assignments, managers, Date.now()) };
       if (!dequal(people, roster?.people)) write('rosters', vesselId, { people });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describeAccessChange } from '../../domain/accessLog.js';
-import { reachesBeyondCaptain, setByCaptain } from '../../domain/signInByCaptain.js';
+import { reachesBeyondCaptain, waysToWithdraw } from '../../domain/signInByCaptain.js';
 import { sendPush } from '../common/push.js';
 import { recordsOf, transact } from '../common/store.js';
 import { logAccess } from './logAccess.js';
@@ -32,27 +32,26 @@ async function tell(person, change) {
   );
 }
 
-async function accessLogOf({ id, orgId }) {
-  const { get, list } = recordsOf(orgId);
-  const lines = (await list('accessLog', [['userId', '==', id]])).sort((a, b) => a.at - b.at);
-  // A line of format 1 does not say what role its author had.
-  const withRole = async (line) => ({
-    ...line,
-    byRole: line.byRole ?? (line.by && (await get('users', line.by)).role),
-  });
-  return Promise.all(lines.map(withRole));
+async function waysSetByCaptain(person) {
+  const { get, list } = recordsOf(person.orgId);
+  const [lines, details, links] = await Promise.all([
+    list('accessLog', [['userId', '==', person.id]]),
+    get('personalDetails', person.id),
+    linksOf(person.id).get(),
+  ]);
+  const authors = await Promise.all(
+    lines.flatMap(({ by, byRole }) => (by && !byRole ? get('users', by) : [])),
+  );
+  const roleOf = (userId) => authors.find(({ id }) => id === userId)?.role;
+  return waysToWithdraw({ ...person, email: details?.email, hasWorkAccount: !links.empty }, lines, roleOf);
 }
 
 /** Closes the ways into an account that a captain chose, once the account reaches further than that captain did. */
 export async function withdrawCaptainsSignIn(orgId, userId) {
-  const { get } = recordsOf(orgId);
-  const person = await get('users', userId);
+  const person = await recordsOf(orgId).get('users', userId);
   if (!reachesBeyondCaptain(person)) return;
 
-  const chosen = setByCaptain(await accessLogOf(person));
-  const email = chosen.email && ((await get('personalDetails', userId))?.email ?? false);
-  const workAccount = chosen.workAccount && !(await linksOf(userId).get()).empty;
-  const password = chosen.password && Boolean(person.mustChangePassword);
+  const { email, workAccount, password } = await waysSetByCaptain(person);
   const change = (email || workAccount || password) && {
     what: 'keysWithdrawn',
     from: { email, workAccount, password },

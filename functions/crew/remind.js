@@ -2,8 +2,17 @@ import { dueReminder, expiryInWords } from '../../domain/crew/certificates.js';
 import { formatDate, utcDate } from '../../domain/dates.js';
 import { recordLink } from '../../domain/links.js';
 import { canRead } from '../../domain/policy.js';
+import { hasEnded } from '../../domain/reach.js';
 import { sendPush } from '../common/push.js';
 import { recordsOf } from '../common/store.js';
+
+/** A leaver's captain can still read their certificates, but needs no reminder. */
+async function withoutVesselsLeft(held, { list }, today) {
+  if (!held.userId) return held;
+  const posts = await list('assignments', [['userId', '==', held.userId]]);
+  const open = posts.filter((post) => !post.deletedAt && !hasEnded(post, today));
+  return { ...held, vesselIds: open.map(({ vesselId }) => vesselId) };
+}
 
 /** Sends the reminder that is due on each of these certificates to its holder, their captains and the managers. */
 export async function remind(orgId, table, certificates) {
@@ -15,8 +24,9 @@ export async function remind(orgId, table, certificates) {
   const officers = await list('users', [['role', 'in', ['manager', 'captain']]]);
   for (const held of due) {
     const holder = await (held.userId ? get('users', held.userId) : get('vessels', held.vesselId));
-    if (!holder || holder.active === false) continue;
-    const readers = officers.filter((officer) => canRead(officer, table, held)).map(({ id }) => id);
+    if (!holder || holder.active === false || holder.archived) continue;
+    const current = await withoutVesselsLeft(held, { list }, today);
+    const readers = officers.filter((officer) => canRead(officer, table, current)).map(({ id }) => id);
     await sendPush(orgId, held.userId ? [held.userId, ...readers] : readers, {
       // With the date in it, a renewed certificate is reminded of afresh.
       key: `${held.id}_${held.expiresOn}_${dueReminder(held, today)}`,

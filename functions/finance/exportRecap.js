@@ -5,9 +5,10 @@ import { recapOf } from '../../domain/finance/recap.js';
 import { namesFrom } from '../../domain/names.js';
 import { readableBy } from '../../domain/policy.js';
 import { NOT_YOUR_VESSEL } from '../../domain/refusal.js';
-import { seesSpending, seesWages } from '../../domain/roles.js';
+import { seesSpending, seesVessel, seesWages } from '../../domain/roles.js';
 import { onVessel } from '../../domain/tables/access.js';
 import { date, id, month, optional } from '../../domain/tables/fields.js';
+import { kindsSeenBy } from '../../domain/tables/finance.js';
 import { TABLES } from '../../domain/tables/index.js';
 import { denyIf, memberCall } from '../common/callable.js';
 import { recordsOf } from '../common/store.js';
@@ -54,10 +55,12 @@ export const exportRecap = memberCall(
         read('rosters'),
       ]);
 
+    // A captain also reads their own claims on vessels that they have left.
+    const theirs = entries.filter((entry) => seesVessel(user, entry.vesselId));
     const rates = rateBook(fxRates, organisation.baseCurrency);
     const title = `${vessels.length === 1 ? vessels[0].name : organisation.name} recap, ${formatMonth(month)}${seesWages(user) ? '' : ', without wages'}`;
     const nameOf = namesFrom({ vessels, categories, users, assignments, rosters });
-    const pdf = await recapPdf(recapOf(entries, { month, rates, today }), {
+    const pdf = await recapPdf(recapOf(theirs, { month, rates, today, kinds: kindsSeenBy(user) }), {
       title,
       vessels,
       rates,

@@ -14,8 +14,11 @@ const renameOnAssignments = ({ id, orgId, displayName }) =>
 
 /** What follows from a record that a command wrote. It is safe to repeat, and a resent command does so. */
 export async function followUp(orgId, { table, record, fields = [] }) {
-  if (table === 'assignments')
-    await Promise.all([refreshReach(orgId, record.userId), refreshRosters(orgId, [record.vesselId])]);
+  if (table === 'assignments') {
+    // In turn, so that a change of access never waits for the roster's locks.
+    await refreshReach(orgId, record.userId);
+    await refreshRosters(orgId, [record.vesselId]);
+  }
   if (table !== 'users') return;
   await Promise.all([writeSignIn(record), renameOnAssignments(record)]);
   if (fields.some((field) => field === 'role' || field in PERMISSIONS)) await refreshReach(orgId, record.id);

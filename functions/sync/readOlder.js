@@ -25,7 +25,8 @@ const input = z.object({
 export const readOlder = memberCall(
   { input },
   async ({ table, where, before, after, limit }, { user, now }) => {
-    denyIf(!scopesFor(user, [table]).some((scope) => dequal(scope.where, where)) && NOT_YOUR_VESSEL);
+    const scope = scopesFor(user, [table]).find((each) => dequal(each.where, where));
+    denyIf(!scope && NOT_YOUR_VESSEL);
     const older = queryOf(user.orgId, table, [...where, ['date', '<', before]])
       .orderBy('date')
       .orderBy(FieldPath.documentId())
@@ -33,7 +34,9 @@ export const readOlder = memberCall(
     const searched = (await (after ? older.startAfter(after.date, after.id) : older).get()).docs.map(
       toRecord,
     );
-    const records = searched.filter((record) => TABLES[table].keptWhile(record, now)).slice(0, limit);
+    const records = searched
+      .filter((record) => scope.fetchedWhole || TABLES[table].keptWhile(record, now))
+      .slice(0, limit);
     const last = records[limit - 1] ?? searched[SEARCHED_AT_ONCE - 1];
     return { records, ...(last && { after: { date: last.date, id: last.id } }) };
   },

@@ -10,7 +10,7 @@ export function NoVessels() {
       <EmptyState
         icon="boat-outline"
         title="You are not on a vessel"
-        text="Ask your manager to assign you to one."
+        text="Ask your manager to assign you to one. Your own records are still here."
       />
     );
   }

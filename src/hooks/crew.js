@@ -1,83 +1,115 @@
 import { useMemo } from 'react';
 import { certificateStatus } from '@/domain/crew/certificates';
 import { clockChangesOf } from '@/domain/crew/clocks';
-import { restComplianceByPerson } from '@/domain/crew/restCompliance';
+import { crewAmong, holderOf, placePeople } from '@/domain/crew/people';
+import { monthsNotApproved, recentMonths, restComplianceByPerson } from '@/domain/crew/restCompliance';
+import { countedDays } from '@/domain/crew/restMonth';
 import { addMonths, monthOf, monthsEnding } from '@/domain/dates';
-import { coversDate } from '@/domain/reach';
-import { isManager } from '@/domain/roles';
-import { restDays } from '@/domain/tables/crew';
+import { knownVessels } from '@/domain/names';
+import { isManager, isViewer, seesVessel } from '@/domain/roles';
 import { certificateActions } from '@/src/services/certificates';
 import { hoursActions } from '@/src/services/hours';
 import { useActions } from './actions';
 import { useToday } from './clock';
-import { useMonths, useReceived, useRecords, useRecordsById } from './records';
+import { useMonths, useNameOf, useReceived, useRecords, useRecordsById, useUser } from './records';
 import { useFromRuntime } from './session';
 
 export const useHoursActions = () => useActions(hoursActions);
 export const useCertificateActions = () => useActions(certificateActions);
 
-/** Captains and crew with today's `rank` and `vesselNames`: those of one vessel, or all that the user may see. */
-export function useCrew(vesselId) {
-  const users = useRecords('users');
-  const assignments = useRecords('assignments');
-  const vessels = useRecordsById('vessels');
+/** All whom the user may see, each with their `stage` and `posts` on one vessel or on any. */
+export function usePeople(vesselId) {
+  const [users, assignments] = [useRecords('users'), useRecords('assignments')];
   const today = useToday();
+  return useMemo(
+    () => placePeople({ users, assignments }, { today, vesselId }),
+    [users, assignments, today, vesselId],
+  );
+}
+
+/** The captains and crew among those, joiners and leavers included. */
+export function useCrew(vesselId) {
+  const people = usePeople(vesselId);
+  return useMemo(() => crewAmong(people, vesselId), [people, vesselId]);
+}
+
+export function usePostsOf(userId) {
+  const assignments = useRecords('assignments');
+  return useMemo(() => assignments.filter((post) => post.userId === userId), [assignments, userId]);
+}
+
+/** The assignments to a vessel, or to any, but for those of people who only view her. */
+export function useCrewPosts(vesselId) {
+  const [assignments, users] = [useRecords('assignments'), useRecordsById('users')];
+  return useMemo(
+    () =>
+      assignments.filter(
+        (post) => (!vesselId || post.vesselId === vesselId) && !isViewer(holderOf(post, users)),
+      ),
+    [assignments, users, vesselId],
+  );
+}
+
+/** Gives `personOf(userId)`: their User or, if they left long ago, what is still known of them. */
+export function usePersonOf() {
+  const [assignments, users] = [useRecords('assignments'), useRecordsById('users')];
+  return (userId) => {
+    const post = assignments.find((each) => each.userId === userId);
+    return post ? holderOf(post, users) : users.get(userId);
+  };
+}
+
+/**
+ * The ids of those whose papers matter now to a vessel, or to all the user's: the active people who are aboard or due
+ * to join. To a whole fleet, everyone's do.
+ */
+export function useCurrentPeople(vesselId) {
+  const people = usePeople(vesselId);
+  const everyone = isManager(useUser()) && !vesselId;
   return useMemo(() => {
-    const posts = new Map(users.map((person) => [person.id, []]));
-    for (const post of assignments) {
-      if (coversDate(post, today) && (!vesselId || post.vesselId === vesselId))
-        posts.get(post.userId)?.push(post);
-    }
-    return users
-      .filter((person) =>
-        vesselId ? person.vesselIds.includes(vesselId) : person.vesselIds.length || !isManager(person),
-      )
-      .map((person) => ({
-        ...person,
-        rank: posts.get(person.id)[0]?.rank,
-        vesselNames: posts
-          .get(person.id)
-          .flatMap((post) => vessels.get(post.vesselId)?.name ?? [])
-          .join(', '),
-      }))
-      .sort((a, b) => b.active - a.active || a.displayName.localeCompare(b.displayName));
-  }, [users, assignments, vessels, today, vesselId]);
+    const current = people.filter(
+      ({ active, stage }) => active && (everyone || ['aboard', 'joining'].includes(stage)),
+    );
+    return new Set(current.map(({ id }) => id));
+  }, [people, everyone]);
 }
 
 const NEVER = '9999';
 
-/** Certificates of active people and of vessels, soonest expiry first, each with its `table` and `holder`. */
-export function useCertificates(vesselId) {
-  const personal = useRecords('certificates');
-  const ofVessels = useRecords('vesselCertificates');
-  const users = useRecordsById('users');
-  const vessels = useRecordsById('vessels');
-  return useMemo(() => {
-    const isInView = (vesselIds) => !vesselId || vesselIds.includes(vesselId);
-    return [
-      ...personal
-        .filter(({ userId }) => users.get(userId)?.active && isInView(users.get(userId).vesselIds))
-        .map((held) => ({
-          ...held,
-          table: 'certificates',
-          holder: users.get(held.userId).displayName,
-          vesselIds: users.get(held.userId).vesselIds,
-        })),
-      ...ofVessels
-        .filter((held) => isInView([held.vesselId]))
-        .map((held) => ({
+/** Every certificate on the device, soonest expiry first, each with its `table` and `holder`. */
+export function useCertificates() {
+  const [personal, ofVessels] = [useRecords('certificates'), useRecords('vesselCertificates')];
+  const nameOf = useNameOf();
+  return useMemo(
+    () =>
+      [
+        ...personal.map((held) => ({ ...held, table: 'certificates', holder: nameOf('users', held.userId) })),
+        ...ofVessels.map((held) => ({
           ...held,
           table: 'vesselCertificates',
-          holder: vessels.get(held.vesselId)?.name,
-          vesselIds: [held.vesselId],
+          holder: nameOf('vessels', held.vesselId),
         })),
-    ].sort((a, b) => ((a.expiresOn ?? NEVER) + a.id < (b.expiresOn ?? NEVER) + b.id ? -1 : 1));
-  }, [personal, ofVessels, users, vessels, vesselId]);
+      ].sort((a, b) => ((a.expiresOn ?? NEVER) + a.id < (b.expiresOn ?? NEVER) + b.id ? -1 : 1)),
+    [personal, ofVessels, nameOf],
+  );
+}
+
+/** Those of a vessel and her current people, or of all that are not archived. Those of `alsoOf` are always given. */
+export function useCurrentCertificates(vesselId, alsoOf) {
+  const certificates = useCertificates();
+  const people = useCurrentPeople(vesselId);
+  const vessels = useRecordsById('vessels');
+  return useMemo(() => {
+    const isInView = (id) => (vesselId ? id === vesselId : !vessels.get(id)?.archived);
+    return certificates.filter((held) =>
+      held.userId ? people.has(held.userId) || held.userId === alsoOf : isInView(held.vesselId),
+    );
+  }, [certificates, people, vessels, vesselId, alsoOf]);
 }
 
 /** Those that are `expired` and those that are `expiring`, as their own tags say. */
 export function useCertificatesToRenew(vesselId) {
-  const certificates = useCertificates(vesselId);
+  const certificates = useCurrentCertificates(vesselId);
   const today = useToday();
   return useMemo(() => {
     const byStatus = { expired: [], expiring: [] };
@@ -86,41 +118,63 @@ export function useCertificatesToRenew(vesselId) {
   }, [certificates, today]);
 }
 
+function useKnownVessels() {
+  const [vessels, assignments] = [useRecords('vessels'), useRecords('assignments')];
+  return useMemo(() => knownVessels({ vessels, assignments }), [vessels, assignments]);
+}
+
+function useHoursOf(userId, months) {
+  const { groups, missing } = useMonths('restDays', months);
+  const posts = usePostsOf(userId);
+  const vessels = useKnownVessels();
+  const sources = useMemo(
+    () => ({
+      records: groups.flatMap(({ records }) => records.filter((day) => day.userId === userId)),
+      posts,
+      vessels,
+    }),
+    [groups, posts, vessels, userId],
+  );
+  return { sources, complete: useReceived('assignments') && missing.length === 0 };
+}
+
 /** The `sources` of one person's restMonth: their days on any vessel, in that month and those beside it. */
 export function useRestDays(userId, month) {
   const next = addMonths(month, 1);
-  const { groups, missing } = useMonths(
-    'restDays',
-    next > monthOf(useToday()) ? monthsEnding(month, 2) : monthsEnding(next, 3),
-  );
-  const assignments = useRecords('assignments');
-  const vessels = useRecordsById('vessels');
-  const sources = useMemo(() => {
-    const isTheirs = (record) => record.userId === userId;
-    return {
-      records: groups.flatMap(({ records }) => records.filter(isTheirs)),
-      posts: assignments.filter(isTheirs),
-      vessels,
-    };
-  }, [groups, assignments, vessels, userId]);
-  return { sources, complete: useReceived('assignments') && missing.length === 0 };
+  return useHoursOf(userId, next > monthOf(useToday()) ? monthsEnding(month, 2) : monthsEnding(next, 3));
+}
+
+/** The `months` in which a person has hours to approve on the user's vessels, this one included. */
+export function useMonthsNotApproved(userId) {
+  const user = useUser();
+  const recent = recentMonths(useToday());
+  const { sources, complete } = useHoursOf(userId, recent);
+  const open = monthsNotApproved({ ...sources, days: countedDays(sources.records) }, recent[0]);
+  const months = open.filter(({ vesselId }) => seesVessel(user, vesselId)).map(({ month }) => month);
+  return { months: [...new Set(months)], complete };
 }
 
 // Crew and Compliance both open on this, and it reads every person's last three months.
 const knownCompliance = new WeakMap();
 
-export function useRestCompliance() {
+/** Of the hours worked on one vessel, or on any of the user's. */
+export function useRestCompliance(vesselId) {
+  const user = useUser();
   const today = useToday();
-  const { groups, missing } = useMonths('restDays', monthsEnding(monthOf(today), restDays.monthsKept));
+  const { groups, missing } = useMonths('restDays', recentMonths(today));
   const version = useFromRuntime((runtime) => runtime.groups('restDays'));
   const assignments = useRecords('assignments');
-  const vessels = useRecordsById('vessels');
+  const vessels = useKnownVessels();
+  const isShown = (id) => (vesselId ? id === vesselId : seesVessel(user, id));
   // A vessel's record changes with every position, and only her clocks matter here.
-  const key = JSON.stringify([today, ...[...vessels.values()].map(clockChangesOf)]);
+  const key = JSON.stringify([
+    today,
+    ...[...vessels].map(([id, vessel]) => [id, isShown(id), clockChangesOf(vessel)]),
+  ]);
   const known = knownCompliance.get(version);
   if (known?.key !== key || known.assignments !== assignments) {
     const records = groups.flatMap((group) => group.records);
-    const byPerson = restComplianceByPerson({ records, assignments, vessels }, today);
+    const byPerson = restComplianceByPerson({ records, assignments, vessels }, today, isShown);
     knownCompliance.set(version, { key, assignments, byPerson });
   }
   return { byPerson: knownCompliance.get(version).byPerson, complete: missing.length === 0 };

@@ -4,10 +4,11 @@ import { monthOf, monthsEnding } from '@/domain/dates';
 import { againstBudget } from '@/domain/finance/budgets';
 import { debtsOf } from '@/domain/finance/debts';
 import { groupUpTo } from '@/domain/finance/groups';
+import { ownPartOf } from '@/domain/finance/own';
 import { rateBook } from '@/domain/finance/rates';
 import { spendingOf } from '@/domain/finance/totals';
 import { countedCopy } from '@/domain/records';
-import { isCrew } from '@/domain/roles';
+import { seesVessel } from '@/domain/roles';
 import { expenses } from '@/domain/tables/finance';
 import { financeActions } from '@/src/services/finance';
 import { useActions } from './actions';
@@ -28,9 +29,29 @@ function sharedBook(fxRates, base) {
 
 export const useRates = () => sharedBook(useRecords('fxRates'), useOrganisation().baseCurrency);
 
+/** In place of a vessel's id: the user's own expenses, on whichever vessel. */
+export const OWN = Symbol('own expenses');
+
+/** With no `vesselId`, all the user's vessels. Their own expenses on one that they have left are no part of those. */
+function useGroupsOf(vesselId, groups) {
+  const user = useUser();
+  return useMemo(() => {
+    if (vesselId === OWN) return groups.map((group) => ownPartOf(group, user));
+    return groups.filter((group) => vesselId || seesVessel(user, group.vesselId));
+  }, [groups, user, vesselId]);
+}
+
+const idOf = (vesselId) => (vesselId === OWN ? undefined : vesselId);
+
+/** The `groups` of entries for some months, and the months that are still `missing` from the device. */
+export function useEntryMonths(months, vesselId) {
+  const { groups, missing } = useMonths('expenses', months, idOf(vesselId));
+  return { groups: useGroupsOf(vesselId, groups), missing };
+}
+
 /** `{ total, byVessel, byCategory, byMonth }`, and the months that are still `missing` from the device. */
 export function useSpending(months, vesselId) {
-  const { groups, missing } = useMonths('expenses', months, vesselId);
+  const { groups, missing } = useEntryMonths(months, vesselId);
   const rates = useRates();
   return useMemo(() => ({ ...spendingOf(groups, rates), missing }), [groups, rates, missing]);
 }
@@ -38,7 +59,7 @@ export function useSpending(months, vesselId) {
 /** The same for this month, without the entries that are dated ahead. */
 export function useMonthToDate() {
   const today = useToday();
-  const { groups, missing } = useMonths('expenses', [monthOf(today)]);
+  const { groups, missing } = useEntryMonths([monthOf(today)]);
   const rates = useRates();
   const soFar = useMemo(() => groups.map((group) => groupUpTo(group, today)), [groups, today]);
   return useMemo(() => ({ ...spendingOf(soFar, rates), missing }), [soFar, rates, missing]);
@@ -60,27 +81,27 @@ export function useBudgets(months, vesselId) {
 }
 
 export function useAgainstBudget(months, vesselId) {
-  const { groups } = useMonths('expenses', months, vesselId);
+  const { groups } = useEntryMonths(months, vesselId);
   const budgets = useBudgets(months, vesselId);
   const rates = useRates();
   return useMemo(() => againstBudget(budgets, groups, rates), [budgets, groups, rates]);
 }
 
 /** The groups of every month that is on the device, in whole or in part. */
-export const useEntryGroups = (vesselId) =>
-  useFromRuntime(
-    useShallow((runtime) =>
-      runtime.groups('expenses').filter((group) => !vesselId || group.vesselId === vesselId),
-    ),
+export function useEntryGroups(vesselId) {
+  const wanted = (group) => !idOf(vesselId) || group.vesselId === vesselId;
+  return useGroupsOf(
+    vesselId,
+    useFromRuntime(useShallow((runtime) => runtime.groups('expenses').filter(wanted))),
   );
+}
 
 /** Everything unpaid, however old, as `{ debts, unpaid, overdue }`. It is `complete` once all of it has arrived. */
 export function useDebts(vesselId) {
   const today = useToday();
   const rates = useRates();
-  // What is owed to someone follows them from vessel to vessel.
-  const claimsOnly = isCrew(useUser());
-  const groups = useEntryGroups(claimsOnly ? undefined : vesselId);
+  const claimsOnly = vesselId === OWN;
+  const groups = useEntryGroups(vesselId);
   const recent = monthsEnding(monthOf(today), expenses.monthsKept);
   const complete = useFromRuntime(
     (runtime) => runtime.hasOlder('expenses') && runtime.missingMonths('expenses', recent).length === 0,

@@ -13,7 +13,7 @@ export const noteProgress = (cache, key, fields) =>
 export const holdsMonth = (progress, month) =>
   Boolean(progress?.from && (month >= progress.from || progress.months.includes(month)));
 
-const progressOf = (cache, table, counts = (scope) => !scope.keptOnly) =>
+const progressOf = (cache, table, counts = (scope) => !scope.fetchedWhole) =>
   scopesFor(cache.user(), [table])
     .filter(counts)
     .map((scope) => cache.progress()[scopeKey(scope)]);

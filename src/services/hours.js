@@ -6,7 +6,7 @@ import { maySendRecord } from '@/domain/roles';
 import { restDays } from '@/domain/tables/crew';
 
 export const hoursActions = (runtime) => ({
-  /** A day stays with the vessel it was first recorded on; a new one goes to where the person served that day. */
+  /** Gives the day's vessel: the one that it was first recorded on, or else where the person served that day. */
   async recordDay({ date, cells, vesselInView }) {
     const user = runtime.user();
     const posts = runtime
@@ -19,10 +19,12 @@ export const hoursActions = (runtime) => ({
       served.includes(vesselInView) && vesselInView,
       ...served,
     ].find((id) => id && maySendRecord(user, { vesselId: id, date }, runtime.now()));
-    const vessel = runtime.get('vessels', vesselId);
+    const vessel =
+      runtime.get('vessels', vesselId) ?? posts.find((post) => post.vesselId === vesselId)?.vessel;
     refuseIf(whyNoHours(date, posts, vessel && clocksOfVessel(vessel).get(date)));
     refuseIf(!vesselId && NOT_YOUR_VESSEL);
     await runtime.save('restDays', { vesselId, date, cells });
+    return vesselId;
   },
 
   clearDay: ({ id }) => runtime.remove('restDays', id),
@@ -30,7 +32,7 @@ export const hoursActions = (runtime) => ({
   approveMonth: (userId, { recorded }) =>
     runtime.command('approveHours', { userId, days: recorded.map(({ date, cells }) => ({ date, cells })) }),
 
-  reopenMonth: (userId, { month }) => runtime.command('reopenHours', { userId, month }),
+  reopenMonth: (userId, { month, vesselId }) => runtime.command('reopenHours', { userId, month, vesselId }),
 
   recordClockChange: (vesselId, change) => runtime.command('recordClockChange', { vesselId, ...change }),
 

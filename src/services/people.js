@@ -25,8 +25,19 @@ export function peopleActions(runtime) {
       return runtime.save('assignments', { id: assignment.id, endDate, signedOff: true }, assignment);
     },
 
-    /** `next` is `{ vesselId, rank, startDate }`. */
-    movePerson: ({ id }, next) =>
-      runtime.command('movePerson', { ...next, assignmentId: id, spareId: newId(), today: startingToday() }),
+    /** `next` is `{ vesselId, rank, watchkeeper, startDate }`. A move that starts today takes effect at once. */
+    movePerson(assignment, next) {
+      const today = localDate(runtime.now());
+      const atOnce = next.startDate === today && {
+        signOffOn: today,
+        startDate: [assignment.startDate, startingToday()].sort()[1],
+      };
+      return runtime.command('movePerson', {
+        ...next,
+        ...atOnce,
+        assignmentId: assignment.id,
+        spareId: newId(),
+      });
+    },
   };
 }

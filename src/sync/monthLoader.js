@@ -28,7 +28,7 @@ export function createMonthLoader({ remote, cache, clock, link }, { scopes, onCh
       const { monthsKept, keptWhile } = TABLES[scope.table];
       const progress = monthsKept && cache.progress()[scopeKey(scope)];
       if (!progress) return [];
-      if (scope.keptOnly) return progress.older ? [] : [{ scope, before: LAST_DATE, rank: monthsKept }];
+      if (scope.fetchedWhole) return progress.older ? [] : [{ scope, before: LAST_DATE, rank: monthsKept }];
       // Open-ended, for entries that are dated ahead.
       if (!progress.from) return [{ scope, month: thisMonth, onwards: true, rank: -2 }];
       const onScreen = (asked.get(scope.table) ?? []).map((month) => ({ scope, month, rank: -1 }));

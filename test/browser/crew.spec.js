@@ -3,13 +3,12 @@ import { addDays, datesOfMonth, formatDate, monthOf } from '../../domain/dates.j
 import { restRecordPage } from '../../domain/print/restRecord.js';
 import { cellsOf } from '../../domain/rest.js';
 import { expect, expectAccessible, expectUpToDate, test, WIDTHS } from '../support/browser.js';
-import { button, dragFinger, fill } from '../support/controls.js';
+import { button, dragFinger, fill, printed } from '../support/controls.js';
 import { pagesOf } from '../support/pdfText.js';
 import { chooseFile, photoOf } from '../support/photos.js';
 
 const DANGER = 'rgb(240, 113, 107)';
 const cell = (page, time) => page.getByRole('checkbox', { name: `Work at ${time}` });
-const printed = (page) => page.frameLocator('iframe').locator('body');
 const ownedBy = ({ id, vesselIds }) => ({ userId: id, vesselIds });
 
 test('acceptance 5: a day with 8 h of rest turns red and the monthly PDF lists it', async ({
@@ -70,6 +69,7 @@ test('an offline edit to a day that was approved meanwhile fails until it is reo
 
   await button(captain, 'Reopen month').click();
   await expect.poll(() => fleet.get('restDays', day.id)).not.toHaveProperty('approvedBy');
+  await expect(crew.getByText('Not approved')).toBeVisible();
   await button(crew, 'Retry').click();
   await expect.poll(() => fleet.get('restDays', day.id)).toMatchObject({ cells: cellsOf([8, 17.5]) });
 
@@ -207,15 +207,13 @@ test('31 days with a violation on every other one print on one page with their s
 }) => {
   const days = datesOfMonth('2026-12').map((date, index) => ({
     date,
+    vesselId: 'halcyon',
     cells: index % 4 ? cellsOf([8, 17]) : cellsOf([5, 23]),
   }));
-  const record = restMonth({ records: days, posts: [], vessels: new Map() }, '2026-12', '2027-01-01');
-  const { html } = restRecordPage({
-    name: 'Łukasz <b>',
-    posts: [{ rank: 'Chef' }],
-    vessels: [{ name: 'Halcyon' }],
-    record,
-  });
+  const posts = [{ vesselId: 'halcyon', rank: 'Chef', startDate: '2026-01-01' }];
+  const vessels = new Map([['halcyon', { name: 'Halcyon' }]]);
+  const [record] = restMonth({ records: days, posts, vessels }, '2026-12', '2027-01-01');
+  const { html } = restRecordPage('Łukasz <b>', record);
   await page.setContent(html);
   expect(record.flagged).toHaveLength(16);
   expect(await pagesOf(await page.pdf({ preferCSSPageSize: true }))).toEqual([

@@ -81,7 +81,7 @@ for (const [role, menu] of Object.entries(MENUS)) {
       await expectAccessible(page);
       expect(await spillsOn(page)).toEqual([]);
     }
-    await tour(page, user, inspect, { stops: stopsOf(role) });
+    await tour(page, user, inspect, { kind: role, stops: stopsOf(role) });
   });
 }
 

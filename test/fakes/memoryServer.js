@@ -23,8 +23,9 @@ export function createMemoryServer() {
   const get = (table, id) => tables.get(table).get(id);
   const all = (table) => [...tables.get(table).values()];
 
-  const mayQuery = (userId, { table, id, where }) =>
-    scopesFor(get('users', userId), [table]).some((own) => own.id === id && dequal(own.where, where));
+  const ownScope = (userId, { table, id, where }) =>
+    scopesFor(get('users', userId), [table]).find((own) => own.id === id && dequal(own.where, where));
+  const mayQuery = (userId, scope) => Boolean(ownScope(userId, scope));
 
   function query(userId, scope) {
     refuseIf(!mayQuery(userId, scope) && DENIED);
@@ -135,7 +136,9 @@ export function createMemoryServer() {
       },
       readOlder: ({ table, where, before }, userId) => ({
         records: query(userId, { table, where }).filter(
-          (record) => record.date < before && TABLES[table].keptWhile(record, Date.now()),
+          (record) =>
+            record.date < before &&
+            (ownScope(userId, { table, where }).fetchedWhole || TABLES[table].keptWhile(record, Date.now())),
         ),
       }),
       async runCommands({ commands }, userId) {

@@ -226,7 +226,7 @@ const COMMAND_INPUTS = {
     async () => ({
       assignmentId: (await newHand()).assignment.id,
       spareId: 'spare',
-      today: fleet.today,
+      signOffOn: fleet.today,
       vesselId: fleet.seaLark.id,
       rank: 'Bosun',
       startDate: fleet.today,

@@ -53,6 +53,16 @@ describe('reminders', () => {
     expect([await told(), await fleet.list('vesselCertificates')]).toMatchObject([[], [fields]]);
   });
 
+  test('do not go to the captain of a vessel that the holder has left', async () => {
+    const { fleet, told } = await fleetWith(
+      'certificates',
+      ({ crew, seaLark }) => ({ userId: crew.id, vesselIds: [...crew.vesselIds, seaLark.id] }),
+      29,
+    );
+    await runSchedule('remindOfExpiries');
+    expect(await told()).toEqual([fleet.crew.id, fleet.captain.id, fleet.manager.id].sort());
+  });
+
   test('are not sent early', async () => {
     const { told } = await fleetWith('certificates', ({ crew }) => ownedBy(crew), 31);
     await runSchedule('remindOfExpiries');
@@ -93,7 +103,7 @@ describe('approving hours', () => {
       await command(caller, 'reopenHours', { userId: fleet.crew.id, month: '2026-03' });
 
     const told = (await fleet.list('notifications')).sort((a, b) => a.createdAt - b.createdAt);
-    const theirs = { userId: fleet.crew.id, link: '/hours?month=2026-03' };
+    const theirs = { userId: fleet.crew.id, link: `/hours?month=2026-03&vessel=${fleet.halcyon.id}` };
     expect(told).toMatchObject([
       { ...theirs, title: 'Hours for March 2026 approved', body: 'Carl Helm approved 2 March' },
       { ...theirs, title: 'Hours for March 2026 reopened', body: 'Maria Keel reopened 2 March' },

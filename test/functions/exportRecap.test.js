@@ -90,7 +90,11 @@ it('leaves wages out for someone who keeps the books, and signs them no wage’s
   await expect(call(fleet.bookkeeper, 'signDownload', { path })).rejects.toThrow('not available');
 });
 
-it('counts a captain’s own claim once', async () => {
+it('counts a captain’s own claim once, and none on a vessel that they have left', async () => {
   await fleet.put('expenses', fleet.expense({ date: '2026-07-01', ownPocket: true }));
+  await fleet.put(
+    'expenses',
+    fleet.expense({ date: '2026-07-01', ownPocket: true, vesselId: fleet.seaLark.id }),
+  );
   expect((await recap(fleet.captain, { month: '2026-07' }))[0]).toContain('1 entry');
 });

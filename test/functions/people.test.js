@@ -41,7 +41,7 @@ describe('assignments', () => {
     const move = {
       assignmentId: crew.assignment.id,
       spareId: 'spare',
-      today: day(0),
+      signOffOn: day(0),
       vesselId: seaLark.id,
       rank: 'Mate',
       startDate: day(0),
@@ -97,6 +97,38 @@ describe('assignments', () => {
 
     await save(captain, 'assignments', crew.assignment.id, { endDate: day(1) });
     expect((await get('users', userId)).vesselIds).toEqual([vesselId]);
+  });
+
+  it('that end on two devices at the same moment both take effect', async () => {
+    const { manager, captain, crew, otherCrew, halcyon } = fleet;
+    const end = (caller, { assignment }) =>
+      save(caller, 'assignments', assignment.id, { endDate: day(0), signedOff: true });
+    await Promise.all([end(manager, crew), end(captain, otherCrew)]);
+    expect(await fleet.list('users', [['vesselIds', 'array-contains', halcyon.id]])).toMatchObject([
+      { id: captain.id },
+    ]);
+    const { people } = await fleet.get('rosters', halcyon.id);
+    expect(Object.values(people).flatMap(({ rank }) => rank ?? [])).toEqual(['Captain']);
+  });
+
+  it('that ended long ago say who their person is, and which months are still to approve', async () => {
+    const { manager, captain, crew, halcyon } = fleet;
+    const own = { userId: crew.id, vesselId: halcyon.id, vesselIds: crew.vesselIds, cells: '0'.repeat(48) };
+    const days = await fleet.putAll(
+      'restDays',
+      [-200, -120].map((offset) => ({ ...own, date: day(offset) })),
+    );
+    const months = days.map(({ date }) => date.slice(0, 7));
+    const post = () => fleet.get('assignments', crew.assignment.id);
+    await save(manager, 'assignments', crew.assignment.id, { endDate: day(-100) });
+    expect(await post()).toMatchObject({ person: { role: 'crew' }, unapprovedMonths: months });
+
+    await command(captain, 'approveHours', { userId: crew.id, days: days.slice(0, 1) });
+    expect((await post()).unapprovedMonths).toEqual(months.slice(1));
+    await command(manager, 'reopenHours', { userId: crew.id, month: months[0], vesselId: fleet.seaLark.id });
+    expect((await post()).unapprovedMonths).toEqual(months.slice(1));
+    await command(captain, 'reopenHours', { userId: crew.id, month: months[0] });
+    expect((await post()).unapprovedMonths).toEqual(months);
   });
 
   it('give back to a vessel the hours that version 1.0 took away with a person who moved', async () => {

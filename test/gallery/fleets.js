@@ -1,9 +1,17 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { buildSampleFleet, storeFleet } from '../../dev/sample/index.js';
 import { MAX_CENTS } from '../../domain/money.js';
-import { createFleet } from '../support/fleet.js';
+import { createFleet, PERMITTED } from '../support/fleet.js';
 
-const LOGINS = { manager: 'marta', captain: 'james', crew: 'sofia' };
+const LOGINS = {
+  manager: 'marta',
+  captain: 'james',
+  crew: 'sofia',
+  bookkeeper: 'priya',
+  safetyOfficer: 'lena',
+  accountant: 'oliver',
+  yachtOwner: 'helen',
+};
 const TAIL = ' Wolfeschlegelsteinhausenbergerdorff y Borbón-Dos Sicilias';
 const NAMES =
   `name displayName personName byName supplier note title folder task text country visaType rank flag
@@ -25,7 +33,8 @@ function addEntriesToVisit({ records: { users, vessels }, add, today, now }) {
   const entry = { vesselId: vessels[0].id, categoryId: 'fuel', cents: 25_000, currency: 'EUR', date: today };
   const by = (role) => ({ ...entry, createdBy: named(users, LOGINS[role]).id });
   add('expenses', { ...by('manager'), kind: 'invoice', supplier: 'Leeward Fuels' });
-  add('expenses', { ...by('crew'), kind: 'expense', note: 'Tender fuel' });
+  for (const kind of ['crew', 'bookkeeper'])
+    add('expenses', { ...by(kind), kind: 'expense', note: 'Tender fuel' });
   add('expenses', { ...by('captain'), kind: 'expense', note: 'Tender fuel', deletedAt: now });
 }
 
@@ -46,17 +55,17 @@ async function sampleFleet(alter) {
 }
 
 async function fleetWithNoVessel() {
-  const fleet = await createFleet({ empty: true });
+  const fleet = await createFleet({ empty: true, also: PERMITTED });
   for (const role of ['captain', 'crew'])
     fleet[role] = await fleet.addPerson({ role, username: role, displayName: 'Nora Quay' });
   return fleet;
 }
 
-/** Each makes a fleet in that state, and gives its manager, captain and crew member. */
+/** Each makes a fleet in that state, and gives a user of each kind. */
 export const FLEETS = {
   full: sampleFleet,
   offline: sampleFleet,
   long: () => sampleFleet(lengthen),
-  empty: createFleet,
+  empty: () => createFleet({ also: PERMITTED }),
   unassigned: fleetWithNoVessel,
 };

@@ -1,5 +1,6 @@
 import { expect, expectUpToDate, test, WIDTHS } from '../support/browser.js';
 import { button, fill } from '../support/controls.js';
+import { EVERYONE, SPENDERS } from '../support/stops.js';
 import { tour } from '../support/tour.js';
 import { FLEETS } from './fleets.js';
 import { picture } from './picture.js';
@@ -21,13 +22,13 @@ async function workOffline(page) {
 
 for (const width of Object.keys(WIDTHS)) {
   for (const [state, makeFleet] of Object.entries(FLEETS)) {
-    for (const role of ['manager', 'captain', 'crew']) {
-      test(`${width} ${state} ${role}`, async ({ openAs }) => {
-        const user = (await makeFleet())[role];
+    for (const kind of state === 'offline' ? SPENDERS : EVERYONE) {
+      test(`${width} ${state} ${kind}`, async ({ openAs }) => {
+        const user = (await makeFleet())[kind];
         const page = await openAs(user, { width });
         await (state === 'offline' ? workOffline(page) : expectUpToDate(page));
         const bare = ['empty', 'unassigned', 'offline'].includes(state);
-        await tour(page, user, (name) => picture(page, `${width}-${state}-${role}`, name), { bare });
+        await tour(page, user, (name) => picture(page, `${width}-${state}-${kind}`, name), { kind, bare });
       });
     }
   }

@@ -1,4 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { DAY } from '@/domain/dates';
+import { createMemoryFleet } from '../fakes/memoryFleet.js';
 import { press, type } from './gestures.js';
 import { renderApp } from './renderApp.js';
 
@@ -49,6 +51,18 @@ test('the last manager is told why they cannot step down', async () => {
   await press('Captain', 'radio');
   await press('Save person');
   expect(await screen.findByText('The fleet needs at least one active manager.')).toBeOnTheScreen();
+});
+
+test('People marks someone as invited until the invitation runs out', async () => {
+  const server = createMemoryFleet();
+  server.put('users', [
+    { id: 'chef', invitedAt: Date.now() },
+    { id: 'deckhand', invitedAt: Date.now() - 8 * DAY },
+  ]);
+  await renderApp({ as: 'manager', server, path: '/admin?tab=people' });
+  expect(await screen.findByRole('button', { name: 'Invited' })).toHaveTextContent(/Chiara Conti/);
+  await press(/Dan Okafor/);
+  expect(await screen.findByText(/^Sent .*, expired$/)).toBeOnTheScreen();
 });
 
 test('a captain’s Admin holds their own crew, and says why not more', async () => {

@@ -49,3 +49,14 @@ export async function enterByKeyboard(control) {
   }
   await keyboard.press('Enter');
 }
+
+// As the browser's Forward would, which is much quicker than loading the app again.
+export const goTo = (page, address) =>
+  page.evaluate(async (path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
+  }, address);
+
+/** What the page last sent to the printer. */
+export const printed = (page) => page.frameLocator('iframe').locator('body');

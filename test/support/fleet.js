@@ -30,6 +30,8 @@ const WITH_PERMISSIONS = {
   },
 };
 
+export const PERMITTED = Object.keys(WITH_PERMISSIONS);
+
 function fleetHandle(orgId, fleetCode) {
   const today = utcDate(Date.now());
 

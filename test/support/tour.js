@@ -4,7 +4,7 @@ import { canRead } from '../../domain/policy.js';
 import { isCrew } from '../../domain/roles.js';
 import { TABLES } from '../../domain/tables/index.js';
 import { expect, test } from './browser.js';
-import { button } from './controls.js';
+import { button, goTo } from './controls.js';
 import { STOPS } from './stops.js';
 
 const KINDS = {
@@ -21,14 +21,6 @@ async function addressFor(user, address) {
   ).find((each) => !each.deletedAt && canRead(user, table, each) && suits(each));
   return record && address.replace(mark, record.id);
 }
-
-// As the browser's Forward would, which is much quicker than loading the app again.
-const goTo = (page, address) =>
-  page.evaluate(async (path) => {
-    history.pushState(null, '', path);
-    dispatchEvent(new PopStateEvent('popstate'));
-    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
-  }, address);
 
 function control(page, name) {
   const [first, ...others] = ['button', 'radio', 'row'].map((role) =>
@@ -47,10 +39,10 @@ async function closeSheets(page) {
 }
 
 /**
- * Opens each of `stops` that the user's role has, and calls `inspect(name)` there.
+ * Opens each of `stops` that this `kind` of user has, and calls `inspect(name)` there.
  * In a `bare` fleet, one that needs a missing record or button is passed over.
  */
-export async function tour(page, user, inspect, { stops = Object.keys(STOPS), bare = false } = {}) {
+export async function tour(page, user, inspect, { kind, stops = Object.keys(STOPS), bare = false }) {
   async function visit(name) {
     const [, pattern, ...presses] = STOPS[name];
     const address = await addressFor(user, pattern);
@@ -65,7 +57,7 @@ export async function tour(page, user, inspect, { stops = Object.keys(STOPS), ba
     await inspect(name);
   }
 
-  for (const name of stops.filter((stop) => STOPS[stop][0].includes(user.role))) {
+  for (const name of stops.filter((stop) => STOPS[stop][0].includes(kind))) {
     await test.step(name, () => visit(name));
     await closeSheets(page);
   }

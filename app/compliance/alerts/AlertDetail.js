@@ -1,4 +1,4 @@
-import { isCrew } from '@/domain/roles';
+import { isOfficer } from '@/domain/roles';
 import { formatWithZone, isCritical, isUnresolved, isUnsent } from '@/domain/vessel/alerts';
 import {
   Button,
@@ -26,7 +26,7 @@ const CLOSE_CRITICAL = {
 
 export function AlertDetail({ record: alert, overline, Frame = Detail, onClose }) {
   const { acknowledgeAlert, closeAlert } = useVesselActions();
-  const officer = !isCrew(useUser());
+  const officer = isOfficer(useUser());
   const nameOf = useNameOf();
   const step = (verb, userId, time) => [
     [`${verb} by`, userId && nameOf('users', userId)],

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { calendarEvents, eventsOn } from '@/domain/crew/calendar';
 import { formatDate, formatMonth, monthOf } from '@/domain/dates';
 import { recordLink } from '@/domain/links';
-import { isCrew } from '@/domain/roles';
+import { looksAfterSafety } from '@/domain/roles';
 import {
   Column,
   Dot,
@@ -14,9 +14,10 @@ import {
   Row,
   SectionTitle,
   Text,
+  useWhyHidden,
 } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { useCertificates } from '@/src/hooks/crew';
+import { useCrewPosts, useCurrentCertificates, useCurrentPeople } from '@/src/hooks/crew';
 import { useOffice } from '@/src/hooks/layout';
 import { useOpenLink, useParams } from '@/src/hooks/navigation';
 import { useNameOf, useRecord, useRecords, useRecordsById, useUser } from '@/src/hooks/records';
@@ -28,20 +29,17 @@ import { tripDates, TripForm, TripSheet } from './TripSheet';
 const LEGEND = { trip: 'Visa trip', expiry: 'Certificate expiry', joins: 'Rotation' };
 const AGENDA = { width: '32%', minWidth: 290, marginLeft: -24 };
 
-function useEvents(vesselId, month) {
-  const [trips, assignments] = [useRecords('visaTrips'), useRecords('assignments')];
-  const users = useRecordsById('users');
+// The user's own trips and certificates are shown whichever vessel is in view.
+function useEvents(user, vesselId, month) {
+  const allTrips = useRecords('visaTrips');
+  const people = useCurrentPeople(vesselId);
+  const assignments = useCrewPosts(vesselId);
+  const certificates = useCurrentCertificates(vesselId, user.id);
   const nameOf = useNameOf();
-  const certificates = useCertificates(vesselId);
   return useMemo(() => {
-    const sources = {
-      certificates,
-      trips: trips.filter(({ userId }) => !vesselId || users.get(userId)?.vesselIds.includes(vesselId)),
-      assignments: assignments.filter((post) => !vesselId || post.vesselId === vesselId),
-      nameOf,
-    };
-    return calendarEvents(sources, month);
-  }, [certificates, trips, assignments, users, nameOf, vesselId, month]);
+    const trips = allTrips.filter(({ userId }) => userId === user.id || people.has(userId));
+    return calendarEvents({ trips, certificates, assignments, nameOf }, month);
+  }, [allTrips, people, assignments, certificates, nameOf, user.id, month]);
 }
 
 export function CalendarScreen({ vessel }) {
@@ -53,13 +51,22 @@ export function CalendarScreen({ vessel }) {
   const [month, setMonth] = useState(monthOf(useRecord('visaTrips', tripId)?.entryDate ?? today));
   const [picked, setPicked] = useState();
   const [newTripOn, setNewTripOn] = useState();
-  const events = useEvents(vessel?.id, month);
+  const events = useEvents(user, vessel?.id, month);
+  const users = useRecordsById('users');
+  const seesCrews = looksAfterSafety(user);
+  useWhyHidden(
+    (saved, table) =>
+      table === 'visaTrips' &&
+      (month < monthOf(saved.entryDate) || month > monthOf(saved.exitDate)) &&
+      `It is listed in ${formatMonth(saved.entryDate)}.`,
+  );
   const selected = picked && monthOf(picked) === month ? picked : undefined;
 
   function opener({ kind, record }) {
     if (kind === 'trip') return () => setParams({ trip: record.id });
     if (kind === 'expiry') return () => openLink(recordLink(record.table, record.id));
-    return isCrew(user) ? undefined : () => openLink(recordLink('users', record.userId));
+    const hasProfile = seesCrews && users.has(record.userId);
+    return hasProfile ? () => openLink(recordLink('users', record.userId)) : undefined;
   }
 
   const grid = (
@@ -67,7 +74,7 @@ export function CalendarScreen({ vessel }) {
       <MonthGrid
         month={month}
         events={events}
-        named={!isCrew(user)}
+        named={seesCrews}
         selected={selected}
         openerOf={opener}
         onPress={(date) => setPicked(date === selected ? undefined : date)}
@@ -103,7 +110,7 @@ export function CalendarScreen({ vessel }) {
           title={event.title}
           subtitle={[
             event.kind === 'trip' ? tripDates(event.record) : formatDate(event.from),
-            !isCrew(user) && event.who,
+            seesCrews && event.who,
           ]
             .filter(Boolean)
             .join(' · ')}

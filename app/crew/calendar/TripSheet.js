@@ -14,7 +14,7 @@ import {
   Text,
   TextField,
 } from '@/src/components';
-import { useReceived, useRecord, useRecords, useUser } from '@/src/hooks/records';
+import { useNameOf, useReceived, useRecords, useUser } from '@/src/hooks/records';
 
 const USUAL_VISAS = ['Schengen', 'B1/B2', 'C1/D', 'Visa-free'];
 
@@ -71,7 +71,8 @@ export function TripForm({ trip, date, onClose }) {
 export function TripSheet({ id, onClose }) {
   const user = useUser();
   const trip = useRecords('visaTrips').find((each) => each.id === id);
-  const name = useRecord('users', trip?.userId)?.displayName;
+  const nameOf = useNameOf();
+  const name = trip && nameOf('users', trip.userId);
   const received = useReceived('visaTrips');
   if (trip?.userId === user.id) return <TripForm trip={trip} onClose={onClose} />;
   return (

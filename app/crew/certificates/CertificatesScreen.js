@@ -1,11 +1,19 @@
 import { useState } from 'react';
 import { countOf } from '@/domain/describe';
-import { isCrew } from '@/domain/roles';
+import { looksAfterSafety } from '@/domain/roles';
 import { searchFor } from '@/domain/search';
-import { EmptyState, ListWithDetail, orSyncMark, RecordList, SearchBox, textColumn } from '@/src/components';
-import { useCertificates } from '@/src/hooks/crew';
+import {
+  EmptyState,
+  ListWithDetail,
+  orSyncMark,
+  RecordList,
+  SearchBox,
+  textColumn,
+  useWhyHidden,
+} from '@/src/components';
+import { useCurrentCertificates } from '@/src/hooks/crew';
 import { useParams } from '@/src/hooks/navigation';
-import { useUser } from '@/src/hooks/records';
+import { useNameOf, useUser } from '@/src/hooks/records';
 import { CrewPage } from '../CrewPage';
 import { CertificateDetail } from './CertificateDetail';
 import { certificateRow, CertificateTag, expiryOf } from './CertificateRow';
@@ -25,12 +33,20 @@ const COLUMNS = [
 ];
 
 export function CertificatesScreen({ vessel }) {
-  const officer = !isCrew(useUser());
+  const user = useUser();
+  const seesCrews = looksAfterSafety(user);
   const [{ certificate: id }, setParams] = useParams();
   const [query, setQuery] = useState('');
-  const certificates = useCertificates(vessel?.id);
+  const certificates = useCurrentCertificates(vessel?.id, user.id);
+  const nameOf = useNameOf();
   const adding = useAddCertificate();
   const matches = searchFor(query);
+  const isFound = (held) => matches(held.type, held.holder, held.number);
+  useWhyHidden(
+    (saved) =>
+      !isFound({ holder: saved.userId ? user.displayName : nameOf('vessels', saved.vesselId), ...saved }) &&
+      'Your search hides it.',
+  );
   const open = (certificate) => setParams({ certificate: certificate?.id, edit: undefined });
 
   return (
@@ -44,14 +60,12 @@ export function CertificatesScreen({ vessel }) {
         <RecordList
           table="certificates"
           label="Certificates"
-          records={
-            query ? certificates.filter((held) => matches(held.type, held.holder, held.number)) : certificates
-          }
+          records={query ? certificates.filter(isFound) : certificates}
           columns={COLUMNS}
-          rowOf={(held) => certificateRow(held, officer)}
+          rowOf={(held) => certificateRow(held, seesCrews)}
           selectedId={id}
           onPress={open}
-          header={officer && <SearchBox label="Search certificates" value={query} onChange={setQuery} />}
+          header={seesCrews && <SearchBox label="Search certificates" value={query} onChange={setQuery} />}
           empty={
             <EmptyState
               icon="ribbon-outline"

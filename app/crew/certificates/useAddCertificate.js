@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { alreadyHeld, renewableBy } from '@/domain/crew/certificates';
-import { isCrew, isManager } from '@/domain/roles';
+import { isManager, isOfficer } from '@/domain/roles';
 import { Button, Chips, Column, confirm, Field, Sheet, Text } from '@/src/components';
 import { newId } from '@/src/device/ids';
 import { useCertificates } from '@/src/hooks/crew';
@@ -21,7 +21,7 @@ const askToRenew = (held) =>
 /** `start()` asks whose certificate it is, scans it and opens the form. The caller renders `sheets`. */
 export function useAddCertificate() {
   const user = useUser();
-  const { vessel, vessels } = useVesselScope();
+  const { lastVessel, vessels } = useVesselScope();
   const attach = useAttach();
   const certificates = useCertificates();
   const [asking, setAsking] = useState(false);
@@ -45,7 +45,7 @@ export function useAddCertificate() {
   });
 
   function start() {
-    setHolder((isManager(user) && (vessel ?? vessels[0])?.id) || user.id);
+    setHolder((isManager(user) && lastVessel?.id) || user.id);
     setAsking(true);
   }
 
@@ -56,7 +56,9 @@ export function useAddCertificate() {
 
   const holders = [
     { value: user.id, label: 'Me' },
-    ...vessels.map(({ id, name }) => ({ value: id, label: name })),
+    ...vessels
+      .filter((each) => !each.archived || each === lastVessel)
+      .map(({ id, name }) => ({ value: id, label: name })),
   ];
   const sheets = (
     <>
@@ -77,7 +79,7 @@ export function useAddCertificate() {
           }
         >
           <Text tone="secondary">A scan fills in the type, number and dates for you to check.</Text>
-          {!isCrew(user) && (
+          {isOfficer(user) && (
             <Field label="Held by" hint="Crew add their own certificates.">
               <Chips
                 label="Held by"

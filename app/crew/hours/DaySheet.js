@@ -10,10 +10,19 @@ import { countedDays, whyNoHours } from '@/domain/crew/restMonth';
 import { addDays, formatDate } from '@/domain/dates';
 import { ALL_REST, measureDays } from '@/domain/rest';
 import { APPROVED_DAY, FUTURE_DAY, restDays } from '@/domain/tables/crew';
-import { Button, Column, confirm, Notice, RecordNotices, Row, Sheet, Text } from '@/src/components';
+import {
+  Button,
+  Column,
+  confirm,
+  Notice,
+  RecordNotices,
+  Row,
+  Sheet,
+  showToast,
+  Text,
+} from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useHoursActions } from '@/src/hooks/crew';
-import { useVesselScope } from '@/src/hooks/vessels';
 import { DayGrid } from './DayGrid';
 import { DayVerdict } from './DayVerdict';
 
@@ -41,10 +50,9 @@ const ClockNotice = ({ change, counted }) => (
   </Notice>
 );
 
-/** `sources` are those of the person's restMonth. */
-export function DaySheet({ person, own, date, sources, onClose }) {
+/** `sources` are those of the person's restMonth. `onSaved` is given the vessel that the day went to. */
+export function DaySheet({ person, own, date, sources, vesselInView, onSaved, onClose }) {
   const { recordDay, clearDay } = useHoursActions();
-  const { vessel } = useVesselScope();
   const today = useToday();
   const [marked, setMarked] = useState();
   const [day, dayBefore] = [date, addDays(date, -1)].map((wanted) =>
@@ -65,13 +73,14 @@ export function DaySheet({ person, own, date, sources, onClose }) {
     whyNoHours(date, sources.posts, clock);
 
   async function save() {
-    await recordDay({ date, cells, vesselInView: vessel?.id });
-    onClose();
+    onSaved(await recordDay({ date, cells, vesselInView }));
+    showToast('Day saved');
   }
 
   async function clear() {
     if (!(await confirm(CLEAR))) return;
     await clearDay(day);
+    showToast('Day cleared');
     onClose();
   }
 

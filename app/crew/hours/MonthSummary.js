@@ -1,12 +1,13 @@
 import { approvalRefusal } from '@/domain/commands/hours';
+import { ranksIn } from '@/domain/crew/restMonth';
 import { formatDate, formatDays, formatMonth } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { restRecordPage } from '@/domain/print/restRecord';
-import { isCrew } from '@/domain/roles';
-import { Button, confirm, Notice, Row, StatTile, Tag, Text } from '@/src/components';
+import { looksAfterSafety } from '@/domain/roles';
+import { Button, confirm, Row, StatTile, Tag, Text } from '@/src/components';
 import { printPage } from '@/src/device/print';
 import { useHoursActions } from '@/src/hooks/crew';
-import { useUser } from '@/src/hooks/records';
+import { useNameOf, useUser } from '@/src/hooks/records';
 import { HourScale } from './DayRow';
 
 const APPROVALS = {
@@ -15,18 +16,6 @@ const APPROVALS = {
   partly: { label: 'Needs approval again', tone: 'caution' },
   approved: { label: 'Approved', tone: 'good' },
 };
-
-function PrintButton({ person, sources, record, disabled }) {
-  const posts = sources.posts.filter(
-    ({ startDate, endDate = '9999' }) => startDate <= `${record.month}-31` && endDate >= record.month,
-  );
-  const vesselIds = new Set(
-    (record.recorded.length ? record.recorded : posts).map(({ vesselId }) => vesselId),
-  );
-  const vessels = [...vesselIds].map((id) => sources.vessels.get(id) ?? { name: 'Another vessel' });
-  const print = () => printPage(restRecordPage({ name: person.displayName, posts, vessels, record }));
-  return <Button icon="print-outline" label="Monthly PDF" disabled={disabled} onPress={print} />;
-}
 
 function ApprovalButtons({ person, record }) {
   const { approveMonth, reopenMonth } = useHoursActions();
@@ -62,16 +51,17 @@ function ApprovalButtons({ person, record }) {
   );
 }
 
-export function MonthSummary({ person, sources, record, complete }) {
+export function MonthSummary({ person, record, complete }) {
   const user = useUser();
-  const refusal = approvalRefusal(user, person, record.recorded[0]?.vesselId ?? person.vesselIds[0]);
+  const nameOf = useNameOf();
+  const refusal = approvalRefusal(user, person, record.vesselId);
   const { rows, recorded, unrecorded, flagged } = record;
   const last = rows.findLast(({ weekRest }) => weekRest !== undefined);
   return (
     <>
-      {!complete && (
-        <Notice>This month is not all on this device yet, so days and violations may be missing.</Notice>
-      )}
+      <Text tone="secondary">
+        {[ranksIn(record), nameOf('vessels', record.vesselId)].filter(Boolean).join(' on ')}
+      </Text>
       <Row>
         <StatTile
           label="Rest in 7 days"
@@ -88,11 +78,16 @@ export function MonthSummary({ person, sources, record, complete }) {
       <Row wrap between>
         <Tag {...APPROVALS[record.approval]} />
         <Row wrap style={{ flexShrink: 1 }}>
-          <PrintButton person={person} sources={sources} record={record} disabled={!complete} />
+          <Button
+            icon="print-outline"
+            label="Monthly PDF"
+            disabled={!complete}
+            onPress={() => printPage(restRecordPage(person.displayName, record))}
+          />
           {!refusal && complete && <ApprovalButtons person={person} record={record} />}
         </Row>
       </Row>
-      {refusal && !isCrew(user) && <Text variant="small">{refusal.message}</Text>}
+      {refusal && looksAfterSafety(user) && <Text variant="small">{refusal.message}</Text>}
       <HourScale />
     </>
   );

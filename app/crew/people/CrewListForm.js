@@ -1,23 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { countOf } from '@/domain/describe';
-import {
-  crewListPage,
-  expiredDocument,
-  missingFromPerson,
-  missingFromVessel,
-  MOVEMENTS,
-  voyageSchema,
-} from '@/domain/print/crewList';
-import { coversDate } from '@/domain/reach';
-import { isCaptain } from '@/domain/roles';
+import { crewListPage, MOVEMENTS, voyageSchema } from '@/domain/print/crewList';
 import { id } from '@/domain/tables/fields';
-import { presence } from '@/domain/tables/presence';
 import {
   ChoiceField,
   DateField,
   FormSheet,
-  Notice,
   Section,
   TextField,
   Toggle,
@@ -27,57 +16,11 @@ import {
 import { printPage } from '@/src/device/print';
 import { useToday } from '@/src/hooks/clock';
 import { usePreference } from '@/src/hooks/local';
-import { useRecords, useRecordsById } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
+import { CrewListWarnings, hintFor, useAssigned } from './crewListPeople';
 
 const schema = voyageSchema.extend({ vesselId: id('Choose a vessel') });
 const NO_CALL = { port: '', lastPort: '', voyageNumber: '' };
-
-/** Those assigned to the vessel on a date, the captain first. */
-function useAssigned(vesselId, date) {
-  const users = useRecordsById('users');
-  const details = useRecordsById('personalDetails');
-  const tiles = useRecordsById('presence');
-  const posts = useRecords('assignments').filter(
-    (post) => post.vesselId === vesselId && coversDate(post, date) && users.get(post.userId)?.active,
-  );
-  return [...new Map(posts.map((post) => [post.userId, post])).values()]
-    .map((post) => ({
-      ...details.get(post.userId),
-      ...users.get(post.userId),
-      rank: post.rank,
-      onLeave: tiles.get(presence.idOf(post))?.state === 'leave',
-    }))
-    .sort((a, b) => isCaptain(b) - isCaptain(a) || a.displayName.localeCompare(b.displayName));
-}
-
-function Warnings({ vessel, crew, date }) {
-  const expired = crew.filter((person) => expiredDocument(person, date));
-  const incomplete = crew.filter(missingFromPerson);
-  return (
-    <>
-      {expired.length > 0 && (
-        <Notice tone="danger">{`Identity document expired: ${expired.map(({ displayName }) => displayName).join(', ')}.`}</Notice>
-      )}
-      {incomplete.length > 0 && (
-        <Notice>{`Details are missing for ${countOf(incomplete.length, 'person', 'people')}. Open them in Crew to fill those in.`}</Notice>
-      )}
-      {missingFromVessel(vessel) && (
-        <Notice>{`${vessel.name} has no ${missingFromVessel(vessel)}. A manager can add that in Admin.`}</Notice>
-      )}
-    </>
-  );
-}
-
-const hintFor = (person, date) =>
-  [
-    person.rank,
-    person.onLeave && 'on leave',
-    expiredDocument(person, date),
-    missingFromPerson(person) && `no ${missingFromPerson(person)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
 
 export function CrewListForm({ vesselId: inView, onClose }) {
   const vessels = useVessels();
@@ -88,9 +31,9 @@ export function CrewListForm({ vesselId: inView, onClose }) {
     ...NO_CALL,
   });
   const [vesselId, date] = useWatch({ control: form.control, name: ['vesselId', 'date'] });
-  const assigned = useAssigned(vesselId, date);
+  const { assigned, unknown } = useAssigned(vesselId, date);
   const [ticks, setTicks] = useState({});
-  const isListed = (person) => ticks[person.id] ?? !person.onLeave;
+  const isListed = (person) => ticks[person.id] ?? !person.absence;
   const crew = assigned.filter(isListed);
   const vessel = vessels.find((each) => each.id === vesselId);
 
@@ -109,7 +52,7 @@ export function CrewListForm({ vesselId: inView, onClose }) {
   function print(voyage) {
     const { port, lastPort = '', voyageNumber = '' } = voyage;
     setLastCall({ port, lastPort, voyageNumber });
-    return printPage(crewListPage({ vessel, voyage, crew }));
+    return printPage(crewListPage({ vessel, voyage, crew, unknown }));
   }
 
   return (
@@ -122,7 +65,7 @@ export function CrewListForm({ vesselId: inView, onClose }) {
       onClose={onClose}
     >
       {!inView && <VesselField />}
-      {vessel && <Warnings vessel={vessel} crew={crew} date={date} />}
+      {vessel && <CrewListWarnings vessel={vessel} crew={crew} unknown={unknown} date={date} />}
       <ChoiceField name="movement" label="For" options={MOVEMENTS} />
       <TextField name="port" label="Port" onChangeText={followPort} />
       <DateField name="date" label="Date" />

@@ -2,21 +2,21 @@ import { AccountControls } from '@/app/people/AccountControls';
 import { Assignments } from '@/app/people/Assignments';
 import { PersonalDetails } from '@/app/people/PersonalDetails';
 import { PersonForm } from '@/app/people/PersonForm';
-import { ActiveTag, PersonHeading } from '@/app/people/PersonHeading';
-import { formatDate } from '@/domain/dates';
+import { ACTIVE, PersonHeading, PersonTag } from '@/app/people/PersonHeading';
+import { formatDate, monthOf } from '@/domain/dates';
 import { recordLink } from '@/domain/links';
-import { managesPerson } from '@/domain/roles';
+import { isOfficer, isViewer, managesPerson } from '@/domain/roles';
 import { Button, Detail, ListRow, MissingDetail, RecordNotices, Section } from '@/src/components';
-import { useCertificates } from '@/src/hooks/crew';
+import { useCertificates, usePeople } from '@/src/hooks/crew';
 import { useOpenLink, useParams } from '@/src/hooks/navigation';
-import { useRecord, useRecords, useUser } from '@/src/hooks/records';
+import { useRecords, useUser } from '@/src/hooks/records';
 import { tripDates } from '../calendar/TripSheet';
 import { CertificateRow } from '../certificates/CertificateRow';
 import { RestTag } from '../hours/RestTag';
 
-export function Profile({ id, compliance, onClose }) {
+export function Profile({ id, vesselId, compliance, onClose }) {
   const user = useUser();
-  const person = useRecord('users', id);
+  const person = usePeople(vesselId).find((each) => each.id === id);
   const certificates = useCertificates().filter(({ userId }) => userId === id);
   const trips = useRecords('visaTrips')
     .filter(({ userId }) => userId === id)
@@ -24,13 +24,14 @@ export function Profile({ id, compliance, onClose }) {
   const openLink = useOpenLink();
   const [{ edit }, setParams] = useParams();
 
-  if (!person) return <MissingDetail table="users" title="Profile" onClose={onClose} />;
+  if (!person || isViewer(person)) return <MissingDetail table="users" title="Profile" onClose={onClose} />;
+  const lastMonth = person.stage === 'left' && monthOf(person.posts[0].endDate);
   const manages = managesPerson(user, person);
   return (
     <Detail overline="Profile" title={person.displayName} width={440} onClose={onClose}>
       <RecordNotices table="users" id={id} />
       <PersonHeading person={person}>
-        <ActiveTag active={person.active} />
+        <PersonTag person={person} otherwise={ACTIVE} />
       </PersonHeading>
       {manages && (
         <Button icon="create-outline" label="Edit person" onPress={() => setParams({ edit: '1' })} />
@@ -39,12 +40,14 @@ export function Profile({ id, compliance, onClose }) {
         icon="time-outline"
         title="Hours of rest"
         subtitle={
-          compliance ? `Last recorded ${formatDate(compliance.lastRecorded)}` : 'Nothing recorded lately'
+          compliance?.lastRecorded
+            ? `Last recorded ${formatDate(compliance.lastRecorded)}`
+            : 'Nothing recorded lately'
         }
         status={<RestTag compliance={compliance} />}
-        onPress={() => openLink(`/hours?person=${id}`)}
+        onPress={() => openLink(`/hours?person=${id}${lastMonth ? `&month=${lastMonth}` : ''}`)}
       />
-      <PersonalDetails person={person} />
+      {isOfficer(user) && <PersonalDetails person={person} />}
       <Assignments person={person} />
       <Section title="Certificates" empty="None yet. Each person adds their own.">
         {certificates.map((held) => (
@@ -55,19 +58,21 @@ export function Profile({ id, compliance, onClose }) {
           />
         ))}
       </Section>
-      <Section title="Visa trips" empty="None yet. Each person adds their own.">
-        {trips.map((trip) => (
-          <ListRow
-            key={trip.id}
-            icon="airplane-outline"
-            title={`${trip.country} · ${trip.visaType}`}
-            subtitle={tripDates(trip)}
-            sync={trip.sync}
-            onPress={() => openLink(recordLink('visaTrips', trip.id))}
-          />
-        ))}
-      </Section>
-      <AccountControls person={person} />
+      {isOfficer(user) && (
+        <Section title="Visa trips" empty="None yet. Each person adds their own.">
+          {trips.map((trip) => (
+            <ListRow
+              key={trip.id}
+              icon="airplane-outline"
+              title={`${trip.country} · ${trip.visaType}`}
+              subtitle={tripDates(trip)}
+              sync={trip.sync}
+              onPress={() => openLink(recordLink('visaTrips', trip.id))}
+            />
+          ))}
+        </Section>
+      )}
+      {isOfficer(user) && <AccountControls person={person} />}
       {edit && manages && <PersonForm person={person} onClose={() => setParams({ edit: undefined })} />}
     </Detail>
   );

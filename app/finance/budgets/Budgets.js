@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { addMonths, formatMonth } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
-import { isManager } from '@/domain/roles';
+import { isManager, seesWages } from '@/domain/roles';
+import { WAGES_CATEGORY } from '@/domain/tables/finance';
 import { Button, Notice, Row, StatTile, Text } from '@/src/components';
 import { useAgainstBudget, useBudgets, useFinanceActions, useRates, useSpending } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
@@ -66,7 +67,7 @@ function NoBudgets({ vessel, month }) {
 
 export function Budgets({ vessel, period }) {
   const office = useOffice();
-  const manager = isManager(useUser());
+  const user = useUser();
   const { vessels, select } = useVesselScope();
   const [categoryId, setCategoryId] = useState();
   const spending = useSpending(period.months, vessel?.id);
@@ -77,13 +78,18 @@ export function Budgets({ vessel, period }) {
 
   const by = vessel ? 'byCategory' : 'byVessel';
   const subjects = vessel ? categories.map(({ value, label }) => ({ id: value, name: label })) : vessels;
-  const rows = subjects.map(({ id, name }) => ({
-    id,
-    name,
-    spent: spending[by].get(id),
-    budget: budgets[by].get(id),
-  }));
-  const open = vessel ? manager && setCategoryId : select;
+  // These have a row only if it holds a figure.
+  const isOptional = ({ id, archived }) => archived || (id === WAGES_CATEGORY && !seesWages(user));
+  const hasFigure = ({ id }) => spending[by].has(id) || budgets[by].has(id);
+  const rows = subjects
+    .filter((subject) => !isOptional(subject) || hasFigure(subject))
+    .map(({ id, name }) => ({
+      id,
+      name,
+      spent: spending[by].get(id),
+      budget: budgets[by].get(id),
+    }));
+  const open = vessel ? isManager(user) && setCategoryId : select;
 
   return (
     <>

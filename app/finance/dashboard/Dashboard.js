@@ -73,10 +73,12 @@ export function Dashboard({ vessel, period }) {
   // The last table is half of what there is to draw, so it follows the top of the page by a frame.
   const topIsDrawn = useDeferredValue(true, false);
 
-  const vesselRows = (vessel ? [vessel] : vessels).map((each) => ({
+  const vesselRows = (
+    vessel ? [vessel] : vessels.filter(({ id, archived }) => !archived || byVessel.has(id))
+  ).map((each) => ({
     id: each.id,
     name: each.name,
-    remark: <LastHeard vessel={each} />,
+    remark: each.archived ? <Text variant="small">Archived</Text> : <LastHeard vessel={each} />,
     tally: byVessel.get(each.id) ?? emptyTally(),
     filters: { vessel: vessel ? undefined : each.id },
   }));

@@ -6,7 +6,7 @@ import { isPaidOnEntry } from '@/domain/finance/payments';
 import { describeRate } from '@/domain/finance/rates';
 import { inBase, signedCents } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';
-import { isCrew } from '@/domain/roles';
+import { seesVessel, seesWages } from '@/domain/roles';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
 import {
   Column,
@@ -123,7 +123,7 @@ export function EntryDetail({ id }) {
       <EntryFacts entry={entry} />
       {(!isPaidOnEntry(payable) || payable.payments) && <Payments entry={payable} />}
       {entry.receiptPath && <FileView path={entry.receiptPath} title="Receipt" height={340} />}
-      {!isCrew(user) && <EntryHistory entry={entry} />}
+      {seesWages(user) && seesVessel(user, entry.vesselId) && <EntryHistory entry={entry} />}
     </Detail>
   );
 }

@@ -5,8 +5,9 @@ import { entryTitle, likelyDuplicate, mostUsed } from '@/domain/finance/entries'
 import { isPaidInForm, kindHas } from '@/domain/finance/forms';
 import { copyFixedByPayment } from '@/domain/finance/payments';
 import { parseAmount } from '@/domain/money';
+import { isOfficer } from '@/domain/roles';
 import { date as dateField } from '@/domain/tables/fields';
-import { kindsFor } from '@/domain/tables/finance';
+import { kindsFor, WAGES_CATEGORY } from '@/domain/tables/finance';
 import { USUAL_CATEGORIES } from '@/domain/usualCategories';
 import {
   ChoiceField,
@@ -17,13 +18,14 @@ import {
   SelectField,
   TextField,
   ToggleField,
-  VesselField,
 } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
-import { useMonths, useNameOf, useRecord, useRecords, useUser } from '@/src/hooks/records';
+import { useCrewPosts } from '@/src/hooks/crew';
+import { useMonths, useNameOf, useRecord, useUser } from '@/src/hooks/records';
 import { useCategoryOptions } from '../categories';
 import { AmountField } from './AmountField';
+import { EntryVessel } from './EntryVessel';
 import { FixedFields } from './FixedFields';
 import { PaymentFields } from './PaymentFields';
 
@@ -55,7 +57,7 @@ function CategoryField({ ranked, current }) {
 
 function CrewField({ vesselId }) {
   const nameOf = useNameOf();
-  const posts = useRecords('assignments').filter((post) => post.vesselId === vesselId);
+  const posts = useCrewPosts().filter((post) => post.vesselId === vesselId);
   const people = new Map(
     posts.map(({ userId, rank }) => [
       userId,
@@ -83,13 +85,13 @@ function DuplicateWarning() {
   ) : null;
 }
 
-export function EntryFields({ entry, askVessel, scanned }) {
+export function EntryFields({ entry, inView, scanned }) {
   const [id, kind, vesselId] = useWatch({ name: ['id', 'kind', 'vesselId'] });
   const hasSupplier = useWatch({ name: 'supplier', compute: Boolean });
   const isPaid = useWatch({ compute: isPaidInForm });
   // As it is now, since a payment may arrive or be voided while the form is open.
   const fixed = copyFixedByPayment(useRecord('expenses', entry?.id));
-  const kinds = kindsFor(useUser());
+  const user = useUser();
   const habits = useHabits(vesselId, kind);
   const has = (field) => kindHas(kind, field);
   const billed = has('dueDate');
@@ -102,18 +104,18 @@ export function EntryFields({ entry, askVessel, scanned }) {
         <FixedFields entry={fixed} />
       ) : (
         <>
-          <ChoiceField name="kind" label="Type" unlabelled options={kinds} />
+          <ChoiceField name="kind" label="Type" unlabelled options={kindsFor(user)} />
           <AmountField key={id} autoFocus={!entry && !scanned} />
         </>
       )}
       <DuplicateWarning />
-      {askVessel && <VesselField />}
+      {!entry && !inView && <EntryVessel />}
       {askSupplier && (
         <TextField name="supplier" label="Supplier" suggestions={habits.suppliers} autoComplete="off" />
       )}
       {has('crewUserId') && <CrewField vesselId={vesselId} />}
       <CategoryField
-        ranked={kind === 'wage' ? ['crew-wages', ...habits.categories] : habits.categories}
+        ranked={kind === 'wage' ? [WAGES_CATEGORY, ...habits.categories] : habits.categories}
         current={entry?.categoryId}
       />
       <Row align="flex-start">
@@ -124,9 +126,10 @@ export function EntryFields({ entry, askVessel, scanned }) {
           <TextField name="note" label="Note" grow />
         )}
       </Row>
+      {!entry && inView && <EntryVessel inView={inView} />}
       {billed && (
         <Row align="flex-start">
-          {!entry && (
+          {!entry && isOfficer(user) && (
             <TextField name="paid" label="Already paid" placeholder="Nothing" inputMode="decimal" grow />
           )}
           <TextField name="note" label="Note" grow />

@@ -14,6 +14,7 @@ import { useNameOf, useOrganisation } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
 import { BesideScan } from './BesideScan';
 import { EntryFields } from './EntryFields';
+import { tooLateFor, useVesselLeft } from './EntryVessel';
 
 function Footer({ onAnother }) {
   const { submitTo } = useSubmit();
@@ -34,6 +35,7 @@ function Footer({ onAnother }) {
 export function EntryForm({ id, values, fromDraft, onSaved, onClose, ...context }) {
   const today = useToday();
   const nameOf = useNameOf();
+  const vesselLeft = useVesselLeft();
   const { saveEntry, findEntry } = useFinanceActions();
   const [currency, rememberCurrency] = usePreference('currency', useOrganisation().baseCurrency);
   const [lastSaved, setLastSaved] = useState();
@@ -74,13 +76,19 @@ export function EntryForm({ id, values, fromDraft, onSaved, onClose, ...context 
     );
   }
 
+  function doubtsOf(typed) {
+    const left = !entry && vesselLeft(typed);
+    const misplaced = left && left.only && !left.takes ? [tooLateFor(left)] : [];
+    return [...entryDoubts(typed, { today, known: entry ?? lastSaved }), ...misplaced];
+  }
+
   function close() {
     draft.clear();
     onClose();
   }
 
   if (!draft.ready) return null;
-  const fields = <EntryFields entry={entry} askVessel={!entry && !vesselId} scanned={scanned} />;
+  const fields = <EntryFields entry={entry} inView={vesselId} scanned={scanned} />;
   return (
     <FormSheet
       form={form}
@@ -91,7 +99,7 @@ export function EntryForm({ id, values, fromDraft, onSaved, onClose, ...context 
       unsaved={Boolean(fromDraft || scanned)}
       resumed={fromDraft}
       footer={<Footer onAnother={!entry && !scanned && saveAndContinue} />}
-      doubtsOf={(typed) => entryDoubts(typed, { today, known: entry ?? lastSaved })}
+      doubtsOf={doubtsOf}
       onSubmit={save}
       onClose={close}
     >

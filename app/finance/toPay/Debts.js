@@ -3,11 +3,10 @@ import { formatDate } from '@/domain/dates';
 import { creditorName, urgencyOn } from '@/domain/finance/debts';
 import { isOverdue, owedAmount } from '@/domain/finance/payments';
 import { formatMoney } from '@/domain/money';
-import { isCrew } from '@/domain/roles';
 import { Table, textColumn } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useOffice } from '@/src/hooks/layout';
-import { useNameOf, useUser } from '@/src/hooks/records';
+import { useNameOf } from '@/src/hooks/records';
 import { categoryIcon } from '../categories';
 import { PaymentTag } from '../figures';
 import { paymentColumn } from '../transactions/EntryTable';
@@ -60,11 +59,10 @@ function DebtTable({ debts, showVessel, selection, openId, onOpen, ...states }) 
   );
 }
 
-function DebtList({ debts, showVessel, ...list }) {
+function DebtList({ debts, own, showVessel, ...list }) {
   const today = useToday();
   const nameOf = useNameOf();
-  // Crew see only what is owed to themselves.
-  const titleOf = isCrew(useUser()) ? purposeOf : creditorName;
+  const titleOf = own ? purposeOf : creditorName;
   const sectionOf = useMemo(() => urgencyOn(today), [today]);
   const rowOf = (debt) => ({
     icon: categoryIcon(nameOf('categories', debt.categoryId)),
@@ -84,4 +82,5 @@ function DebtList({ debts, showVessel, ...list }) {
   return <SelectableList entries={debts} sectionOf={sectionOf} rowOf={rowOf} {...list} />;
 }
 
-export const Debts = (props) => (useOffice() ? <DebtTable {...props} /> : <DebtList {...props} />);
+export const Debts = ({ own, ...props }) =>
+  useOffice() ? <DebtTable {...props} /> : <DebtList own={own} {...props} />;

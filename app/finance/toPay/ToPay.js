@@ -2,14 +2,14 @@ import { useCallback, useMemo } from 'react';
 import { creditorId, creditorName, soonestDueFirst } from '@/domain/finance/debts';
 import { isOverdue } from '@/domain/finance/payments';
 import { owedTally } from '@/domain/finance/totals';
-import { isCrew } from '@/domain/roles';
 import { Chip, ChipBar, Chips, EmptyState, ListWithDetail, Row, ToggleChip } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { useDebts, useRates } from '@/src/hooks/finance';
+import { OWN, useDebts, useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
-import { useNameOf, useUser } from '@/src/hooks/records';
+import { useNameOf } from '@/src/hooks/records';
 import { EntryDetail, useRoomForTotals } from '../entry/EntryDetail';
+import { OwedElsewhere } from '../ownExpenses';
 import { MissingDebts } from '../period';
 import { MissingRates } from '../rates/MissingRates';
 import { NO_FILTERS } from '../transactions/Filters';
@@ -22,27 +22,32 @@ import { PayButton } from './PayButton';
 
 const ORDERS = [{ label: 'By due date' }, { value: 'creditor', label: 'By supplier or person' }];
 
-function NothingToPay({ crew, onClear }) {
-  const text = crew
+function NothingToPay({ own, onClear }) {
+  const text = own
     ? 'What you pay from your own pocket waits here until it is reimbursed.'
     : 'Invoices, wages, fees and claims wait here until they are paid, however old.';
   return (
     <EmptyState
       icon="checkmark-done-outline"
-      title={onClear ? 'Nothing matches' : `Nothing ${crew ? 'is owed to you' : 'to pay'}`}
+      title={onClear ? 'Nothing matches' : `Nothing ${own ? 'is owed to you' : 'to pay'}`}
       text={!onClear && text}
       action={onClear && { label: 'Show all to pay', kind: 'secondary', onPress: onClear }}
     />
   );
 }
 
-function Totals({ owed: { unpaid, overdue, complete }, crew }) {
+function Totals({ owed: { unpaid, overdue, complete }, own }) {
   const [, setParams] = useParams();
   return (
     <>
       <Row gap={useOffice() ? 'md' : 'sm'}>
-        <DebtTile tally={unpaid} complete={complete} onPress={!crew && (() => setParams(NO_FILTERS))} />
-        {!crew && (
+        <DebtTile
+          tally={unpaid}
+          own={own}
+          complete={complete}
+          onPress={!own && (() => setParams(NO_FILTERS))}
+        />
+        {!own && (
           <DebtTile
             label="Overdue"
             tally={overdue}
@@ -57,14 +62,14 @@ function Totals({ owed: { unpaid, overdue, complete }, crew }) {
   );
 }
 
-export function ToPay({ vessel }) {
+export function ToPay({ vessel, own }) {
   const roomForTotals = useRoomForTotals();
   const today = useToday();
   const rates = useRates();
   const nameOf = useNameOf();
-  const crew = isCrew(useUser());
-  const [{ entry: openId, by, creditor, overdue: overdueOnly }, setParams] = useParams();
-  const owed = useDebts(vessel?.id);
+  const [{ entry: openId, ...params }, setParams] = useParams();
+  const { by, creditor, overdue: overdueOnly } = own ? {} : params;
+  const owed = useDebts(own ? OWN : vessel?.id);
   const { debts, complete } = owed;
 
   const shown = useMemo(() => {
@@ -73,7 +78,7 @@ export function ToPay({ vessel }) {
     return soonestDueFirst(debts.filter(passes));
   }, [debts, overdueOnly, creditor, today]);
   const total = useMemo(() => owedTally(shown, rates), [shown, rates]);
-  const selection = useSelection(shown, PayButton);
+  const selection = useSelection(shown, !own && PayButton);
   const open = useCallback(({ id }) => setParams({ entry: id }), [setParams]);
   const openCreditor = useCallback(({ id }) => setParams({ creditor: id }), [setParams]);
   const showOverdue = (only) => setParams({ overdue: only ? 'only' : undefined });
@@ -87,9 +92,10 @@ export function ToPay({ vessel }) {
 
   const header = (
     <>
-      {roomForTotals && <Totals owed={owed} crew={crew} />}
+      {roomForTotals && <Totals owed={owed} own={own} />}
       {!complete && <MissingDebts />}
-      {!crew && (
+      {!own && <OwedElsewhere />}
+      {!own && (
         <ChipBar>
           {creditor && (
             <Chip
@@ -109,15 +115,19 @@ export function ToPay({ vessel }) {
             entries={shown}
             total={total}
             selection={selection}
-            name={`${vessel?.name ?? 'Fleet'} to pay`}
+            vessel={vessel}
+            own={own}
+            subject="to pay"
           >
-            {creditor && !crew && <PayButton label="Pay all" entries={shown} onDone={() => order(by)} />}
+            {creditor && selection.allowed && (
+              <PayButton label="Pay all" entries={shown} onDone={() => order(by)} />
+            )}
           </ListTools>
         </Row>
       )}
     </>
   );
-  const empty = complete ? <NothingToPay crew={crew} onClear={debts.length > 0 && clear} /> : null;
+  const empty = complete ? <NothingToPay own={own} onClear={debts.length > 0 && clear} /> : null;
 
   return (
     <ListWithDetail detail={openId && <EntryDetail key={openId} id={openId} />}>
@@ -126,6 +136,7 @@ export function ToPay({ vessel }) {
       ) : (
         <Debts
           debts={shown}
+          own={own}
           showVessel={!vessel}
           selection={selection}
           openId={openId}

@@ -3,10 +3,10 @@ import { formatMonth, monthOf } from '@/domain/dates';
 import { DEBT_FILTERS, STATE_FILTERS } from '@/domain/finance/entries';
 import { monthsToOffer, periodOf } from '@/domain/finance/periods';
 import { CURRENCIES } from '@/domain/money';
-import { kindsFor } from '@/domain/tables/finance';
+import { kindsSeenBy } from '@/domain/tables/finance';
 import { Chip, ChipBar, FilterChip, ToggleChip } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { useEntryGroups } from '@/src/hooks/finance';
+import { OWN, useEntryGroups } from '@/src/hooks/finance';
 import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
@@ -35,9 +35,9 @@ export function useFilters(vesselInScope) {
 
 const keyOf = ({ month, span }) => [month, span].filter(Boolean).join(' ');
 
-function PeriodChip({ period }) {
+function PeriodChip({ period, own }) {
   const today = useToday();
-  const groups = useEntryGroups();
+  const groups = useEntryGroups(own ? OWN : undefined);
   const [{ payment }, setParams] = useParams();
   const options = useMemo(() => {
     const offered = [
@@ -59,7 +59,7 @@ function PeriodChip({ period }) {
   return <FilterChip label="Month" options={options} value={keyOf(period)} onChange={choose} />;
 }
 
-export function Filters({ vessel, period, onClear }) {
+export function Filters({ vessel, own, period, onClear }) {
   const [{ span }, setParams] = useParams();
   const filters = useFilters(vessel);
   const vessels = useVessels().map(({ id, name }) => ({ value: id, label: name }));
@@ -70,8 +70,8 @@ export function Filters({ vessel, period, onClear }) {
   return (
     <ChipBar>
       {onClear && <Chip label="Clear" icon="close" onPress={onClear} />}
-      <PeriodChip period={period} />
-      {!vessel && vessels.length > 0 && (
+      <PeriodChip period={period} own={own} />
+      {!vessel && !own && (
         <FilterChip label="Vessel" any="Any vessel" options={vessels} {...bind('vessel')} />
       )}
       <FilterChip
@@ -81,7 +81,7 @@ export function Filters({ vessel, period, onClear }) {
         {...bind('category')}
       />
       <FilterChip label="Currency" any="Any currency" options={CURRENCIES} {...bind('currency')} />
-      <FilterChip label="Type" any="Any type" options={kindsFor(useUser())} {...bind('kind')} />
+      <FilterChip label="Type" any="Any type" options={kindsSeenBy(useUser())} {...bind('kind')} />
       <FilterChip
         label="Payment"
         any="Paid or not"

@@ -1,12 +1,13 @@
 import { entriesCsv } from '@/domain/finance/csv';
 import { describeTally } from '@/domain/finance/totals';
+import { seesWages } from '@/domain/roles';
 import { Button, IconButton, Row, Text } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { shareFile } from '@/src/device/share';
 import { useToday } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
-import { useNameOf } from '@/src/hooks/records';
+import { useNameOf, useUser } from '@/src/hooks/records';
 
 const MOST_AT_ONCE = 500;
 const ROOMY = { minWidth: 280 };
@@ -25,16 +26,17 @@ export function SelectionTools({ selection: { Action, chosen, stop } }) {
 }
 
 /** What the entries in view come to in each currency, and what can be done with them. */
-export function ListTools({ entries, total, selection, name, children }) {
+export function ListTools({ entries, total, selection, vessel, own, subject, children }) {
   const today = useToday();
   const office = useOffice();
   const rates = useRates();
   const nameOf = useNameOf();
+  const withoutWages = !seesWages(useUser()) && !own;
   if (office && selection.active) return <SelectionTools selection={selection} />;
 
   const exportCsv = () =>
     shareFile({
-      name: `${name}.csv`,
+      name: `${own ? 'My expenses' : (vessel?.name ?? 'Fleet')} ${subject}${withoutWages ? ', without wages' : ''}.csv`,
       mimeType: 'text/csv',
       text: entriesCsv(entries, { rates, nameOf, today, locale: deviceLocale() }),
     });

@@ -21,13 +21,14 @@ export function ShownTotals({
   owed: { unpaid, overdue, complete },
   period,
   vessel,
+  own,
   filtered,
 }) {
   const { base } = useRates();
   const office = useOffice();
   const showDebts = useShowDebts();
   const budget = useAgainstBudget(period.months, vessel?.id).total;
-  const spentNote = budget && !filtered ? budgetNote(budget, base) : [entriesIn(total)];
+  const spentNote = budget && !filtered && !own ? budgetNote(budget, base) : [entriesIn(total)];
   const howMany = overdue.count ? `${overdue.count} overdue` : entriesIn(unpaid);
   return (
     <Row gap={office ? 'md' : 'sm'}>
@@ -41,6 +42,7 @@ export function ShownTotals({
       )}
       <DebtTile
         tally={unpaid}
+        own={own}
         complete={complete}
         note={`${howMany} · ${filtered ? 'unfiltered' : 'all months'}`}
         noteTone={overdue.count ? 'danger' : undefined}

@@ -1,16 +1,19 @@
 import { useCallback, useMemo, useState } from 'react';
 import { filterEntries, newestFirst } from '@/domain/finance/entries';
+import { isOwnExpense } from '@/domain/finance/own';
 import { settlementOf } from '@/domain/finance/totals';
+import { isCrew } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
 import { EmptyState, ListWithDetail, Row, SearchBox, useWhyHidden } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
-import { useDebts, useRates } from '@/src/hooks/finance';
+import { OWN, useDebts, useEntryMonths, useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
-import { useMonths, useNameOf, useUser } from '@/src/hooks/records';
+import { useNameOf, useUser } from '@/src/hooks/records';
 import { RecategoriseButton } from '../entry/EntryActions';
 import { EntryDetail, useRoomForTotals } from '../entry/EntryDetail';
+import { OwedElsewhere } from '../ownExpenses';
 import { MissingDebts, MissingMonths } from '../period';
 import { EntryList } from './EntryList';
 import { EntryTable } from './EntryTable';
@@ -20,7 +23,7 @@ import { ShownTotals } from './ShownTotals';
 import { useSelection } from './useSelection';
 
 function NothingShown({ period, onClear }) {
-  const mayLog = mayLogExpenses(useUser());
+  const user = useUser();
   if (onClear) {
     return (
       <EmptyState
@@ -31,13 +34,14 @@ function NothingShown({ period, onClear }) {
       />
     );
   }
-  const text = mayLog
+  const text = mayLogExpenses(user)
     ? 'Use + to add an expense. It works with no connection.'
-    : 'Ask your captain for permission to log expenses.';
+    : `Choose another month${isCrew(user) ? ', or ask your captain for permission to log expenses' : ''}.`;
   return <EmptyState icon="receipt-outline" title={`Nothing logged for ${period.label}`} text={text} />;
 }
 
-export function Transactions({ vessel, period, searching }) {
+export function Transactions({ vessel, own, period, searching }) {
+  const user = useUser();
   const office = useOffice();
   const today = useToday();
   const rates = useRates();
@@ -46,11 +50,12 @@ export function Transactions({ vessel, period, searching }) {
   const roomForTotals = useRoomForTotals();
   const [typed, setTyped] = useState('');
   const query = office || searching ? typed.trim() : '';
-  const filters = useFilters(vessel);
+  const filters = useFilters(vessel || own);
   const filtered = Boolean(query) || Object.values(filters).some(Boolean);
 
-  const owed = useDebts(vessel?.id);
-  const { groups, missing } = useMonths('expenses', period.months, vessel?.id);
+  const whose = own ? OWN : vessel?.id;
+  const owed = useDebts(whose);
+  const { groups, missing } = useEntryMonths(period.months, whose);
   const everyDebt = period.span === 'all' && owed.debts;
   const awaitsDebts = everyDebt && !owed.complete;
   const all = useMemo(() => newestFirst(everyDebt ? [{ records: everyDebt }] : groups), [everyDebt, groups]);
@@ -63,8 +68,15 @@ export function Transactions({ vessel, period, searching }) {
     (saved, table) =>
       table === 'expenses' && narrow([saved]).length === 0 && 'Your filters or search hide it.',
   );
+  useWhyHidden(
+    (saved, table) =>
+      own &&
+      table === 'expenses' &&
+      !isOwnExpense(saved, user) &&
+      'Only what you paid yourself is listed here.',
+  );
   const sums = useMemo(() => settlementOf(entries, rates, today), [entries, rates, today]);
-  const selection = useSelection(entries, RecategoriseButton);
+  const selection = useSelection(entries, !own && RecategoriseButton);
 
   const open = useCallback(({ id }) => setParams({ entry: id }), [setParams]);
 
@@ -101,9 +113,17 @@ export function Transactions({ vessel, period, searching }) {
           <>
             {!office && searching && search}
             {roomForTotals && (
-              <ShownTotals sums={sums} owed={owed} period={period} vessel={vessel} filtered={filtered} />
+              <ShownTotals
+                sums={sums}
+                owed={owed}
+                period={period}
+                vessel={vessel}
+                own={own}
+                filtered={filtered}
+              />
             )}
-            <Filters vessel={vessel} period={period} onClear={filtered && clear} />
+            {!own && <OwedElsewhere />}
+            <Filters vessel={vessel} own={own} period={period} onClear={filtered && clear} />
             <MissingMonths months={missing} />
             {awaitsDebts && <MissingDebts />}
             <Row gap="md" wrap>
@@ -113,7 +133,9 @@ export function Transactions({ vessel, period, searching }) {
                   entries={entries}
                   total={sums.total}
                   selection={selection}
-                  name={`${vessel?.name ?? 'Fleet'} ${period.label}`}
+                  vessel={vessel}
+                  own={own}
+                  subject={period.label}
                 />
               )}
             </Row>

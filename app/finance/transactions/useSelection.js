@@ -1,13 +1,13 @@
 import { useCallback, useMemo, useState } from 'react';
-import { isCrew } from '@/domain/roles';
+import { isOfficer } from '@/domain/roles';
 import { useUser } from '@/src/hooks/records';
 
-/** Which of the entries in view are ticked, for the button `Action`. One that a filter hides is not acted on. */
+/** Which of the entries in view are ticked, for the button `Action` if any. One that a filter hides is not acted on. */
 export function useSelection(entries, Action) {
   const [ids, setIds] = useState();
   const chosen = useMemo(() => (ids ? entries.filter(({ id }) => ids.has(id)) : []), [entries, ids]);
   return {
-    allowed: !isCrew(useUser()),
+    allowed: isOfficer(useUser()) && Boolean(Action),
     active: Boolean(ids),
     Action,
     chosen,

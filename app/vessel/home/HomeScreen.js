@@ -1,6 +1,6 @@
 import { ClockPrompt } from '@/app/crew/clocks/ClockPrompt';
 import { openEntryForm } from '@/app/finance/entry/EntryFormHost';
-import { isCaptain, isCrew } from '@/domain/roles';
+import { isCaptain, isOfficer, isViewer } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
 import { VESSEL_STATUSES, VESSEL_TYPES } from '@/domain/tables/fleet';
 import {
@@ -33,15 +33,15 @@ function StatusLine({ vessel: { id, status, sync, flag, imo, callSign } }) {
   const { save } = useRecordActions();
   return (
     <Row>
-      {isCrew(useUser()) ? (
-        <VesselStatusTag status={status} />
-      ) : (
+      {isOfficer(useUser()) ? (
         <FilterChip
           label="Status"
           options={STATUSES}
           value={status}
           onChange={(chosen) => save('vessels', { id, status: chosen })}
         />
+      ) : (
+        <VesselStatusTag status={status} />
       )}
       <SyncMark sync={sync} />
       <Text variant="small" align="right" lines={2} grow>
@@ -70,6 +70,13 @@ const PhonePanels = ({ vessel }) =>
     <Panel key={index} vessel={vessel} />
   ));
 
+const ViewerPanels = ({ vessel }) => (
+  <>
+    <PositionPanel vessel={vessel} />
+    <WeatherPanel vessel={vessel} />
+  </>
+);
+
 export function HomeScreen({ vessel }) {
   const user = useUser();
   const Panels = useOffice() ? OfficePanels : PhonePanels;
@@ -90,7 +97,7 @@ export function HomeScreen({ vessel }) {
       <PageBody>
         <StatusLine vessel={vessel} />
         {isCaptain(user) && <ClockPrompt key={vessel.id} vessel={vessel} />}
-        <Panels vessel={vessel} />
+        {isViewer(user) ? <ViewerPanels vessel={vessel} /> : <Panels vessel={vessel} />}
       </PageBody>
     </Page>
   );

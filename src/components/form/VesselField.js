@@ -1,9 +1,11 @@
 import { useVessels } from '@/src/hooks/vessels';
 import { ChoiceField } from './choiceFields';
 
-/** `none` names a choice of no vessel. */
-export function VesselField({ none }) {
-  const options = useVessels().map(({ id, name }) => ({ value: id, label: name }));
+/** The user's vessels that are not archived, `except` one. `none` names a choice of no vessel. */
+export function VesselField({ none, except }) {
+  const options = useVessels()
+    .filter(({ id, archived }) => !archived && id !== except)
+    .map(({ id, name }) => ({ value: id, label: name }));
   return (
     <ChoiceField
       name="vesselId"
