@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { formatMonth, monthOf } from '@/domain/dates';
-import { hasOnlyOwnExpenses } from '@/domain/finance/own';
+import { hasOnlyOwnExpenses, mayAddEntry } from '@/domain/finance/own';
 import { isManager, seesWages } from '@/domain/roles';
-import { mayLogExpenses } from '@/domain/tables/finance';
 import { IconButton, NoVessels, Page, Text, useWhyHidden } from '@/src/components';
 import { OWN, useEntryGroups } from '@/src/hooks/finance';
 import { useGutter, useOffice } from '@/src/hooks/layout';
@@ -86,8 +85,7 @@ export function FinanceScreen({ vessel }) {
   const byMonth = stepped && period.span !== 'all';
   const backToFigures = useBackToFigures();
   const tabStrip = useTabStrip(tab, own);
-  // Someone who has left can still send a late receipt.
-  const mayAdd = mayLogExpenses(user) && (hasVessels || Object.keys(user.formerVessels ?? {}).length > 0);
+  const mayAdd = mayAddEntry(user) && (hasVessels || own);
 
   // An entry dated in another month would otherwise seem to vanish.
   const isOutside = ({ date }) => byMonth && !period.months.includes(monthOf(date));

@@ -15,7 +15,7 @@ function FirstDayField({ leaving }) {
   const startDate = useWatch({ name: 'startDate' });
   const hint =
     startDate === useToday()
-      ? `Access to ${leaving} stops at once. Today counts as a day on both vessels.`
+      ? `Access to ${leaving} stops as soon as this is sent. Today counts as a day on both vessels.`
       : startDate && `Their last day on ${leaving} is ${formatDate(addDays(startDate, -1))}.`;
   return <DateField name="startDate" label="First day" hint={hint} />;
 }

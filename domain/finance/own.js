@@ -2,6 +2,7 @@
 import { utcDate } from '../dates.js';
 import { coversDate, hasEnded } from '../reach.js';
 import { isCrew, isViewer, maySendRecord, seesSpending, seesVessel, seesWholeFleet } from '../roles.js';
+import { mayLogExpenses } from '../tables/finance.js';
 import { perGroup } from './groups.js';
 
 const RECEIPTS = ['expense', 'refund'];
@@ -9,6 +10,11 @@ const RECEIPTS = ['expense', 'refund'];
 /** Whether the user has no vessel's spending to see. */
 export const hasOnlyOwnExpenses = (user) =>
   !seesSpending(user) || !(seesWholeFleet(user) || isViewer(user) || user.vesselIds.length > 0);
+
+/** Someone who has lately left their only vessel can still send her a receipt. */
+export const mayAddEntry = (user) =>
+  mayLogExpenses(user) &&
+  (seesWholeFleet(user) || [...user.vesselIds, ...Object.keys(user.formerVessels ?? {})].length > 0);
 
 /** All that a crew member logged. What a captain logs is the vessel's, unless they paid it themselves. */
 export const isOwnExpense = (entry, user) => entry.createdBy === user.id && (isCrew(user) || entry.ownPocket);

@@ -104,9 +104,10 @@ export async function createFleet({ empty = false, also = [] } = {}) {
     fleet[key] = await fleet.put('vessels', { name, type: 'motor_yacht', status: 'in_port' });
   }
   await Promise.all(
-    Object.entries(
-      empty ? { manager: PEOPLE.manager } : { ...PEOPLE, ...valuesOf(WITH_PERMISSIONS, also) },
-    ).map(async ([key, person]) => {
+    Object.entries({
+      ...(empty ? { manager: PEOPLE.manager } : PEOPLE),
+      ...valuesOf(WITH_PERMISSIONS, also),
+    }).map(async ([key, person]) => {
       fleet[key] = await fleet.addPerson({
         ...person,
         username: key.toLowerCase(),

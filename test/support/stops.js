@@ -115,5 +115,5 @@ export const STOPS = {
   'Personal details': [WORKING, '/account', 'Edit details'],
 
   // Last, since choosing a vessel rescopes every other screen.
-  Budget: [MANAGER, '/finance?tab=budgets', /^Halcyon/, /^Berthing/],
+  Budget: [MANAGER, '/finance?tab=budgets', /^Switch vessel/, /^Halcyon.*(In port|Underway)/, /^Berthing/],
 };

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { filterEntries, newestFirst } from '@/domain/finance/entries';
-import { isOwnExpense } from '@/domain/finance/own';
+import { isOwnExpense, mayAddEntry } from '@/domain/finance/own';
 import { settlementOf } from '@/domain/finance/totals';
 import { isCrew } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
@@ -34,9 +34,10 @@ function NothingShown({ period, onClear }) {
       />
     );
   }
-  const text = mayLogExpenses(user)
+  const lacksPermission = isCrew(user) && !mayLogExpenses(user);
+  const text = mayAddEntry(user)
     ? 'Use + to add an expense. It works with no connection.'
-    : `Choose another month${isCrew(user) ? ', or ask your captain for permission to log expenses' : ''}.`;
+    : `Choose another month${lacksPermission ? ', or ask your captain for permission to log expenses' : ''}.`;
   return <EmptyState icon="receipt-outline" title={`Nothing logged for ${period.label}`} text={text} />;
 }
 
