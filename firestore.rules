@@ -75,13 +75,16 @@ service cloud.firestore {
     // Values
 
     function isText(value, max) {
-      return value is string && value.size() <= max && value.trim() != '';
+      return value.trim() != '' && value.size() <= max;
     }
     function isId(value) {
       return value.size() <= 160 && value.matches('[A-Za-z0-9_-]+');
     }
-    function isAmount(value) {
-      return value is int && value > 0 && value <= 1000000000;
+    function isCurrency(value) {
+      return value.matches('EUR|USD|GBP|AED|AFN|ALL|AMD|AOA|ARS|AUD|AWG|AZN|BAM|BBD|BDT|BHD|BIF|BMD|BND|BOB|BRL|BSD|BTN|BWP|BYN|BZD|CAD|CDF|CHF|CLP|CNY|COP|CRC|CUP|CVE|CZK|DJF|DKK|DOP|DZD|EGP|ERN|ETB|FJD|FKP|GEL|GHS|GIP|GMD|GNF|GTQ|GYD|HKD|HNL|HTG|HUF|IDR|ILS|INR|IQD|IRR|ISK|JMD|JOD|JPY|KES|KGS|KHR|KMF|KPW|KRW|KWD|KYD|KZT|LAK|LBP|LKR|LRD|LSL|LYD|MAD|MDL|MGA|MKD|MMK|MNT|MOP|MRU|MUR|MVR|MWK|MXN|MYR|MZN|NAD|NGN|NIO|NOK|NPR|NZD|OMR|PAB|PEN|PGK|PHP|PKR|PLN|PYG|QAR|RON|RSD|RUB|RWF|SAR|SBD|SCR|SDG|SEK|SGD|SHP|SLE|SOS|SRD|SSP|STN|SVC|SYP|SZL|THB|TJS|TMT|TND|TOP|TRY|TTD|TWD|TZS|UAH|UGX|UYU|UZS|VED|VES|VND|VUV|WST|XAF|XCD|XCG|XOF|XPF|YER|ZAR|ZMW|ZWG');
+    }
+    function isAmount(value, currency) {
+      return value is int && value > 0 && value <= (currency.matches('EUR|USD|GBP') ? 1000000000 : 10000000000000);
     }
     function isTime(value) {
       return value is int && value > 0 && value <= 9007199254740991;
@@ -91,9 +94,8 @@ service cloud.firestore {
       return value is int && math.abs(value - request.time.toMillis()) <= 600000;
     }
     function isDate(value) {
-      return value.matches('(19|20)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])')
-        || value.matches('(19|20)[0-9]{2}-((0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)')
-        || value.matches('(19|20)([02468][048]|[13579][26])-02-29');
+      return value.matches(
+        '(19|20)([0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|([02468][048]|[13579][26])-02-29)');
     }
     // Somewhere on Earth.
     function hasBegun(date) {
@@ -234,6 +236,7 @@ service cloud.firestore {
 
       // Written by their owner
 
+      // A write may evaluate 1,000 expressions, and each item of a list is one. Hence the lists made by `split`.
       match /expenses/{id} {
         function mayLog(user, kind) {
           return user.role == 'crew'
@@ -241,15 +244,34 @@ service cloud.firestore {
               || (user.get('keepsBooks', false) && kind in ['expense', 'invoice', 'refund'])
             : kind in ['expense', 'invoice', 'wage', 'fee', 'refund'];
         }
+        function isCharge(charged, currency) {
+          return charged.size() == 2
+            && charged.currency != currency
+            && isCurrency(charged.currency)
+            && isAmount(charged.cents, charged.currency);
+        }
+        // Rules cannot loop, so the amounts are filled up to eight and added one by one.
+        function addsUpTo(c, cents) {
+          return c[0] + c[1] + c[2] + c[3] + c[4] + c[5] + c[6] + c[7] == cents;
+        }
+        function isSplit(categoryIds, amounts, cents) {
+          return categoryIds.size() == amounts.size()
+            && categoryIds.join(' ').split(' ') == categoryIds
+            && categoryIds.join(' ').matches('[\\w-]{1,160}( [\\w-]{1,160})+')
+            && !('crew-wages' in categoryIds)
+            && amounts.join(' ').matches('[1-9][0-9]*( [1-9][0-9]*){1,7}')
+            && addsUpTo(amounts.concat([0, 0, 0, 0, 0, 0]), cents);
+        }
         function isFirstPayment(payment, entry, user) {
           return user.role != 'crew'
             && (entry.kind in ['invoice', 'wage', 'fee'] || (entry.kind == 'expense' && entry.ownPocket))
             && entry.payments.size() == 1
-            && payment.keys().hasOnly(['cents', 'date', 'reference', 'by', 'byName'])
-            && isAmount(payment.cents)
+            && payment.keys().hasOnly('cents date reference charged by byName'.split(' '))
+            && isAmount(payment.cents, entry.currency)
+            && (!('charged' in payment) || isCharge(payment.charged, entry.currency))
             && isDate(payment.date)
             && (!('reference' in payment) || isText(payment.reference, 80))
-            && isMe(payment.by)
+            && payment.by == entry.createdBy
             && payment.byName == user.displayName;
         }
         // Rules cannot loop, so the server counts the voided payments. An entry of format 1 has no count.
@@ -260,41 +282,58 @@ service cloud.firestore {
               && 'voidedBy' in payments[payments.size() - 1]
               && (payments.size() < 3 || 'voidedBy' in payments[1]));
         }
-        function respectsPayments(stored, entry, user) {
-          return stored == null
-            ? isFirstPayment(entry.payments[id], entry, user)
-            : (!entry.diff(stored).affectedKeys().hasAny(['cents', 'currency', 'kind', 'ownPocket', 'deletedAt'])
-              || areAllVoided(stored.payments.values(), stored.get('paymentsVoided', 0)));
+        function editable() {
+          return 'kind categoryId cents currency charged split taxCents date dueDate supplier invoiceNumber crewUserId note ownPocket receiptPath deletedAt'.split(' ');
         }
-        function isAllowed(stored, entry, user) {
+        function isEntry(entry, user) {
           return ownerWrites(entry, user, orgId, 'createdBy')
-            && touchesOnly(entry, stored, id, ['createdBy', 'vesselId', 'payments'], ['kind', 'categoryId', 'cents',
-              'currency', 'date', 'dueDate', 'supplier', 'crewUserId', 'note', 'ownPocket', 'receiptPath', 'deletedAt'])
             && mayLog(user, entry.kind)
-            && (stored == null || mayLog(user, stored.kind))
-            && isId(entry.vesselId)
             && isId(entry.categoryId)
-            && isAmount(entry.cents)
-            && entry.currency in ['USD', 'EUR', 'GBP']
+            && isCurrency(entry.currency)
+            && isAmount(entry.cents, entry.currency)
+            && (!('charged' in entry) || isCharge(entry.charged, entry.currency))
+            && (!('split' in entry)
+              || (entry.split.size() == 2 && isSplit(entry.split.categoryIds, entry.split.cents, entry.cents)))
+            && (!('taxCents' in entry) || (entry.taxCents is int && entry.taxCents > 0 && entry.taxCents <= entry.cents))
             && isDate(entry.date)
             && (!('dueDate' in entry) || isDate(entry.dueDate))
             && (!('supplier' in entry) || isText(entry.supplier, 120))
+            && (!('invoiceNumber' in entry) || isText(entry.invoiceNumber, 40))
             && (!('crewUserId' in entry) || isId(entry.crewUserId))
             && (!('note' in entry) || isText(entry.note, 500))
-            && (!('ownPocket' in entry) || entry.ownPocket is bool)
-            && (!('receiptPath' in entry) || isFileOf(entry.receiptPath, 'expenses', id))
+            && entry.get('ownPocket', false) is bool
             && (!('deletedAt' in entry) || isAboutNow(entry.deletedAt))
-            && (!('payments' in entry) || respectsPayments(stored, entry, user))
             && maySend(user, entry);
+        }
+        function mayCreate(entry, user) {
+          return isEntry(entry, user)
+            && creates(entry, id, editable().concat(['createdBy', 'vesselId', 'payments']))
+            && isId(entry.vesselId)
+            && (!('receiptPath' in entry) || isFileOf(entry.receiptPath, 'expenses', id))
+            && (!('payments' in entry) || isFirstPayment(entry.payments[id], entry, user));
+        }
+        // A correction has the receipt of the entry that it replaces, so only a new path has to be its own.
+        function mayChange(changed, stored, entry) {
+          return (!('receiptPath' in changed && 'receiptPath' in entry) || isFileOf(entry.receiptPath, 'expenses', id))
+            && !('loggedBy' in entry && entry.kind == 'wage')
+            && (!('payments' in entry)
+              || !changed.hasAny('cents currency charged kind ownPocket deletedAt'.split(' '))
+              || areAllVoided(stored.payments.values(), stored.get('paymentsVoided', 0)));
+        }
+        function mayUpdate(stored, entry, user) {
+          return isEntry(entry, user)
+            && updates(entry, stored, editable())
+            && mayLog(user, stored.kind)
+            && mayChange(entry.diff(stored).affectedKeys(), stored, entry);
         }
         function isShownToMe() {
           return keepsBooks()
             ? resource.data.kind != 'wage' && (seesItsVessel() || isMe(resource.data.createdBy))
             : forThoseWhoSeeWages() || (isMe(resource.data.createdBy) && (isCrew() || resource.data.ownPocket == true));
         }
-        allow read: if activeIn(orgId) && isShownToMe();
-        allow create: if isAllowed(null, request.resource.data, me());
-        allow update: if isAllowed(resource.data, request.resource.data, me());
+        allow read: if activeIn(orgId) && (isShownToMe() || isMe(resource.data.loggedBy));
+        allow create: if mayCreate(request.resource.data, me());
+        allow update: if mayUpdate(resource.data, request.resource.data, me());
       }
 
       match /restDays/{id} {

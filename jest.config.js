@@ -1,3 +1,6 @@
+import preset from 'jest-expo/jest-preset.js';
+
+const SOURCES = '\\.[jt]sx?$';
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -22,8 +25,15 @@ export default {
     '^@/(.*)$': '<rootDir>/$1',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/lib/module',
   },
-  // d3 ships only .mjs files, which the preset does not transform.
-  transform: { '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transform: {
+    // Jest cannot run `import()`, which Metro handles in the app.
+    [SOURCES]: [
+      'babel-jest',
+      { ...preset.transform[SOURCES][1], plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+    // d3 ships only .mjs files, which the preset does not transform.
+    '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

@@ -14,7 +14,7 @@ import { routes as vessel } from './vessel/routes';
  * name        its URL, /name
  * title       words, or (user) => words
  * icon        an Ionicons name that also has an -outline form
- * component   drawn with `vessel`, the one in scope (undefined for all vessels)
+ * component   drawn with `vessel`, the one in scope (undefined for all vessels). It may be made by `onDemand`
  * order       { manager, captain, crew, viewer }: its place in each one's menu, or (user) => that. Whoever is left out
  *             cannot open it. The first is the landing screen, and the first four are a phone's tabs.
  * openTo      (user) => false closes it to some of those
@@ -24,6 +24,7 @@ import { routes as vessel } from './vessel/routes';
  * atFoot      at the bottom of the sidebar
  * inHeader    also a button in a phone's header
  * useCount    a hook that gives its unread count
+ * usePages    a hook that gives the pages to list under it in the sidebar: (params) => [{ label, params, selected }]
  * Background  a component that stays mounted for the roles that can open the screen
  */
 export const ROUTES = [fleet, vessel, finance, compliance, crew, documents, admin, feed, account].flat();

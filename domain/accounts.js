@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DAY, MINUTE } from './dates.js';
-import { currency, id, optional } from './tables/fields.js';
+import { baseCurrency, id, optional } from './tables/fields.js';
 import { organisations } from './tables/fleet.js';
 import { assignments, emailAddress, users } from './tables/people.js';
 import { plainText } from './typed.js';
@@ -58,7 +58,7 @@ export const newFleetRequest = z.object({ email: emailAddress() });
 export const newFleet = newFleetRequest.extend({
   code,
   name: organisations.schema.shape.name,
-  baseCurrency: currency(),
+  baseCurrency: baseCurrency(),
   displayName,
   username,
   password,

@@ -1,9 +1,12 @@
 import { formatDate, formatTime } from './dates.js';
+import { formatRate } from './finance/rates.js';
+import { sharesOf } from './finance/split.js';
 import { formatMoney } from './money.js';
 import { REFERENCES, TABLES } from './tables/index.js';
 
 const LABELS = {
   cents: 'Amount',
+  taxCents: 'Tax',
   categoryId: 'Category',
   crewUserId: 'Crew member',
   vesselId: 'Vessel',
@@ -28,7 +31,14 @@ export function fieldText(table, record, field, nameOf) {
   const { labels, files } = TABLES[table];
   if (field === 'deletedAt' || typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (value === undefined || value === null) return 'None';
-  if (field === 'cents') return formatMoney(value, record.currency ?? record.baseCurrency);
+  const money = (cents) => formatMoney(cents, record.currency ?? record.baseCurrency);
+  if (field === 'cents' || field === 'taxCents') return money(value);
+  if (field === 'charged') return formatMoney(value.cents, value.currency);
+  if (field === 'split')
+    return sharesOf(record)
+      .map((share) => `${nameOf('categories', share.categoryId)} ${money(share.cents)}`)
+      .join(', ');
+  if (field === 'toBase') return formatRate(value);
   if (field === 'cells') return `${value.replaceAll('0', '').length / 2} h`;
   if (files?.includes(field)) return 'Attached';
   if (REFERENCES[field]) return nameOf(REFERENCES[field], value);

@@ -21,5 +21,5 @@ export function namesFrom({ vessels, categories, users, assignments, rosters = [
       ...users.map((user) => [user.id, user.displayName]),
     ]),
   };
-  return (table, id) => names[table].get(id) ?? UNKNOWN[table];
+  return (table, id, ifUnknown = UNKNOWN[table]) => names[table].get(id) ?? ifUnknown;
 }

@@ -1,5 +1,5 @@
 import { parseFilePath } from './files.js';
-import { changedFields } from './records.js';
+import { changedFields, without } from './records.js';
 import { forbidden, gone, invalid, NOT_ACTIVE, NOT_AVAILABLE, schemaRefusal } from './refusal.js';
 import { isViewer } from './roles.js';
 import { inScope } from './tables/access.js';
@@ -29,11 +29,13 @@ export function readableBy(user, table) {
 export const canRead = (user, table, record) => readableBy(user, table)(record);
 
 function writerRefusal({ user, table, before, after }) {
-  const { schema, owner, createdByServer, idOf } = TABLES[table];
+  const { schema, owner, createdByServer, idOf, overtaken } = TABLES[table];
   if (!user?.active) return NOT_ACTIVE;
   if (!schema || (createdByServer && !before)) return NOT_AVAILABLE;
   if (owner && isViewer(user) && table !== 'notifications')
     return forbidden('Your account is for viewing only.');
+  const reason = before && overtaken?.({ before, after });
+  if (reason) return reason;
   if (owner && [before ?? after, after].some((copy) => copy[owner] !== user.id)) {
     return forbidden('Only the person who entered this can change it.');
   }
@@ -51,11 +53,11 @@ function fieldRefusal({ user, table, before, after, changed }) {
   if (!changed.every(writable) || (idOf && idOf(after) !== after.id)) {
     return invalid('That part of the record cannot be changed.');
   }
+  const newFiles = without(filesOf(table, after), filesOf(table, before));
   const isOwn = (file) => file?.table === table && file.recordId === after.id;
   return (
     schemaRefusal(schema, after) ??
-    (!filesOf(table, after).map(parseFilePath).every(isOwn) &&
-      invalid('That file belongs to another record.'))
+    (!newFiles.map(parseFilePath).every(isOwn) && invalid('That file belongs to another record.'))
   );
 }
 

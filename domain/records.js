@@ -43,3 +43,10 @@ export function countedCopy(record) {
   const copy = record.sync === 'failed' ? record.accepted : record;
   return copy?.deletedAt ? undefined : copy;
 }
+
+/** A record and then each that has replaced it, as far as `get(table, id)` finds them. */
+export async function successionOf(get, table, id) {
+  const record = await get(table, id);
+  if (!record) return [];
+  return [record, ...(record.replacedBy ? await successionOf(get, table, record.replacedBy) : [])];
+}

@@ -1,3 +1,5 @@
+import { plainText } from './typed.js';
+
 const PLAIN_LETTERS = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', '’': "'" };
 
 /** Text without case or accents, as someone would type it on an English keyboard. */
@@ -10,6 +12,9 @@ export function fold(text) {
 }
 
 export const searchWords = (query) => fold(query).split(/\s+/).filter(Boolean);
+
+/** The same for one name, whatever case, accents and spaces were typed. */
+export const nameKey = (name) => searchWords(plainText(name)).join(' ');
 
 /** Gives a test of whether some texts, between them, hold every word of the query. */
 export function searchFor(query) {

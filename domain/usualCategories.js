@@ -16,3 +16,8 @@ export const USUAL_CATEGORIES = [
   'Management',
   'Other',
 ].map((name) => ({ id: name.toLowerCase().replace(/ /g, '-'), name, archived: false }));
+
+/** Whether the fleet began with a category, rather than made it. */
+export const isUsualCategory = (categoryId) => USUAL_CATEGORIES.some(({ id }) => id === categoryId);
+
+export const USUAL_DEPARTMENTS = ['Deck', 'Engineering', 'Interior', 'Galley', 'Crew', 'Administration'];

@@ -10,6 +10,9 @@ const UNSTATED = { deviceId: 'unstated', version: '1.0.0' };
 const sortable = (version) => version.replace(/\d+/g, (number) => number.padStart(6, '0'));
 export const isOlder = (version, other) => sortable(version) < sortable(other);
 
+/** Version 1.0 fails on a record that it does not understand, rather than leave it out. */
+export const hasFirstVersion = ({ active, appVersion }) => active && appVersion === UNSTATED.version;
+
 /** One person's `{ [deviceId]: { version, at } }` after a check-in, and the oldest version among them. */
 export function noteDevice(known = {}, checkIn, now) {
   const { deviceId, version } = checkIn.version ? checkIn : UNSTATED;

@@ -1,6 +1,6 @@
 import { EmailField, UsernameField } from '@/app/people/fields';
 import { newFleet, newFleetRequest } from '@/domain/accounts';
-import { CURRENCIES } from '@/domain/money';
+import { MAIN_CURRENCIES } from '@/domain/currencies';
 import { ChoiceField, TextField } from '@/src/components';
 import { useAccountActions } from '@/src/hooks/account';
 import { CodeSteps } from './CodeSteps';
@@ -27,7 +27,7 @@ export function SetUpPage({ onBack }) {
         fields: (
           <>
             <TextField name="name" label="Fleet name" autoCapitalize="words" />
-            <ChoiceField name="baseCurrency" label="Base currency" options={CURRENCIES} />
+            <ChoiceField name="baseCurrency" label="Base currency" options={MAIN_CURRENCIES} />
             <TextField name="displayName" label="Your name" autoCapitalize="words" autoComplete="name" />
             <UsernameField />
             <NewPasswordField />

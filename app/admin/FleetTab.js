@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { CURRENCIES } from '@/domain/money';
+import { MAIN_CURRENCIES } from '@/domain/currencies';
 import { organisations } from '@/domain/tables/fleet';
 import {
   Button,
@@ -33,7 +33,7 @@ function FleetForm({ fleet, onClose }) {
   return (
     <RecordForm table="organisations" noun="settings" title="Fleet settings" record={fleet} onClose={onClose}>
       <TextField name="name" label="Fleet name" autoCapitalize="words" />
-      <ChoiceField name="baseCurrency" label="Base currency" options={CURRENCIES} />
+      <ChoiceField name="baseCurrency" label="Base currency" options={MAIN_CURRENCIES} />
       <BaseWarning from={fleet.baseCurrency} />
     </RecordForm>
   );

@@ -1,11 +1,11 @@
-import { AdminScreen } from './AdminScreen';
+import { onDemand } from '@/src/components';
 
 export const routes = [
   {
     name: 'admin',
     title: 'Admin',
     icon: 'settings',
-    component: AdminScreen,
+    component: onDemand(async () => (await import('./AdminScreen')).AdminScreen),
     order: { manager: 70, captain: 70 },
   },
 ];

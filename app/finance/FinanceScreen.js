@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { formatMonth, monthOf } from '@/domain/dates';
-import { hasOnlyOwnExpenses, mayAddEntry } from '@/domain/finance/own';
-import { isManager, seesWages } from '@/domain/roles';
+import { mayAddEntry } from '@/domain/finance/own';
+import { isInPeriod } from '@/domain/finance/periods';
+import { seesWages } from '@/domain/roles';
 import { IconButton, NoVessels, Page, Text, useWhyHidden } from '@/src/components';
-import { OWN, useEntryGroups } from '@/src/hooks/finance';
 import { useGutter, useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
 import { useOrganisation, useUser } from '@/src/hooks/records';
@@ -11,50 +11,42 @@ import { useVessels } from '@/src/hooks/vessels';
 import { space } from '@/src/theme';
 import { Budgets } from './budgets/Budgets';
 import { Dashboard } from './dashboard/Dashboard';
-import { NO_ORIGIN, SystemBack, useBackToFigures } from './drillDown';
+import { SystemBack, useBackToFigures } from './drillDown';
 import { openEntryForm } from './entry/EntryFormHost';
 import { showsOwnExpenses } from './ownExpenses';
+import { financeTitle, openPage, useFinancePages } from './pages';
 import { PeriodStepper, SpanChips, usePeriod } from './period';
+import { YearPlan } from './plan/YearPlan';
 import { Rates } from './rates/Rates';
 import { Recap } from './Recap';
+import { RepeatWagesButton } from './RepeatWages';
 import { ScanButton } from './ScanButton';
-import { OWED_TO_YOU } from './toPay/DebtTile';
 import { ToPay } from './toPay/ToPay';
 import { RecentlyDeleted } from './transactions/RecentlyDeleted';
 import { Transactions } from './transactions/Transactions';
 
-const TABS = [
-  { value: 'transactions', label: 'Transactions', Content: Transactions, stepped: true },
-  { value: 'to-pay', label: 'To pay', Content: ToPay },
-  { value: 'dashboard', label: 'Dashboard', Content: Dashboard, stepped: true },
-  { value: 'recap', label: 'Recap', Content: Recap, stepped: true, oneMonth: true },
-  { value: 'budgets', label: 'Budgets', Content: Budgets, stepped: true, oneMonth: true },
-  { value: 'rates', label: 'Rates', Content: Rates },
-  { value: 'deleted', label: 'Recently deleted', Content: RecentlyDeleted },
-];
+const CONTENTS = {
+  transactions: Transactions,
+  'to-pay': ToPay,
+  dashboard: Dashboard,
+  recap: Recap,
+  budgets: Budgets,
+  plan: YearPlan,
+  rates: Rates,
+  deleted: RecentlyDeleted,
+};
+const MOST_TABS = 4;
 
-const OWN_TABS = [TABS[0], { ...TABS[1], label: OWED_TO_YOU }];
-const MINE = { value: 'mine', label: 'My expenses' };
-
-export const financeTitle = (user) => (hasOnlyOwnExpenses(user) ? 'My Expenses' : 'Finance');
-
-const tabsOf = (user) => (isManager(user) ? TABS : TABS.slice(0, -1));
-
-/** The strip of tabs. Someone aboard who sees spending has their own expenses as one more. */
-function useTabStrip(tab, own) {
-  const user = useUser();
-  const [, setParams] = useParams();
-  const hasOwn = useEntryGroups(OWN).some(({ records }) => records.length > 0);
-  if (hasOnlyOwnExpenses(user)) return undefined;
+/** A phone's strip of tabs, and whether the open page `isNamed` there or in the office's sidebar. */
+function useTabStrip() {
+  const [params, setParams] = useParams();
+  const pages = useFinancePages(params);
+  const place = pages.findIndex(({ selected }) => selected);
+  if (useOffice() || pages.length === 0) return { isNamed: true };
+  const options = pages.map(({ label }, value) => ({ label, value }));
   return {
-    options: hasOwn || own ? [...tabsOf(user), MINE] : tabsOf(user),
-    value: own ? MINE.value : tab,
-    onChange: (next) =>
-      setParams({
-        ...NO_ORIGIN,
-        ...(next === MINE.value ? { tab: undefined, mine: '1' } : { tab: next, mine: undefined }),
-        entry: undefined,
-      }),
+    strip: { options, value: place, most: MOST_TABS, onChange: (next) => setParams(pages[next].params) },
+    isNamed: place < MOST_TABS,
   };
 }
 
@@ -73,48 +65,44 @@ export function FinanceScreen({ vessel }) {
   const [params, setParams] = useParams();
   const [searching, setSearching] = useState(false);
   const own = showsOwnExpenses(user, params);
-  const tabs = own ? OWN_TABS : tabsOf(user);
-  const {
-    value: tab,
-    label,
-    Content,
-    stepped,
-    oneMonth,
-  } = tabs.find(({ value }) => value === params.tab) ?? tabs[0];
-  const period = usePeriod({ oneMonth });
-  const byMonth = stepped && period.span !== 'all';
+  const { value: page, label, steps, adds } = openPage(user, params);
+  const Content = CONTENTS[page];
+  const period = usePeriod();
+  const isStepped = steps && !['all', 'range'].includes(period.span);
   const backToFigures = useBackToFigures();
-  const tabStrip = useTabStrip(tab, own);
+  const { strip, isNamed } = useTabStrip();
   const mayAdd = mayAddEntry(user) && (hasVessels || own);
 
   // An entry dated in another month would otherwise seem to vanish.
-  const isOutside = ({ date }) => byMonth && !period.months.includes(monthOf(date));
-  const follow = (entry) => isOutside(entry) && setParams({ month: monthOf(entry.date) });
+  const isOutside = (entry) => steps && !isInPeriod(entry, period);
+  const follow = (entry) => isStepped && isOutside(entry) && setParams({ month: monthOf(entry.date) });
   useWhyHidden(
     (saved, table) =>
       table === 'expenses' && isOutside(saved) && `It is listed in ${formatMonth(saved.date)}.`,
   );
   const inService = vessels.filter(({ archived }) => !archived);
   const vesselId = vessel?.id ?? (inService.length === 1 ? inService[0].id : undefined);
-  const add = (request) => openEntryForm({ vesselId, onSaved: follow, ...request });
-  // A phone's bare "+" would read as a new rate or budget on those tabs.
-  const offersEntry = office || ['transactions', 'to-pay', 'dashboard', 'recap'].includes(tab);
-  const main = offersEntry && mayAdd && { label: 'Add expense', onPress: () => add() };
+  const monthInView = steps && !period.span ? period.month : undefined;
+  const add = (request) => openEntryForm({ vesselId, monthInView, onSaved: follow, ...request });
+  const name = own && steps ? 'My expenses' : label;
 
   return (
     <Page
-      overline={[stepped ? period.label : label, office && !own && `base ${baseCurrency}`]
+      overline={[!(steps && isNamed) && name, steps && period.label, office && !own && `base ${baseCurrency}`]
         .filter(Boolean)
         .join(' · ')}
       title={financeTitle(user)}
-      main={main}
+      main={(office || adds) && mayAdd && { label: 'Add expense', onPress: () => add() }}
       onBack={backToFigures}
-      tabs={tabStrip}
+      tabs={strip}
       actions={
         <>
-          {office && tab === 'dashboard' && <SpanChips />}
-          {office && byMonth && <PeriodStepper />}
-          {!office && tab === 'transactions' && (
+          {office && page === 'dashboard' && <SpanChips />}
+          {office && page === 'transactions' && !own && monthInView && (
+            <RepeatWagesButton vesselId={vessel?.id} month={monthInView} />
+          )}
+          {office && isStepped && <PeriodStepper />}
+          {!office && page === 'transactions' && (
             <IconButton
               framed
               icon={searching ? 'close' : 'search-outline'}
@@ -122,12 +110,12 @@ export function FinanceScreen({ vessel }) {
               onPress={() => setSearching(!searching)}
             />
           )}
-          {mayAdd && !own && <ScanButton onScanned={add} />}
+          {(office || adds) && mayAdd && !own && <ScanButton onScanned={add} />}
         </>
       }
     >
       {backToFigures ? <SystemBack onBack={backToFigures} /> : null}
-      {!own && !seesWages(user) && <WithoutWages />}
+      {!own && !seesWages(user) && page !== 'rates' && <WithoutWages />}
       {hasVessels || own ? (
         <Content vessel={vessel} own={own} period={period} searching={searching} />
       ) : (

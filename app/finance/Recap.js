@@ -60,7 +60,7 @@ export function Recap({ vessel, period: { month, months, label } }) {
   const rates = useRates();
   const { groups, missing } = useEntryMonths(months, vessel?.id);
   const user = useUser();
-  const { whole, sections, ratesUsed } = useMemo(
+  const { whole, sections, besides, gaps, ratesUsed } = useMemo(
     () =>
       recapOf(
         groups.flatMap((group) => group.records),
@@ -88,7 +88,7 @@ export function Recap({ vessel, period: { month, months, label } }) {
         <ExportButton request={{ month, today, ...(vessel && { vesselId: vessel.id }) }} />
       </Row>
       <MissingMonths months={missing} />
-      <MissingRates gaps={whole.sums.total.gaps} />
+      <MissingRates gaps={gaps} />
       <OtherDebts vessel={vessel} month={month} />
       {whole.entries.length === 0 ? (
         missing.length === 0 && (
@@ -108,6 +108,13 @@ export function Recap({ vessel, period: { month, months, label } }) {
               {tile('unpaid')}
             </Row>
           </Column>
+          {besides.length > 0 && (
+            <Row gap={office ? 'md' : 'sm'}>
+              {besides.map(({ label: name, words, tally, note }) => (
+                <StatTile key={name} label={name} value={words} {...noteFor(tally, note)} />
+              ))}
+            </Row>
+          )}
           <Grid min={440} most={2}>
             {[...sections, whole].map((section) => (
               <RecapSection key={section.title} section={section} />

@@ -1,6 +1,6 @@
 import { countOf } from '@/domain/describe';
 import { RECAP_COLUMNS } from '@/domain/finance/recap';
-import { formatMoney } from '@/domain/money';
+import { formatFigure } from '@/domain/money';
 import { Column, Panel, Row, Table, Tag, Text, Touchable } from '@/src/components';
 import { useOffice } from '@/src/hooks/layout';
 import { useShowEntries } from './drillDown';
@@ -10,7 +10,7 @@ const rowLabel = (row) => <Text variant={row.converted ? 'strong' : 'body'}>{row
 
 const figure = (row, column) => (
   <Text variant="figure" tone={row.converted ? 'text' : 'secondary'}>
-    {formatMoney(row[column])}
+    {formatFigure(row[column], row.currency)}
   </Text>
 );
 
@@ -36,7 +36,7 @@ const Figures = ({ label, rows, onPress }) =>
             {figure(row, 'total')}
           </Row>
           <Text variant="figureSmall">
-            {formatMoney(row.paid)} paid · {formatMoney(row.unpaid)} unpaid
+            {formatFigure(row.paid, row.currency)} paid · {formatFigure(row.unpaid, row.currency)} unpaid
           </Text>
         </Touchable>
       ))}

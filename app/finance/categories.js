@@ -23,11 +23,19 @@ const ICONS = [
 export const categoryIcon = (name) =>
   `${ICONS.find(([words]) => words.test(name))?.[1] ?? 'pricetag'}-outline`;
 
+export const describeCategory = ({ code, department }) =>
+  [code, department].filter(Boolean).join(' · ') || undefined;
+
 /** The categories by name, as options. `keep(category)` lets an archived one stay among them. */
 export function useCategoryOptions(keep = () => false) {
   const categories = useRecords('categories');
   const byName = useMemo(() => [...categories].sort((a, b) => a.name.localeCompare(b.name)), [categories]);
   return byName
     .filter((category) => !category.archived || keep(category))
-    .map(({ id, name }) => ({ value: id, label: name, icon: categoryIcon(name) }));
+    .map(({ id, name, ...filed }) => ({
+      value: id,
+      label: name,
+      detail: describeCategory(filed),
+      icon: categoryIcon(name),
+    }));
 }

@@ -1,5 +1,6 @@
 import { useBackButton } from '@/src/device/backButton';
 import { useParams } from '@/src/hooks/navigation';
+import { NO_RANGE } from './period';
 import { NO_FILTERS } from './transactions/Filters';
 
 export const NO_ORIGIN = { from: undefined, fromMonth: undefined, fromSpan: undefined };
@@ -10,6 +11,7 @@ export function useShowEntries() {
   return (filters) =>
     setParams({
       ...NO_FILTERS,
+      ...NO_RANGE,
       tab: 'transactions',
       from: tab,
       fromMonth: month,

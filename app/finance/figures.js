@@ -35,6 +35,10 @@ export function ConvertedSum({ tally, currency, align = 'flex-end' }) {
   );
 }
 
+/** Says so if a cost is only a share of its entry. */
+export const shareWords = ({ entry, cents }) =>
+  Math.abs(cents) < entry.cents && `Share of ${formatMoney(entry.cents, entry.currency)}`;
+
 export const entriesIn = (tally) => countOf(tally.count, 'entry', 'entries');
 
 /** A StatTile's note: the usual one, unless lines were left out of its figure. */
@@ -75,3 +79,5 @@ export const figuresRow = {
   borderTopWidth: 1,
   borderTopColor: colours.line,
 };
+
+export const setIn = ({ inDepartment }) => inDepartment && { marginLeft: space.md };

@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
 import { formatMonth, monthOf } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
-import { DEBT_FILTERS } from '@/domain/finance/entries';
-import { FIRST_MONTH, lastOpenMonth, periodOf } from '@/domain/finance/periods';
+import { DEBT_FILTERS } from '@/domain/finance/filters';
+import { rangeForm } from '@/domain/finance/forms';
+import { FINANCE_PAGES } from '@/domain/finance/pages';
+import { FIRST_MONTH, lastBudgetMonth, lastOpenMonth, periodOf, rangeOf } from '@/domain/finance/periods';
 import { date as dateField } from '@/domain/tables/fields';
-import { Chips, MonthStepper, Notice } from '@/src/components';
+import { Chips, MonthStepper, Notice, YearStepper } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useParams } from '@/src/hooks/navigation';
 import { useSyncState } from '@/src/hooks/sync';
@@ -12,25 +14,40 @@ import { useSyncState } from '@/src/hooks/sync';
 const DATE = dateField();
 const SPANS = [{ label: 'Month' }, { value: 'year', label: 'Year so far' }];
 
-/** The period that the URL names; this month if it names none. */
-export function usePeriod({ oneMonth } = {}) {
+export const NO_RANGE = { start: undefined, end: undefined, due: undefined };
+
+const pageIn = ({ tab }) => FINANCE_PAGES.find(({ value }) => value === tab) ?? FINANCE_PAGES[0];
+
+function spanIn(params) {
+  const { value, steps } = pageIn(params);
+  if (steps !== 'period') return steps === 'year' ? 'calendar' : undefined;
+  // Of all months, a device holds only the debts.
+  const listsDebts = value === 'transactions' && DEBT_FILTERS.includes(params.payment);
+  return params.span === 'all' && !listsDebts ? undefined : params.span;
+}
+
+/** The period that the URL names, as far as the open page can show it; this month if it names none. */
+export function usePeriod() {
   const [params] = useParams();
   const thisMonth = monthOf(useToday());
   const month = DATE.safeParse(`${params.month}-01`).success ? params.month : thisMonth;
-  // Of all months, a device holds only the debts.
-  const listsDebts =
-    (params.tab ?? 'transactions') === 'transactions' && DEBT_FILTERS.includes(params.payment);
-  const span = oneMonth || (params.span === 'all' && !listsDebts) ? undefined : params.span;
-  return useMemo(() => periodOf(month, span), [month, span]);
+  const span = spanIn(params);
+  const { start, end, due } = pageIn(params).value === 'transactions' ? params : NO_RANGE;
+  return useMemo(() => {
+    const range = start && rangeForm.safeParse({ start, end, due: Boolean(due) }).data;
+    return range ? rangeOf(range) : periodOf(month, span);
+  }, [month, span, start, end, due]);
 }
 
 export function PeriodStepper() {
-  const [, setParams] = useParams();
+  const [params, setParams] = useParams();
+  const { steps, looksAhead } = pageIn(params);
+  const Stepper = steps === 'year' ? YearStepper : MonthStepper;
   return (
-    <MonthStepper
+    <Stepper
       month={usePeriod().month}
       min={FIRST_MONTH}
-      max={lastOpenMonth(useToday())}
+      max={(looksAhead ? lastBudgetMonth : lastOpenMonth)(useToday())}
       onChange={(month) => setParams({ month })}
     />
   );

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Count, Icon, Text, Touchable, Wordmark } from '@/src/components';
@@ -48,11 +49,37 @@ export function TabBar({ current, onOpen }) {
   );
 }
 
-export function Sidebar({ current, onOpen }) {
+/** The open screen's pages, listed under it. */
+function Pages({ route: { name, usePages }, params, onOpen }) {
+  const pages = usePages(params);
+  if (pages.length === 0) return null;
+  return (
+    <View role="tablist" aria-orientation="vertical" style={styles.pages}>
+      {pages.map(({ label, selected, ...page }) => (
+        <Touchable
+          key={label}
+          role="tab"
+          aria-selected={selected}
+          onPress={() => onOpen(name, page.params)}
+          style={[styles.page, selected && styles.selectedPage]}
+        >
+          <Text variant={selected ? 'strong' : 'body'} tone={selected ? 'text' : 'secondary'} lines={1}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+export function Sidebar({ current, params = {}, onOpen }) {
   const items = useMenu();
   const selected = itemFor(items, current);
   const draw = (route) => (
-    <MenuItem key={route.name} route={route} selected={route === selected} onOpen={onOpen} />
+    <Fragment key={route.name}>
+      <MenuItem route={route} selected={route === selected} onOpen={onOpen} />
+      {route.name === current && route.usePages && <Pages route={route} params={params} onOpen={onOpen} />}
+    </Fragment>
   );
   return (
     <SafeAreaView edges={['top', 'bottom', 'left']} role="navigation" style={styles.sidebar}>
@@ -101,4 +128,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   selected: { backgroundColor: colours.selected },
+  pages: { marginLeft: 20, marginVertical: space.xs },
+  page: {
+    minHeight: TOUCH,
+    justifyContent: 'center',
+    paddingLeft: 18,
+    borderLeftWidth: 2,
+    borderLeftColor: colours.line,
+  },
+  selectedPage: { borderLeftColor: colours.accent },
 });

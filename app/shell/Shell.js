@@ -61,7 +61,11 @@ function Screens() {
       initialRouteName={landing.name}
       backBehavior="history"
       tabBar={({ state, navigation }) => (
-        <Menu current={state.routes[state.index].name} onOpen={(name) => navigation.navigate(name)} />
+        <Menu
+          current={state.routes[state.index].name}
+          params={state.routes[state.index].params}
+          onOpen={(name, params) => navigation.navigate(name, params, { merge: Boolean(params) })}
+        />
       )}
       screenOptions={{ headerShown: false, tabBarPosition: office ? 'left' : 'bottom' }}
     >
@@ -76,6 +80,7 @@ function Screens() {
 
 function Backgrounds() {
   const user = useUser();
+  useEffect(() => ROUTES.forEach(({ component }) => component.fetchAhead?.()), []);
   return ROUTES.filter((route) => route.Background && mayOpen(route, user)).map(({ name, Background }) => (
     <Background key={name} />
   ));

@@ -9,33 +9,36 @@ import {
   monthsEnding,
 } from '../../domain/dates.js';
 import { filePath } from '../../domain/files.js';
+import { monthsOfYear } from '../../domain/finance/periods.js';
 import { formatMoney } from '../../domain/money.js';
 import { hasEnded } from '../../domain/reach.js';
 import { isCaptain, isViewer } from '../../domain/roles.js';
 import { textPdf } from './pdf.js';
-import { JUNIOR_WAGE, MONTHLY_WAGES, PURSES, SPENDING } from './spending.js';
+import { chargeFor, purchaseBy } from './purchases.js';
+import { JUNIOR_WAGE, LOCAL_MONEY, MONTHLY_WAGES, PURSES, RATES } from './spending.js';
 
-const RATES = { USD: 0.92, GBP: 1.18 };
 const WITH_RECEIPTS = 120;
 
 function addRates({ add, random }, months) {
   for (const month of months) {
-    for (const [currency, rate] of Object.entries(RATES)) {
-      const toBase = Number((rate + random.int(-150, 150) / 10_000).toFixed(4));
+    for (const [currency, rate] of Object.entries(RATES).slice(1)) {
+      const toBase = Number((rate * (1 + random.int(-150, 150) / 10_000)).toPrecision(4));
       add('fxRates', { month, currency, baseCurrency: 'EUR', toBase });
     }
   }
 }
 
 /** Old bills are settled; recent ones may be part paid or still open. */
-function paymentsFor({ random, today, records }, { cents, date }) {
+function paymentsFor({ random, today, records }, { cents, currency, date }) {
   const age = daysBetween(date, today);
   const share = age > 50 ? 1 : random.pick([0, 0, 0.4, 1, 1]);
   if (!share) return undefined;
   const [{ id: by, displayName: byName }] = records.users;
   const paidOn = addDays(date, Math.min(age, random.int(3, 28)));
   const reference = `TRF-${paidOn.replaceAll('-', '').slice(2)}`;
-  return { [random.id()]: { cents: Math.round(cents * share), date: paidOn, reference, by, byName } };
+  const paid = share === 1 ? cents : Math.round((cents * share) / 100) * 100;
+  const charged = currency !== 'EUR' && random.chance(0.5) && chargeFor({ cents: paid, currency }, random);
+  return { [random.id()]: { cents: paid, date: paidOn, reference, by, byName, ...(charged && { charged }) } };
 }
 
 function addEntry(sample, entry) {
@@ -59,24 +62,6 @@ function wagesOf({ vesselId, captain, posts, purse }, month) {
     note: `${rank}, ${formatMonth(month)}`,
     createdBy: captain.id,
   }));
-}
-
-function purchaseBy({ vesselId, captain, spenders, purse }, date, random) {
-  const { kind, categoryId, least, most, notes, suppliers } = random.pick(SPENDING);
-  const byCrew = kind === 'expense' && spenders.length > 0 && random.chance(0.4);
-  return {
-    vesselId,
-    kind,
-    categoryId,
-    cents: Math.round((least + (most - least) * random.next() ** 2) * 100),
-    currency: random.pick(purse),
-    date,
-    dueDate: kind === 'invoice' ? addDays(date, random.pick([7, 14, 30])) : undefined,
-    supplier: suppliers && random.pick(suppliers),
-    note: random.pick(notes),
-    ownPocket: (byCrew && random.chance(0.15)) || undefined,
-    createdBy: (byCrew ? random.pick(spenders) : captain).id,
-  };
 }
 
 const lastClaimOf = ({ userId, vesselId, endDate }) => ({
@@ -104,6 +89,7 @@ function addReceipts({ records, random, addFile }) {
 
 /** Each budget is a little over what the vessel spends on that category in an average month. */
 function addBudgets({ add, records }, months) {
+  const planned = new Set([...months, ...monthsOfYear(months.at(-1).slice(0, 4))]);
   const spent = new Map();
   for (const { vesselId, categoryId, cents, currency } of records.expenses) {
     const key = `${vesselId} ${categoryId}`;
@@ -113,7 +99,7 @@ function addBudgets({ add, records }, months) {
     const [vesselId, categoryId] = key.split(' ');
     const cents = Math.round((total * 1.15) / months.length / 50_000) * 50_000;
     if (cents < 100_000) continue;
-    for (const month of months) add('budgets', { vesselId, month, categoryId, baseCurrency: 'EUR', cents });
+    for (const month of planned) add('budgets', { vesselId, month, categoryId, baseCurrency: 'EUR', cents });
   }
 }
 
@@ -130,6 +116,7 @@ export function addFinance(sample) {
         (post) => post.vesselId === vesselId && company.some(({ id }) => id === post.userId),
       ),
       purse: PURSES[index % PURSES.length],
+      localMoney: LOCAL_MONEY[index % LOCAL_MONEY.length],
     };
   });
 

@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '../../domain/dates.js';
 import { imoWarning } from '../../domain/imo.js';
 import { USUAL_CATEGORIES } from '../../domain/usualCategories.js';
+import { CHART_OF_ACCOUNTS } from './spending.js';
 
 const VESSELS = [
   {
@@ -49,7 +50,8 @@ export function addFleet({ add, random, size, now, orgId, fleetCode }) {
     baseCurrency: 'EUR',
     createdAt: now - 900 * DAY,
   });
-  for (const category of USUAL_CATEGORIES) add('categories', category);
+  for (const category of USUAL_CATEGORIES)
+    add('categories', { ...category, ...CHART_OF_ACCOUNTS[category.id] });
 
   const names = [...VESSELS.map(({ name }) => name), ...MORE_NAMES];
   for (let index = 0; index < size.vessels; index += 1) {

@@ -100,3 +100,41 @@ export const PURSES = [
   ['EUR', 'EUR', 'EUR', 'EUR', 'GBP'],
   ['GBP', 'GBP', 'GBP', 'USD', 'EUR'],
 ];
+
+/** What each vessel also pays in, ashore. */
+export const LOCAL_MONEY = [
+  ['XCD', 'XCD', 'BBD'],
+  ['TRY', 'TRY', 'CHF'],
+  ['MAD', 'AED'],
+  ['NOK', 'IDR', 'JPY'],
+];
+
+/** About what each currency is worth in euros. */
+export const RATES = {
+  EUR: 1,
+  USD: 0.92,
+  GBP: 1.18,
+  AED: 0.25,
+  BBD: 0.46,
+  CHF: 1.06,
+  IDR: 0.000058,
+  JPY: 0.0061,
+  MAD: 0.093,
+  NOK: 0.086,
+  TRY: 0.027,
+  XCD: 0.34,
+};
+
+const DEPARTMENTS = {
+  Voyage: ['fuel', 'berthing', 'port-and-agency-fees'],
+  Crew: ['crew-wages', 'crew-provisions', 'crew-travel-and-training'],
+  Technical: ['deck', 'engineering', 'refit-and-repairs', 'safety-and-surveys'],
+  Hotel: ['guest-provisions', 'interior'],
+  Administration: ['communications', 'insurance', 'management', 'other'],
+};
+
+export const CHART_OF_ACCOUNTS = Object.fromEntries(
+  Object.entries(DEPARTMENTS).flatMap(([department, ids], group) =>
+    ids.map((id, index) => [id, { department, code: String(5110 + group * 100 + index * 10) }]),
+  ),
+);

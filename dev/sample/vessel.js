@@ -1,6 +1,6 @@
 import { addDays, DAY, HOUR, MINUTE } from '../../domain/dates.js';
 import { filePath } from '../../domain/files.js';
-import { isCaptain, isCrew } from '../../domain/roles.js';
+import { isCaptain, isCrew, isViewer } from '../../domain/roles.js';
 import { textPdf } from './pdf.js';
 
 // Off Antigua, in Antibes and in Palma. Every fourth vessel shares no position.
@@ -112,7 +112,7 @@ export function addVesselRecords(sample) {
   const { add, records, random, now } = sample;
   records.vessels.forEach((vessel, index) => {
     const vesselId = vessel.id;
-    const company = records.users.filter(({ vesselIds }) => vesselIds.includes(vesselId));
+    const company = records.users.filter((user) => user.vesselIds.includes(vesselId) && !isViewer(user));
     const captain = company.find(isCaptain);
     const [position, weather] = PLACES[index % PLACES.length];
     if (position) {

@@ -1,7 +1,8 @@
 import { applyFields } from '../records.js';
 import { NOT_ACTIVE, refuseIf } from '../refusal.js';
 import { recordClockChange, removeClockChange } from './clocks.js';
-import { deleteExpense, pay, recategorise, restoreExpense, voidPayment } from './finance.js';
+import { correctExpense } from './corrections.js';
+import { addPage, deleteExpense, pay, recategorise, restoreExpense, voidPayment } from './finance.js';
 import { approveHours, reopenHours } from './hours.js';
 import { reportLostEdits, tellLosers } from './lostEdits.js';
 import { movePerson } from './people.js';
@@ -14,6 +15,8 @@ export const COMMANDS = {
   pay,
   voidPayment,
   recategorise,
+  addPage,
+  correctExpense,
   deleteExpense,
   restoreExpense,
   movePerson,

@@ -1,38 +1,45 @@
-import { formatMoney } from '../money.js';
-import { addTally, categoryTallies, emptyTally } from './totals.js';
+import { formatMoney, sumOf } from '../money.js';
+import { addTally, emptyTally, sumOfTallies, talliesOf } from './totals.js';
 
-function addTo(comparisons, key, budget, spent) {
-  if (!comparisons.has(key)) comparisons.set(key, { cents: 0, spent: emptyTally() });
-  comparisons.get(key).cents += budget.cents;
-  if (spent) addTally(comparisons.get(key).spent, spent);
+/** The `cents` of some budgets, the tally of what is `spent` against them, and that of what is `unbudgeted`. */
+export const emptyComparison = () => ({ cents: 0, spent: emptyTally(), unbudgeted: emptyTally() });
+
+export const sumOfComparisons = (comparisons) => ({
+  cents: sumOf(comparisons.map(({ cents }) => cents)),
+  spent: sumOfTallies(comparisons.map(({ spent }) => spent)),
+  unbudgeted: sumOfTallies(comparisons.map(({ unbudgeted }) => unbudgeted)),
+});
+
+function comparisonAt(comparisons, key) {
+  if (!comparisons.has(key)) comparisons.set(key, emptyComparison());
+  return comparisons.get(key);
 }
 
 /**
- * Budgets against actual, as `{ cents, spent }`. Only spending that has a budget for its vessel, month and
- * category is compared, so a vessel with no budget does not put the fleet's over.
+ * Budgets against actual: a `total`, and Maps of comparisons. Only spending that has a budget for its vessel, month
+ * and category is compared, so a vessel with no budget does not put the fleet's over.
  */
 export function againstBudget(budgets, groups, rates) {
-  const groupAt = new Map(groups.map((group) => [`${group.vesselId} ${group.month}`, group]));
-  const [whole, byVessel, byCategory] = [new Map(), new Map(), new Map()];
-  for (const budget of budgets) {
-    if (budget.baseCurrency !== rates.base) continue;
-    const group = groupAt.get(`${budget.vesselId} ${budget.month}`);
-    const spent = group && categoryTallies(group, rates).get(budget.categoryId);
-    addTo(whole, 'total', budget, spent);
-    addTo(byVessel, budget.vesselId, budget, spent);
-    addTo(byCategory, budget.categoryId, budget, spent);
-  }
-  return { total: whole.get('total'), byVessel, byCategory };
-}
+  const [byVessel, byCategory, byMonth] = [new Map(), new Map(), new Map()];
+  const comparisonsOf = ({ vesselId, month }, categoryId) => [
+    comparisonAt(byVessel, vesselId),
+    comparisonAt(byCategory, categoryId),
+    comparisonAt(byMonth, month),
+  ];
+  const keyOf = ({ vesselId, month }, categoryId) => `${vesselId} ${month} ${categoryId}`;
 
-/** The part of one month's tally that its comparison, if it has one, does not cover. */
-export function unbudgeted(spent = emptyTally(), comparison) {
-  const covered = comparison?.spent ?? emptyTally();
-  return {
-    count: spent.count - covered.count,
-    converted: spent.converted - covered.converted,
-    gaps: spent.gaps.filter(({ currency }) => spent.counts[currency] > covered.counts[currency]),
-  };
+  const applying = budgets.filter((budget) => budget.baseCurrency === rates.base);
+  const covered = new Set(applying.map((budget) => keyOf(budget, budget.categoryId)));
+  for (const budget of applying) {
+    for (const comparison of comparisonsOf(budget, budget.categoryId)) comparison.cents += budget.cents;
+  }
+  for (const group of groups) {
+    for (const [categoryId, tally] of talliesOf(group, rates).byCategory) {
+      const side = covered.has(keyOf(group, categoryId)) ? 'spent' : 'unbudgeted';
+      for (const comparison of comparisonsOf(group, categoryId)) addTally(comparison[side], tally);
+    }
+  }
+  return { total: sumOfComparisons([...byMonth.values()]), byVessel, byCategory, byMonth };
 }
 
 /** The two amounts that a budget's percentage compares. */

@@ -1,49 +1,74 @@
 import Papa from 'papaparse';
 import { monthOf } from '../dates.js';
-import { decimalMarkOf, plainAmount } from '../money.js';
-import { countedCopy } from '../records.js';
+import { decimalMarkOf } from '../figures.js';
+import { plainAmount } from '../money.js';
 import { EXPENSE_KINDS } from '../tables/finance.js';
-import { payeeOf } from './entries.js';
-import { listOfPayments, overpaidAmount, owedAmount, paymentLabel } from './payments.js';
-import { RATE_MISSING, formatRate } from './rates.js';
-import { inBase, signedCents } from './totals.js';
+import { authorName, pagesOf, payeeOf } from './entries.js';
+import { lineShare, linesOf } from './lines.js';
+import { listOfPayments, overpaidAmount, paymentLabel } from './payments.js';
+import { RATE_MISSING, formatRate, rateBetween } from './rates.js';
+import { exchangeTally } from './totals.js';
+import { chargeOn, worthOf } from './value.js';
 
 // Without it, Excel reads the file in the computer's old code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 // What a spreadsheet would run as a formula. A refund's negative amount is not one.
 const FORMULA = /^(?!-\d+[.,]\d\d$)[=+\-@\t\r]/;
 
-/** Entries as CSV for the Excel of `locale`: where the decimal mark is a comma, it expects semicolons. */
-export function entriesCsv(records, { rates, nameOf, locale, today }) {
+function rateOf(entry, rates) {
+  if (!chargeOn(entry)) return rates.rateFor(monthOf(entry.date), entry.currency);
+  const worth = worthOf(entry, rates);
+  return worth && rateBetween(entry.cents, worth);
+}
+
+function differenceOn(entry, rates) {
+  const { count, gaps, converted } = exchangeTally([entry], rates);
+  return count > 0 && gaps.length === 0 ? converted : undefined;
+}
+
+/**
+ * A row for each line of the entries, or for those `within` a filter. It is for the Excel of `locale`: where the
+ * decimal mark is a comma, that expects semicolons. `categories` is a Map by id.
+ */
+export function entriesCsv(records, { rates, nameOf, categories, within, locale, today }) {
   const mark = decimalMarkOf(locale);
   const amount = (cents) => (cents === undefined ? '' : plainAmount(cents).replace('.', mark));
-  const rate = (toBase) => (toBase ? formatRate(toBase).replace('.', mark) : RATE_MISSING);
+  const rate = (toBase) => (toBase === undefined ? RATE_MISSING : formatRate(toBase).replace('.', mark));
+  const shareOf = (figureOf) => (entry, line) => amount(lineShare(line, figureOf(entry)));
   const columns = {
     Date: (entry) => entry.date,
     Vessel: (entry) => nameOf('vessels', entry.vesselId),
     Type: (entry) => EXPENSE_KINDS[entry.kind],
-    Category: (entry) => nameOf('categories', entry.categoryId),
+    Category: (_, line) => nameOf('categories', line.categoryId),
     'Supplier or crew member': (entry) => payeeOf(entry, nameOf),
     Note: (entry) => entry.note,
     Currency: (entry) => entry.currency,
-    Amount: (entry) => amount(signedCents(entry)),
-    [`Rate to ${rates.base}`]: (entry) => rate(rates.rateFor(monthOf(entry.date), entry.currency)),
-    [`Amount in ${rates.base}`]: (entry) => amount(inBase(entry, rates)),
+    Amount: (_, line) => amount(line.cents),
+    [`Rate to ${rates.base}`]: (entry) => rate(rateOf(entry, rates)),
+    [`Amount in ${rates.base}`]: (_, line) => amount(line.converted),
     Payment: (entry) => paymentLabel(entry, today),
-    'Still to pay': (entry) => amount(owedAmount(entry)),
+    'Still to pay': (_, line) => amount(line.owed),
     'Due date': (entry) => entry.dueDate,
     'Own pocket': (entry) => (entry.ownPocket ? 'Yes' : 'No'),
-    Receipt: (entry) => (entry.receiptPath ? 'Yes' : 'No'),
-    'Logged by': (entry) => nameOf('users', entry.createdBy),
-    'Overpaid by': (entry) => amount(overpaidAmount(entry)),
+    Receipt: (entry) => (pagesOf(entry).length > 0 ? 'Yes' : 'No'),
+    'Logged by': (entry) => authorName(entry, nameOf),
+    'Overpaid by': shareOf(overpaidAmount),
     'Paid on': (entry) => listOfPayments(entry, 'date'),
     'Payment reference': (entry) => listOfPayments(entry, 'reference'),
+    'Category code': (_, line) => categories.get(line.categoryId)?.code,
+    Department: (_, line) => categories.get(line.categoryId)?.department,
+    Split: ({ split }, line) => split && `${line.index + 1} of ${split.length}`,
+    'Invoice number': (entry) => entry.invoiceNumber,
+    Tax: shareOf((entry) => entry.taxCents),
+    [`Tax in ${rates.base}`]: shareOf((entry) => entry.taxCents && worthOf(entry, rates, entry.taxCents)),
+    Charged: shareOf((entry) => chargeOn(entry)?.cents),
+    'Charged in': (entry) => chargeOn(entry)?.currency,
+    [`Lost on exchange in ${rates.base}`]: shareOf((entry) => differenceOn(entry, rates)),
   };
   const cells = Object.values(columns);
   const data = records
-    .map(countedCopy)
-    .filter(Boolean)
-    .map((entry) => cells.map((cell) => cell(entry)));
+    .flatMap((record) => linesOf(record, rates, within))
+    .map((line) => cells.map((cell) => cell(line.entry, line)));
   return (
     BYTE_ORDER_MARK +
     Papa.unparse(

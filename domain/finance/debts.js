@@ -1,8 +1,8 @@
 // A debt is an entry with something still to pay.
 import { addDays } from '../dates.js';
 import { countedCopy } from '../records.js';
-import { searchWords } from '../search.js';
-import { plainText } from '../typed.js';
+import { nameKey } from '../search.js';
+import { authorName, authorOf, payeeOf } from './entries.js';
 import { perGroup } from './groups.js';
 import { isOverdue, owedAmount } from './payments.js';
 import { addTally, emptyTally, owedTally } from './totals.js';
@@ -58,15 +58,14 @@ export function urgencyOn(today) {
   };
 }
 
-const personOwed = (debt) => (debt.ownPocket ? debt.createdBy : debt.crewUserId);
+const personOwed = (debt) => (debt.ownPocket ? authorOf(debt) : debt.crewUserId);
 
 /** Who is owed: whoever paid from their own pocket, the crew member of a wage, or the supplier. */
-export const creditorName = (debt, nameOf) =>
-  personOwed(debt) ? nameOf('users', personOwed(debt)) : (debt.supplier ?? 'No supplier named');
+export function creditorName(debt, nameOf) {
+  return debt.ownPocket ? authorName(debt, nameOf) : (payeeOf(debt, nameOf) ?? 'No supplier named');
+}
 
-/** The same for one supplier, whatever case, accents and spaces were typed. */
-export const creditorId = (debt) =>
-  personOwed(debt) ?? ['supplier', ...searchWords(plainText(debt.supplier))].join(' ');
+export const creditorId = (debt) => personOwed(debt) ?? `supplier ${nameKey(debt.supplier)}`.trim();
 
 /** For each supplier or person, in the order of their first debt: `{ id, name, isPerson, debts, owed, overdue }`. */
 export function byCreditor(debts, { rates, today, nameOf }) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { CURRENCIES } from '../money.js';
+import { MAIN_CURRENCIES } from '../currencies.js';
 import { EXPENSE_KINDS } from '../tables/finance.js';
 import { byCreditor, debtsOf, soonestDueFirst, urgencyOn } from './debts.js';
 import { rateBook } from './rates.js';
@@ -101,7 +101,7 @@ it('agrees with the months’ own unpaid sums, and with the sum over those who a
   const anyEntry = fc.record({
     kind: fc.constantFrom(...Object.keys(EXPENSE_KINDS)),
     cents,
-    currency: fc.constantFrom(...CURRENCIES),
+    currency: fc.constantFrom(...MAIN_CURRENCIES),
     date: fc.constantFrom('2024-07-31', today),
     supplier: fc.constantFrom('A', 'a', 'B', undefined),
     payments: fc.dictionary(fc.uuid(), fc.record({ cents }), { maxKeys: 2 }),

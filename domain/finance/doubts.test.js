@@ -41,8 +41,27 @@ it.each([
   [0.92, 1.087, /In December 2026, 1 USD = 0\.92 EUR/],
   [92, 0.92, undefined],
 ])('after a rate of %s, asks of %s: %s', (earlier, toBase, doubt) => {
-  const set = earlier ? [{ month: '2026-12', currency: 'USD', baseCurrency: 'EUR', toBase: earlier }] : [];
-  expect(rateDoubts({ month: '2027-01', currency: 'USD', toBase }, rateBook(set, 'EUR'))).toEqual(
+  const likely = earlier && { month: '2026-12', toBase: earlier };
+  expect(rateDoubts({ currency: 'USD', toBase }, 'EUR', likely)).toEqual(
     doubt ? [expect.stringMatching(doubt)] : [],
   );
+});
+
+it('asks about a lira rate typed the wrong way round, or far from what the bank charged', () => {
+  expect(rateDoubts({ currency: 'TRY', toBase: 0.027 }, 'EUR')).toEqual([]);
+  expect(rateDoubts({ currency: 'TRY', toBase: 36.95 }, 'EUR')).toHaveLength(1);
+  expect(rateDoubts({ currency: 'TRY', toBase: 0.27 }, 'EUR', { toBase: 0.027, charges: 2 })).toEqual([
+    expect.stringContaining('By that month’s charges, 1 TRY = 0.027 EUR'),
+  ]);
+});
+
+it.each([
+  ['USD', 94_730, []],
+  ['USD', 9473, ['€94.73 for US$1,000.00 is an unlikely rate: 1 EUR = 10.5563 USD.']],
+  ['TRY', 2707, []],
+  ['GBP', 1_180_000, ['€11,800.00 for £1,000.00 is an unlikely rate: 1 GBP = 11.80 EUR.']],
+])('asks of 1,000 %s charged as %i euro cents: %j', (currency, cents, doubts) => {
+  const rates = rateBook([{ month: '2026-12', currency: 'USD', baseCurrency: 'EUR', toBase: 0.92 }], 'EUR');
+  const entry = { ...invoice, kind: 'expense', currency, charged: { cents, currency: 'EUR' } };
+  expect(entryDoubts(entry, { today, rates })).toEqual(doubts);
 });

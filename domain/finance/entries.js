@@ -1,33 +1,34 @@
-import { parseAmount, plainAmount } from '../money.js';
-import { fold, searchWords } from '../search.js';
-import { PAYMENT_STATES, isOverdue, overpaidAmount, owedAmount, paymentState } from './payments.js';
+import { nameKey } from '../search.js';
+import { sharesOf } from './split.js';
 
-export const STATE_FILTERS = {
-  owed: 'Unpaid or part paid',
-  ...PAYMENT_STATES,
-  overdue: 'Overdue',
-  overpaid: 'Overpaid',
-  reimburse: 'To reimburse',
-};
+/** Who logged an entry, and who paid if it was from their own pocket. A correction leaves that as it was. */
+export const authorOf = (entry) => entry.loggedBy ?? entry.createdBy;
 
-/** Those that leave only entries with something to pay. */
-export const DEBT_FILTERS = ['owed', 'unpaid', 'part_paid', 'overdue', 'reimburse'];
+/** The vessel that an entry was moved to may know its author by no other record. */
+export const authorName = (entry, nameOf) => nameOf('users', authorOf(entry), entry.loggedByName);
 
-const STATE_TESTS = {
-  owed: (entry) => owedAmount(entry) > 0,
-  overdue: isOverdue,
-  overpaid: (entry) => overpaidAmount(entry) > 0,
-  reimburse: (entry) => entry.ownPocket && owedAmount(entry) > 0,
-};
+/** The paths of an entry's receipt: its owner's, and then those that others added. */
+export const pagesOf = ({ receiptPath, addedPages = [] }) =>
+  receiptPath ? [receiptPath, ...addedPages] : addedPages;
 
 /** Who was paid. `nameOf(table, id)` names the records that an entry points at. */
 export const payeeOf = (entry, nameOf) =>
   entry.crewUserId ? nameOf('users', entry.crewUserId) : entry.supplier;
 
-export const entryTitle = (entry, nameOf) =>
-  payeeOf(entry, nameOf) ?? entry.note ?? nameOf('categories', entry.categoryId);
+/** The names of an entry's categories, or of those `within` a filter. */
+export function categoriesOf(entry, nameOf, within = Boolean) {
+  const ids = new Set(
+    sharesOf(entry)
+      .filter(within)
+      .map(({ categoryId }) => categoryId),
+  );
+  return [...ids].map((id) => nameOf('categories', id)).join(', ');
+}
 
-const isLive = (entry) => !entry.deletedAt;
+export const entryTitle = (entry, nameOf) =>
+  payeeOf(entry, nameOf) ?? entry.note ?? categoriesOf(entry, nameOf);
+
+export const isLive = (entry) => !entry.deletedAt;
 
 /** The groups' entries, latest date first, and within a day the last saved first. */
 export function newestFirst(groups) {
@@ -43,71 +44,28 @@ export function newestFirst(groups) {
   return [].concat(...dates.map((date) => days.get(date).sort((a, b) => b.updatedAt - a.updatedAt)));
 }
 
-const searchTexts = new WeakMap();
+// A refund does not repeat what it refunds.
+const mayRepeat = (entry, draft) =>
+  entry.id !== draft.id && (entry.kind === 'refund') === (draft.kind === 'refund') && isLive(entry);
 
-function searchTextOf(entry) {
-  if (!searchTexts.has(entry)) {
-    const references = Object.values(entry.payments ?? {}).map((payment) => payment.reference);
-    searchTexts.set(entry, fold([entry.supplier, entry.note, ...references].join(' ')));
-  }
-  return searchTexts.get(entry);
-}
-
-function searchTest(query, { locale, nameOf }) {
-  const { cents } = parseAmount(query, locale);
-  const names = new Map();
-  function nameAt(table, id) {
-    if (!names.has(id)) names.set(id, id ? fold(nameOf(table, id)) : '');
-    return names.get(id);
-  }
-  const wordTests = searchWords(query).map((word) => {
-    const amount = parseAmount(word, locale).cents;
-    const figures = word.replace(',', '.');
-    return (entry) =>
-      (amount && (entry.cents === amount || plainAmount(entry.cents).startsWith(figures))) ||
-      searchTextOf(entry).includes(word) ||
-      nameAt('categories', entry.categoryId).includes(word) ||
-      nameAt('users', entry.crewUserId).includes(word);
-  });
-  return (entry) => entry.cents === cents || wordTests.every((test) => test(entry));
-}
-
-/** `context` is `{ today, locale, nameOf }`. */
-export function filterEntries(
-  entries,
-  { vessel, category, currency, kind, payment, receipt, query },
-  context,
-) {
-  const inState = Object.hasOwn(STATE_TESTS, payment)
-    ? STATE_TESTS[payment]
-    : (entry) => paymentState(entry) === payment;
-  const tests = [
-    vessel && ((entry) => entry.vesselId === vessel),
-    category && ((entry) => entry.categoryId === category),
-    currency && ((entry) => entry.currency === currency),
-    kind && ((entry) => entry.kind === kind),
-    receipt === 'none' && ((entry) => !entry.receiptPath),
-    payment && ((entry) => inState(entry, context.today)),
-    query?.trim() && searchTest(query, context),
-  ];
-  return tests.filter(Boolean).reduce((left, test) => left.filter(test), entries);
-}
-
-/** Another entry of the same vessel, date, amount and currency. A refund does not repeat what it refunds. */
+/** Another entry of the same vessel, date, amount and currency. */
 export const likelyDuplicate = (entries, draft) =>
   entries.find(
     (entry) =>
       ['cents', 'date', 'currency', 'vesselId'].every((field) => entry[field] === draft[field]) &&
-      entry.id !== draft.id &&
-      (entry.kind === 'refund') === (draft.kind === 'refund') &&
-      isLive(entry),
+      mayRepeat(entry, draft),
   );
 
-/** The values that a field has had, most used first. */
-export function mostUsed(entries, field) {
-  const uses = new Map();
-  for (const entry of entries) {
-    if (entry[field] && isLive(entry)) uses.set(entry[field], (uses.get(entry[field]) ?? 0) + 1);
-  }
-  return [...uses.keys()].sort((a, b) => uses.get(b) - uses.get(a));
+const numberKey = (number) => nameKey(number).replace(/[\s#./_-]/g, '');
+
+/** Another entry, on any vessel, with the same supplier and invoice number, however they were typed. */
+export function sameInvoice(groups, draft) {
+  const [supplier, number] = [nameKey(draft.supplier), numberKey(draft.invoiceNumber)];
+  if (!supplier || !number) return undefined;
+  const isSame = (entry) =>
+    entry.invoiceNumber &&
+    numberKey(entry.invoiceNumber) === number &&
+    nameKey(entry.supplier) === supplier &&
+    mayRepeat(entry, draft);
+  return groups.map(({ records }) => records.find(isSame)).find(Boolean);
 }

@@ -1,8 +1,35 @@
+import { dequal } from 'dequal/lite';
 import { fieldLabel, fieldText } from '../describe.js';
 import { formatMoney } from '../money.js';
+import { expenses } from '../tables/finance.js';
+
+const change = (field, from, to) => ({
+  field,
+  ...(from !== undefined && { from }),
+  ...(to !== undefined && { to }),
+});
+
+/** What a history line notes of one write to an entry, as `[{ field, from, to }]`. */
+export function changesBetween(before, after) {
+  const changes = [...Object.keys(expenses.schema.shape), 'addedPages', 'replacedBy']
+    .filter((field) => field !== expenses.owner && !dequal(before[field], after[field]))
+    .map((field) => change(field, before[field], after[field]));
+  if (!before.deletedAt !== !after.deletedAt && !after.replacedBy)
+    changes.push(change('deletedAt', before.deletedAt, after.deletedAt));
+
+  const countedCents = (payment) => (payment && !payment.voidedBy ? payment.cents : undefined);
+  for (const [id, payment] of Object.entries(after.payments ?? {})) {
+    const [from, to] = [before.payments?.[id], payment].map(countedCents);
+    const { reference } = payment;
+    if (from !== to) changes.push({ ...change('payment', from, to), ...(reference && { reference }) });
+  }
+  return changes;
+}
 
 function describeChange({ field, from, to, reference }, currencies, nameOf) {
   if (field === 'deletedAt') return to ? 'Deleted' : 'Restored';
+  if (field === 'replacedBy') return 'Replaced by a correction';
+  if (field === 'addedPages') return 'Added a receipt';
   if (field === 'payment') {
     const deed = `${to ? 'Paid' : 'Voided a payment of'} ${formatMoney(to ?? from, currencies.to)}`;
     return reference ? `${deed}, reference ${reference}` : deed;
@@ -13,6 +40,13 @@ function describeChange({ field, from, to, reference }, currencies, nameOf) {
   return `${fieldLabel(field)}: ${text(from, currencies.from)} → ${text(to, currencies.to)}`;
 }
 
+const currenciesAround = (changes, currency) =>
+  changes.find(({ field }) => field === 'currency') ?? { from: currency, to: currency };
+
+/** A sentence for each of the changes that left an entry in this `currency`. */
+export const describeChanges = (changes, currency, nameOf) =>
+  changes.map((each) => describeChange(each, currenciesAround(changes, currency), nameOf));
+
 /** An entry's history lines, newest first, each with `sentences`. Amounts are in the currency of their time. */
 export function historyOf(entry, lines, nameOf) {
   let { currency } = entry;
@@ -20,11 +54,8 @@ export function historyOf(entry, lines, nameOf) {
     .filter((line) => line.expenseId === entry.id)
     .sort((a, b) => b.at - a.at)
     .map((line) => {
-      const currencies = line.changes.find(({ field }) => field === 'currency') ?? {
-        from: currency,
-        to: currency,
-      };
-      currency = currencies.from;
-      return { ...line, sentences: line.changes.map((change) => describeChange(change, currencies, nameOf)) };
+      const sentences = describeChanges(line.changes, currency, nameOf);
+      currency = currenciesAround(line.changes, currency).from;
+      return { ...line, sentences: line.isCorrection ? ['Corrected', ...sentences] : sentences };
     });
 }

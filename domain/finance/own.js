@@ -3,6 +3,7 @@ import { utcDate } from '../dates.js';
 import { coversDate, hasEnded } from '../reach.js';
 import { isCrew, isViewer, maySendRecord, seesSpending, seesVessel, seesWholeFleet } from '../roles.js';
 import { mayLogExpenses } from '../tables/finance.js';
+import { authorOf } from './entries.js';
 import { perGroup } from './groups.js';
 
 const RECEIPTS = ['expense', 'refund'];
@@ -17,7 +18,7 @@ export const mayAddEntry = (user) =>
   (seesWholeFleet(user) || [...user.vesselIds, ...Object.keys(user.formerVessels ?? {})].length > 0);
 
 /** All that a crew member logged. What a captain logs is the vessel's, unless they paid it themselves. */
-export const isOwnExpense = (entry, user) => entry.createdBy === user.id && (isCrew(user) || entry.ownPocket);
+export const isOwnExpense = (entry, user) => authorOf(entry) === user.id && (isCrew(user) || entry.ownPocket);
 
 export const ownPartOf = perGroup((group, user) => {
   const records = group.records.filter((entry) => isOwnExpense(entry, user));

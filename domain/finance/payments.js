@@ -1,4 +1,4 @@
-import { countedCopy } from '../records.js';
+import { shareOut } from '../money.js';
 
 export const PAYMENT_STATES = { unpaid: 'Unpaid', part_paid: 'Part paid', paid: 'Paid' };
 
@@ -19,11 +19,8 @@ export const listOfPayments = (entry, field) =>
 
 export const hasPayment = ({ payments = {} }) => Object.values(payments).some(({ voidedBy }) => !voidedBy);
 
-/** The entry without its failed changes, if that has a payment. A new entry that failed has nothing fixed yet. */
-export function copyFixedByPayment(record) {
-  const entry = record && countedCopy(record);
-  return entry && hasPayment(entry) ? entry : undefined;
-}
+export const hasChargedPayment = ({ payments = {} }) =>
+  Object.values(payments).some(({ charged }) => charged);
 
 export function paidAmount(entry) {
   let cents = isPaidOnEntry(entry) ? entry.cents : 0;
@@ -33,6 +30,18 @@ export function paidAmount(entry) {
 
 export const owedAmount = (entry) => Math.max(0, entry.cents - paidAmount(entry));
 export const overpaidAmount = (entry) => Math.max(0, paidAmount(entry) - entry.cents);
+
+/** A payment of all that is left on each entry. What the bank `charged` for them together is shared out. */
+export function paymentsInFull(entries, { charged, ...details }) {
+  const amounts = entries.map(owedAmount);
+  const shares = charged ? shareOut(charged.cents, amounts) : [];
+  return entries.map((entry, index) => ({
+    ...details,
+    entry,
+    cents: amounts[index],
+    charged: shares[index] ? { ...charged, cents: shares[index] } : undefined,
+  }));
+}
 
 export function paymentState(entry) {
   const paid = paidAmount(entry);

@@ -1,7 +1,20 @@
-import { countedCopy } from '../records.js';
+import { inCurrencyOrder } from '../currencies.js';
+import { formatMoney } from '../money.js';
+import { departmentsOf, withSubtotals } from './departments.js';
 import { overpaidAmount } from './payments.js';
 import { describeGap, describeRate } from './rates.js';
-import { currenciesIn, settlementOf } from './totals.js';
+import {
+  costsOf,
+  currenciesIn,
+  describeDifference,
+  exchangeTally,
+  isAllInBase,
+  settlementOf,
+  spendingOf,
+  sumOfTallies,
+  taxTally,
+} from './totals.js';
+import { chargeOn, rateNeededBy } from './value.js';
 
 const SECTIONS = {
   invoice: 'Invoices',
@@ -17,12 +30,12 @@ export const RECAP_COLUMNS = { paid: 'Paid', unpaid: 'Unpaid', total: 'Total' };
 function rowsOf(sums, base) {
   const figures = (read) =>
     Object.fromEntries(Object.keys(RECAP_COLUMNS).map((column) => [column, read(sums[column])]));
-  const currencies = sums.total.count > sums.total.counts[base] ? currenciesIn(sums.total) : [];
+  const currencies = isAllInBase(sums.total, base) ? [] : currenciesIn(sums.total);
   return [
     ...currencies.map((currency) => ({
       label: currency,
       currency,
-      ...figures((tally) => tally.cents[currency]),
+      ...figures((tally) => tally.cents[currency] ?? 0),
     })),
     {
       label: `In ${base}`,
@@ -36,16 +49,36 @@ function rowsOf(sums, base) {
 
 /** A month's entries by type, for the `kinds` that the reader sees. The screen and the PDF both show exactly this. */
 export function recapOf(records, { month, rates, today, kinds = SECTIONS }) {
-  const counted = records.map(countedCopy).filter(Boolean);
+  const counted = costsOf(records, rates).map(({ entry }) => entry);
   function section(title, entries, kind) {
     const sums = settlementOf(entries, rates, today);
     const overpaid = entries.filter((entry) => overpaidAmount(entry) > 0).length;
     return { kind, title, entries, sums, overpaid, rows: rowsOf(sums, rates.base) };
   }
   const whole = section('Whole month', counted);
-  const foreign = currenciesIn(whole.sums.total).filter((currency) => currency !== rates.base);
+  const foreign = inCurrencyOrder(counted.map((entry) => rateNeededBy(entry).currency)).filter(
+    (currency) => currency !== rates.base,
+  );
+  const [tax, exchange] = [taxTally(counted, rates), exchangeTally(counted, rates)];
   return {
     whole,
+    gaps: sumOfTallies([whole.sums.total, exchange]).gaps,
+    hasCharges: counted.some(chargeOn),
+    // Reported beside the totals, by a fleet that has any.
+    besides: [
+      {
+        label: 'Tax included',
+        tally: tax,
+        words: formatMoney(tax.converted, rates.base),
+        note: 'Where it was entered',
+      },
+      {
+        label: 'Exchange difference',
+        tally: exchange,
+        words: describeDifference(exchange.converted, rates.base),
+        note: 'On paying these; not in the total',
+      },
+    ].filter(({ tally }) => tally.count > 0),
     sections: Object.entries(SECTIONS)
       .filter(([kind]) => kind in kinds)
       .map(([kind, title]) =>
@@ -59,5 +92,30 @@ export function recapOf(records, { month, rates, today, kinds = SECTIONS }) {
       const toBase = rates.rateFor(month, currency);
       return toBase ? describeRate(currency, toBase, rates.base) : describeGap({ month, currency });
     }),
+  };
+}
+
+/** A recap's spending as rows of `{ id, name, tally }`: `byVessel`, and `byCategory` with its departments. */
+export function breakdownsOf({ whole: { entries } }, { vessels, categories, rates, nameOf }) {
+  const groups = vessels.map(({ id }) => ({
+    vesselId: id,
+    records: entries.filter(({ vesselId }) => vesselId === id),
+  }));
+  const { byVessel, byCategory } = spendingOf(groups, rates);
+  const codes = new Map(categories.map(({ id, code }) => [id, code]));
+  const named = (table, tallies) =>
+    [...tallies]
+      .filter(([, tally]) => tally.count > 0)
+      .map(([id, tally]) => ({
+        id,
+        tally,
+        name: [codes.get(id), nameOf(table, id)].filter(Boolean).join(' '),
+      }))
+      .sort((a, b) => a.name.localeCompare(b.name));
+  return {
+    byVessel: named('vessels', byVessel),
+    byCategory: withSubtotals(named('categories', byCategory), departmentsOf(categories), (rows) => ({
+      tally: sumOfTallies(rows.map(({ tally }) => tally)),
+    })),
   };
 }

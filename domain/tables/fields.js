@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { CURRENCIES, MAX_CENTS } from '../money.js';
+import { CURRENCY_CODES, MAIN_CURRENCIES } from '../currencies.js';
+import { excessOf } from '../money.js';
 
 const tooLong = (max) => `Use at most ${max.toLocaleString('en-GB')} characters`;
 
@@ -21,13 +22,23 @@ export const month = () => z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Choose 
 
 export const time = () => z.int().positive();
 
-export const currency = () => z.enum(CURRENCIES, 'Choose a currency');
+export const currency = () => z.enum(CURRENCY_CODES, 'Choose a currency');
 
-export const cents = () =>
-  z
-    .int('Enter an amount')
-    .min(1, 'Amount must be greater than 0')
-    .max(MAX_CENTS, 'Amount must be at most 10,000,000');
+export const baseCurrency = () => z.enum(MAIN_CURRENCIES, 'Choose a currency');
+
+/** Its limit depends on its currency, so the record that holds it also checks `withinLimit`. */
+export const cents = () => z.int('Enter an amount').min(1, 'Amount must be greater than 0');
+
+/** A check on a whole record: `faultIn(record)` gives a sentence for `field` if something is wrong. */
+export const checkOn = (field, faultIn) =>
+  z.superRefine((record, context) => {
+    const message = faultIn(record);
+    if (message) context.addIssue({ code: 'custom', path: [field], message });
+  });
+
+export const withinLimit = checkOn('cents', (money) =>
+  excessOf(money.cents, money.currency ?? money.baseCurrency),
+);
 
 export const file = (missing = 'Attach a file') => text(240, missing);
 

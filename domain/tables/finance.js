@@ -1,21 +1,39 @@
 import { z } from 'zod';
+import { CURRENCIES } from '../currencies.js';
 import { DAY, formatMonth } from '../dates.js';
 import { isRestorable } from '../finance/deleted.js';
-import { hasPayment, isPaidOnEntry, owedAmount } from '../finance/payments.js';
-import { formatMoney } from '../money.js';
+import { lockRefusal } from '../finance/locks.js';
+import { isPaidOnEntry, owedAmount } from '../finance/payments.js';
+import { keptRate } from '../finance/rates.js';
+import { excessOf, formatMoney, sumOf } from '../money.js';
 import { valuesOf, without } from '../records.js';
-import { forbidden, invalid, locked, NOT_YOUR_VESSEL, schemaRefusal } from '../refusal.js';
+import { forbidden, gone, invalid, NOT_YOUR_VESSEL, schemaRefusal } from '../refusal.js';
 import {
   hasPermission,
   isCrew,
   isOfficer,
   keepsBooks,
+  isViewer,
   maySendRecord,
+  runsVessel,
   seesWages,
   seesWholeFleet,
 } from '../roles.js';
 import { managersOnly, own, ownVessels, ownVesselsIf, wholeFleet } from './access.js';
-import { cents, choice, currency, date, file, id, month, optional, text } from './fields.js';
+import {
+  baseCurrency,
+  cents,
+  checkOn,
+  choice,
+  currency,
+  date,
+  file,
+  id,
+  month,
+  optional,
+  text,
+  withinLimit,
+} from './fields.js';
 
 export const EXPENSE_KINDS = {
   expense: 'Expense',
@@ -25,8 +43,12 @@ export const EXPENSE_KINDS = {
   refund: 'Refund',
 };
 const ALL_BUT_WAGES = without(Object.keys(EXPENSE_KINDS), ['wage']);
-/** Its budget would give the wages away. */
+/** It is for entries of the type Wage, and its budget would give those away. */
 export const WAGES_CATEGORY = 'crew-wages';
+/** How the id of a wage starts that was drafted from the month before. */
+export const REPEATED_WAGE = 'wage_';
+// The rules cannot loop, so they spell out each share.
+export const MOST_SHARES = 8;
 
 export const mayLogExpenses = (user) =>
   isOfficer(user) || keepsBooks(user) || hasPermission(user, 'crewCanLogExpenses');
@@ -47,19 +69,57 @@ const isMisdated = ({ date, updatedAt }) => updatedAt - Date.parse(date) > 4 * 3
 const narrowed = (scopes, filter) => scopes.map(({ where }) => ({ where: [...where, filter] }));
 
 function entryScopes(user) {
+  if (seesWholeFleet(user)) return wholeFleet();
   const mine = own(user, 'createdBy');
-  if (keepsBooks(user)) return narrowed([...mine, ...ownVessels(user)], ['kind', 'in', ALL_BUT_WAGES]);
-  if (isCrew(user)) return mine;
+  const corrected = { ...own(user, 'loggedBy')[0], fetchedWhole: true };
+  if (keepsBooks(user))
+    return [...narrowed([...mine, ...ownVessels(user)], ['kind', 'in', ALL_BUT_WAGES]), corrected];
+  if (isCrew(user)) return [...mine, corrected];
   // A captain who has left a vessel still has their claims on it, paid or not.
   const claims = { ...narrowed(mine, ['ownPocket', '==', true])[0], fetchedWhole: true };
-  return seesWholeFleet(user) ? wholeFleet() : [...ownVessels(user), claims];
+  return [...ownVessels(user), claims, corrected];
 }
 
-export const payment = z.object({ cents: cents(), date: date(), reference: optional(text(80)) });
+/** What the bank took for an amount in another currency. */
+const charged = () => optional(z.strictObject({ cents: cents(), currency: currency() }).check(withinLimit));
 
-export const FIELDS_FIXED_BY_PAYMENT = ['cents', 'currency', 'kind', 'ownPocket', 'deletedAt'];
-export const FIXED_BY_PAYMENT = locked(
-  'This entry has a payment, which has to be voided before the entry is deleted or its amount, currency, type or payer changes.',
+const hasKnownCharge = (amount) => !amount.charged || amount.charged.currency in CURRENCIES;
+
+/** What is wrong with an amount and its charge, given the entry's currency. */
+const chargeFault = (amount, { currency: own }) =>
+  amount.charged?.currency === own && `What was charged must be in another currency than ${own}`;
+
+export const payment = z.object({
+  cents: cents(),
+  date: date(),
+  reference: optional(text(80)),
+  charged: charged(),
+});
+
+export const paymentFault = (paid, entry) => excessOf(paid.cents, entry.currency) || chargeFault(paid, entry);
+
+export const share = z.object({
+  categoryId: id('Choose a category').refine(
+    (categoryId) => categoryId !== WAGES_CATEGORY,
+    'Wages cannot be part of a split',
+  ),
+  cents: cents(),
+});
+
+const shares = (each) => z.array(each).min(2).max(MOST_SHARES);
+
+const split = z
+  .strictObject({ categoryIds: shares(share.shape.categoryId), cents: shares(share.shape.cents) })
+  .refine((lists) => lists.categoryIds.length === lists.cents.length, 'Give each share a category');
+
+function splitFault(entry) {
+  const left = entry.split ? entry.cents - sumOf(entry.split.cents) : 0;
+  const amount = formatMoney(Math.abs(left), entry.currency);
+  return left !== 0 && (left > 0 ? `${amount} is left to share` : `That is ${amount} too much`);
+}
+
+export const REPLACED = gone(
+  'A captain or manager has corrected this entry meanwhile. If your change is still needed, make it on the corrected entry, or ask them to.',
 );
 export const NOTHING_TO_PAY = invalid('This type of entry is paid already, so it takes no payment.');
 
@@ -68,43 +128,72 @@ function firstPaymentRefusal(user, entry) {
   if (isCrew(user)) return forbidden('Only a captain or manager can record a payment.');
   if (isPaidOnEntry(entry)) return NOTHING_TO_PAY;
   const signed = payment.extend({ by: z.literal(user.id), byName: z.literal(user.displayName) }).strict();
-  return schemaRefusal(z.strictObject({ [entry.id]: signed }), entry.payments);
+  const malformed = schemaRefusal(z.strictObject({ [entry.id]: signed }), entry.payments);
+  const fault = !malformed && paymentFault(entry.payments[entry.id], entry);
+  return fault ? invalid(fault) : malformed;
 }
 
-// Commands add to `payments`: { [id]: { cents, date, reference?, by, byName, voidedBy? } }.
-// They also count `paymentsVoided`, since the rules cannot.
+/** For an entry that is not the user's own to edit. Its first author may still have the receipt. */
+export const mayAddPage = (user, entry) =>
+  runsVessel(user, entry.vesselId) || (entry.loggedBy === user.id && !isViewer(user));
+
+// Commands add to `payments`: { [id]: { cents, date, reference?, charged?, by, byName, voidedBy? } }.
+// They also count `paymentsVoided`, since the rules cannot, and list the `addedPages` of the receipt.
+// A correction names the entry that it `replaces` and who that was `loggedBy`, with their `loggedByName`.
+// The old entry is deleted, and names what it was `replacedBy`.
 export const expenses = {
-  schema: z.object({
-    vesselId: id('Choose a vessel'),
-    kind: choice(EXPENSE_KINDS),
-    categoryId: id('Choose a category'),
-    cents: cents(),
-    currency: currency(),
-    date: date(),
-    dueDate: optional(date()),
-    supplier: optional(text(120)),
-    crewUserId: optional(id()),
-    note: optional(text(500)),
-    ownPocket: optional(z.boolean()),
-    receiptPath: optional(file()),
-    createdBy: id(),
-  }),
+  schema: z
+    .object({
+      vesselId: id('Choose a vessel'),
+      kind: choice(EXPENSE_KINDS),
+      categoryId: id('Choose a category'),
+      cents: cents(),
+      currency: currency(),
+      charged: charged(),
+      split: optional(split),
+      taxCents: optional(cents()),
+      date: date(),
+      dueDate: optional(date()),
+      supplier: optional(text(120)),
+      invoiceNumber: optional(text(40)),
+      crewUserId: optional(id()),
+      note: optional(text(500)),
+      ownPocket: optional(z.boolean()),
+      receiptPath: optional(file()),
+      createdBy: id(),
+    })
+    .check(
+      withinLimit,
+      checkOn('charged', (entry) => chargeFault(entry, entry)),
+      checkOn('split', splitFault),
+      checkOn(
+        'taxCents',
+        (entry) => entry.taxCents > entry.cents && 'The tax is part of the amount, so it cannot be more',
+      ),
+    ),
   labels: { kind: EXPENSE_KINDS },
   owner: 'createdBy',
   fixed: ['vesselId'],
   together: [
-    ['cents', 'currency'],
+    ['cents', 'currency', 'charged', 'split', 'taxCents'],
     ['kind', 'ownPocket', 'crewUserId'],
   ],
   atCreation: ({ id, payments }, user) =>
     payments && { payments: { [id]: { ...payments[id], by: user.id, byName: user.displayName } } },
-  files: ['receiptPath'],
+  files: ['receiptPath', 'addedPages'],
   deletable: true,
   restorable: true,
   monthsKept: 13,
   keptWhile: (entry, now) =>
     entry.deletedAt ? isRestorable(entry, now) : owedAmount(entry) > 0 || isMisdated(entry),
   reads: entryScopes,
+  understands: (entry) =>
+    hasKnownCharge(entry) && (!entry.payments || Object.values(entry.payments).every(hasKnownCharge)),
+  overtaken({ before, after }) {
+    if (before.replacedBy) return REPLACED;
+    const isTwin = before.createdBy !== after.createdBy && before.id.startsWith(REPEATED_WAGE);
+    return isTwin && invalid('Someone else has entered this wage meanwhile, so yours is not needed.');
+  },
   refusal({ user, before, after, changed = [], now }) {
     if (!mayLogExpenses(user)) return forbidden('Ask your captain for permission to log expenses.');
     if (isCrew(user) && ![before ?? after, after].every(({ kind }) => kind in kindsFor(user))) {
@@ -114,14 +203,12 @@ export const expenses = {
     }
     if (!maySendRecord(user, after, now)) return NOT_YOUR_VESSEL;
     if (!before) return after.payments && firstPaymentRefusal(user, after);
-    return (
-      hasPayment(before) &&
-      changed.some((field) => FIELDS_FIXED_BY_PAYMENT.includes(field)) &&
-      FIXED_BY_PAYMENT
-    );
+    if (after.loggedBy && after.kind === 'wage')
+      return invalid('Someone else logged this entry first, so it takes a correction to make it a wage.');
+    return lockRefusal(before, changed);
   },
   title: (entry, { nameOf }) =>
-    `${EXPENSE_KINDS[entry.kind]} · ${formatMoney(entry.cents, entry.currency)} ${nameOf('categories', entry.categoryId)}`,
+    `${EXPENSE_KINDS[entry.kind]} · ${formatMoney(entry.cents, entry.currency)} ${entry.split ? 'split' : nameOf('categories', entry.categoryId)}`,
 };
 
 /** Each line carries its expense's `vesselId` and `date`, so that it travels with that month. */
@@ -132,12 +219,12 @@ export const fxRates = {
     .object({
       month: month(),
       currency: currency(),
-      baseCurrency: currency(),
+      baseCurrency: baseCurrency(),
       toBase: z
         .number('Enter a rate')
-        .min(0.000001, 'Rate must be greater than 0')
+        .min(0.00000001, 'Rate must be at least 0.00000001')
         .max(1000, 'Rate must be at most 1,000')
-        .refine((rate) => Number(rate.toFixed(6)) === rate, 'Use at most six decimals'),
+        .refine((rate) => keptRate(rate) === rate, 'Use at most six significant digits'),
     })
     .refine((rate) => rate.currency !== rate.baseCurrency, 'The base currency needs no rate'),
   fixed: ['month', 'currency', 'baseCurrency'],
@@ -149,13 +236,15 @@ export const fxRates = {
 };
 
 export const budgets = {
-  schema: z.object({
-    vesselId: id('Choose a vessel'),
-    month: month(),
-    categoryId: id('Choose a category'),
-    baseCurrency: currency(),
-    cents: cents(),
-  }),
+  schema: z
+    .object({
+      vesselId: id('Choose a vessel'),
+      month: month(),
+      categoryId: id('Choose a category'),
+      baseCurrency: baseCurrency(),
+      cents: cents(),
+    })
+    .check(withinLimit),
   fixed: ['vesselId', 'month', 'categoryId', 'baseCurrency'],
   idOf: (budget) => `${budget.vesselId}_${budget.month}_${budget.categoryId}_${budget.baseCurrency}`,
   deletable: true,

@@ -5,7 +5,7 @@ import { hasEnded } from '../reach.js';
 import { forbidden, locked } from '../refusal.js';
 import { isManager, runsVessel } from '../roles.js';
 import { managersOnly, onVessel, ownVesselsById, wholeFleet } from './access.js';
-import { choice, currency, optional, text } from './fields.js';
+import { baseCurrency, choice, optional, text } from './fields.js';
 
 export const VESSEL_TYPES = { motor_yacht: 'Motor yacht', ship: 'Ship' };
 export const VESSEL_STATUSES = {
@@ -17,7 +17,7 @@ export const VESSEL_STATUSES = {
 };
 
 export const organisations = {
-  schema: z.object({ name: text(80, 'Enter the fleet’s name'), baseCurrency: currency() }),
+  schema: z.object({ name: text(80, 'Enter the fleet’s name'), baseCurrency: baseCurrency() }),
   createdByServer: true,
   reads: (user) => [{ id: user.orgId }],
   refusal: managersOnly('change the fleet’s settings'),
@@ -61,7 +61,12 @@ export const vessels = {
 };
 
 export const categories = {
-  schema: z.object({ name: text(60, 'Enter a name'), archived: z.boolean().default(false) }),
+  schema: z.object({
+    name: text(60, 'Enter a name'),
+    code: optional(text(20)),
+    department: optional(text(40)),
+    archived: z.boolean().default(false),
+  }),
   reads: wholeFleet,
   refusal: managersOnly('change categories'),
   async check({ after, list }) {

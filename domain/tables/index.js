@@ -21,6 +21,7 @@ import { alerts, procedures, riskAssessments } from './safety.js';
  * schema           the fields that people write; without one, only the server's own jobs write the table
  * owner            the field naming who writes it straight to Firestore; without one, a command writes it
  * refusal(write)   why this user may not make this write, from the record alone
+ * overtaken(write) what has happened to the stored record, if that is a truer reason than any other to refuse a write
  * check(write)     the same, for a command, where it takes other records
  * derive(write)    fields that the server adds to a command's write
  * alsoWrites(write)  writes to other records that go with it
@@ -72,6 +73,14 @@ export const REFERENCES = {
   userId: 'users',
   vesselId: 'vessels',
 };
+
+/** The records that some fields point at, as `[{ field, table, id }]`. */
+export const referencesIn = (fields) => [
+  ...Object.entries(REFERENCES).flatMap(([field, table]) =>
+    fields[field] ? { field, table, id: fields[field] } : [],
+  ),
+  ...(fields.split?.categoryIds ?? []).flatMap((categoryId) => referencesIn({ categoryId })),
+];
 
 export const PERSONAL_TABLES = Object.keys(TABLES).filter((table) => TABLES[table].personal);
 

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { filePath, parseFilePath } from '../../domain/files.js';
 import { canRead, writeRefusal } from '../../domain/policy.js';
+import { successionOf } from '../../domain/records.js';
 import { forbidden } from '../../domain/refusal.js';
 import { isManager, isOfficer, isViewer, looksAfterSafety } from '../../domain/roles.js';
-import { mayLogExpenses } from '../../domain/tables/finance.js';
+import { mayAddPage, mayLogExpenses } from '../../domain/tables/finance.js';
 import { filesOf, TABLES } from '../../domain/tables/index.js';
 import { recordsOf } from '../common/store.js';
 
@@ -26,21 +27,23 @@ function newRecordRefusal(user, table) {
 }
 
 function changeRefusal({ user, now }, table, before) {
+  if (table === 'expenses' && !before.deletedAt && mayAddPage(user, before)) return undefined;
   const [field] = TABLES[table].files;
   const another = filePath(table, before.id, crypto.randomUUID(), 'jpg');
   const after = { ...before, [field]: Array.isArray(before[field]) ? [another] : another };
   return writeRefusal({ user, table, before, after, now });
 }
 
-/** What the caller may do with a file follows from the record that its path names. */
+/** What the caller may do with a file follows from the record that its path names, and any that replaced that. */
 export async function fileAccess(path, { user, now }) {
   const { table, recordId } = parseFilePath(path);
-  const record = await recordsOf(user.orgId).get(table, recordId);
-  const inUse = filesOf(table, record).includes(path);
+  const succession = await successionOf(recordsOf(user.orgId).get, table, recordId);
+  const holders = succession.filter((each) => filesOf(table, each).includes(path));
+  const record = succession.at(-1);
   return {
-    inUse,
+    inUse: holders.length > 0,
     // Managers can look at what was deleted before they restore it.
-    readable: inUse && canRead(user, table, record) && (!record.deletedAt || isManager(user)),
+    readable: holders.some((each) => canRead(user, table, each) && (!each.deletedAt || isManager(user))),
     whyNotWritable: record ? changeRefusal({ user, now }, table, record) : newRecordRefusal(user, table),
   };
 }

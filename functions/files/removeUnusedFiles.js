@@ -1,5 +1,6 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { parseFilePath, UNUSED_FILE_LIFE } from '../../domain/files.js';
+import { successionOf } from '../../domain/records.js';
 import { filesOf, TABLES } from '../../domain/tables/index.js';
 import { forEachFleet } from '../common/forEachFleet.js';
 import { recordsOf } from '../common/store.js';
@@ -10,9 +11,11 @@ async function isNeeded(orgId, path, now) {
   // What this version did not put there is not its to remove.
   if (!TABLES[table]?.files) return true;
   const { get, list } = recordsOf(orgId);
-  const record = await get(table, recordId);
+  const record = (await successionOf(get, table, recordId)).find((each) =>
+    filesOf(table, each).includes(path),
+  );
   const isLongDeleted = !TABLES[table].restorable && now - record?.deletedAt > UNUSED_FILE_LIFE;
-  if (filesOf(table, record).includes(path)) return !isLongDeleted;
+  if (record) return !isLongDeleted;
   const mentions = await Promise.all([
     list('history', [['expenseId', '==', recordId]]),
     list('notifications', [['lostEdit.id', '==', recordId]]),

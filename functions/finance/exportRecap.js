@@ -63,6 +63,7 @@ export const exportRecap = memberCall(
     const pdf = await recapPdf(recapOf(theirs, { month, rates, today, kinds: kindsSeenBy(user) }), {
       title,
       vessels,
+      categories,
       rates,
       today,
       nameOf,

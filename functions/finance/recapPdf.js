@@ -3,11 +3,12 @@ import fonts from 'pdfmake/fonts/Roboto.js';
 import { formatDate } from '../../domain/dates.js';
 import { countOf } from '../../domain/describe.js';
 import { payeeOf } from '../../domain/finance/entries.js';
-import { listOfPayments, owedAmount, paymentLabel } from '../../domain/finance/payments.js';
+import { joinLines, linesOf } from '../../domain/finance/lines.js';
+import { listOfPayments, paymentLabel } from '../../domain/finance/payments.js';
 import { RATE_MISSING } from '../../domain/finance/rates.js';
-import { RECAP_COLUMNS } from '../../domain/finance/recap.js';
-import { inBase, signedCents } from '../../domain/finance/totals.js';
-import { formatMoney } from '../../domain/money.js';
+import { breakdownsOf, RECAP_COLUMNS } from '../../domain/finance/recap.js';
+import { chargeOn } from '../../domain/finance/value.js';
+import { formatFigure, formatMoney } from '../../domain/money.js';
 
 // PDF's built-in fonts lose Ł, Greek and Cyrillic.
 pdfmake.setFonts(fonts);
@@ -32,7 +33,9 @@ function summary({ sections, whole }) {
     section.rows.map((row, index) => [
       { text: index === 0 ? `${section.title} (${section.entries.length})` : '', bold: true },
       { text: row.incomplete ? `${row.label}, ${RATE_MISSING}` : row.label, bold: row.converted },
-      ...Object.keys(RECAP_COLUMNS).map((column) => right(formatMoney(row[column]), row.converted)),
+      ...Object.keys(RECAP_COLUMNS).map((column) =>
+        right(formatFigure(row[column], row.currency), row.converted),
+      ),
     ]),
   );
   const heads = [
@@ -44,31 +47,63 @@ function summary({ sections, whole }) {
     layout: RULED,
     fontSize: 9.5,
     margin: [0, 16, 0, 8],
-    table: { headerRows: 1, widths: ['*', 110, 80, 80, 80], body: [heads, ...rows] },
+    table: { headerRows: 1, widths: ['*', 100, 92, 92, 92], body: [heads, ...rows] },
   };
 }
 
-function lines({ title, entries }, { vessels, rates, today, nameOf }) {
-  function details(entry) {
-    const filed = [
-      vessels.length > 1 && nameOf('vessels', entry.vesselId),
-      nameOf('categories', entry.categoryId),
-    ];
-    const references = listOfPayments(entry, 'reference');
-    return [payeeOf(entry, nameOf), entry.note, ...filed, references && `Ref. ${references}`]
-      .filter(Boolean)
-      .join(' · ');
-  }
+const inBase = (cents) => (cents === undefined ? RATE_MISSING : formatMoney(cents));
+
+/** `rows` are `{ name, tally }`, some of them a department's. */
+function breakdown(title, rows, base) {
+  const body = rows.map(({ name, tally, isDepartment, inDepartment }) => [
+    { text: name, bold: isDepartment, marginLeft: inDepartment ? 10 : 0 },
+    right(tally.gaps.length > 0 ? RATE_MISSING : ''),
+    right(formatMoney(tally.converted), isDepartment),
+  ]);
+  const heads = [head(title), '', head(`In ${base}`, 'right')];
+  return {
+    layout: RULED,
+    fontSize: 9.5,
+    marginTop: 16,
+    table: { headerRows: 1, keepWithHeaderRows: 1, widths: ['*', 92, 92], body: [heads, ...body] },
+  };
+}
+
+function details(entry, lines, { vessels, nameOf }) {
+  const money = (cents) => formatMoney(cents, entry.currency);
+  const filed = ({ categoryId, cents }) =>
+    [nameOf('categories', categoryId), entry.split && money(cents)].filter(Boolean).join(' ');
+  const [charged, references] = [chargeOn(entry), listOfPayments(entry, 'reference')];
+  return [
+    payeeOf(entry, nameOf),
+    entry.invoiceNumber && `No. ${entry.invoiceNumber}`,
+    entry.note,
+    vessels.length > 1 && nameOf('vessels', entry.vesselId),
+    ...lines.map(filed),
+    entry.taxCents && `Tax ${money(entry.taxCents)}`,
+    charged && `Charged ${formatMoney(charged.cents, charged.currency)}`,
+    references && `Ref. ${references}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function listing({ title, entries }, context) {
+  const { rates, today } = context;
   const rows = entries
     .toSorted((a, b) => a.date.localeCompare(b.date))
-    .map((entry) => [
-      formatDate(entry.date, 'D MMM'),
-      details(entry),
-      paymentLabel(entry, today),
-      right(owedAmount(entry) ? formatMoney(owedAmount(entry), entry.currency) : ''),
-      right(formatMoney(signedCents(entry), entry.currency)),
-      right(inBase(entry, rates) === undefined ? RATE_MISSING : formatMoney(inBase(entry, rates))),
-    ]);
+    .map((entry) => {
+      const lines = linesOf(entry, rates);
+      const { cents, converted, owed } = joinLines(lines);
+      return [
+        formatDate(entry.date, 'D MMM'),
+        details(entry, lines, context),
+        paymentLabel(entry, today),
+        right(owed ? formatMoney(owed, entry.currency) : ''),
+        right(formatMoney(cents, entry.currency)),
+        right(inBase(converted)),
+      ];
+    });
   // The title is part of the head, so that it is repeated on each page too.
   const heads = [
     [{ text: title, colSpan: 6, fontSize: 12, bold: true }, '', '', '', '', ''],
@@ -86,14 +121,15 @@ function lines({ title, entries }, { vessels, rates, today, nameOf }) {
       headerRows: 2,
       keepWithHeaderRows: 1,
       dontBreakRows: true,
-      widths: [28, 223, 38, 68, 70, 58],
+      widths: [28, 189, 38, 86, 86, 58],
       body: [...heads, ...rows],
     },
   };
 }
 
 export function recapPdf(recap, context) {
-  const { title, vessels, today } = context;
+  const { title, vessels, today, rates } = context;
+  const { byVessel, byCategory } = breakdownsOf(recap, context);
   const names = vessels.map(({ name }) => name).sort();
   return pdfmake
     .createPdf({
@@ -113,14 +149,21 @@ export function recapPdf(recap, context) {
           marginTop: 4,
         },
         summary(recap),
+        ...recap.besides.map(({ label, words, tally }) => ({
+          text: `${label}: ${words}${tally.gaps.length > 0 ? `, ${RATE_MISSING}` : ''}`,
+          fontSize: 9.5,
+          marginBottom: 2,
+        })),
         { text: `Rates used: ${recap.ratesUsed.join(' · ') || 'none needed'}`, fontSize: 9.5 },
         {
-          text: 'Each line is converted and rounded once. A line whose rate is missing is left out of the converted sums.',
+          text: `Each entry is converted and rounded once${recap.hasCharges ? ', or counts as what was charged' : ''}. One whose rate is missing is left out of the converted sums.`,
           marginTop: 2,
         },
+        ...(byVessel.length > 1 ? [breakdown('By vessel', byVessel, rates.base)] : []),
+        ...(byCategory.length > 0 ? [breakdown('By category', byCategory, rates.base)] : []),
         ...recap.sections
           .filter((section) => section.entries.length > 0)
-          .map((section) => lines(section, context)),
+          .map((section) => listing(section, context)),
       ],
     })
     .getBuffer();

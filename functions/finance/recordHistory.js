@@ -1,29 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
-import { expenses } from '../../domain/tables/finance.js';
+import { changesBetween } from '../../domain/finance/history.js';
 import { toRecord, transact } from '../common/store.js';
-
-const change = (field, from, to) => ({
-  field,
-  ...(from !== undefined && { from }),
-  ...(to !== undefined && { to }),
-});
-
-function changesBetween(before, after) {
-  const changes = Object.keys(expenses.schema.shape)
-    .filter((field) => before[field] !== after[field])
-    .map((field) => change(field, before[field], after[field]));
-  if (!before.deletedAt !== !after.deletedAt)
-    changes.push(change('deletedAt', before.deletedAt, after.deletedAt));
-
-  const countedCents = (payment) => (payment && !payment.voidedBy ? payment.cents : undefined);
-  for (const [id, payment] of Object.entries(after.payments ?? {})) {
-    const [from, to] = [before.payments?.[id], payment].map(countedCents);
-    const { reference } = payment;
-    if (from !== to) changes.push({ ...change('payment', from, to), ...(reference && { reference }) });
-  }
-  return changes;
-}
 
 /** Writes who changed which values of an expense, and when. Owners write directly, hence a trigger. */
 export const recordHistory = onDocumentUpdated(

@@ -84,19 +84,22 @@ export function FilterChip({ label, any, options, value, onChange }) {
   );
 }
 
-/** A line of filters: it wraps in the office and scrolls from edge to edge on a phone. */
-export function ChipBar({ children }) {
+/** A line of filters: it wraps in the office, and on a phone scrolls from one edge to the other or to what is `after` it. */
+export function ChipBar({ after, children }) {
   if (useOffice()) return <Row wrap>{children}</Row>;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.barContent}
-    >
-      {children}
-    </ScrollView>
+    <Row gap="none" style={[styles.bar, after && styles.shortBar]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={after && styles.edge}
+        contentContainerStyle={styles.barContent}
+      >
+        {children}
+      </ScrollView>
+      {after}
+    </Row>
   );
 }
 
@@ -115,6 +118,8 @@ const styles = StyleSheet.create({
   selected: { borderColor: colours.accent, backgroundColor: colours.selected },
   label: { fontSize: 13 },
   group: { gap: 6 },
-  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  bar: { marginHorizontal: -space.lg },
+  shortBar: { marginRight: -10 },
+  edge: { borderRightWidth: 1, borderRightColor: colours.line },
   barContent: { gap: 6, paddingHorizontal: space.lg },
 });

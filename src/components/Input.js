@@ -15,7 +15,7 @@ export const inputFrame = {
 };
 
 /** A framed text box, with room for something `before` and `after` the text. */
-export function Input({ label, before, after, invalid, style, frameStyle, onBlur, ...props }) {
+export function Input({ label, before, after, invalid, style, frameStyle, onFocus, onBlur, ...props }) {
   const [focused, setFocused] = useState(false);
   const Box = useContext(InBottomPanel) ? PanelTextInput : TextInput;
   // Below 16 px, a phone's browser zooms the page when the box takes focus.
@@ -30,7 +30,10 @@ export function Input({ label, before, after, invalid, style, frameStyle, onBlur
         placeholderTextColor={colours.muted}
         selectionColor={colours.accent}
         maxFontSizeMultiplier={2}
-        onFocus={() => setFocused(true)}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setFocused(false);
           onBlur?.(event);

@@ -3,7 +3,9 @@ import { useShallow } from 'zustand/react/shallow';
 import { monthOf, monthsEnding } from '@/domain/dates';
 import { againstBudget } from '@/domain/finance/budgets';
 import { debtsOf } from '@/domain/finance/debts';
+import { departmentsOf } from '@/domain/finance/departments';
 import { groupUpTo } from '@/domain/finance/groups';
+import { inUseIn } from '@/domain/finance/habits';
 import { ownPartOf } from '@/domain/finance/own';
 import { rateBook } from '@/domain/finance/rates';
 import { spendingOf } from '@/domain/finance/totals';
@@ -22,12 +24,16 @@ export const useFinanceActions = () => useActions(financeActions);
 const books = new WeakMap();
 
 function sharedBook(fxRates, base) {
-  if (books.get(fxRates)?.base !== base)
-    books.set(fxRates, rateBook(fxRates.map(countedCopy).filter(Boolean), base));
+  if (books.get(fxRates)?.base !== base) books.set(fxRates, rateBook(fxRates, base));
   return books.get(fxRates);
 }
 
 export const useRates = () => sharedBook(useRecords('fxRates'), useOrganisation().baseCurrency);
+
+export function useDepartments() {
+  const categories = useRecords('categories');
+  return useMemo(() => departmentsOf(categories), [categories]);
+}
 
 /** In place of a vessel's id: the user's own expenses, on whichever vessel. */
 export const OWN = Symbol('own expenses');
@@ -81,10 +87,13 @@ export function useBudgets(months, vesselId) {
 }
 
 export function useAgainstBudget(months, vesselId) {
-  const { groups } = useEntryMonths(months, vesselId);
+  const { groups, missing } = useEntryMonths(months, vesselId);
   const budgets = useBudgets(months, vesselId);
   const rates = useRates();
-  return useMemo(() => againstBudget(budgets, groups, rates), [budgets, groups, rates]);
+  return useMemo(
+    () => ({ ...againstBudget(budgets, groups, rates), missing }),
+    [budgets, groups, rates, missing],
+  );
 }
 
 /** The groups of every month that is on the device, in whole or in part. */
@@ -94,6 +103,12 @@ export function useEntryGroups(vesselId) {
     vesselId,
     useFromRuntime(useShallow((runtime) => runtime.groups('expenses').filter(wanted))),
   );
+}
+
+/** The `currencies` and `authors` of the entries that are on the device. */
+export function useInUse(vesselId) {
+  const groups = useEntryGroups(vesselId);
+  return useMemo(() => inUseIn(groups), [groups]);
 }
 
 /** Everything unpaid, however old, as `{ debts, unpaid, overdue }`. It is `complete` once all of it has arrived. */

@@ -1,5 +1,5 @@
 import { COMMANDS } from '@/domain/commands';
-import { REFERENCES } from '@/domain/tables';
+import { referencesIn } from '@/domain/tables';
 
 /**
  * @typedef {'waiting' | 'sent' | 'failed'} ChangeState
@@ -46,10 +46,7 @@ export function subjectOf({ command, writes: [{ table, id }] }) {
 }
 
 /** The other records that a change points at, as `[{ field, table, id }]`. */
-export const referencesOf = ({ writes: [{ fields }] }) =>
-  Object.entries(REFERENCES).flatMap(([field, table]) =>
-    fields[field] ? { field, table, id: fields[field] } : [],
-  );
+export const referencesOf = ({ writes: [{ fields }] }) => referencesIn(fields);
 
 /** An edit is later than the copy it was made on, whatever the device's clock says. */
 export function newChange({ clock, newId }, { after = 0, files = [], ...content }) {

@@ -48,7 +48,7 @@ export function purgeNewWages(cache) {
 /** The record of someone else's that a draft holds a copy of, as `[table, id]`. */
 function copiedIn(key, { opened, typed, entry }, user) {
   const [table] = key.slice(DRAFT.length).split('/');
-  if (entry?.kind === 'wage') return ['expenses', entry.id];
+  if (entry && (entry.kind === 'wage' || entry.createdBy !== user.id)) return ['expenses', entry.id];
   const isOfPerson = ['users', 'personalDetails', 'assignments'].includes(table);
   const userId = isOfPerson && (opened?.userId ?? typed?.userId ?? opened?.id);
   return userId && userId !== user.id ? ['users', userId] : undefined;

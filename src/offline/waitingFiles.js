@@ -47,8 +47,11 @@ export function createWaitingFiles({ fileStore, cache, queue, locals, clock, new
     /** Whether the server's copy of a record that the user may open points at this file. */
     isOnRecord(path) {
       const { table, recordId } = parseFilePath(path);
-      const record = cache.get(table, recordId);
-      return filesOf(table, record).includes(path) && isOpenable(record);
+      const holds = (record) => filesOf(table, record).includes(path) && isOpenable(record);
+      // A correction has the files of the record that it replaces, which this device may never have held.
+      return (
+        holds(cache.get(table, recordId)) || cache.all(table).some((each) => each.replaces && holds(each))
+      );
     },
 
     /** Removes the files that no record, change, draft or open form points at. */

@@ -93,7 +93,8 @@ export function createPlanner(stores) {
       const writes = await commandWrites({ name, input }, get);
       const before = writes[0] && get(writes[0].table, writes[0].id);
       const was = writes[0]?.stamped && applyFields({}, valuesOf(before, Object.keys(writes[0].fields)));
-      return changeFor(before, { command: { name, input }, writes, was });
+      const toSend = await files.describe(COMMANDS[name].files?.(input) ?? []);
+      return changeFor(before, { command: { name, input }, writes, was, files: toSend });
     },
   };
 }

@@ -1,4 +1,7 @@
-import { addMonths, localDate } from '@/domain/dates';
+import { CORRECTABLE } from '@/domain/commands/corrections';
+import { wholeParts } from '@/domain/conflicts';
+import { localDate } from '@/domain/dates';
+import { changedFields, valuesOf } from '@/domain/records';
 import { budgets, fxRates } from '@/domain/tables/finance';
 import { newId } from '@/src/device/ids';
 
@@ -6,11 +9,28 @@ const LARGE_RECAP_BYTES = 1_000_000;
 
 export const financeActions = (runtime) => ({
   /** What was `paid` already is part of a new entry, so that the two arrive, or fail, as one. */
-  saveEntry({ paid, paidOn = localDate(runtime.now()), reference, ...entry }, original) {
-    const payment = { cents: paid, date: paidOn, ...(reference && { reference }) };
+  saveEntry({ paid, paidOn = localDate(runtime.now()), paidCharged, reference, ...entry }, original) {
+    const payment = changedFields({}, { cents: paid, date: paidOn, charged: paidCharged, reference });
     const payments = paid && !original ? { [entry.id]: payment } : undefined;
     return runtime.save('expenses', { ...entry, payments }, original);
   },
+
+  addEntries: (entries) => runtime.together(({ save }) => entries.map((entry) => save('expenses', entry))),
+
+  /** Sends only what differs from `seen`, the entry as the form opened it. Gives the new entry's id. */
+  async correctEntry(values, seen) {
+    const changes = changedFields(
+      { ...seen, ownPocket: seen.ownPocket || null },
+      valuesOf(values, CORRECTABLE),
+    );
+    const { fields } = wholeParts('expenses', seen, changes);
+    const correctionId = newId();
+    await runtime.command('correctExpense', { expenseId: seen.id, correctionId, fields });
+    return runtime.get('expenses', correctionId) ? correctionId : seen.id;
+  },
+
+  addPage: async ({ id }, file) =>
+    runtime.command('addPage', { expenseId: id, path: await runtime.attach('expenses', id, file) }),
 
   findEntry: (id) => runtime.get('expenses', id),
 
@@ -32,29 +52,30 @@ export const financeActions = (runtime) => ({
         ),
     ),
 
-  /** Each payment is `{ entry, cents, date, reference? }`. */
+  /** Each payment is `{ entry, cents, date, reference?, charged? }`. */
   pay: (payments) =>
     runtime.together(({ command }) =>
       payments.map(({ entry, ...paid }) =>
-        command('pay', { ...paid, expenseId: entry.id, paymentId: newId(), currency: entry.currency }),
+        command('pay', {
+          ...changedFields({}, paid),
+          expenseId: entry.id,
+          paymentId: newId(),
+          currency: entry.currency,
+        }),
       ),
     ),
 
   voidPayment: ({ id }, paymentId) => runtime.command('voidPayment', { expenseId: id, paymentId }),
 
-  setRate: (rate) => runtime.save('fxRates', { ...rate, id: fxRates.idOf(rate) }),
+  setRates: (rates) => runtime.together(({ save }) => rates.map((rate) => save('fxRates', rate))),
 
-  /** Sets each budget for its month and those that follow, `months` in all. */
-  setBudgets: (firsts, months = 1) =>
-    runtime.together(({ save }) =>
-      firsts.flatMap((first) =>
-        Array.from({ length: months }, (_, ahead) =>
-          save('budgets', { ...first, month: addMonths(first.month, ahead) }),
-        ),
-      ),
+  removeRate: (rate) => runtime.remove('fxRates', fxRates.idOf(rate)),
+
+  /** A budget of no `cents` is removed. */
+  setBudgets: (all) =>
+    runtime.together(({ save, remove }) =>
+      all.map((budget) => (budget.cents ? save('budgets', budget) : remove('budgets', budgets.idOf(budget)))),
     ),
-
-  removeBudget: (budget) => runtime.remove('budgets', budgets.idOf(budget)),
 
   /** Unsent changes go first, so that the PDF matches the screen. Gives `{ name, base64 }`. */
   async exportRecap(request) {

@@ -8,7 +8,8 @@ const pointsAtAny = (change, subjects) =>
 
 /**
  * The changes that are stuck, with those that depend on them. All others may pass.
- * A change depends on the making of its record and of those it points at, and on earlier changes to its record.
+ * A change depends on the making of its record and of those it points at, and on earlier changes to its record
+ * or to the one that it replaces.
  * An edit that has failed holds nothing back, since what follows may be its remedy.
  */
 function heldBack(changes, isStuck) {
@@ -17,7 +18,9 @@ function heldBack(changes, isStuck) {
   return new Set(
     changes.filter((change) => {
       const subject = subjectOf(change);
-      const held = isStuck(change) || blocked.has(subject) || pointsAtAny(change, unmade);
+      const [{ table, fields }] = change.writes;
+      const follows = blocked.has(subject) || blocked.has(`${table}/${fields.replaces}`);
+      const held = isStuck(change) || follows || pointsAtAny(change, unmade);
       if (!held) unmade.delete(subject);
       else if (isCreation(change) || !isFailed(change)) blocked.add(subject);
       return held;

@@ -46,8 +46,8 @@ const MENUS = {
   ],
 };
 const TAB_COUNTS = {
-  manager: { Transactions: 7, Alerts: 4, Calendar: 3, People: 5 },
-  captain: { Transactions: 6, Alerts: 4, Calendar: 4, People: 2 },
+  manager: { Transactions: 8, Alerts: 4, Calendar: 3, People: 5 },
+  captain: { Transactions: 5, Alerts: 4, Calendar: 4, People: 2 },
   crew: { Transactions: 0, Alerts: 3, Calendar: 0 },
 };
 const WIDTHS = { manager: 'office', captain: 'phone', crew: 'office' };

@@ -151,6 +151,16 @@ const FUNCTIONS = [
     async (caller) => download(caller, (await crewExpense()).receiptPath),
   ],
   [
+    'signDownload for a receipt that has moved to another vessel',
+    ['manager', 'otherCaptain', 'crew', 'accountant'],
+    async (caller) => {
+      const { id: expenseId, receiptPath } = await crewExpense();
+      const fields = { vesselId: fleet.seaLark.id };
+      await command(fleet.manager, 'correctExpense', { expenseId, correctionId: randomUUID(), fields });
+      return download(caller, receiptPath);
+    },
+  ],
+  [
     'signDownload for a deleted entry',
     ['manager'],
     async (caller) => download(caller, (await crewExpense({ deletedAt: 1 })).receiptPath),
@@ -173,7 +183,7 @@ const FUNCTIONS = [
   // An outsider's path names a record yet to be made, under their own fleet's part of the bucket.
   [
     'signUploads for an expense',
-    ['crew', 'outsider'],
+    [...OFFICERS_AND_OWNER, 'outsider'],
     async (caller) => upload(caller, newPath('expenses', (await crewExpense()).id)),
   ],
   [
@@ -212,6 +222,14 @@ const COMMAND_INPUTS = {
   pay: [OFFICERS, onExpense({ paymentId: 'p', cents: 100, date: '2026-01-05' }, { ownPocket: true })],
   voidPayment: [OFFICERS, onExpense({ paymentId: 'p' }, { payments: { p: { cents: 100 } } })],
   recategorise: [OFFICERS, onExpense({ categoryId: 'deck' })],
+  addPage: [
+    OFFICERS,
+    async () => {
+      const { id } = await crewExpense();
+      return { expenseId: id, path: newPath('expenses', id) };
+    },
+  ],
+  correctExpense: [OFFICERS, () => onExpense({ correctionId: randomUUID(), fields: { cents: 1 } })()],
   deleteExpense: [OFFICERS, onExpense()],
   restoreExpense: [['manager'], onExpense({}, { deletedAt: Date.now() })],
   approveHours: [SAFETY, async () => ({ userId: fleet.crew.id, days: [await restDay()] })],

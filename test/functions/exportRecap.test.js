@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
+import { anyEntries, anyRates, CATEGORIES, exactLines, MONTHS, sumsBy } from '../support/books.js';
 import { createFleet } from '../support/fleet.js';
 import { call } from '../support/calls.js';
 import { pagesOf } from '../support/pdfText.js';
@@ -97,4 +99,40 @@ it('counts a captain’s own claim once, and none on a vessel that they have lef
     fleet.expense({ date: '2026-07-01', ownPocket: true, vesselId: fleet.seaLark.id }),
   );
   expect((await recap(fleet.captain, { month: '2026-07' }))[0]).toContain('1 entry');
+});
+
+it('prints exact totals by vessel, category, department and month, whatever is split, charged or foreign', async () => {
+  const printed = (cents) => {
+    const size = cents < 0n ? -cents : cents;
+    return `${cents < 0n ? '−' : ''}${(size / 100n).toLocaleString('en-GB')}.${String(size % 100n).padStart(2, '0')}`;
+  };
+  async function agrees(entries, rates) {
+    const books = await createFleet({ empty: true });
+    await books.putAll(
+      'vessels',
+      ['Aurora', 'Borea'].map((name) => ({ id: name, name })),
+    );
+    await books.putAll('categories', CATEGORIES);
+    await books.putAll('fxRates', rates);
+    await books.putAll('expenses', entries);
+    for (const month of MONTHS) {
+      const text = (await recap(books.manager, { month })).join(' ').replace(/,? rate missing/g, '');
+      const lines = entries
+        .flatMap((entry) => exactLines(entry, rates))
+        .filter((line) => line.month === month);
+      const sums = ['categoryId', 'department', 'vesselId'].map((field) =>
+        Object.entries(sumsBy(field, lines)),
+      );
+      // One vessel alone gets no table of her own.
+      for (const [key, cents] of sums.slice(0, sums[2].length > 1 ? 3 : 2).flat())
+        expect(text).toContain(`${CATEGORIES.find(({ id }) => id === key)?.name ?? key} ${printed(cents)} `);
+      const [, total] = /Whole month.*?In EUR \S+ \S+ (\S+)/.exec(text);
+      expect(total).toBe(printed(sumsBy('month', lines)[month] ?? 0n));
+    }
+  }
+  await fc.assert(fc.asyncProperty(anyEntries(['Aurora', 'Borea']), anyRates, agrees), {
+    seed: 1,
+    numRuns: 5,
+    endOnFailure: true,
+  });
 });

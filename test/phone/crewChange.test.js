@@ -151,7 +151,8 @@ describe('one’s own expenses', () => {
     await shows(/Unpaid/, /€0\.00/);
     expect(screen.queryByText('Taxi')).toBeNull();
     expect(screen.getByText('Still owed to you by Halcyon: €86.40.')).toBeOnTheScreen();
-    await press('My expenses', 'tab');
+    await press('More', 'tab');
+    await press('My expenses', 'radio');
     await shows(/Owed to you/, /€86\.40/);
     expect(screen.getByText('Charts')).toBeOnTheScreen();
   });

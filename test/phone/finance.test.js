@@ -156,7 +156,8 @@ test('a manager records a wage, sets a budget and shares the CSV, all offline', 
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   expect(await new File(shareAsync.mock.lastCall[0]).text()).toContain('Wage,Deck,Dan Okafor,,EUR,3000.00');
 
-  await press('Budgets', 'tab');
+  await press('More', 'tab');
+  await press('Budgets', 'radio');
   await press(/Fuel/);
   await type('Monthly budget in EUR', '200');
   await press('Save budget');

@@ -169,6 +169,12 @@ export const EXPECTED = [
   budget('crew-wages'),
   { ...entry('expense', 'crew', 'crew', 'bookkeeper'), ...all(OWNER) },
   { ...entry('invoice', 'bookkeeper', 'bookkeeper'), ...all(['bookkeeper']) },
+  {
+    ...entry('expense', 'otherCaptain', 'crew', 'bookkeeper'),
+    name: 'corrections of an entry that `crew` logged',
+    record: { ...entry('expense', 'otherCaptain').record, loggedBy: 'crew', replaces: 'old' },
+    where: [...ofVessel, ['loggedBy', '==', 'crew'], ['kind', '==', 'expense']],
+  },
   // Not even one that they logged while they were a captain.
   entry('wage', 'bookkeeper'),
   { table: 'history', record: { id: 'h', vesselId, by: 'crew' }, ...moneyRecord() },

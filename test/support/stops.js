@@ -1,5 +1,6 @@
 // Every screen and sheet of a signed-in user, as [kinds of user, address, ...buttons to press there].
 // `:table` in an address stands for a record of that table, and `:own-table` for one of the user's own.
+import { FINANCE_PAGES } from '../../domain/finance/pages.js';
 
 const [MANAGER, CAPTAIN, CREW] = [['manager'], ['captain'], ['crew']];
 const [BOOKS, SAFETY, OWNER] = [['bookkeeper'], ['safetyOfficer'], ['yachtOwner']];
@@ -30,10 +31,19 @@ export const STOPS = {
   Presence: [WORKING, '/presence'],
   'Own presence': [ABOARD, '/presence', /tap to change/],
 
+  ...Object.fromEntries(
+    FINANCE_PAGES.map(({ value, label, openTo }) => [
+      label,
+      [openTo ? MANAGER : SEE_SPENDING, `/finance?tab=${value}`],
+    ]),
+  ),
   Transactions: [[...VIEWERS, ...SPENDERS], '/finance'],
   'Month filter': [[...VIEWERS, ...SPENDERS], '/finance', /^Month:/],
+  Dates: [[...VIEWERS, ...SPENDERS], '/finance', /^Month:/, 'Choose dates…'],
   'Category filter': [[...VIEWERS, ...SPENDERS], '/finance', 'Category'],
   'New expense': [SPENDERS, '/finance', 'Add expense'],
+  Currency: [SPENDERS, '/finance', 'Add expense', 'Other…'],
+  Split: [SPENDERS, '/finance', 'Add expense', 'More details', 'Split between categories'],
   'New invoice': [[...BOOKS, ...OFFICERS], '/finance', 'Add expense', 'Invoice'],
   'New wage': [OFFICERS, '/finance', 'Add expense', 'Wage'],
   'Expense with errors': [SPENDERS, '/finance', 'Add expense', 'Save expense'],
@@ -42,16 +52,12 @@ export const STOPS = {
   'Delete entry': [SPENDERS, OWN_ENTRY, 'Delete entry'],
   Invoice: [SEE_SPENDING, INVOICE],
   Payment: [OFFICERS, INVOICE, 'Add payment'],
+  Correction: [OFFICERS, '/finance?entry=:othersEntries', 'Correct or move'],
   Recategorise: [OFFICERS, INVOICE, 'Recategorise'],
   'To pay': [[...VIEWERS, ...SPENDERS], '/finance?tab=to-pay'],
   'To pay by supplier': [SEE_SPENDING, BY_CREDITOR],
   'Pay several': [OFFICERS, BY_CREDITOR, A_CREDITOR, 'Pay all'],
-  Dashboard: [SEE_SPENDING, '/finance?tab=dashboard'],
-  Recap: [SEE_SPENDING, '/finance?tab=recap'],
-  Budgets: [SEE_SPENDING, '/finance?tab=budgets'],
-  Rates: [SEE_SPENDING, '/finance?tab=rates'],
-  Rate: [MANAGER, '/finance?tab=rates', /^\w+ \d+: (1 )?USD/],
-  'Recently deleted': [MANAGER, '/finance?tab=deleted'],
+  Rate: [MANAGER, '/finance?tab=rates', /^\w+ \d+.* USD/],
 
   Overview: [KEEP_SAFETY, '/compliance'],
   Alerts: [WORKING, '/compliance?tab=alerts'],
@@ -116,4 +122,6 @@ export const STOPS = {
 
   // Last, since choosing a vessel rescopes every other screen.
   Budget: [MANAGER, '/finance?tab=budgets', /^Switch vessel/, /^Halcyon.*(In port|Underway)/, /^Berthing/],
+  'Fill a row': [MANAGER, '/finance?tab=plan', /^Fill Berthing/],
+  'Paste budgets': [MANAGER, '/finance?tab=plan', 'Paste from a spreadsheet'],
 };

@@ -9,6 +9,7 @@ import { STOPS } from './stops.js';
 
 const KINDS = {
   invoices: ['expenses', (entry) => entry.kind === 'invoice' && owedAmount(entry) > 0],
+  othersEntries: ['expenses', (entry, user) => entry.createdBy !== user.id],
   crew: ['users', (person) => isCrew(person) && person.crewCanLogExpenses && person.vesselIds.length > 0],
 };
 
@@ -18,7 +19,7 @@ async function addressFor(user, address) {
   const [table, suits = () => true] = KINDS[name] ?? [name];
   const record = (
     await recordsOf(user.orgId).list(table, own ? [[TABLES[table].owner, '==', user.id]] : [])
-  ).find((each) => !each.deletedAt && canRead(user, table, each) && suits(each));
+  ).find((each) => !each.deletedAt && canRead(user, table, each) && suits(each, user));
   return record && address.replace(mark, record.id);
 }
 

@@ -1,83 +1,109 @@
-import { unbudgeted } from '@/domain/finance/budgets';
 import { formatMoney } from '@/domain/money';
-import { List, ListRow, Row, Table, Text } from '@/src/components';
+import { Column, Panel, Row, Table, Text, Touchable } from '@/src/components';
 import { useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
-import { BudgetBar, ConvertedSum } from '../figures';
+import { space } from '@/src/theme';
+import { BudgetBar, ConvertedSum, figuresRow, setIn } from '../figures';
+import { RowName } from '../RowName';
 
-const leftOf = ({ budget }) => budget && budget.cents - budget.spent.converted;
-const outsideOf = ({ spent, budget }) => unbudgeted(spent, budget);
+const leftOf = ({ cents, spent }) => cents - spent.converted;
+const shareUsed = ({ cents, spent }) => (cents ? spent.converted / cents : -1);
 
-const amounts = (read) => ({
+const amounts = (title, read) => ({
+  key: title,
+  title,
   align: 'right',
   variant: 'figure',
-  sortBy: (row) => read(row) ?? 0,
-  render: (row) => (read(row) === undefined ? '–' : formatMoney(read(row))),
+  sortBy: ({ month }) => read(month),
+  render: ({ month }) => (month.cents ? formatMoney(read(month)) : '–'),
 });
 
-const tallies = (read) => ({
-  ...amounts((row) => read(row)?.converted),
-  render: (row) => (read(row) ? <ConvertedSum tally={read(row)} /> : '–'),
+const tallies = (title, side, isShown) => ({
+  ...amounts(title, (month) => month[side].converted),
+  render: ({ month }) => (isShown(month) ? <ConvertedSum tally={month[side]} /> : '–'),
 });
 
-/** Budget against actual for `rows` of `{ id, name, spent, budget }`. */
-export function BudgetRows({ subject, rows, header, onPress }) {
+const bars = (title, span, look) => ({
+  key: span,
+  title,
+  flex: look.currency ? 2.5 : 1.7,
+  align: 'right',
+  variant: 'small',
+  sortBy: (row) => shareUsed(row[span]),
+  render: (row) => (row[span].cents ? <BudgetBar inTable comparison={row[span]} {...look} /> : 'No budget'),
+});
+
+const hasUnbudgeted = ({ unbudgeted }) => unbudgeted.count > 0;
+
+function BudgetTable({ subject, rows, onPress }) {
   const { base } = useRates();
-  if (useOffice()) {
-    const columns = [
-      { key: 'name', title: subject, flex: 1.5, sortBy: ({ name }) => name },
-      { key: 'budget', title: 'Budget', ...amounts(({ budget }) => budget?.cents) },
-      { key: 'actual', title: 'Actual', ...tallies(({ budget }) => budget?.spent) },
-      { key: 'left', title: 'Left', ...amounts(leftOf) },
-      rows.some((row) => outsideOf(row).count) && {
-        key: 'outside',
-        title: 'Unbudgeted',
-        ...tallies(outsideOf),
-      },
-      {
-        key: 'use',
-        title: 'Against budget',
-        flex: 2,
-        align: 'right',
-        variant: 'small',
-        sortBy: ({ budget }) => (budget ? budget.spent.converted / budget.cents : -1),
-        render: ({ budget }) => (budget ? <BudgetBar inTable comparison={budget} /> : 'No budget'),
-      },
-    ];
-    return (
+  const columns = [
+    {
+      key: 'name',
+      title: subject,
+      flex: 1.8,
+      sortBy: ({ name }) => name,
+      render: (row) => <RowName row={row} />,
+    },
+    amounts('Budget', ({ cents }) => cents),
+    tallies('Actual', 'spent', ({ cents }) => cents > 0),
+    amounts('Left', leftOf),
+    rows.some(({ month }) => hasUnbudgeted(month)) && tallies('Unbudgeted', 'unbudgeted', hasUnbudgeted),
+    { ...bars('The month', 'month', {}), from: 960 },
+    bars('Year so far', 'year', { currency: base }),
+  ].filter(Boolean);
+  // Sorting would part the categories from their departments.
+  const isGrouped = rows.some((row) => row.isDepartment);
+  return (
+    <Panel style={{ paddingTop: space.xs, paddingBottom: space.xs }}>
       <Table
+        inline
         label="Budgets"
-        columns={columns.filter(Boolean)}
+        columns={isGrouped ? columns.map(({ sortBy, ...column }) => column) : columns}
         rows={rows}
-        header={header}
         onPress={onPress}
       />
-    );
-  }
-
-  const draw = (row) => (
-    <ListRow
-      onPress={onPress && (() => onPress(row))}
-      title={
-        <Row>
-          <Text variant="strong" lines={1} grow>
-            {row.name}
-          </Text>
-          <ConvertedSum tally={row.budget?.spent ?? row.spent} currency={base} />
-        </Row>
-      }
-      subtitle={
-        <>
-          <Text variant="small">
-            {row.budget ? `Budget ${formatMoney(row.budget.cents, base)}` : 'No budget'}
-            {row.budget &&
-              outsideOf(row).converted !== 0 &&
-              ` · ${formatMoney(outsideOf(row).converted, base)} more unbudgeted`}
-          </Text>
-          {row.budget && <BudgetBar comparison={row.budget} />}
-        </>
-      }
-    />
+    </Panel>
   );
-  return <List items={rows} renderItem={draw} header={header} />;
 }
+
+const Span = ({ label, comparison }) => (
+  <Row align="flex-start">
+    <Text variant="small" style={{ minWidth: 40 }}>
+      {label}
+    </Text>
+    <Column grow>
+      <BudgetBar comparison={comparison} currency={useRates().base} />
+    </Column>
+  </Row>
+);
+
+function BudgetList({ subject, rows, onPress }) {
+  const { base } = useRates();
+  return (
+    <Panel title={`By ${subject.toLowerCase()}`}>
+      <Column gap="none">
+        {rows.map(({ month, year, ...row }) => (
+          <Touchable key={row.id} onPress={() => onPress(row)} style={[figuresRow, setIn(row)]}>
+            <Row>
+              <RowName row={row} />
+              <ConvertedSum tally={month.cents ? month.spent : month.unbudgeted} currency={base} />
+            </Row>
+            {month.cents > 0 ? (
+              <Span label="Month" comparison={month} />
+            ) : (
+              <Text variant="small">No budget</Text>
+            )}
+            {year.cents > month.cents && <Span label="Year" comparison={year} />}
+            {month.cents > 0 && hasUnbudgeted(month) && (
+              <Text variant="small">{formatMoney(month.unbudgeted.converted, base)} more unbudgeted</Text>
+            )}
+          </Touchable>
+        ))}
+      </Column>
+    </Panel>
+  );
+}
+
+/** Budget against actual for `rows` of `{ id, name, month, year }`, the last two being comparisons. */
+export const BudgetRows = (props) => (useOffice() ? <BudgetTable {...props} /> : <BudgetList {...props} />);

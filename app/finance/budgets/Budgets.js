@@ -1,38 +1,27 @@
 import { useState } from 'react';
 import { addMonths, formatMonth } from '@/domain/dates';
-import { formatMoney } from '@/domain/money';
-import { isManager, seesWages } from '@/domain/roles';
-import { WAGES_CATEGORY } from '@/domain/tables/finance';
-import { Button, Notice, Row, StatTile, Text } from '@/src/components';
-import { useAgainstBudget, useBudgets, useFinanceActions, useRates, useSpending } from '@/src/hooks/finance';
+import { emptyComparison, sumOfComparisons } from '@/domain/finance/budgets';
+import { withSubtotals } from '@/domain/finance/departments';
+import { periodOf } from '@/domain/finance/periods';
+import { isManager } from '@/domain/roles';
+import { Button, Notice, PageBody, Row, Text, showToast } from '@/src/components';
+import {
+  useAgainstBudget,
+  useBudgets,
+  useDepartments,
+  useFinanceActions,
+  useRates,
+} from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
+import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
 import { useVesselScope } from '@/src/hooks/vessels';
-import { useCategoryOptions } from '../categories';
-import { noteFor } from '../figures';
+import { useShowEntries } from '../drillDown';
 import { MissingMonths, PeriodStepper } from '../period';
 import { BudgetForm } from './BudgetForm';
 import { BudgetRows } from './BudgetRows';
-
-function BudgetTiles({ comparison: { cents, spent } }) {
-  const { base } = useRates();
-  const left = cents - spent.converted;
-  return (
-    <Row gap={useOffice() ? 'md' : 'sm'}>
-      <StatTile
-        label="Budget"
-        value={formatMoney(cents, base)}
-        {...noteFor(spent, `${formatMoney(spent.converted, base)} of it spent`)}
-      />
-      <StatTile
-        label={left < 0 ? 'Over by' : 'Left'}
-        value={formatMoney(Math.abs(left), base)}
-        tone={left < 0 ? 'danger' : undefined}
-        {...noteFor(spent, 'In budgeted categories')}
-      />
-    </Row>
-  );
-}
+import { BudgetSummary } from './BudgetSummary';
+import { useBudgetCategories } from './useBudgetCategories';
 
 function NoBudgets({ vessel, month }) {
   const manager = isManager(useUser());
@@ -40,16 +29,18 @@ function NoBudgets({ vessel, month }) {
   const { setBudgets } = useFinanceActions();
   const previous = addMonths(month, -1);
   const earlier = useBudgets([previous], vessel?.id);
-  const copy = () =>
-    setBudgets(
-      earlier.map(({ vesselId, categoryId, baseCurrency, cents }) => ({
+  async function copy() {
+    await setBudgets(
+      earlier.map(({ vesselId, categoryId, cents }) => ({
         vesselId,
         categoryId,
-        baseCurrency,
         cents,
         month,
+        baseCurrency: base,
       })),
     );
+    showToast('Budgets saved');
+  }
   return (
     <Notice
       tone="accent"
@@ -65,66 +56,68 @@ function NoBudgets({ vessel, month }) {
   );
 }
 
+const subtotal = (rows) => ({
+  month: sumOfComparisons(rows.map(({ month }) => month)),
+  year: sumOfComparisons(rows.map(({ year }) => year)),
+});
+
 export function Budgets({ vessel, period }) {
   const office = useOffice();
-  const user = useUser();
+  const manager = isManager(useUser());
   const { vessels, select } = useVesselScope();
+  const departments = useDepartments();
+  const showEntries = useShowEntries();
+  const [, setParams] = useParams();
   const [categoryId, setCategoryId] = useState();
-  const spending = useSpending(period.months, vessel?.id);
-  const budgets = useAgainstBudget(period.months, vessel?.id);
-  const categories = useCategoryOptions(
-    ({ id }) => spending.byCategory.has(id) || budgets.byCategory.has(id),
-  );
+  const month = useAgainstBudget(period.months, vessel?.id);
+  const year = useAgainstBudget(periodOf(period.month, 'year').months, vessel?.id);
+  const categories = useBudgetCategories((id) => year.byCategory.has(id));
 
   const by = vessel ? 'byCategory' : 'byVessel';
-  const subjects = vessel ? categories.map(({ value, label }) => ({ id: value, name: label })) : vessels;
-  // These have a row only if it holds a figure.
-  const isOptional = ({ id, archived }) => archived || (id === WAGES_CATEGORY && !seesWages(user));
-  const hasFigure = ({ id }) => spending[by].has(id) || budgets[by].has(id);
-  const rows = subjects
-    .filter((subject) => !isOptional(subject) || hasFigure(subject))
-    .map(({ id, name }) => ({
-      id,
-      name,
-      spent: spending[by].get(id),
-      budget: budgets[by].get(id),
-    }));
-  const open = vessel ? isManager(user) && setCategoryId : select;
+  const rowOf = ({ id, name }) => ({
+    id,
+    name,
+    month: month[by].get(id) ?? emptyComparison(),
+    year: year[by].get(id) ?? emptyComparison(),
+  });
+  const rows = vessel
+    ? withSubtotals(categories.map(rowOf), departments, subtotal)
+    : vessels.filter(({ id, archived }) => !archived || year.byVessel.has(id)).map(rowOf);
+
+  function open({ id, isDepartment }) {
+    if (!vessel) select(id);
+    else if (manager && !isDepartment) setCategoryId(id);
+    else showEntries({ [isDepartment ? 'department' : 'category']: id, span: undefined });
+  }
+  const hint = (
+    <Text tone="secondary" grow={office}>
+      {vessel
+        ? `Choose a category to ${manager ? 'set its budget' : 'see its entries'}.`
+        : 'Choose a vessel for its budgets by category.'}
+    </Text>
+  );
 
   return (
-    <>
-      <BudgetRows
-        subject={vessel ? 'Category' : 'Vessel'}
-        rows={rows}
-        onPress={open ? ({ id }) => open(id) : undefined}
-        header={
-          <>
-            {!office && <PeriodStepper />}
-            <MissingMonths months={spending.missing} />
-            {budgets.total ? (
-              <BudgetTiles comparison={budgets.total} />
-            ) : (
-              <NoBudgets vessel={vessel} month={period.month} />
-            )}
-            {open && (
-              <Text tone="secondary">
-                {vessel
-                  ? 'Choose a category to set its budget.'
-                  : 'Choose a vessel for its budgets by category.'}
-              </Text>
-            )}
-          </>
-        }
-      />
+    <PageBody>
+      <Row between wrap>
+        {office ? hint : <PeriodStepper />}
+        {manager && (
+          <Button label="Plan the year" icon="grid-outline" onPress={() => setParams({ tab: 'plan' })} />
+        )}
+      </Row>
+      <MissingMonths months={year.missing} />
+      {month.total.cents === 0 && <NoBudgets vessel={vessel} month={period.month} />}
+      <BudgetSummary vessel={vessel} period={period} month={month.total} year={year.total} />
+      {!office && hint}
+      <BudgetRows subject={vessel ? 'Category' : 'Vessel'} rows={rows} onPress={open} />
       {vessel && categoryId && (
         <BudgetForm
           vessel={vessel}
           month={period.month}
           categoryId={categoryId}
-          cents={budgets.byCategory.get(categoryId)?.cents}
           onClose={() => setCategoryId(undefined)}
         />
       )}
-    </>
+    </PageBody>
   );
 }

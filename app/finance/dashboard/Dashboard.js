@@ -1,20 +1,19 @@
 import { useDeferredValue } from 'react';
 import { DAY, formatAge } from '@/domain/dates';
-import { countOf } from '@/domain/describe';
-import { describeRate } from '@/domain/finance/rates';
-import { emptyTally } from '@/domain/finance/totals';
-import { formatMoney } from '@/domain/money';
-import { Grid, PageBody, Row, StatTile, Text } from '@/src/components';
+import { sumOfComparisons } from '@/domain/finance/budgets';
+import { withSubtotals } from '@/domain/finance/departments';
+import { emptyTally, sumOfTallies } from '@/domain/finance/totals';
+import { Grid, PageBody, Row, Text } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
-import { useAgainstBudget, useRates, useSpending } from '@/src/hooks/finance';
+import { useAgainstBudget, useDepartments, useSpending } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useNameOf } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
 import { useShowEntries } from '../drillDown';
-import { noteFor } from '../figures';
 import { MissingMonths, PeriodStepper, SpanChips } from '../period';
 import { MissingRates } from '../rates/MissingRates';
-import { Breakdown } from './Breakdown';
+import { Breakdown, otherCurrenciesIn } from './Breakdown';
+import { CurrencyTiles, OtherCurrencies } from './Currencies';
 import { MonthChart } from './MonthChart';
 
 // From ten million, four columns of figures no longer fit beside the chart.
@@ -30,47 +29,21 @@ function LastHeard({ vessel: { lastHeardAt } }) {
   );
 }
 
-function Tiles({ total, period, onOpen }) {
-  const { base, foreign, rateFor } = useRates();
-  const office = useOffice();
-  function currencyTile(currency) {
-    const toBase = currency !== base && !period.span && rateFor(period.month, currency);
-    const note = [
-      countOf(total.counts[currency], 'entry', 'entries'),
-      toBase && describeRate(currency, toBase, base),
-    ];
-    const gaps = total.gaps.filter((gap) => gap.currency === currency);
-    return (
-      <StatTile
-        key={currency}
-        label={currency}
-        value={formatMoney(total.cents[currency], currency)}
-        {...noteFor({ gaps }, note.filter(Boolean).join(office ? ' · ' : '\n'))}
-        onPress={() => onOpen({ currency })}
-      />
-    );
-  }
-  return (
-    <Grid min={office ? 170 : 130} most={4} gap={office ? 'md' : 'sm'}>
-      <StatTile
-        label={`Total in ${base}`}
-        value={formatMoney(total.converted, base)}
-        {...noteFor(total, 'All three currencies')}
-        onPress={() => onOpen()}
-      />
-      {[base, ...foreign].map(currencyTile)}
-    </Grid>
-  );
-}
+const subtotal = (rows, department) => ({
+  tally: sumOfTallies(rows.map(({ tally }) => tally)),
+  budget: sumOfComparisons(rows.map(({ budget }) => budget)),
+  filters: { department },
+});
 
 export function Dashboard({ vessel, period }) {
   const office = useOffice();
   const vessels = useVessels();
   const nameOf = useNameOf();
+  const departments = useDepartments();
   const showEntries = useShowEntries();
   const { total, byVessel, byCategory, missing } = useSpending(period.months, vessel?.id);
   const budgets = useAgainstBudget(period.months, vessel?.id);
-  // The last table is half of what there is to draw, so it follows the top of the page by a frame.
+  // The tables below are half of what there is to draw, so they follow the top of the page by a frame.
   const topIsDrawn = useDeferredValue(true, false);
 
   const vesselRows = (
@@ -82,7 +55,7 @@ export function Dashboard({ vessel, period }) {
     tally: byVessel.get(each.id) ?? emptyTally(),
     filters: { vessel: vessel ? undefined : each.id },
   }));
-  const categoryRows = [...new Set([...byCategory.keys(), ...budgets.byCategory.keys()])]
+  const categoryRows = [...budgets.byCategory.keys()]
     .map((id) => ({
       id,
       name: nameOf('categories', id),
@@ -91,6 +64,9 @@ export function Dashboard({ vessel, period }) {
       filters: { category: id },
     }))
     .sort((a, b) => b.tally.converted - a.tally.converted);
+  const hasOthers = otherCurrenciesIn(total).length > 0;
+  const fitsBesideChart = hasOthers || Math.max(total.converted, ...Object.values(total.cents)) < WIDE_CENTS;
+  const vesselTable = <Breakdown title="By vessel" rows={vesselRows} total={total} onOpen={showEntries} />;
 
   return (
     <PageBody>
@@ -102,19 +78,20 @@ export function Dashboard({ vessel, period }) {
       )}
       <MissingMonths months={missing} />
       <MissingRates gaps={total.gaps} />
-      <Tiles total={total} period={period} onOpen={showEntries} />
-      <Grid min={540} most={Math.max(total.converted, ...Object.values(total.cents)) < WIDE_CENTS ? 2 : 1}>
+      <CurrencyTiles total={total} period={period} onOpen={showEntries} />
+      <Grid min={540} most={fitsBesideChart ? 2 : 1}>
         <MonthChart
           vessel={vessel}
           period={period}
           onOpen={(month) => showEntries({ month, span: undefined })}
         />
-        <Breakdown title="By vessel" rows={vesselRows} total={total} onOpen={showEntries} />
+        {hasOthers ? <OtherCurrencies total={total} onOpen={showEntries} /> : vesselTable}
       </Grid>
+      {topIsDrawn && hasOthers && vesselTable}
       {topIsDrawn && categoryRows.length > 0 && (
         <Breakdown
           title="By category"
-          rows={categoryRows}
+          rows={withSubtotals(categoryRows, departments, subtotal)}
           total={total}
           budget={budgets.total}
           onOpen={showEntries}

@@ -1,43 +1,66 @@
-import { StyleSheet, View } from 'react-native';
-import { CURRENCIES, currencyIn } from '@/domain/money';
-import { Chips, TextField, useField } from '@/src/components';
-import { hasLargeText } from '@/src/device/textSize';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { CURRENCIES, isMainCurrency, MAIN_CURRENCIES } from '@/domain/currencies';
+import { currencyIn, plainAmount } from '@/domain/money';
+import { Chip, Chips, Column, Text, TextField, useField } from '@/src/components';
+import { usePreference } from '@/src/hooks/local';
 import { fonts, space } from '@/src/theme';
+import { CurrencySheet } from '../CurrencySheet';
+import { OutdatedDevices } from '../OutdatedDevices';
 
-const FITS_AT_FULL_SIZE = 9;
+const FITS_AT_FULL_SIZE = 11;
 
-/** The amount with its currency. Typing "€250" chooses the currency too. */
+/** The last currency outside the main three in which the user logged something. */
+export const useOtherCurrency = () => usePreference('otherCurrency');
+
+/** The amount with its currency. Typing "€250" or "4850 TRY" chooses the currency too. */
 export function AmountField({ autoFocus }) {
   const { value: currency, onChange } = useField('currency');
   const { value: typed } = useField('cents');
-  const currencies = (
-    <Chips
-      label="Currency"
-      options={CURRENCIES}
-      value={currency}
-      onChange={(chosen) => void onChange(chosen)}
-    />
-  );
+  const [lastOther] = useOtherCurrency();
+  const [choosing, setChoosing] = useState(false);
+  const other = isMainCurrency(currency) ? lastOther : currency;
+  const choose = (chosen) => void (chosen && onChange(chosen));
   return (
-    <>
+    <Column gap="sm">
       <TextField
         name="cents"
         label="Amount"
-        placeholder="0.00"
+        placeholder={plainAmount(0, currency)}
         inputMode="decimal"
         autoComplete="off"
         autoFocus={autoFocus}
-        onChangeText={(text) => currencyIn(text) && onChange(currencyIn(text))}
+        onChangeText={(text) => choose(currencyIn(text, currency))}
         style={[styles.amount, { fontSize: typed.length > FITS_AT_FULL_SIZE ? 19 : 28 }]}
         allowFontScaling={false}
-        after={!hasLargeText() && <View style={styles.currencies}>{currencies}</View>}
+        after={
+          <Text variant="small" align="right" lines={2} style={styles.currency}>
+            {CURRENCIES[currency].name}
+          </Text>
+        }
       />
-      {hasLargeText() && currencies}
-    </>
+      <Chips
+        label="Currency"
+        options={[...MAIN_CURRENCIES, other].filter(Boolean)}
+        value={currency}
+        onChange={choose}
+      >
+        <Chip label="Other…" onPress={() => setChoosing(true)} />
+      </Chips>
+      <OutdatedDevices currency={currency} />
+      {choosing && (
+        <CurrencySheet
+          except={MAIN_CURRENCIES}
+          value={currency}
+          onChange={choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  amount: { minHeight: 60, fontFamily: fonts.mono },
-  currencies: { paddingRight: space.sm },
+  amount: { minHeight: 56, fontFamily: fonts.mono },
+  currency: { maxWidth: 104, paddingRight: space.md },
 });

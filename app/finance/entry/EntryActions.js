@@ -1,54 +1,19 @@
-import { useState } from 'react';
-import { countOf } from '@/domain/describe';
 import { RESTORE_DAYS, isRestorable } from '@/domain/finance/deleted';
-import { copyFixedByPayment } from '@/domain/finance/payments';
+import { lockRefusal } from '@/domain/finance/locks';
+import { mayAddEntry } from '@/domain/finance/own';
+import { copyOf } from '@/domain/finance/repeat';
 import { countedCopy } from '@/domain/records';
-import { isManager, runsVessel } from '@/domain/roles';
-import { expenses } from '@/domain/tables/finance';
-import { Button, IconButton, OptionSheet, Row, confirm, inform, showToast } from '@/src/components';
-import { useNow } from '@/src/hooks/clock';
+import { isManager, reachesVessel, runsVessel } from '@/domain/roles';
+import { expenses, kindsFor } from '@/domain/tables/finance';
+import { Button, IconButton, Row, confirm, inform, showToast } from '@/src/components';
+import { useNow, useToday } from '@/src/hooks/clock';
 import { useFinanceActions } from '@/src/hooks/finance';
-import { useNameOf, useUser } from '@/src/hooks/records';
-import { useCategoryOptions } from '../categories';
+import { useParams } from '@/src/hooks/navigation';
+import { useUser } from '@/src/hooks/records';
+import { useVesselsFor } from './Correction';
 import { openEntryForm } from './EntryFormHost';
 import { howToVoid } from './FixedFields';
-
-export function RecategoriseButton({ entries, onDone, ...button }) {
-  const [open, setOpen] = useState(false);
-  const [busy, setBusy] = useState(false);
-  const options = useCategoryOptions();
-  const nameOf = useNameOf();
-  const { recategorise } = useFinanceActions();
-  const howMany = countOf(entries.length, 'entry', 'entries');
-
-  async function moveTo(categoryId) {
-    setBusy(true);
-    await recategorise(entries, categoryId).finally(() => setBusy(false));
-    showToast(`${howMany} moved to ${nameOf('categories', categoryId)}`);
-    onDone?.();
-  }
-  return (
-    <>
-      <Button
-        label="Recategorise"
-        icon="pricetag-outline"
-        busy={busy}
-        onPress={() => setOpen(!busy)}
-        {...button}
-      />
-      {open && (
-        <OptionSheet
-          overline={howMany}
-          title="Move to category"
-          options={options}
-          value={entries.length === 1 ? entries[0].categoryId : undefined}
-          onChange={moveTo}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
-  );
-}
+import { RecategoriseButton } from './RecategoriseButton';
 
 export function RestoreButton({ entry, onDone, ...button }) {
   const { restoreEntry } = useFinanceActions();
@@ -64,11 +29,26 @@ export function EntryActions({ entry, onGone }) {
   const user = useUser();
   const now = useNow();
   const { deleteEntry } = useFinanceActions();
-  const mayEdit =
-    entry.createdBy === user.id && !expenses.refusal({ user, before: entry, after: entry, now });
-  const inCharge = runsVessel(user, entry.vesselId);
+  const today = useToday();
+  const [, setParams] = useParams();
+  const hasElsewhere = useVesselsFor(entry).length > 1;
   // A new entry that failed never reached the fleet, so nobody could restore it. Its notice offers Discard.
-  const mayDelete = (mayEdit || inCharge) && Boolean(countedCopy(entry));
+  const counted = countedCopy(entry);
+  const mayEdit =
+    entry.createdBy === user.id &&
+    Boolean(counted || !entry.replaces) &&
+    !expenses.refusal({ user, before: entry, after: entry, now });
+  const inCharge = runsVessel(user, entry.vesselId) && Boolean(counted);
+  const mayDelete = inCharge || (mayEdit && Boolean(counted));
+  const mayCopy = mayAddEntry(user) && entry.kind in kindsFor(user);
+
+  const correct = () =>
+    openEntryForm({ entry: counted, correcting: true, onSaved: ({ id }) => setParams({ entry: id }) });
+
+  function copy() {
+    const vesselId = reachesVessel(user, entry.vesselId) ? entry.vesselId : undefined;
+    openEntryForm({ vesselId, values: copyOf(entry, user, today), onSaved: onGone });
+  }
 
   const explainPayment = () =>
     inform({ title: 'This entry has a payment', message: `To delete it, first ${howToVoid(user, entry)}.` });
@@ -85,16 +65,21 @@ export function EntryActions({ entry, onGone }) {
   if (entry.deletedAt)
     return isManager(user) && isRestorable(entry, now) && <RestoreButton entry={entry} onDone={onGone} />;
   return (
-    <Row wrap>
-      {mayEdit && <Button grow label="Edit" icon="create-outline" onPress={() => openEntryForm({ entry })} />}
-      {inCharge && <RecategoriseButton grow entries={[entry]} />}
+    <Row wrap gap="xs">
+      {mayEdit && <Button grow label="Edit" onPress={() => openEntryForm({ entry })} />}
+      {inCharge && !mayEdit && <Button grow label="Correct or move" onPress={correct} />}
+      {inCharge && mayEdit && (hasElsewhere || Boolean(entry.loggedBy)) && (
+        <Button grow label={hasElsewhere ? 'Move' : 'Correct'} onPress={correct} />
+      )}
+      {inCharge && !entry.split && <RecategoriseButton grow icon={null} entries={[entry]} />}
+      {mayCopy && <IconButton framed icon="copy-outline" label="Copy entry" onPress={copy} />}
       {mayDelete && (
         <IconButton
           framed
           icon="trash-outline"
           tone="danger"
           label="Delete entry"
-          onPress={copyFixedByPayment(entry) ? explainPayment : remove}
+          onPress={lockRefusal(entry, ['deletedAt']) ? explainPayment : remove}
         />
       )}
     </Row>

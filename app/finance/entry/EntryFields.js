@@ -1,65 +1,43 @@
-import { useDeferredValue, useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
-import { monthOf, monthsEnding } from '@/domain/dates';
-import { entryTitle, likelyDuplicate, mostUsed } from '@/domain/finance/entries';
-import { isPaidInForm, kindHas } from '@/domain/finance/forms';
-import { copyFixedByPayment } from '@/domain/finance/payments';
-import { parseAmount } from '@/domain/money';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { monthOf } from '@/domain/dates';
+import { authorName, authorOf } from '@/domain/finance/entries';
+import { isPaidInForm, isSplitInForm, kindHas } from '@/domain/finance/entryForm';
+import { locksOn } from '@/domain/finance/locks';
+import { countedCopy } from '@/domain/records';
 import { isOfficer } from '@/domain/roles';
-import { date as dateField } from '@/domain/tables/fields';
 import { kindsFor, WAGES_CATEGORY } from '@/domain/tables/finance';
-import { USUAL_CATEGORIES } from '@/domain/usualCategories';
 import {
   ChoiceField,
   DateField,
+  Field,
   FileField,
-  Notice,
   Row,
   SelectField,
+  Text,
   TextField,
   ToggleField,
 } from '@/src/components';
-import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
 import { useCrewPosts } from '@/src/hooks/crew';
-import { useMonths, useNameOf, useRecord, useUser } from '@/src/hooks/records';
-import { useCategoryOptions } from '../categories';
+import { useRates } from '@/src/hooks/finance';
+import { useNameOf, useRecord, useUser } from '@/src/hooks/records';
+import { RepeatWagesButton } from '../RepeatWages';
 import { AmountField } from './AmountField';
+import { ChargedField } from './ChargedField';
+import { CorrectionFields } from './Correction';
 import { EntryVessel } from './EntryVessel';
 import { FixedFields } from './FixedFields';
+import { MoreDetails } from './MoreDetails';
 import { PaymentFields } from './PaymentFields';
+import { useCategoryRecall, useHabits } from './useHabits';
+import { useTypedCents } from './useTypedCents';
+import { DuplicateWarning, MonthOffer } from './warnings';
 
-const HABIT_MONTHS = 12;
-const CATEGORIES_SHOWN = 5;
-const DATE = dateField();
-
-/** The categories and suppliers that the vessel has used most for this type of entry. */
-function useHabits(vesselId, kind) {
-  const month = monthOf(useToday());
-  // Until a vessel is chosen, the whole fleet's last two months say enough.
-  const recent = useMonths('expenses', monthsEnding(month, vesselId ? HABIT_MONTHS : 2), vesselId);
-  // A save must not wait for the year to be counted again.
-  const groups = useDeferredValue(recent.groups);
-  return useMemo(() => {
-    const entries = groups.flatMap((group) => group.records);
-    const alike = entries.filter((entry) => entry.kind === kind);
-    const ranked = (field) => [...new Set([...mostUsed(alike, field), ...mostUsed(entries, field)])];
-    return { categories: ranked('categoryId'), suppliers: ranked('supplier') };
-  }, [groups, kind]);
-}
-
-function CategoryField({ ranked, current }) {
-  const order = [...ranked, ...USUAL_CATEGORIES.map(({ id }) => id)];
-  const place = ({ value }) => (order.includes(value) ? order.indexOf(value) : order.length);
-  const options = useCategoryOptions(({ id }) => id === current).sort((a, b) => place(a) - place(b));
-  return <ChoiceField name="categoryId" label="Category" options={options} most={CATEGORIES_SHOWN} />;
-}
-
-function CrewField({ vesselId }) {
+function CrewField({ vesselId, entry }) {
   const nameOf = useNameOf();
   const posts = useCrewPosts().filter((post) => post.vesselId === vesselId);
   const people = new Map(
-    posts.map(({ userId, rank }) => [
+    [...(entry?.crewUserId ? [{ userId: entry.crewUserId }] : []), ...posts].map(({ userId, rank }) => [
       userId,
       { value: userId, label: nameOf('users', userId), detail: rank },
     ]),
@@ -68,56 +46,101 @@ function CrewField({ vesselId }) {
   return <SelectField name="crewUserId" label="Crew member" options={options} />;
 }
 
-function DuplicateWarning() {
-  const nameOf = useNameOf();
-  const { cents, ...draft } = useWatch();
-  const months = DATE.safeParse(draft.date).success ? [monthOf(draft.date)] : [];
-  const { groups } = useMonths('expenses', draft.vesselId ? months : [], draft.vesselId);
-  const twin = likelyDuplicate(groups[0]?.records ?? [], {
-    ...draft,
-    cents: parseAmount(cents, deviceLocale()).cents,
-  });
-  return twin ? (
-    <Notice>
-      Possible duplicate: “{entryTitle(twin, nameOf).replace(/(.{40}).+/su, '$1…')}” has the same date and
-      amount. You can still save.
-    </Notice>
-  ) : null;
+function FirstPaymentFields() {
+  const currency = useWatch({ name: 'currency' });
+  const cents = useTypedCents('paid', currency);
+  const { base } = useRates();
+  return (
+    <>
+      <PaymentFields dateName="paidOn" />
+      {currency !== base && <ChargedField name="paidCharged" cents={cents} currency={currency} />}
+    </>
+  );
 }
 
-export function EntryFields({ entry, inView, scanned }) {
-  const [id, kind, vesselId] = useWatch({ name: ['id', 'kind', 'vesselId'] });
-  const hasSupplier = useWatch({ name: 'supplier', compute: Boolean });
-  const isPaid = useWatch({ compute: isPaidInForm });
-  // As it is now, since a payment may arrive or be voided while the form is open.
-  const fixed = copyFixedByPayment(useRecord('expenses', entry?.id));
+function OwnPocketField({ entry }) {
+  const nameOf = useNameOf();
   const user = useUser();
-  const habits = useHabits(vesselId, kind);
+  const isMine = !entry || authorOf(entry) === user.id;
+  const whose = isMine ? 'my' : `${authorName(entry, nameOf)}’s`;
+  return <ToggleField name="ownPocket" label={`Paid from ${whose} own pocket`} />;
+}
+
+/** The type Wage and the category Crew wages go together, since only the type keeps a wage from the bookkeeper. */
+function useWagePairing(categories) {
+  const { getValues, setValue } = useFormContext();
+  return {
+    onKind(kind) {
+      const categoryId = getValues('categoryId');
+      const hasWages = categories.some(({ value }) => value === WAGES_CATEGORY);
+      if (kind === 'wage' && !categoryId && hasWages) setValue('categoryId', WAGES_CATEGORY);
+      if (kind !== 'wage' && categoryId === WAGES_CATEGORY) setValue('categoryId', '');
+    },
+    onCategory: (categoryId) => categoryId === WAGES_CATEGORY && setValue('kind', 'wage'),
+  };
+}
+
+export function EntryFields({ entry, correcting, vesselId: inView, monthInView, scanned, onClose }) {
+  const [id, kind, vesselId] = useWatch({ name: ['id', 'kind', 'vesselId'] });
+  const isPaid = useWatch({ compute: isPaidInForm });
+  const isSplit = useWatch({ compute: isSplitInForm });
+  // As it is now, since a payment may arrive or be voided while the form is open.
+  const stored = useRecord('expenses', entry?.id);
+  const isFixed = locksOn(stored).length > 0;
+  const user = useUser();
+  const today = useToday();
+  const { categories, suppliers } = useHabits(vesselId, kind);
+  const recallCategory = useCategoryRecall(categories);
+  const { onKind, onCategory } = useWagePairing(categories);
   const has = (field) => kindHas(kind, field);
   const billed = has('dueDate');
+
+  const { wage, ...allButWage } = kindsFor(user);
+  const kinds = entry?.loggedBy && !correcting ? allButWage : kindsFor(user);
+  const offersWages = kind === 'wage' || (kinds.wage && !isFixed) || entry?.categoryId === WAGES_CATEGORY;
+  const supplier = has('supplier') && (
+    <TextField
+      name="supplier"
+      label="Supplier"
+      suggestions={suppliers}
+      autoComplete="off"
+      onChangeText={recallCategory}
+    />
+  );
   // The quick form stays short: there, the note says where the money went.
-  const askSupplier = has('supplier') && (kind !== 'expense' || scanned || entry || hasSupplier);
+  const isQuick = kind === 'expense' && !scanned && !entry;
 
   return (
     <>
-      {fixed ? (
-        <FixedFields entry={fixed} />
+      {correcting && <CorrectionFields entry={entry} />}
+      {isFixed ? (
+        <FixedFields entry={countedCopy(stored)} />
       ) : (
         <>
-          <ChoiceField name="kind" label="Type" unlabelled options={kindsFor(user)} />
+          <ChoiceField name="kind" label="Type" unlabelled options={kinds} onChoose={onKind} />
+          {kind === 'wage' && !entry && (
+            <RepeatWagesButton vesselId={inView} month={monthInView ?? monthOf(today)} onSaved={onClose} />
+          )}
           <AmountField key={id} autoFocus={!entry && !scanned} />
         </>
       )}
       <DuplicateWarning />
       {!entry && !inView && <EntryVessel />}
-      {askSupplier && (
-        <TextField name="supplier" label="Supplier" suggestions={habits.suppliers} autoComplete="off" />
+      {!isQuick && supplier}
+      {has('crewUserId') && <CrewField vesselId={vesselId} entry={entry} />}
+      {isSplit ? (
+        <Field label="Category">
+          <Text tone="secondary">Split, under More details</Text>
+        </Field>
+      ) : (
+        <ChoiceField
+          name="categoryId"
+          label="Category"
+          options={categories.filter(({ value }) => offersWages || value !== WAGES_CATEGORY)}
+          most={5}
+          onChoose={kinds.wage && !isFixed ? onCategory : undefined}
+        />
       )}
-      {has('crewUserId') && <CrewField vesselId={vesselId} />}
-      <CategoryField
-        ranked={kind === 'wage' ? [WAGES_CATEGORY, ...habits.categories] : habits.categories}
-        current={entry?.categoryId}
-      />
       <Row align="flex-start">
         <DateField name="date" label="Date" grow />
         {billed ? (
@@ -126,6 +149,7 @@ export function EntryFields({ entry, inView, scanned }) {
           <TextField name="note" label="Note" grow />
         )}
       </Row>
+      {monthInView && <MonthOffer month={monthInView} />}
       {!entry && inView && <EntryVessel inView={inView} />}
       {billed && (
         <Row align="flex-start">
@@ -135,16 +159,19 @@ export function EntryFields({ entry, inView, scanned }) {
           <TextField name="note" label="Note" grow />
         </Row>
       )}
-      {isPaid && <PaymentFields dateName="paidOn" />}
-      <FileField
-        name="receiptPath"
-        label={billed ? 'Document' : 'Receipt'}
-        addLabel={billed ? 'Attach a photo or PDF' : 'Add receipt photo'}
-        table="expenses"
-        recordId={id}
-        pdf
-      />
-      {has('ownPocket') && !fixed && <ToggleField name="ownPocket" label="Paid from my own pocket" />}
+      {isPaid && <FirstPaymentFields />}
+      {!correcting && (
+        <FileField
+          name="receiptPath"
+          label={billed ? 'Document' : 'Receipt'}
+          addLabel={billed ? 'Attach a photo or PDF' : 'Add receipt photo'}
+          table="expenses"
+          recordId={id}
+          pdf
+        />
+      )}
+      {has('ownPocket') && !isFixed && <OwnPocketField entry={entry} />}
+      <MoreDetails categories={categories} isFixed={isFixed} supplier={isQuick && supplier} />
     </>
   );
 }

@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { isMainCurrency } from '@/domain/currencies';
 import { entryDoubts } from '@/domain/finance/doubts';
-import { entryForm, entryFormValues } from '@/domain/finance/forms';
+import { entryForm, entryFormValues } from '@/domain/finance/entryForm';
 import { formatMoney } from '@/domain/money';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
 import { Button, FormSheet, Text, showSaved, useDraft, useSubmit, useZodForm } from '@/src/components';
 import { newId } from '@/src/device/ids';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
-import { useFinanceActions } from '@/src/hooks/finance';
+import { useFinanceActions, useRates } from '@/src/hooks/finance';
 import { usePreference } from '@/src/hooks/local';
-import { useNameOf, useOrganisation } from '@/src/hooks/records';
+import { useNameOf } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
+import { useOtherCurrency } from './AmountField';
 import { BesideScan } from './BesideScan';
 import { EntryFields } from './EntryFields';
 import { tooLateFor, useVesselLeft } from './EntryVessel';
@@ -36,14 +38,16 @@ export function EntryForm({ id, values, fromDraft, onSaved, onClose, ...context 
   const today = useToday();
   const nameOf = useNameOf();
   const vesselLeft = useVesselLeft();
-  const { saveEntry, findEntry } = useFinanceActions();
-  const [currency, rememberCurrency] = usePreference('currency', useOrganisation().baseCurrency);
+  const rates = useRates();
+  const { saveEntry, correctEntry, findEntry } = useFinanceActions();
+  const [currency, rememberCurrency] = usePreference('currency', rates.base);
+  const [, rememberOther] = useOtherCurrency();
   const [lastSaved, setLastSaved] = useState();
   const startWith = (fields) => ({ ...entryFormValues(fields), paidOn: today });
   const start = startWith(
     context.entry ?? { id, vesselId: context.vesselId, kind: 'expense', currency, date: today, ...values },
   );
-  const form = useZodForm(entryForm({ locale: deviceLocale(), today }), start);
+  const form = useZodForm(entryForm({ locale: deviceLocale(), today, base: rates.base, findEntry }), start);
   const draft = useDraft('entry', form, {
     context,
     defaults: start,
@@ -51,15 +55,20 @@ export function EntryForm({ id, values, fromDraft, onSaved, onClose, ...context 
     only: fromDraft ? 'left' : 'new',
     isSaved: (left) => !left.entry && findEntry(left.typed.id),
   });
-  const { entry, vesselId, scanned } = draft.resumed ?? context;
+  const { typed, ...occasion } = draft.resumed ?? context;
+  const { entry, correcting, scanned } = occasion;
   const [kind, chosenVesselId] = useWatch({ control: form.control, name: ['kind', 'vesselId'] });
-  const noun = EXPENSE_KINDS[kind].toLowerCase();
+  const type = EXPENSE_KINDS[kind].toLowerCase();
+  const noun = correcting ? 'correction' : type;
 
   async function save(fields, what = noun) {
-    await saveEntry(fields, entry);
-    if (!entry && fields.currency !== currency) rememberCurrency(fields.currency);
-    showSaved(what, 'expenses', findEntry(fields.id));
-    onSaved?.(fields);
+    const saved = findEntry(await (correcting ? correctEntry : saveEntry)(fields, entry));
+    if (!entry && fields.currency !== currency) {
+      rememberCurrency(fields.currency);
+      if (!isMainCurrency(fields.currency)) rememberOther(fields.currency);
+    }
+    showSaved(what, 'expenses', saved);
+    onSaved?.(saved);
   }
 
   async function saveAndContinue(fields) {
@@ -76,10 +85,10 @@ export function EntryForm({ id, values, fromDraft, onSaved, onClose, ...context 
     );
   }
 
-  function doubtsOf(typed) {
-    const left = !entry && vesselLeft(typed);
+  function doubtsOf(fields) {
+    const left = !entry && vesselLeft(fields);
     const misplaced = left && left.only && !left.takes ? [tooLateFor(left)] : [];
-    return [...entryDoubts(typed, { today, known: entry ?? lastSaved }), ...misplaced];
+    return [...entryDoubts(fields, { today, rates, known: entry ?? lastSaved }), ...misplaced];
   }
 
   function close() {
@@ -88,13 +97,13 @@ export function EntryForm({ id, values, fromDraft, onSaved, onClose, ...context 
   }
 
   if (!draft.ready) return null;
-  const fields = <EntryFields entry={entry} inView={vesselId} scanned={scanned} />;
+  const fields = <EntryFields {...occasion} onClose={close} />;
   return (
     <FormSheet
       form={form}
       wide={scanned}
       overline={chosenVesselId && nameOf('vessels', chosenVesselId)}
-      title={`${entry ? 'Edit' : 'New'} ${noun}`}
+      title={correcting ? `Correct or move ${type}` : `${entry ? 'Edit' : 'New'} ${type}`}
       submitLabel={`Save ${noun}`}
       unsaved={Boolean(fromDraft || scanned)}
       resumed={fromDraft}

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { fixedFormValues } from '@/domain/finance/forms';
+import { fixedFormValues } from '@/domain/finance/entryForm';
 import { formatMoney } from '@/domain/money';
 import { runsVessel } from '@/domain/roles';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
@@ -24,6 +24,7 @@ export function FixedFields({ entry }) {
         items={[
           ['Type', EXPENSE_KINDS[entry.kind]],
           ['Amount', formatMoney(entry.cents, entry.currency)],
+          ['Charged', entry.charged && formatMoney(entry.charged.cents, entry.charged.currency)],
           ['Paid from', entry.ownPocket && 'Own pocket'],
         ]}
       />

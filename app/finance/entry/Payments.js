@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { formatDate } from '@/domain/dates';
-import { paymentDoubts } from '@/domain/finance/doubts';
+import { chargeDoubts, paymentDoubts } from '@/domain/finance/doubts';
 import { entryTitle } from '@/domain/finance/entries';
 import { paymentForm } from '@/domain/finance/forms';
 import { overpaidAmount, owedAmount, paidAmount, paymentsOf } from '@/domain/finance/payments';
+import { describeCharge, describeGap } from '@/domain/finance/rates';
+import { describeDifference } from '@/domain/finance/totals';
+import { exchangeDifferences } from '@/domain/finance/value';
 import { formatMoney } from '@/domain/money';
 import { runsVessel } from '@/domain/roles';
 import {
@@ -22,9 +25,11 @@ import {
 } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
-import { useFinanceActions } from '@/src/hooks/finance';
+import { useFinanceActions, useRates } from '@/src/hooks/finance';
 import { useNameOf, useUser } from '@/src/hooks/records';
+import { ChargedField } from './ChargedField';
 import { PaymentFields } from './PaymentFields';
+import { useTypedCents } from './useTypedCents';
 
 const SAVED = 'Payment saved';
 
@@ -35,17 +40,40 @@ function balanceOf(entry) {
   return `${money(paidAmount(entry))} paid · ${owedAmount(entry) ? money(owedAmount(entry)) : 'nothing'} to pay`;
 }
 
+const PaymentCharge = ({ currency }) => (
+  <ChargedField cents={useTypedCents('cents', currency)} currency={currency} />
+);
+
+function aboutPayment(payment, entry, rates) {
+  const { id, cents, date, byName, reference, charged } = payment;
+  const difference = exchangeDifferences(entry, rates).find((each) => each.id === id);
+  return [
+    [formatDate(date), byName, reference && `Ref. ${reference}`].filter(Boolean).join(' · '),
+    charged &&
+      `Charged ${formatMoney(charged.cents, charged.currency)} at ${describeCharge({ ...entry, cents }, charged)}`,
+    difference?.cents && `${describeDifference(difference.cents, rates.base)} on exchange`,
+    difference?.gap && describeGap(difference.gap),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
 function PaymentForm({ entry, today, onClose }) {
+  const rates = useRates();
+  const { currency } = entry;
   const { pay } = useFinanceActions();
   return (
     <FormSheet
       overline={entryTitle(entry, useNameOf())}
       title="Add payment"
       submitLabel="Save payment"
-      schema={paymentForm({ locale: deviceLocale(), currency: entry.currency })}
-      defaultValues={{ cents: '', date: today, reference: '' }}
+      schema={paymentForm({ locale: deviceLocale(), currency, base: rates.base })}
+      defaultValues={{ cents: '', date: today, reference: '', charged: '', chargedCurrency: '' }}
       done={SAVED}
-      doubtsOf={(payment) => paymentDoubts(payment, entry, today)}
+      doubtsOf={(payment) => [
+        ...paymentDoubts(payment, entry, today),
+        ...chargeDoubts({ ...payment, currency }, rates),
+      ]}
       onSubmit={(payment) => pay([{ entry, ...payment }])}
       onClose={onClose}
     >
@@ -57,12 +85,14 @@ function PaymentForm({ entry, today, onClose }) {
         autoFocus
       />
       <PaymentFields />
+      {currency !== rates.base && <PaymentCharge currency={currency} />}
     </FormSheet>
   );
 }
 
 export function Payments({ entry }) {
   const today = useToday();
+  const rates = useRates();
   const mayPay = runsVessel(useUser(), entry.vesselId) && !entry.deletedAt;
   const { pay, voidPayment } = useFinanceActions();
   const [adding, setAdding] = useState(false);
@@ -92,14 +122,8 @@ export function Payments({ entry }) {
                 {money(payment.cents)}
               </Text>
             }
-            subtitle={[
-              formatDate(payment.date),
-              payment.byName,
-              payment.reference && `Ref. ${payment.reference}`,
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            lines={4}
+            subtitle={aboutPayment(payment, entry, rates)}
+            lines={8}
             status={payment.voidedBy && <Tag label="Voided" />}
             trailing={
               mayPay &&

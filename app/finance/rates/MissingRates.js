@@ -1,36 +1,28 @@
 import { useState } from 'react';
-import { describeGap } from '@/domain/finance/rates';
+import { describeGaps, latestGapsFirst } from '@/domain/finance/rates';
 import { isManager } from '@/domain/roles';
 import { Button, Notice } from '@/src/components';
 import { useUser } from '@/src/hooks/records';
 import { RateForm } from './RateForm';
 
-const MOST_NAMED = 2;
-
-/** Names the rates that a total lacks, latest first, and lets a manager set them on the spot. */
+/** Names the rates that a total lacks, and lets a manager set them all on the spot. */
 export function MissingRates({ gaps }) {
   const manager = isManager(useUser());
-  const [setting, setSetting] = useState();
-  const latest = [...gaps].sort((a, b) => b.month.localeCompare(a.month)).slice(0, MOST_NAMED);
+  const [wanted, setWanted] = useState();
+  const label = gaps.length === 1 ? `Set ${gaps[0].currency} rate` : `Set ${gaps.length} rates`;
   return (
     <>
-      {latest.map((gap) => (
+      {gaps.length > 0 && (
         <Notice
-          key={describeGap(gap)}
           action={
-            manager && (
-              <Button kind="quiet" label={`Set ${gap.currency} rate`} onPress={() => setSetting(gap)} />
-            )
+            manager && <Button kind="quiet" label={label} onPress={() => setWanted(latestGapsFirst(gaps))} />
           }
         >
-          {describeGap(gap)}. Those entries are left out of converted totals
-          {manager ? '.' : ' until a manager sets it.'}
+          {describeGaps(gaps)}. Those entries are left out of converted totals
+          {manager ? '.' : ` until a manager sets ${gaps.length === 1 ? 'it' : 'them'}.`}
         </Notice>
-      ))}
-      {gaps.length > MOST_NAMED && (
-        <Notice>{gaps.length} rates are missing in all. The Rates tab lists them.</Notice>
       )}
-      {setting && <RateForm {...setting} onClose={() => setSetting(undefined)} />}
+      {wanted && <RateForm wanted={wanted} onClose={() => setWanted(undefined)} />}
     </>
   );
 }

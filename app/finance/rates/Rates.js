@@ -1,121 +1,116 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { CURRENCIES, inCurrencyOrder, MAIN_CURRENCIES } from '@/domain/currencies';
 import { formatMonth, monthOf, monthsEnding } from '@/domain/dates';
 import { lastOpenMonth } from '@/domain/finance/periods';
-import { RATE_MISSING, describeRate } from '@/domain/finance/rates';
+import { RATE_MISSING, describeInverse, describeRate } from '@/domain/finance/rates';
+import { gapsIn } from '@/domain/finance/totals';
 import { isManager } from '@/domain/roles';
 import { expenses, fxRates } from '@/domain/tables/finance';
-import { Icon, List, ListRow, SyncMark, Table, Text, Touchable } from '@/src/components';
+import { Button, Icon, RecordList, Row, Text, orSyncMark, textColumn } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { useDebts, useRates, useSpending } from '@/src/hooks/finance';
-import { useOffice } from '@/src/hooks/layout';
+import { useEntryGroups, useRates } from '@/src/hooks/finance';
 import { useRecordsById, useUser } from '@/src/hooks/records';
-import { TOUCH, space } from '@/src/theme';
+import { CurrencySheet } from '../CurrencySheet';
+import { MissingRates } from './MissingRates';
 import { RateForm } from './RateForm';
 
-const cellStyle = {
-  minHeight: TOUCH,
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: space.sm,
-  paddingRight: space.sm,
-};
-
-/** For each month, latest first, a cell for each foreign currency. */
-function useRateRows(chosenMonth) {
+/** Latest month first: the main currencies, and any other that has a rate or needs one. */
+function useRateRows(chosenMonth, gaps) {
   const today = useToday();
-  const { base, foreign, rateFor } = useRates();
+  const { base, rateFor } = useRates();
   const records = useRecordsById('fxRates');
-  const recent = monthsEnding(monthOf(today), expenses.monthsKept);
-  const { byMonth } = useSpending([...recent, chosenMonth]);
-  // An unpaid entry needs its month's rate, however old it is.
-  const { gaps } = useDebts().unpaid;
-  const withRates = [...records.values()]
-    .filter((rate) => rate.baseCurrency === base)
-    .map((rate) => rate.month);
+  const named = [...[...records.values()].filter((rate) => rate.baseCurrency === base), ...gaps];
+  const recent = monthsEnding(lastOpenMonth(today), expenses.monthsKept + 1);
 
-  function cell(month, currency) {
+  function row(month, currency) {
     const id = fxRates.idOf({ month, currency, baseCurrency: base });
     const toBase = rateFor(month, currency);
-    const isNeeded =
-      byMonth.get(month)?.counts[currency] ||
-      gaps.some((gap) => gap.month === month && gap.currency === currency);
-    const unset = isNeeded
+    const unset = gaps.some((gap) => gap.month === month && gap.currency === currency)
       ? { text: `${currency} ${RATE_MISSING}`, tone: 'caution' }
       : { text: `${currency} not set`, tone: 'muted' };
-    return {
-      id,
-      month,
-      currency,
-      sync: records.get(id)?.sync,
-      ...(toBase ? { text: describeRate(currency, toBase, base) } : unset),
-    };
+    const words = toBase
+      ? { text: describeRate(currency, toBase, base), inverse: describeInverse(currency, toBase, base) }
+      : unset;
+    return { id, month, currency, sync: records.get(id)?.sync, ...words };
   }
-  const months = [
-    ...new Set([lastOpenMonth(today), chosenMonth, ...recent, ...withRates, ...gaps.map((gap) => gap.month)]),
-  ]
+  return [...new Set([chosenMonth, ...recent, ...named.map(({ month }) => month)])]
     .sort()
-    .reverse();
-  return months.map((month) => ({ id: month, cells: foreign.map((currency) => cell(month, currency)) }));
+    .reverse()
+    .flatMap((month) =>
+      inCurrencyOrder([
+        ...MAIN_CURRENCIES,
+        ...named.flatMap((rate) => (rate.month === month ? rate.currency : [])),
+      ])
+        .filter((currency) => currency !== base)
+        .map((currency) => row(month, currency)),
+    );
 }
 
-const RateText = ({ cell }) => (
-  <Text variant="figure" tone={cell.tone}>
-    {cell.text}
+const rateText = ({ text, tone }) => (
+  <Text variant="figure" tone={tone}>
+    {text}
   </Text>
 );
 
+const PENCIL = <Icon name="create-outline" size={16} tone="muted" />;
+
+const COLUMNS = [
+  textColumn('Month', ({ month }) => month, { render: ({ month }) => formatMonth(month) }),
+  textColumn('Currency', ({ currency }) => CURRENCIES[currency].name, { tone: 'secondary' }),
+  { key: 'rate', title: 'Rate', flex: 1.6, render: rateText },
+  { key: 'inverse', title: 'The other way round', flex: 1.4, variant: 'figureSmall' },
+];
+const WITH_PENCIL = [
+  ...COLUMNS,
+  { key: 'set', title: 'Set', width: 72, align: 'right', render: orSyncMark(() => PENCIL) },
+];
+
 export function Rates({ period }) {
-  const office = useOffice();
   const manager = isManager(useUser());
-  const { base, foreign } = useRates();
-  const rows = useRateRows(period.month);
+  const rates = useRates();
+  const groups = useEntryGroups();
+  const gaps = useMemo(() => gapsIn(groups, rates), [groups, rates]);
+  const rows = useRateRows(period.month, gaps);
+  const thisMonth = monthOf(useToday());
   const [setting, setSetting] = useState();
-  const pencil = manager && <Icon name="create-outline" size={16} tone="muted" />;
-  const opens = (cell) =>
-    manager && { label: `${formatMonth(cell.month)}: ${cell.text}`, onPress: () => setSetting(cell) };
+  const [adding, setAdding] = useState(false);
 
-  function tableCell(cell) {
-    if (!manager) return <RateText cell={cell} />;
-    return (
-      <Touchable style={cellStyle} {...opens(cell)}>
-        <RateText cell={cell} />
-        {pencil}
-        <SyncMark sync={cell.sync} />
-      </Touchable>
-    );
-  }
-  const columns = [
-    { key: 'month', title: 'Month', render: ({ id }) => formatMonth(id), sortBy: ({ id }) => id },
-    ...foreign.map((currency, index) => ({
-      key: currency,
-      title: `${currency} to ${base}`,
-      render: ({ cells }) => tableCell(cells[index]),
-    })),
-  ];
   const header = (
-    <Text tone="secondary">
-      Each entry is converted to {base} at the rate of its month.{' '}
-      {manager ? 'Choose a rate to set it.' : 'A manager sets them.'}
-    </Text>
+    <>
+      <Row wrap>
+        <Text tone="secondary" grow style={{ minWidth: 240 }}>
+          An entry is converted to {rates.base} at the rate of its month, unless it says what was charged.{' '}
+          {manager ? 'Choose a rate to set it.' : 'A manager sets the rates.'}
+        </Text>
+        {manager && <Button label="Another currency" icon="add" onPress={() => setAdding(true)} />}
+      </Row>
+      <MissingRates gaps={gaps} />
+    </>
   );
-
   return (
     <>
-      {office ? (
-        <Table label="Rates by month" columns={columns} rows={rows} header={header} />
-      ) : (
-        <List
-          items={rows.flatMap((row) => row.cells)}
-          sectionOf={({ month }) => formatMonth(month)}
-          header={header}
-          renderItem={(cell) => (
-            <ListRow title={<RateText cell={cell} />} sync={cell.sync} trailing={pencil} {...opens(cell)} />
-          )}
+      <RecordList
+        table="fxRates"
+        label="Rates by month"
+        records={rows}
+        columns={manager ? WITH_PENCIL : COLUMNS}
+        sectionOf={({ month }) => formatMonth(month)}
+        rowOf={(row) => ({
+          title: rateText(row),
+          subtitle: row.inverse && <Text variant="figureSmall">{row.inverse}</Text>,
+          ...(manager && { label: `${formatMonth(row.month)}: ${row.text}`, trailing: PENCIL }),
+        })}
+        header={header}
+        onPress={manager ? setSetting : undefined}
+      />
+      {adding && (
+        <CurrencySheet
+          except={MAIN_CURRENCIES}
+          onChange={(currency) => setSetting({ month: thisMonth, currency })}
+          onClose={() => setAdding(false)}
         />
       )}
-      {setting && (
-        <RateForm month={setting.month} currency={setting.currency} onClose={() => setSetting(undefined)} />
-      )}
+      {setting && <RateForm wanted={[setting]} onClose={() => setSetting(undefined)} />}
     </>
   );
 }

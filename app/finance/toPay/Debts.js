@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { formatDate } from '@/domain/dates';
 import { creditorName, urgencyOn } from '@/domain/finance/debts';
+import { categoriesOf } from '@/domain/finance/entries';
 import { isOverdue, owedAmount } from '@/domain/finance/payments';
 import { formatMoney } from '@/domain/money';
 import { Table, textColumn } from '@/src/components';
@@ -9,13 +10,16 @@ import { useOffice } from '@/src/hooks/layout';
 import { useNameOf } from '@/src/hooks/records';
 import { categoryIcon } from '../categories';
 import { PaymentTag } from '../figures';
-import { paymentColumn } from '../transactions/EntryTable';
+import { paymentColumn, useAmountWidth } from '../transactions/EntryTable';
 import { SelectableList, useTickColumn } from '../transactions/ticks';
 
 const owedOn = (debt) => formatMoney(owedAmount(debt), debt.currency);
 
 const purposeOf = (debt, nameOf) =>
-  [debt.note ?? nameOf('categories', debt.categoryId), debt.ownPocket ? 'own pocket' : debt.kind].join(' · ');
+  [
+    debt.note ?? categoriesOf(debt, nameOf),
+    debt.ownPocket ? 'own pocket' : [debt.kind, debt.invoiceNumber].join(' ').trim(),
+  ].join(' · ');
 
 export const dateColumn = (title, dateOf) => ({
   key: title,
@@ -27,7 +31,7 @@ export const dateColumn = (title, dateOf) => ({
   sortBy: (row) => dateOf(row) ?? 'never',
 });
 
-const columnsOf = ({ nameOf, today, showVessel }) => [
+const columnsOf = ({ nameOf, today, showVessel, amountWidth }) => [
   dateColumn('Due', (debt) => debt.dueDate),
   textColumn('Owed to', (debt) => creditorName(debt, nameOf), { flex: 1.6 }),
   textColumn('For', (debt) => purposeOf(debt, nameOf), { flex: 2, from: 720, tone: 'secondary' }),
@@ -38,7 +42,7 @@ const columnsOf = ({ nameOf, today, showVessel }) => [
   {
     key: 'owed',
     title: 'To pay',
-    width: 132,
+    width: amountWidth,
     align: 'right',
     variant: 'figure',
     render: owedOn,
@@ -50,9 +54,10 @@ function DebtTable({ debts, showVessel, selection, openId, onOpen, ...states }) 
   const today = useToday();
   const nameOf = useNameOf();
   const ticks = useTickColumn(selection);
+  const amountWidth = useAmountWidth(debts);
   const columns = useMemo(
-    () => [ticks, ...columnsOf({ nameOf, today, showVessel })].filter(Boolean),
-    [ticks, nameOf, today, showVessel],
+    () => [ticks, ...columnsOf({ nameOf, today, showVessel, amountWidth })].filter(Boolean),
+    [ticks, nameOf, today, showVessel, amountWidth],
   );
   return (
     <Table label="To pay" columns={columns} rows={debts} selectedKey={openId} onPress={onOpen} {...states} />

@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { countOf } from '@/domain/describe';
 import { byCreditor } from '@/domain/finance/debts';
-import { paymentDateDoubts } from '@/domain/finance/doubts';
+import { chargeDoubts, paymentDateDoubts } from '@/domain/finance/doubts';
 import { paymentDetailsForm } from '@/domain/finance/forms';
-import { owedAmount } from '@/domain/finance/payments';
-import { describeTally, owedTally } from '@/domain/finance/totals';
+import { paymentsInFull } from '@/domain/finance/payments';
+import { currenciesIn, describeTally, owedTally } from '@/domain/finance/totals';
 import { Button, FormSheet, Panel, Row, Text } from '@/src/components';
+import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
 import { useFinanceActions, useRates } from '@/src/hooks/finance';
 import { useNameOf } from '@/src/hooks/records';
+import { ChargedField } from '../entry/ChargedField';
 import { PaymentFields } from '../entry/PaymentFields';
 import { entriesIn } from '../figures';
 
@@ -29,21 +31,26 @@ function PayForm({ entries, onDone, onClose }) {
   const { pay } = useFinanceActions();
   const creditors = byCreditor(entries, { rates, today, nameOf: useNameOf() });
   const total = owedTally(entries, rates);
-  const payInFull = (details) =>
-    pay(entries.map((entry) => ({ ...details, entry, cents: owedAmount(entry) })));
+  const [currency, ...others] = currenciesIn(total);
+  const amount = { cents: total.cents[currency], currency };
+  const mayBeCharged = Boolean(currency) && currency !== rates.base && others.length === 0;
   return (
     <FormSheet
       title={`Pay ${entriesIn(total)}`}
       submitLabel={entries.length === 1 ? 'Save payment' : 'Save payments'}
       disabled={entries.length === 0 && 'These have been paid meanwhile'}
       done={`${countOf(entries.length, 'payment')} saved`}
-      schema={paymentDetailsForm}
-      defaultValues={{ date: today, reference: '' }}
-      doubtsOf={({ date }) => paymentDateDoubts(date, entries, today)}
-      onSubmit={(details) => payInFull(details).then(onDone)}
+      schema={paymentDetailsForm({ locale: deviceLocale(), currency, base: rates.base })}
+      defaultValues={{ date: today, reference: '', charged: '', chargedCurrency: '' }}
+      doubtsOf={(details) => [
+        ...paymentDateDoubts(details.date, entries, today),
+        ...chargeDoubts({ ...amount, ...details }, rates),
+      ]}
+      onSubmit={(details) => pay(paymentsInFull(entries, details)).then(onDone)}
       onClose={onClose}
     >
       <PaymentFields />
+      {mayBeCharged && <ChargedField {...amount} />}
       <Panel title="To be recorded as paid in full">
         {creditors.length > 1 && <Line name="In all" tally={total} variant="strong" />}
         {creditors.map(({ id, name, owed }) => (

@@ -1,15 +1,16 @@
 import { useMemo } from 'react';
 import { addDays, formatDate } from '@/domain/dates';
-import { entryTitle } from '@/domain/finance/entries';
-import { paidAmount } from '@/domain/finance/payments';
-import { inBase, signedCents } from '@/domain/finance/totals';
+import { categoriesOf, entryTitle, pagesOf } from '@/domain/finance/entries';
+import { costOf } from '@/domain/finance/lines';
+import { owedAmount, paidAmount } from '@/domain/finance/payments';
+import { chargeOn, rateNeededBy } from '@/domain/finance/value';
 import { formatMoney } from '@/domain/money';
 import { Text } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
 import { useNameOf } from '@/src/hooks/records';
 import { categoryIcon } from '../categories';
-import { RateMissing, PaymentTag } from '../figures';
+import { RateMissing, PaymentTag, shareWords } from '../figures';
 import { SelectableList } from './ticks';
 
 function dayTitles(today) {
@@ -18,38 +19,45 @@ function dayTitles(today) {
   return ({ date }) => (titles[date] ??= formatDate(date, pattern(date)));
 }
 
-function statusOf(entry, rates, today) {
+function statusOf({ entry, converted }, base, today) {
   if (paidAmount(entry) !== entry.cents) return <PaymentTag entry={entry} today={today} />;
-  if (entry.currency === rates.base) return null;
-  const converted = inBase(entry, rates);
+  if (entry.currency === base && !chargeOn(entry)) return null;
+  const isExact = rateNeededBy(entry).currency === base;
   return converted === undefined ? (
     <RateMissing />
   ) : (
-    <Text variant="figureSmall">≈ {formatMoney(converted, rates.base)}</Text>
+    <Text variant="figureSmall">{`${isExact ? '=' : '≈'} ${formatMoney(converted, base)}`}</Text>
   );
 }
 
-function remarkOn({ kind, ownPocket, receiptPath }) {
+function remarkOn(entry) {
+  const { kind, ownPocket, dueDate } = entry;
+  if (dueDate && owedAmount(entry) > 0) return `due ${formatDate(dueDate, 'D MMM')}`;
   if (kind !== 'expense') return kind;
-  return ownPocket ? 'own pocket' : receiptPath && 'receipt';
+  return ownPocket ? 'own pocket' : pagesOf(entry).length > 0 && 'receipt';
 }
 
-export function EntryList({ showVessel, ...list }) {
+export function EntryList({ within, showVessel, ...list }) {
   const today = useToday();
   const rates = useRates();
   const nameOf = useNameOf();
   const sectionOf = useMemo(() => dayTitles(today), [today]);
 
   function rowOf(entry) {
-    const category = nameOf('categories', entry.categoryId);
+    const cost = costOf(entry, rates, within);
     return {
-      icon: categoryIcon(category),
+      icon: entry.split ? 'git-branch-outline' : categoryIcon(nameOf('categories', entry.categoryId)),
       title: entryTitle(entry, nameOf),
-      subtitle: [showVessel && nameOf('vessels', entry.vesselId), category, remarkOn(entry)]
+      subtitle: [
+        shareWords(cost),
+        showVessel && nameOf('vessels', entry.vesselId),
+        categoriesOf(entry, nameOf, within),
+        remarkOn(entry),
+      ]
         .filter(Boolean)
         .join(' · '),
-      value: formatMoney(signedCents(entry), entry.currency),
-      status: statusOf(entry, rates, today),
+      value: formatMoney(cost.cents, entry.currency),
+      status: statusOf(cost, rates.base, today),
     };
   }
   return <SelectableList rowOf={rowOf} sectionOf={sectionOf} {...list} />;

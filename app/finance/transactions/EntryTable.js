@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { formatDate } from '@/domain/dates';
-import { entryTitle, payeeOf } from '@/domain/finance/entries';
+import { authorName, categoriesOf, entryTitle, pagesOf, payeeOf } from '@/domain/finance/entries';
+import { costOf } from '@/domain/finance/lines';
 import { paymentLabel } from '@/domain/finance/payments';
-import { inBase, signedCents } from '@/domain/finance/totals';
-import { formatMoney } from '@/domain/money';
+import { formatMoney, MAX_CENTS } from '@/domain/money';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
 import { Icon, SyncMark, Table, Text } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
 import { useNameOf } from '@/src/hooks/records';
-import { RateMissing, PaymentTag } from '../figures';
+import { RateMissing, PaymentTag, shareWords } from '../figures';
 import { useTickColumn } from './ticks';
 
 const words = (read) => ({ render: read, sortBy: read, tone: 'secondary' });
@@ -24,18 +24,24 @@ export const paymentColumn = (today) => ({
   sortBy: (entry) => paymentLabel(entry, today),
 });
 
-function columnsOf({ nameOf, rates, today, showVessel }) {
+/** A column of amounts is wider while it has one in rupiahs or the like. */
+export const useAmountWidth = (entries) =>
+  useMemo(() => (entries.some(({ cents }) => cents >= MAX_CENTS) ? 176 : 132), [entries]);
+
+function columnsOf({ nameOf, rates, today, within, showVessel, showAuthor, amountWidth }) {
+  const cost = (entry) => costOf(entry, rates, within);
+  const remark = (entry) => (within && shareWords(cost(entry))) || (payeeOf(entry, nameOf) && entry.note);
   const description = (entry) => (
     <>
       <Text lines={1} shrink>
         {entryTitle(entry, nameOf)}
-        {entry.note && payeeOf(entry, nameOf) && <Text tone="muted"> · {entry.note}</Text>}
+        {remark(entry) && <Text tone="muted"> · {remark(entry)}</Text>}
       </Text>
-      {entry.receiptPath && <Icon name="attach" size={16} tone="muted" />}
+      {pagesOf(entry).length > 0 && <Icon name="attach" size={16} tone="muted" />}
     </>
   );
   const converted = (entry) =>
-    inBase(entry, rates) === undefined ? <RateMissing /> : formatMoney(inBase(entry, rates));
+    cost(entry).converted === undefined ? <RateMissing /> : formatMoney(cost(entry).converted);
   const figure = { align: 'right', variant: 'figure' };
 
   return [
@@ -66,17 +72,39 @@ function columnsOf({ nameOf, rates, today, showVessel }) {
       title: 'Category',
       flex: 1.3,
       from: showVessel ? 900 : 720,
-      ...words((entry) => nameOf('categories', entry.categoryId)),
+      ...words((entry) => categoriesOf(entry, nameOf, within)),
     },
-    { key: 'kind', title: 'Type', width: 60, from: 1000, ...words((entry) => EXPENSE_KINDS[entry.kind]) },
+    {
+      key: 'kind',
+      title: 'Type',
+      width: 56,
+      from: showVessel && showAuthor ? 1280 : 1000,
+      ...words((entry) => EXPENSE_KINDS[entry.kind]),
+    },
+    showAuthor && {
+      key: 'author',
+      title: 'Logged by',
+      flex: 1.1,
+      from: 1000,
+      ...words((entry) => authorName(entry, nameOf)),
+    },
+    showAuthor && {
+      key: 'due',
+      title: 'Due',
+      width: 46,
+      from: 1000,
+      variant: 'figureSmall',
+      render: ({ dueDate }) => dueDate && formatDate(dueDate, 'DD MMM'),
+      sortBy: ({ dueDate }) => dueDate ?? 'never',
+    },
     paymentColumn(today),
     {
       key: 'amount',
       title: 'Amount',
-      width: 132,
+      width: amountWidth,
       ...figure,
-      render: (entry) => formatMoney(signedCents(entry), entry.currency),
-      sortBy: signedCents,
+      render: (entry) => formatMoney(cost(entry).cents, entry.currency),
+      sortBy: (entry) => cost(entry).cents,
     },
     {
       key: 'converted',
@@ -85,19 +113,33 @@ function columnsOf({ nameOf, rates, today, showVessel }) {
       from: 900,
       ...figure,
       render: converted,
-      sortBy: (entry) => inBase(entry, rates) ?? 0,
+      sortBy: (entry) => cost(entry).converted ?? 0,
     },
   ];
 }
 
-export function EntryTable({ entries, showVessel, selection, openId, onOpen, header, empty }) {
+export function EntryTable({
+  entries,
+  within,
+  showVessel,
+  showAuthor,
+  selection,
+  openId,
+  onOpen,
+  header,
+  empty,
+}) {
   const today = useToday();
   const rates = useRates();
   const nameOf = useNameOf();
   const ticks = useTickColumn(selection);
+  const amountWidth = useAmountWidth(entries);
   const columns = useMemo(
-    () => [ticks, ...columnsOf({ nameOf, rates, today, showVessel })].filter(Boolean),
-    [ticks, nameOf, rates, today, showVessel],
+    () =>
+      [ticks, ...columnsOf({ nameOf, rates, today, within, showVessel, showAuthor, amountWidth })].filter(
+        Boolean,
+      ),
+    [ticks, nameOf, rates, today, within, showVessel, showAuthor, amountWidth],
   );
   return (
     <Table

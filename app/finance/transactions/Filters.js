@@ -1,20 +1,20 @@
 import { useMemo } from 'react';
-import { formatMonth, monthOf } from '@/domain/dates';
-import { DEBT_FILTERS, STATE_FILTERS } from '@/domain/finance/entries';
-import { monthsToOffer, periodOf } from '@/domain/finance/periods';
-import { CURRENCIES } from '@/domain/money';
+import { inCurrencyOrder, MAIN_CURRENCIES } from '@/domain/currencies';
+import { DEBT_FILTERS, STATE_FILTERS } from '@/domain/finance/filters';
 import { kindsSeenBy } from '@/domain/tables/finance';
 import { Chip, ChipBar, FilterChip, ToggleChip } from '@/src/components';
-import { useToday } from '@/src/hooks/clock';
-import { OWN, useEntryGroups } from '@/src/hooks/finance';
+import { OWN, useDepartments, useInUse } from '@/src/hooks/finance';
 import { useParams } from '@/src/hooks/navigation';
-import { useUser } from '@/src/hooks/records';
+import { useNameOf, useUser } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
 import { useCategoryOptions } from '../categories';
+import { PeriodChip } from './PeriodChip';
 
 export const NO_FILTERS = {
   vessel: undefined,
   category: undefined,
+  department: undefined,
+  author: undefined,
   currency: undefined,
   kind: undefined,
   payment: undefined,
@@ -25,50 +25,30 @@ export const NO_FILTERS = {
 
 /** The filters in the URL. The vessel filter applies only among all vessels. */
 export function useFilters(vesselInScope) {
-  const [{ vessel: named, category, currency, kind, payment, receipt }] = useParams();
+  const [{ vessel: named, category, department, author, currency, kind, payment, receipt }] = useParams();
   const vessel = vesselInScope ? undefined : named;
   return useMemo(
-    () => ({ vessel, category, currency, kind, payment, receipt }),
-    [vessel, category, currency, kind, payment, receipt],
+    () => ({ vessel, category, department, author, currency, kind, payment, receipt }),
+    [vessel, category, department, author, currency, kind, payment, receipt],
   );
 }
 
-const keyOf = ({ month, span }) => [month, span].filter(Boolean).join(' ');
-
-function PeriodChip({ period, own }) {
-  const today = useToday();
-  const groups = useEntryGroups(own ? OWN : undefined);
-  const [{ payment }, setParams] = useParams();
-  const options = useMemo(() => {
-    const offered = [
-      ...(DEBT_FILTERS.includes(payment) ? [periodOf(period.month, 'all')] : []),
-      ...['year', 'twelve'].map((span) => periodOf(monthOf(today), span)),
-      ...monthsToOffer(today, groups).map((month) => ({ month })),
-    ];
-    const isListed = offered.map(keyOf).includes(keyOf(period));
-    return (isListed ? offered : [period, ...offered]).map((each) => ({
-      value: keyOf(each),
-      label: each.span ? each.label : formatMonth(each.month, 'MMM YYYY'),
-    }));
-  }, [today, groups, payment, period]);
-
-  function choose(key) {
-    const [month, span] = key.split(' ');
-    setParams({ month, span });
-  }
-  return <FilterChip label="Month" options={options} value={keyOf(period)} onChange={choose} />;
-}
-
-export function Filters({ vessel, own, period, onClear }) {
+export function Filters({ vessel, own, period, onClear, tools }) {
   const [{ span }, setParams] = useParams();
   const filters = useFilters(vessel);
   const vessels = useVessels().map(({ id, name }) => ({ value: id, label: name }));
+  const departments = useDepartments().map(({ id, name }) => ({ value: id, label: name }));
+  const nameOf = useNameOf();
+  const { currencies, authors } = useInUse(own ? OWN : vessel?.id);
+  const people = [...new Set([...authors.keys(), filters.author].filter(Boolean))]
+    .map((id) => ({ value: id, label: nameOf('users', id, authors.get(id)) }))
+    .sort((a, b) => a.label.localeCompare(b.label));
   const bind = (name) => ({ value: filters[name], onChange: (value) => setParams({ [name]: value }) });
   // A debt does not end with its month, so these filters start from all months.
   const filterPayment = (payment) =>
     setParams({ payment, span: DEBT_FILTERS.includes(payment) ? (span ?? 'all') : span });
   return (
-    <ChipBar>
+    <ChipBar after={tools}>
       {onClear && <Chip label="Clear" icon="close" onPress={onClear} />}
       <PeriodChip period={period} own={own} />
       {!vessel && !own && (
@@ -80,7 +60,15 @@ export function Filters({ vessel, own, period, onClear }) {
         options={useCategoryOptions(() => true)}
         {...bind('category')}
       />
-      <FilterChip label="Currency" any="Any currency" options={CURRENCIES} {...bind('currency')} />
+      {departments.length > 0 && !own && (
+        <FilterChip label="Department" any="Any department" options={departments} {...bind('department')} />
+      )}
+      <FilterChip
+        label="Currency"
+        any="Any currency"
+        options={inCurrencyOrder([...MAIN_CURRENCIES, ...currencies, filters.currency].filter(Boolean))}
+        {...bind('currency')}
+      />
       <FilterChip label="Type" any="Any type" options={kindsSeenBy(useUser())} {...bind('kind')} />
       <FilterChip
         label="Payment"
@@ -89,6 +77,7 @@ export function Filters({ vessel, own, period, onClear }) {
         value={filters.payment}
         onChange={filterPayment}
       />
+      {!own && <FilterChip label="Logged by" any="Anyone" options={people} {...bind('author')} />}
       <ToggleChip
         label="No receipt"
         value={filters.receipt === 'none'}

@@ -7,7 +7,7 @@ import { shareFile } from '@/src/device/share';
 import { useToday } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
-import { useNameOf, useUser } from '@/src/hooks/records';
+import { useNameOf, useRecordsById, useUser } from '@/src/hooks/records';
 
 const MOST_AT_ONCE = 500;
 const ROOMY = { minWidth: 280 };
@@ -25,31 +25,42 @@ export function SelectionTools({ selection: { Action, chosen, stop } }) {
   );
 }
 
-/** What the entries in view come to in each currency, and what can be done with them. */
-export function ListTools({ entries, total, selection, vessel, own, subject, children }) {
+/** What can be done with the entries in view, or with their lines `within` a filter. */
+export function ListActions({ entries, within, selection, vessel, own, subject }) {
   const today = useToday();
   const office = useOffice();
   const rates = useRates();
   const nameOf = useNameOf();
+  const categories = useRecordsById('categories');
   const withoutWages = !seesWages(useUser()) && !own;
-  if (office && selection.active) return <SelectionTools selection={selection} />;
 
   const exportCsv = () =>
     shareFile({
       name: `${own ? 'My expenses' : (vessel?.name ?? 'Fleet')} ${subject}${withoutWages ? ', without wages' : ''}.csv`,
       mimeType: 'text/csv',
-      text: entriesCsv(entries, { rates, nameOf, today, locale: deviceLocale() }),
+      text: entriesCsv(entries, { rates, nameOf, categories, within, today, locale: deviceLocale() }),
     });
   const ExportButton = office ? Button : IconButton;
+  return (
+    <>
+      {!office && selection.allowed && (
+        <IconButton icon="checkbox-outline" label="Select entries" onPress={selection.start} />
+      )}
+      <ExportButton icon="download-outline" label="Export CSV" onPress={exportCsv} />
+    </>
+  );
+}
+
+/** What the entries in view come to in each currency, beside their actions. */
+export function ListTools({ total, children, ...actions }) {
+  const office = useOffice();
+  if (office && actions.selection.active) return <SelectionTools selection={actions.selection} />;
   return (
     <Row grow gap={office ? 'sm' : 'none'} style={ROOMY}>
       <Text variant="figureSmall" grow>
         {describeTally(total)}
       </Text>
-      {!office && selection.allowed && (
-        <IconButton icon="checkbox-outline" label="Select entries" onPress={selection.start} />
-      )}
-      <ExportButton icon="download-outline" label="Export CSV" onPress={exportCsv} />
+      <ListActions {...actions} />
       {children}
     </Row>
   );

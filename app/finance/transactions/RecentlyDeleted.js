@@ -2,7 +2,7 @@ import { formatDate } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { RESTORE_DAYS, daysLeftToRestore, isRestorable } from '@/domain/finance/deleted';
 import { entryTitle } from '@/domain/finance/entries';
-import { signedCents } from '@/domain/finance/totals';
+import { signed } from '@/domain/finance/value';
 import { formatMoney } from '@/domain/money';
 import { EmptyState, List, ListRow, ListWithDetail, Table } from '@/src/components';
 import { useNow } from '@/src/hooks/clock';
@@ -13,6 +13,7 @@ import { useNameOf } from '@/src/hooks/records';
 import { RestoreButton } from '../entry/EntryActions';
 import { EntryDetail } from '../entry/EntryDetail';
 
+const signedCents = (entry) => signed(entry, entry.cents);
 const amountOf = (entry) => formatMoney(signedCents(entry), entry.currency);
 
 export function RecentlyDeleted({ vessel }) {
@@ -62,7 +63,7 @@ export function RecentlyDeleted({ vessel }) {
     {
       key: 'amount',
       title: 'Amount',
-      width: 132,
+      width: 176,
       align: 'right',
       variant: 'figure',
       render: amountOf,

@@ -28,11 +28,19 @@ export function ShownTotals({
   const office = useOffice();
   const showDebts = useShowDebts();
   const budget = useAgainstBudget(period.months, vessel?.id).total;
-  const spentNote = budget && !filtered && !own ? budgetNote(budget, base) : [entriesIn(total)];
+  const spentNote =
+    budget.cents > 0 && !filtered && !own && period.span !== 'range'
+      ? budgetNote(budget, base)
+      : [entriesIn(total)];
   const howMany = overdue.count ? `${overdue.count} overdue` : entriesIn(unpaid);
   return (
     <Row gap={office ? 'md' : 'sm'}>
-      <StatTile label="Spent" value={formatMoney(total.converted, base)} {...noteFor(total, ...spentNote)} />
+      <StatTile
+        compact={!office}
+        label="Spent"
+        value={formatMoney(total.converted, base)}
+        {...noteFor(total, ...spentNote)}
+      />
       {office && (
         <StatTile
           label="Paid"
@@ -41,6 +49,7 @@ export function ShownTotals({
         />
       )}
       <DebtTile
+        compact={!office}
         tally={unpaid}
         own={own}
         complete={complete}

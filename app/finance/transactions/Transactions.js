@@ -1,25 +1,26 @@
 import { useCallback, useMemo, useState } from 'react';
-import { filterEntries, newestFirst } from '@/domain/finance/entries';
+import { filterEntries, linesWithin } from '@/domain/finance/filters';
 import { isOwnExpense, mayAddEntry } from '@/domain/finance/own';
-import { settlementOf } from '@/domain/finance/totals';
+import { describeTally, isAllInBase, settlementOf } from '@/domain/finance/totals';
 import { isCrew } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
-import { EmptyState, ListWithDetail, Row, SearchBox, useWhyHidden } from '@/src/components';
-import { deviceLocale } from '@/src/device/locale';
+import { EmptyState, ListWithDetail, Row, SearchBox, Text, useWhyHidden } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
-import { OWN, useDebts, useEntryMonths, useRates } from '@/src/hooks/finance';
+import { OWN, useDebts, useDepartments, useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
-import { useNameOf, useUser } from '@/src/hooks/records';
-import { RecategoriseButton } from '../entry/EntryActions';
+import { useNameOf, useRecordsById, useUser } from '@/src/hooks/records';
+import { space } from '@/src/theme';
 import { EntryDetail, useRoomForTotals } from '../entry/EntryDetail';
+import { RecategoriseButton } from '../entry/RecategoriseButton';
 import { OwedElsewhere } from '../ownExpenses';
 import { MissingDebts, MissingMonths } from '../period';
 import { EntryList } from './EntryList';
 import { EntryTable } from './EntryTable';
 import { Filters, NO_FILTERS, useFilters } from './Filters';
-import { ListTools } from './ListTools';
+import { ListActions, ListTools } from './ListTools';
 import { ShownTotals } from './ShownTotals';
+import { useEntriesIn } from './useEntriesIn';
 import { useSelection } from './useSelection';
 
 function NothingShown({ period, onClear }) {
@@ -56,13 +57,14 @@ export function Transactions({ vessel, own, period, searching }) {
 
   const whose = own ? OWN : vessel?.id;
   const owed = useDebts(whose);
-  const { groups, missing } = useEntryMonths(period.months, whose);
-  const everyDebt = period.span === 'all' && owed.debts;
-  const awaitsDebts = everyDebt && !owed.complete;
-  const all = useMemo(() => newestFirst(everyDebt ? [{ records: everyDebt }] : groups), [everyDebt, groups]);
+  const { entries: all, missing } = useEntriesIn(period, whose, owed.debts);
+  const awaitsDebts = (period.span === 'all' || Boolean(period.due)) && !owed.complete;
+  const categories = useRecordsById('categories');
+  const departments = useDepartments();
+  const within = useMemo(() => linesWithin(filters, departments), [filters, departments]);
   const narrow = useCallback(
-    (list) => filterEntries(list, { ...filters, query }, { today, nameOf, locale: deviceLocale() }),
-    [filters, query, today, nameOf],
+    (list) => filterEntries(list, { ...filters, query }, { today, nameOf, categories, departments }),
+    [filters, query, today, nameOf, categories, departments],
   );
   const entries = useMemo(() => narrow(all), [narrow, all]);
   useWhyHidden(
@@ -76,7 +78,7 @@ export function Transactions({ vessel, own, period, searching }) {
       !isOwnExpense(saved, user) &&
       'Only what you paid yourself is listed here.',
   );
-  const sums = useMemo(() => settlementOf(entries, rates, today), [entries, rates, today]);
+  const sums = useMemo(() => settlementOf(entries, rates, today, within), [entries, rates, today, within]);
   const selection = useSelection(entries, !own && RecategoriseButton);
 
   const open = useCallback(({ id }) => setParams({ entry: id }), [setParams]);
@@ -89,19 +91,27 @@ export function Transactions({ vessel, own, period, searching }) {
   const search = (
     <SearchBox
       label="Search entries"
-      placeholder="Supplier, note, amount or reference"
+      placeholder="Supplier, note, amount, number or person"
       value={typed}
       onChange={setTyped}
       autoFocus={!office}
-      style={office && { width: 290 }}
+      style={office && { width: 330 }}
     />
   );
+  const byCurrency = !isAllInBase(sums.total, rates.base) && (
+    <Text variant="figureSmall" style={!filtered && { paddingTop: space.md }}>
+      {describeTally(sums.total)}
+    </Text>
+  );
+  const actions = entries.length > 0 && { entries, within, selection, vessel, own, subject: period.label };
   const Entries = office ? EntryTable : EntryList;
   return (
     <ListWithDetail detail={openId && <EntryDetail key={openId} id={openId} />}>
       <Entries
         entries={entries}
+        within={within}
         showVessel={!vessel}
+        showAuthor={!own}
         selection={selection}
         openId={openId}
         onOpen={open}
@@ -110,6 +120,7 @@ export function Transactions({ vessel, own, period, searching }) {
             <NothingShown period={period} onClear={filtered && clear} />
           )
         }
+        footer={!filtered && byCurrency}
         header={
           <>
             {!office && searching && search}
@@ -124,22 +135,23 @@ export function Transactions({ vessel, own, period, searching }) {
               />
             )}
             {!own && <OwedElsewhere />}
-            <Filters vessel={vessel} own={own} period={period} onClear={filtered && clear} />
+            <Filters
+              vessel={vessel}
+              own={own}
+              period={period}
+              onClear={filtered && clear}
+              tools={actions && <ListActions {...actions} />}
+            />
             <MissingMonths months={missing} />
             {awaitsDebts && <MissingDebts />}
-            <Row gap="md" wrap>
-              {office && search}
-              {entries.length > 0 && (
-                <ListTools
-                  entries={entries}
-                  total={sums.total}
-                  selection={selection}
-                  vessel={vessel}
-                  own={own}
-                  subject={period.label}
-                />
-              )}
-            </Row>
+            {office ? (
+              <Row gap="md" wrap>
+                {search}
+                {actions && <ListTools total={sums.total} {...actions} />}
+              </Row>
+            ) : (
+              filtered && byCurrency
+            )}
           </>
         }
       />

@@ -28,7 +28,7 @@ export function useTickColumn({ allowed, allChosen, chooseAll, stop, has, toggle
 }
 
 /** A phone's list of entries, each a ListRow of `rowOf(entry)`. While selecting, the rows are tick boxes. */
-export function SelectableList({ entries, rowOf, sectionOf, selection, onOpen, header, empty }) {
+export function SelectableList({ entries, rowOf, sectionOf, selection, onOpen, header, footer, empty }) {
   function ticking(entry) {
     const ticked = selection.has(entry);
     return {
@@ -59,6 +59,7 @@ export function SelectableList({ entries, rowOf, sectionOf, selection, onOpen, h
         sectionOf={sectionOf}
         renderItem={draw}
         header={!selection.active && header}
+        footer={footer}
         empty={empty}
       />
     </>

@@ -17,13 +17,17 @@ import { Touchable } from '../Touchable';
 import { Field, useField, useSubmit } from './Form';
 
 /** Chips. With `most`, the rest wait behind "More". Enter on the chosen chip saves the form. */
-export function ChoiceField({ name, label, hint, options, most = Infinity, unlabelled }) {
-  const { value, onChange, error } = useField(name);
+export function ChoiceField({ name, label, hint, options, most = Infinity, unlabelled, onChoose }) {
+  const { value, error, ...field } = useField(name);
   const { submit } = useSubmit();
   const [open, setOpen] = useState(false);
   const all = toOptions(options);
   const chosenLater = all.slice(most).find((option) => option.value === value);
   const first = chosenLater ? [...all.slice(0, most - 1), chosenLater] : all.slice(0, most);
+  function onChange(chosen) {
+    field.onChange(chosen);
+    onChoose?.(chosen);
+  }
   function choose(chosen, event) {
     // With the keyboard down, the Save button is in reach.
     lowerKeyboard();
@@ -48,12 +52,12 @@ export function ChoiceField({ name, label, hint, options, most = Infinity, unlab
   );
 }
 
-export function SelectField({ name, label, hint, options, placeholder = 'Choose', grow }) {
+export function SelectField({ name, label, hint, options, placeholder = 'Choose', grow, unlabelled }) {
   const { value, onChange, ref, error } = useField(name);
   const [open, setOpen] = useState(false);
   const chosen = toOptions(options).find((option) => option.value === value);
   return (
-    <Field label={label} hint={hint} error={error} grow={grow}>
+    <Field label={!unlabelled && label} hint={hint} error={error} grow={grow}>
       <Touchable
         ref={ref}
         label={`${label}: ${chosen?.label ?? placeholder}`}

@@ -29,7 +29,7 @@ function Suggestions({ from, typed, onChoose }) {
 }
 
 /** Takes a TextInput's props too. `suggestions` are earlier values, likeliest first, offered as one types. */
-export function TextField({ name, label, hint, grow, suggestions, onChangeText, ...input }) {
+export function TextField({ name, label, hint, grow, unlabelled, suggestions, onChangeText, ...input }) {
   const { value, onChange, onBlur, ref, error } = useField(name);
   const { submit } = useSubmit();
   const { setFocus } = useFormContext();
@@ -43,7 +43,7 @@ export function TextField({ name, label, hint, grow, suggestions, onChangeText, 
     onChangeText?.(typed);
   }
   return (
-    <Field label={label} hint={hint} error={error} grow={grow}>
+    <Field label={!unlabelled && label} hint={hint} error={error} grow={grow}>
       <Input
         ref={ref}
         label={label}

@@ -113,6 +113,7 @@ export function Table({
   const height = Math.ceil(TOUCH * Math.max(1, useWindowDimensions().fontScale)) + 1;
   const padding = usePagePadding();
   const [width, setWidth] = useState(Infinity);
+  const measure = (event) => setWidth(event.nativeEvent.layout.width);
   const room = Math.max(0, ...allColumns.map(({ from = 0 }) => (from <= width ? from : 0)));
   const columns = useMemo(() => allColumns.filter(({ from = 0 }) => room >= from), [allColumns, room]);
   const sortBy = allColumns.find((column) => column.key === sort?.key)?.sortBy;
@@ -142,7 +143,7 @@ export function Table({
 
   if (inline) {
     return (
-      <View role="table" aria-label={label}>
+      <View role="table" aria-label={label} onLayout={measure}>
         {head}
         {sorted.map((row, index) => (
           <View key={keyOf(row)}>{draw(row, index === sorted.length - 1 && styles.last)}</View>
@@ -153,7 +154,7 @@ export function Table({
   return (
     <Column grow style={padding}>
       {header}
-      <View style={styles.frame} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View style={styles.frame} onLayout={measure}>
         {rows.length === 0 && (loading ? <Loading /> : empty)}
         {rows.length > 0 && (
           <View role="table" aria-label={label} aria-rowcount={rows.length + 1} style={styles.fill}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { searchFor } from '@/domain/search';
 import { Icon } from '../Icon';
@@ -12,12 +12,21 @@ import { Sheet } from './Sheet';
 const SEARCH_FROM = 13;
 const MOST_SHOWN = 60;
 
-/** Picks one of a list, and closes. */
-export function OptionSheet({ title, overline, options, value, onChange, onClose }) {
+/** Picks one of a list, and closes. A list too long to read has `searchFirst`. */
+export function OptionSheet({ title, overline, options, value, searchFirst, onChange, onClose }) {
   const [query, setQuery] = useState('');
+  const search = useRef();
+  // Not `autoFocus`: in a browser, the sheet beneath would take that back.
+  useEffect(() => {
+    const timer = setTimeout(() => searchFirst && search.current?.focus());
+    return () => clearTimeout(timer);
+  }, [searchFirst]);
   const all = toOptions(options);
   const matches = searchFor(query);
-  const found = all.filter((option) => matches(option.label));
+  const named = all.filter((option) => matches(option.label));
+  const found = [
+    ...new Set([...named, ...all.filter((option) => matches(option.label, option.detail, option.keywords))]),
+  ];
   function choose(option) {
     onClose();
     return onChange(option.value);
@@ -27,6 +36,7 @@ export function OptionSheet({ title, overline, options, value, onChange, onClose
       {all.length >= SEARCH_FROM && (
         <SearchBox
           value={query}
+          ref={search}
           onChange={setQuery}
           onSubmitEditing={() => query && found[0] && choose(found[0])}
         />

@@ -1,0 +1,72 @@
+import { shareOut, sumOf } from '../money.js';
+import { countedCopy } from '../records.js';
+import { owedAmount } from './payments.js';
+import { sharesOf } from './split.js';
+import { signed, worthOf } from './value.js';
+
+/**
+ * What one entry costs one category. Every total, budget and export adds these and nothing else.
+ *
+ * @typedef {object} Line
+ * @property {object} entry
+ * @property {number} index  Its place among the entry's lines.
+ * @property {string} categoryId
+ * @property {number} cents  In the entry's currency, and negative for a refund.
+ * @property {number} [converted]  In the base currency, unless a rate is missing.
+ * @property {number} owed  What is still to pay of `cents`.
+ * @property {number} [owedConverted]  The same of `converted`.
+ */
+
+const NO_LINES = [];
+
+/** A figure of the whole entry, shared out as the entry is. */
+export function byShare(entry, cents) {
+  if (!entry.split) return [cents];
+  const weights = entry.split.cents;
+  if (cents === entry.cents) return weights;
+  return cents ? shareOut(cents, weights) : weights.map(() => cents);
+}
+
+/** The lines of an entry as it is shown, whether it counts or not. */
+export function linesAsShown(entry, rates, within) {
+  const owedInAll = owedAmount(entry);
+  const converted = byShare(entry, worthOf(entry, rates));
+  const owed = byShare(entry, owedInAll);
+  const owedConverted = byShare(entry, owedInAll && worthOf(entry, rates, owedInAll));
+  const lines = sharesOf(entry).map(({ categoryId, cents }, index) => ({
+    entry,
+    index,
+    categoryId,
+    cents: signed(entry, cents),
+    converted: signed(entry, converted[index]),
+    owed: owed[index],
+    owedConverted: owedConverted[index],
+  }));
+  return within ? lines.filter(within) : lines;
+}
+
+/** The lines that a record counts as: none if it is deleted, and none of a change that failed. `within` picks some. */
+export function linesOf(record, rates, within) {
+  const entry = countedCopy(record);
+  return entry ? linesAsShown(entry, rates, within) : NO_LINES;
+}
+
+/** A line's share of another figure of its entry, such as the tax. */
+export const lineShare = ({ entry, index }, cents) => signed(entry, byShare(entry, cents)[index]);
+
+/** Some lines of one entry, added into one. */
+export function joinLines(lines) {
+  if (lines.length < 2) return lines[0];
+  const add = (figure) =>
+    lines[0][figure] === undefined ? undefined : sumOf(lines.map((line) => line[figure]));
+  return {
+    entry: lines[0].entry,
+    cents: add('cents'),
+    converted: add('converted'),
+    owed: add('owed'),
+    owedConverted: add('owedConverted'),
+  };
+}
+
+/** What a list shows as an entry's cost: all of it, or its lines `within` a filter. */
+export const costOf = (entry, rates, within) => joinLines(linesAsShown(entry, rates, within));
