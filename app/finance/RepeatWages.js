@@ -4,7 +4,7 @@ import { addMonths, formatDate, formatMonth } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { wagesForm } from '@/domain/finance/forms';
 import { lastOpenMonth } from '@/domain/finance/periods';
-import { draftWages } from '@/domain/finance/repeat';
+import { draftWages, wagesToRepeat } from '@/domain/finance/repeat';
 import { plainAmount } from '@/domain/money';
 import { isOfficer } from '@/domain/roles';
 import { Button, Column, FormSheet, Row, Text, TextField, ToggleField, useZodForm } from '@/src/components';
@@ -14,17 +14,16 @@ import { useCrewPosts } from '@/src/hooks/crew';
 import { useEntryMonths, useFinanceActions } from '@/src/hooks/finance';
 import { useNameOf, useRecordsById, useUser } from '@/src/hooks/records';
 
-function useWageDrafts(month, vesselId) {
+function useWagesToRepeat(month, vesselId) {
   const today = useToday();
   const people = useRecordsById('users');
   const posts = useCrewPosts(vesselId);
-  const { findEntry } = useFinanceActions();
   const { groups, missing } = useEntryMonths([addMonths(month, -1), month], vesselId);
   return useMemo(() => {
     if (missing.length > 0 || month > lastOpenMonth(today)) return [];
     const active = posts.filter(({ userId }) => people.get(userId)?.active !== false);
-    return draftWages(month, { groups, posts: active, today, isTaken: findEntry });
-  }, [groups, missing, month, people, posts, today, findEntry]);
+    return wagesToRepeat(month, { groups, posts: active, today });
+  }, [groups, missing, month, people, posts, today]);
 }
 
 function WageRow({ draft: { entry, hasWage, leavesOn }, name, showVessel }) {
@@ -88,16 +87,19 @@ function WagesForm({ drafts, month, showVessel, onSaved, onClose }) {
 
 function OfferedWages({ vesselId, month, onSaved }) {
   const nameOf = useNameOf();
-  const drafts = useWageDrafts(month, vesselId);
+  const toRepeat = useWagesToRepeat(month, vesselId);
+  const { findEntry } = useFinanceActions();
   const [opened, setOpened] = useState();
   const nameIn = ({ entry }) => `${nameOf('vessels', entry.vesselId)} ${nameOf('users', entry.crewUserId)}`;
   return (
     <>
-      {drafts.some(({ hasWage }) => !hasWage) && (
+      {toRepeat.some(({ hasWage }) => !hasWage) && (
         <Button
           label={`Repeat ${formatMonth(addMonths(month, -1), 'MMMM')}’s wages`}
           icon="repeat-outline"
-          onPress={() => setOpened([...drafts].sort((a, b) => nameIn(a).localeCompare(nameIn(b))))}
+          onPress={() =>
+            setOpened(draftWages(toRepeat, findEntry).sort((a, b) => nameIn(a).localeCompare(nameIn(b))))
+          }
         />
       )}
       {opened && (

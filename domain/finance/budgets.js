@@ -21,9 +21,8 @@ function comparisonAt(comparisons, key) {
  */
 export function againstBudget(budgets, groups, rates) {
   const [byVessel, byCategory, byMonth] = [new Map(), new Map(), new Map()];
-  const comparisonsOf = ({ vesselId, month }, categoryId) => [
+  const comparisonsOf = ({ vesselId, month }) => [
     comparisonAt(byVessel, vesselId),
-    comparisonAt(byCategory, categoryId),
     comparisonAt(byMonth, month),
   ];
   const keyOf = ({ vesselId, month }, categoryId) => `${vesselId} ${month} ${categoryId}`;
@@ -31,12 +30,19 @@ export function againstBudget(budgets, groups, rates) {
   const applying = budgets.filter((budget) => budget.baseCurrency === rates.base);
   const covered = new Set(applying.map((budget) => keyOf(budget, budget.categoryId)));
   for (const budget of applying) {
-    for (const comparison of comparisonsOf(budget, budget.categoryId)) comparison.cents += budget.cents;
+    for (const comparison of [...comparisonsOf(budget), comparisonAt(byCategory, budget.categoryId)])
+      comparison.cents += budget.cents;
   }
   for (const group of groups) {
+    const sums = { spent: emptyTally(), unbudgeted: emptyTally() };
     for (const [categoryId, tally] of talliesOf(group, rates).byCategory) {
       const side = covered.has(keyOf(group, categoryId)) ? 'spent' : 'unbudgeted';
-      for (const comparison of comparisonsOf(group, categoryId)) addTally(comparison[side], tally);
+      addTally(comparisonAt(byCategory, categoryId)[side], tally);
+      addTally(sums[side], tally);
+    }
+    for (const comparison of comparisonsOf(group)) {
+      addTally(comparison.spent, sums.spent);
+      addTally(comparison.unbudgeted, sums.unbudgeted);
     }
   }
   return { total: sumOfComparisons([...byMonth.values()]), byVessel, byCategory, byMonth };

@@ -1,4 +1,5 @@
 import { nameKey } from '../search.js';
+import { perGroup } from './groups.js';
 import { sharesOf } from './split.js';
 
 /** Who logged an entry, and who paid if it was from their own pocket. A correction leaves that as it was. */
@@ -58,14 +59,19 @@ export const likelyDuplicate = (entries, draft) =>
 
 const numberKey = (number) => nameKey(number).replace(/[\s#./_-]/g, '');
 
+const invoiceKey = ({ supplier, invoiceNumber }) => `${nameKey(supplier)}/${numberKey(invoiceNumber)}`;
+
+const invoicesIn = perGroup(({ records }) =>
+  records
+    .filter((entry) => entry.supplier && entry.invoiceNumber)
+    .map((entry) => ({ key: invoiceKey(entry), entry })),
+);
+
 /** Another entry, on any vessel, with the same supplier and invoice number, however they were typed. */
 export function sameInvoice(groups, draft) {
-  const [supplier, number] = [nameKey(draft.supplier), numberKey(draft.invoiceNumber)];
-  if (!supplier || !number) return undefined;
-  const isSame = (entry) =>
-    entry.invoiceNumber &&
-    numberKey(entry.invoiceNumber) === number &&
-    nameKey(entry.supplier) === supplier &&
-    mayRepeat(entry, draft);
-  return groups.map(({ records }) => records.find(isSame)).find(Boolean);
+  if (!draft.supplier || !draft.invoiceNumber) return undefined;
+  const wanted = invoiceKey(draft);
+  return groups
+    .flatMap((group) => invoicesIn(group))
+    .find(({ key, entry }) => key === wanted && mayRepeat(entry, draft))?.entry;
 }

@@ -4,11 +4,12 @@ import { nameKey } from '../search.js';
 import { USUAL_CATEGORIES } from '../usualCategories.js';
 import { authorOf, isLive } from './entries.js';
 import { perGroup } from './groups.js';
-import { sharesOf } from './split.js';
 
 function mostUsed(entries, valuesIn) {
   const uses = new Map();
-  for (const value of entries.filter(isLive).flatMap(valuesIn)) uses.set(value, (uses.get(value) ?? 0) + 1);
+  for (const entry of entries.filter(isLive)) {
+    for (const value of valuesIn(entry)) uses.set(value, (uses.get(value) ?? 0) + 1);
+  }
   return [...uses.keys()].sort((a, b) => uses.get(b) - uses.get(a));
 }
 
@@ -17,8 +18,8 @@ export function habitsOf(entries, kind) {
   const alike = entries.filter((entry) => entry.kind === kind);
   const ranked = (valuesIn) => [...new Set([...mostUsed(alike, valuesIn), ...mostUsed(entries, valuesIn)])];
   return {
-    categories: ranked((entry) => sharesOf(entry).map(({ categoryId }) => categoryId)),
-    suppliers: ranked((entry) => entry.supplier ?? []),
+    categories: ranked((entry) => entry.split?.categoryIds ?? [entry.categoryId]),
+    suppliers: ranked((entry) => (entry.supplier ? [entry.supplier] : [])),
   };
 }
 

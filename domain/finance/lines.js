@@ -1,7 +1,6 @@
 import { shareOut, sumOf } from '../money.js';
 import { countedCopy } from '../records.js';
 import { owedAmount } from './payments.js';
-import { sharesOf } from './split.js';
 import { signed, worthOf } from './value.js';
 
 /**
@@ -17,31 +16,47 @@ import { signed, worthOf } from './value.js';
  * @property {number} [owedConverted]  The same of `converted`.
  */
 
+const FIGURES = ['cents', 'converted', 'owed', 'owedConverted'];
 const NO_LINES = [];
 
 /** A figure of the whole entry, shared out as the entry is. */
-export function byShare(entry, cents) {
+function byShare(entry, cents) {
   if (!entry.split) return [cents];
   const weights = entry.split.cents;
   if (cents === entry.cents) return weights;
   return cents ? shareOut(cents, weights) : weights.map(() => cents);
 }
 
-/** The lines of an entry as it is shown, whether it counts or not. */
-export function linesAsShown(entry, rates, within) {
-  const owedInAll = owedAmount(entry);
-  const converted = byShare(entry, worthOf(entry, rates));
-  const owed = byShare(entry, owedInAll);
-  const owedConverted = byShare(entry, owedInAll && worthOf(entry, rates, owedInAll));
-  const lines = sharesOf(entry).map(({ categoryId, cents }, index) => ({
+function wholeLine(entry, rates) {
+  const owed = owedAmount(entry);
+  return {
+    entry,
+    index: 0,
+    categoryId: entry.categoryId,
+    cents: signed(entry, entry.cents),
+    converted: signed(entry, worthOf(entry, rates)),
+    owed,
+    owedConverted: owed && worthOf(entry, rates, owed),
+  };
+}
+
+function sharedOut({ entry, ...whole }) {
+  const [cents, converted, owed, owedConverted] = FIGURES.map((figure) => byShare(entry, whole[figure]));
+  return entry.split.categoryIds.map((categoryId, index) => ({
     entry,
     index,
     categoryId,
-    cents: signed(entry, cents),
-    converted: signed(entry, converted[index]),
+    cents: cents[index],
+    converted: converted[index],
     owed: owed[index],
     owedConverted: owedConverted[index],
   }));
+}
+
+/** The lines of an entry as it is shown, whether it counts or not. It is converted and rounded once. */
+export function linesAsShown(entry, rates, within) {
+  const whole = wholeLine(entry, rates);
+  const lines = entry.split ? sharedOut(whole) : [whole];
   return within ? lines.filter(within) : lines;
 }
 
@@ -59,14 +74,16 @@ export function joinLines(lines) {
   if (lines.length < 2) return lines[0];
   const add = (figure) =>
     lines[0][figure] === undefined ? undefined : sumOf(lines.map((line) => line[figure]));
-  return {
-    entry: lines[0].entry,
-    cents: add('cents'),
-    converted: add('converted'),
-    owed: add('owed'),
-    owedConverted: add('owedConverted'),
-  };
+  return { entry: lines[0].entry, ...Object.fromEntries(FIGURES.map((figure) => [figure, add(figure)])) };
 }
 
 /** What a list shows as an entry's cost: all of it, or its lines `within` a filter. */
-export const costOf = (entry, rates, within) => joinLines(linesAsShown(entry, rates, within));
+export const costOf = (entry, rates, within) =>
+  within ? joinLines(linesAsShown(entry, rates, within)) : wholeLine(entry, rates);
+
+/** The cost of each record that counts. */
+export const costsOf = (records, rates, within) =>
+  records
+    .map(countedCopy)
+    .map((entry) => entry && costOf(entry, rates, within))
+    .filter(Boolean);

@@ -1,10 +1,10 @@
 import { inCurrencyOrder } from '../currencies.js';
 import { formatMoney } from '../money.js';
 import { departmentsOf, withSubtotals } from './departments.js';
+import { costsOf } from './lines.js';
 import { overpaidAmount } from './payments.js';
 import { describeGap, describeRate } from './rates.js';
 import {
-  costsOf,
   currenciesIn,
   describeDifference,
   exchangeTally,

@@ -12,6 +12,7 @@ import { coversDate } from '../reach.js';
 import { applyFields, countedCopy, valuesOf } from '../records.js';
 import { REPEATED_WAGE } from '../tables/finance.js';
 import { authorOf } from './entries.js';
+import { perGroup } from './groups.js';
 
 // What was charged, the invoice number, the receipt and the payments are those of one occasion.
 const COPIED = [
@@ -50,44 +51,56 @@ function noteAMonthOn({ note, date }) {
   );
 }
 
-const wagesIn = (records, month) =>
-  records.map(countedCopy).filter((entry) => entry?.kind === 'wage' && monthOf(entry.date) === month);
+const wagesIn = perGroup(({ records }) => records.map(countedCopy).filter((entry) => entry?.kind === 'wage'));
 
 /**
- * A `month`'s wages as they were the month before, for those who are still assigned: `[{ entry, hasWage, leavesOn }]`.
- * `groups` are those of both months. An id follows from the person and the month, so that two devices that
- * repeat one wage make one entry.
+ * The wages of the month before `month`, of those who are still assigned: `[{ wage, hasWage, leavesOn }]`.
+ * `groups` are those of both months.
  */
-export function draftWages(month, { groups, posts, today, isTaken }) {
-  const records = groups.flatMap((group) => group.records);
-  const day = [`${month}-01`, today, lastDayOf(month)].sort()[1];
-  const entered = wagesIn(records, month);
-  const taken = new Set();
-  function freeId({ vesselId, crewUserId }, number = 1) {
-    const id = `${REPEATED_WAGE}${month}_${vesselId}_${crewUserId}_${number}`;
-    if (taken.has(id) || isTaken(id)) return freeId({ vesselId, crewUserId }, number + 1);
-    taken.add(id);
+export function wagesToRepeat(month, { groups, posts, today }) {
+  const lastDay = lastDayOf(month);
+  const day = [`${month}-01`, today, lastDay].sort()[1];
+  const wagesOf = (wanted) => groups.flatMap((group) => (group.month === wanted ? wagesIn(group) : []));
+  const placeOf = ({ vesselId, userId, crewUserId = userId }) => `${vesselId} ${crewUserId}`;
+  const postsOn = (date) =>
+    new Map(
+      posts
+        .filter((post) => coversDate(post, date) && !(post.signedOff && post.endDate <= date))
+        .map((post) => [placeOf(post), post]),
+    );
+  const [assigned, staying] = [postsOn(day), postsOn(lastDay)];
+  const entered = new Set(wagesOf(month).map(placeOf));
+  return wagesOf(addMonths(month, -1))
+    .filter((wage) => assigned.has(placeOf(wage)))
+    .map((wage) => ({
+      wage,
+      hasWage: entered.has(placeOf(wage)),
+      leavesOn: staying.has(placeOf(wage)) ? undefined : assigned.get(placeOf(wage)).endDate,
+    }));
+}
+
+/**
+ * Each of those with the `entry` that repeats it a month on. Its id follows from the person and the month, so that two
+ * devices that repeat one wage make one entry.
+ */
+export function draftWages(toRepeat, isTaken) {
+  const drafted = new Set();
+  function freeId(wage, number = 1) {
+    const id = `${REPEATED_WAGE}${addMonths(monthOf(wage.date), 1)}_${wage.vesselId}_${wage.crewUserId}_${number}`;
+    if (drafted.has(id) || isTaken(id)) return freeId(wage, number + 1);
+    drafted.add(id);
     return id;
   }
-
-  return wagesIn(records, addMonths(month, -1))
-    .sort((a, b) => a.date.localeCompare(b.date) || a.id.localeCompare(b.id))
-    .flatMap((wage) => {
-      const { vesselId, crewUserId } = wage;
-      const theirs = posts.filter((post) => post.userId === crewUserId && post.vesselId === vesselId);
-      const post = theirs.find((each) => coversDate(each, day) && !(each.signedOff && each.endDate <= day));
-      if (!post) return [];
-      const entry = copiedFrom(wage, {
+  return [...toRepeat]
+    .sort((a, b) => a.wage.id.localeCompare(b.wage.id))
+    .map(({ wage, ...about }) => ({
+      ...about,
+      entry: copiedFrom(wage, {
         id: freeId(wage),
-        vesselId,
+        vesselId: wage.vesselId,
         date: aMonthAfter(wage.date),
         dueDate: wage.dueDate ? aMonthAfter(wage.dueDate) : null,
         note: wage.note ? noteAMonthOn(wage) : null,
-      });
-      return {
-        entry,
-        hasWage: entered.some((other) => other.crewUserId === crewUserId && other.vesselId === vesselId),
-        leavesOn: theirs.some((each) => coversDate(each, lastDayOf(month))) ? undefined : post.endDate,
-      };
-    });
+      }),
+    }));
 }

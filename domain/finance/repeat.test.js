@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { copyOf, draftWages } from './repeat.js';
+import { copyOf, draftWages, wagesToRepeat } from './repeat.js';
 
 const today = '2027-02-09';
 
@@ -55,8 +55,9 @@ it('drafts a month’s wages for those still assigned, and says who has one or i
     post('left', { endDate: today, signedOff: true }),
     post('moved', { vesselId: 'other' }),
   ];
+  const groups = records.map((record) => ({ month: record.date.slice(0, 7), records: [record] }));
   const isTaken = (id) => id === 'wage_2027-02_v_paid_1';
-  const drafts = draftWages('2027-02', { groups: [{ records }], posts, today, isTaken });
+  const drafts = draftWages(wagesToRepeat('2027-02', { groups, posts, today }), isTaken);
   expect(drafts).toMatchObject([
     {
       entry: { id: 'wage_2027-02_v_chef_1', date: '2027-02-28', note: 'Chef, February 2027' },

@@ -1,7 +1,7 @@
 import { inCurrencyOrder } from '../currencies.js';
 import { formatMoney } from '../money.js';
 import { perGroup } from './groups.js';
-import { joinLines, linesOf } from './lines.js';
+import { costsOf, joinLines, linesOf } from './lines.js';
 import { hasChargedPayment, isOverdue } from './payments.js';
 import { exchangeDifferences, rateNeededBy, signed, worthOf } from './value.js';
 
@@ -39,8 +39,9 @@ function addLine(tally, entry, cents, converted) {
 }
 
 export function addTally(tally, other) {
-  for (const currency in other.counts)
-    addIn(tally, currency, other.counts[currency], other.cents[currency], other.worth[currency]);
+  for (const [currency, count] of Object.entries(other.counts)) {
+    if (count > 0) addIn(tally, currency, count, other.cents[currency], other.worth[currency]);
+  }
   for (const gap of other.gaps) noteGap(tally, gap);
   return tally;
 }
@@ -61,10 +62,6 @@ export const isAllInBase = (tally, base) =>
 export const describeTally = (tally, between = ' · ', currencies = currenciesIn(tally)) =>
   currencies.map((currency) => formatMoney(tally.cents[currency], currency)).join(between);
 
-/** For each record that counts, its lines as one. */
-export const costsOf = (records, rates, within) =>
-  records.map((record) => joinLines(linesOf(record, rates, within))).filter(Boolean);
-
 /** What is still to pay on the entries. */
 export function owedTally(records, rates) {
   const tally = emptyTally();
@@ -73,21 +70,23 @@ export function owedTally(records, rates) {
   return tally;
 }
 
-/** The tax that the entries say is part of their amounts. */
-export function taxTally(records, rates) {
+/** The tax that some entries, which count, say is part of their amounts. */
+export function taxTally(entries, rates) {
   const tally = emptyTally();
-  for (const { entry } of costsOf(records, rates)) {
-    const { taxCents } = entry;
-    if (taxCents)
-      addLine(tally, entry, signed(entry, taxCents), signed(entry, worthOf(entry, rates, taxCents)));
-  }
+  for (const entry of entries.filter(({ taxCents }) => taxCents))
+    addLine(
+      tally,
+      entry,
+      signed(entry, entry.taxCents),
+      signed(entry, worthOf(entry, rates, entry.taxCents)),
+    );
   return tally;
 }
 
 /** What the entries' payments cost more than they paid off. It is in the base currency alone, and is no spending. */
 export function exchangeTally(records, rates) {
   const tally = emptyTally();
-  for (const { entry } of costsOf(records, rates)) {
+  for (const { entry } of costsOf(records.filter(hasChargedPayment), rates)) {
     for (const { cents = 0, gap } of exchangeDifferences(entry, rates)) {
       addIn(tally, rates.base, 1, cents, cents);
       if (gap) noteGap(tally, gap);
@@ -138,7 +137,7 @@ export function spendingOf(groups, rates) {
   return spending;
 }
 
-const exchangeOf = perGroup(({ records }, rates) => exchangeTally(records.filter(hasChargedPayment), rates));
+const exchangeOf = perGroup(({ records }, rates) => exchangeTally(records, rates));
 
 /** Every rate that the groups lack, for their spending or their exchange differences. */
 export const gapsIn = (groups, rates) =>

@@ -14,7 +14,7 @@ const LOGINS = {
 };
 const TAIL = ' Wolfeschlegelsteinhausenbergerdorff y Borbón-Dos Sicilias';
 const NAMES =
-  `name displayName personName byName supplier note title folder task text country visaType rank flag
+  `name department displayName personName byName supplier note title folder task text country visaType rank flag
   number familyName givenNames birthPlace`.split(/\s+/);
 
 function lengthen({ records }) {
@@ -23,7 +23,9 @@ function lengthen({ records }) {
     for (const record of list)
       for (const field of fields) if (record[field]) record[field] = (record[field] + TAIL).slice(0, 60);
   }
-  records.expenses.forEach((entry, index) => index % 7 || Object.assign(entry, { cents: MAX_CENTS - 1 }));
+  records.expenses.forEach(
+    (entry, index) => index % 7 || Object.assign(entry, { cents: MAX_CENTS - 1, split: undefined }),
+  );
 }
 
 const named = (list, username) => list.find((each) => each.username === username);
