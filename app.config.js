@@ -16,18 +16,19 @@ const PERMISSIONS = [
   // Critical alerts and certificate reminders.
   'POST_NOTIFICATIONS',
   'VIBRATE',
+  // The background task that sends waiting work, and the reminder of it, also after a restart.
+  'WAKE_LOCK',
+  'RECEIVE_BOOT_COMPLETED',
 ];
 
 // Libraries ask for these, for features that the app does not use.
 const UNUSED_PERMISSIONS = [
   'DOWNLOAD_WITHOUT_NOTIFICATION',
   'READ_EXTERNAL_STORAGE',
-  'RECEIVE_BOOT_COMPLETED',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
-  // A push vendor needs these two.
-  'WAKE_LOCK',
+  // A push vendor needs this.
   'com.google.android.c2dm.permission.RECEIVE',
   // A count on the app's icon, in each maker's launcher.
   'READ_APP_BADGE',
@@ -98,6 +99,7 @@ export const appConfig = (assets) => ({
     ['expo-notifications', { icon: `${assets}/mark.png`, color: '#62A8E8' }],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     '@react-native-community/datetimepicker',
+    'expo-background-task',
     'expo-localization',
     'expo-web-browser',
   ],

@@ -222,6 +222,13 @@ service cloud.firestore {
       match /accessLog/{id} {
         allow read: if activeIn(orgId) && isManager();
       }
+      match /pulses/{id} {
+        allow read: if activeIn(orgId)
+          && (seesWholeFleet()
+            || resource.data.audience in ['everyone', request.auth.uid]
+            || resource.data.audience in me().vesselIds);
+      }
+      // For version 1.0, which waits for this note.
       match /checkIns/{id} {
         allow get: if activeIn(orgId) && isMe(id);
       }

@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 import { MissingSettings } from '@/app/shell/MissingSettings';
+import { whileClosed } from '@/src/device/background';
+import { sendInBackground } from '@/src/runtime/background';
 import { createServices } from '@/src/runtime/services';
 import { readSettings } from '@/src/runtime/settings';
 
@@ -13,6 +15,7 @@ const settings = readSettings({
 });
 const services = settings.missing.length ? undefined : createServices(settings);
 
+if (services) whileClosed(() => sendInBackground(services));
 registerRootComponent(() =>
   services ? <App services={services} /> : <MissingSettings names={settings.missing} />,
 );

@@ -16,4 +16,6 @@ export const PORTS = {
 
 export const addressOf = (service, host = LOOPBACK) => `http://${host}:${PORTS[service]}`;
 
-export const functionUrl = (name) => `${addressOf('functions')}/${PROJECT_ID}/us-central1/${name}`;
+export const functionsUrl = (host) => `${addressOf('functions', host)}/${PROJECT_ID}/us-central1`;
+
+export const functionUrl = (name) => `${functionsUrl()}/${name}`;

@@ -1,30 +1,22 @@
 import { registerRootComponent } from 'expo';
-import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
-import { connectFunctionsEmulator } from 'firebase/functions';
 import { App } from '@/app/App';
+import { whileClosed } from '@/src/device/background';
+import { sendInBackground } from '@/src/runtime/background';
 import { createServices } from '@/src/runtime/services';
 import accounts from './accounts.json';
-import { addressOf, LOOPBACK, PORTS, PROJECT_ID } from './addresses.js';
+import { LOOPBACK, PROJECT_ID } from './addresses.js';
+import { localBackend } from './localBackend.js';
 import { toastNotifier } from './toastNotifier.js';
 import { localWorkAccount } from './workAccount.js';
 
 const host = process.env.EXPO_PUBLIC_DEV_HOST || LOOPBACK;
 
 const services = {
-  ...createServices(
-    { firebase: { projectId: PROJECT_ID, apiKey: 'local' } },
-    {
-      auth: (auth) => connectAuthEmulator(auth, addressOf('auth', host), { disableWarnings: true }),
-      functions: (functions) => connectFunctionsEmulator(functions, host, PORTS.functions),
-      requests: (database) => connectLiteEmulator(database, host, PORTS.firestore),
-      stream: (database) => connectFirestoreEmulator(database, host, PORTS.firestore),
-    },
-  ),
+  ...createServices({ firebase: { projectId: PROJECT_ID, apiKey: 'local' } }, localBackend(host)),
   fleetCode: accounts.fleetCode,
   notifier: toastNotifier,
   workAccount: localWorkAccount(host),
 };
 
+whileClosed(() => sendInBackground(services));
 registerRootComponent(() => <App services={services} />);

@@ -4,9 +4,8 @@ import { Refusal } from './refusal.js';
 export class NoAnswer extends Error {
   name = 'NoAnswer';
 
-  constructor({ silent = false, cause } = {}) {
+  constructor({ cause } = {}) {
     super('No connection. Try again when the link is back.', { cause });
-    this.silent = silent;
   }
 }
 
@@ -14,6 +13,11 @@ export class NoAnswer extends Error {
 export class NotSignedIn extends NoAnswer {
   name = 'NotSignedIn';
   message = 'Your session has ended. Sign in again.';
+}
+
+/** Something on the way, such as a marina's Wi-Fi, answered in the bucket's place. */
+export class Intercepted extends NoAnswer {
+  message = 'This network sent something other than the file. If it has a login page, log in and try again.';
 }
 
 /** Our back end answered, with a fault of its own. */

@@ -10,8 +10,19 @@ export const sizeRefusal = (bytes) =>
   (bytes < 1 && 'This file is empty.') ||
   (bytes > MAX_FILE_BYTES && `This file is larger than ${MAX_MEGABYTES} MB.`);
 
-const CONTENT_TYPES = { jpg: 'image/jpeg', pdf: 'application/pdf' };
-const FILE_PATH = /^([A-Za-z]+)\/([\w-]{1,160})\/([0-9a-f-]{36}\.(jpg|pdf))$/;
+/**
+ * Every type of file, by its usual ending. `starts` tells it by its first bytes.
+ * A path ends in its `pathEnding`. That of any photo is `jpg`, since version 1.0 fails on an ending that it lacks.
+ */
+export const FILE_TYPES = {
+  jpg: { mimeType: 'image/jpeg', pathEnding: 'jpg', starts: /^\xFF\xD8\xFF/ },
+  webp: { mimeType: 'image/webp', pathEnding: 'jpg', starts: /^RIFF[^]{4}WEBP/ },
+  pdf: { mimeType: 'application/pdf', pathEnding: 'pdf', starts: /%PDF-/ },
+};
+export const START_BYTES = 256;
+
+const PATH_ENDINGS = Object.values(FILE_TYPES).map(({ pathEnding }) => pathEnding);
+const FILE_PATH = new RegExp(`^([A-Za-z]+)/([\\w-]{1,160})/([0-9a-f-]{36}\\.(${PATH_ENDINGS.join('|')}))$`);
 
 /** A path names its record, so that whoever may read the record may read the file. */
 export const filePath = (table, recordId, fileId, type) => `${table}/${recordId}/${fileId}.${type}`;
@@ -21,7 +32,16 @@ export function parseFilePath(path) {
   return table && { table, recordId, name, type };
 }
 
-export const contentTypeOf = (path) => CONTENT_TYPES[parseFilePath(path).type];
+/** The type under which the bucket keeps a file. */
+export const contentTypeOf = (path) => FILE_TYPES[parseFilePath(path).type].mimeType;
+
+/** A file's key in FILE_TYPES, by its bytes. Its path decides only if they are of no known type. */
+export function fileTypeOf(path, bytes) {
+  const start = String.fromCharCode(...bytes.subarray(0, START_BYTES));
+  return (
+    Object.keys(FILE_TYPES).find((type) => FILE_TYPES[type].starts.test(start)) ?? parseFilePath(path).type
+  );
+}
 
 export const formatBytes = (bytes) =>
   bytes < 999_500 ? `${Math.max(1, Math.round(bytes / 1000))} kB` : `${(bytes / 1e6).toFixed(1)} MB`;

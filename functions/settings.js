@@ -13,6 +13,12 @@ export const FLEET_FOUNDERS = optional(
   'Who may set up a fleet: addresses or @domains, or * for anyone; empty for nobody',
 );
 
+export const FIRESTORE_URL = optional(
+  'FIRESTORE_URL',
+  "Address of Firestore's REST API",
+  'https://firestore.googleapis.com',
+);
+
 export const MAIL_FROM = required('MAIL_FROM', 'Sender of e-mail, as Name <address>');
 export const SMTP_URL = defineSecret('SMTP_URL');
 

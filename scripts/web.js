@@ -9,7 +9,7 @@ import { generateSW } from 'workbox-build';
 const require = createRequire(import.meta.url);
 const root = fileURLToPath(new URL('..', import.meta.url));
 
-// Text recognition and the PDF viewer load these at run time, from the app's own address.
+// Text recognition, the PDF viewer and the photo encoder load these at run time, from the app's own address.
 const VENDOR_FILES = [
   ['tesseract.js', 'dist/worker.min.js', 'ocr'],
   ['tesseract.js-core', 'tesseract-core-simd-lstm.wasm.js', 'ocr'],
@@ -17,6 +17,8 @@ const VENDOR_FILES = [
   ['pdfjs-dist', 'legacy/build/pdf.min.mjs', 'pdf'],
   ['pdfjs-dist', 'legacy/build/pdf.worker.min.mjs', 'pdf'],
   ['pdfjs-dist', 'standard_fonts', 'pdf'],
+  ['@jsquash/webp', 'codec/enc/webp_enc_simd.wasm', 'webp'],
+  ['@jsquash/webp', 'codec/enc/webp_enc.wasm', 'webp'],
 ];
 
 /** Fills the public folder of an Expo project (the root, or a folder inside it). */
@@ -39,8 +41,13 @@ export async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
-    // Text recognition weighs megabytes, so it is kept once used rather than sent to every ship.
-    globIgnores: ['vendor/ocr/**', 'vendor/pdf/standard_fonts/**', 'metadata.json'],
+    // What weighs megabytes, or is seldom needed, is kept once used rather than sent to every ship.
+    globIgnores: [
+      'vendor/ocr/**',
+      'vendor/pdf/standard_fonts/**',
+      'vendor/webp/webp_enc.wasm',
+      'metadata.json',
+    ],
     runtimeCaching: [
       { urlPattern: /\/vendor\//, handler: 'StaleWhileRevalidate', options: { cacheName: 'vendor' } },
     ],

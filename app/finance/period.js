@@ -61,12 +61,12 @@ export function SpanChips() {
 }
 
 function StillToCome({ which }) {
-  const { online } = useSyncState();
+  const { offline } = useSyncState();
   return (
-    <Notice tone={online ? 'accent' : 'caution'}>
-      {online
-        ? `Still receiving ${which}, so these figures may rise.`
-        : `This device does not have all of ${which} yet. Connect to see the full figures.`}
+    <Notice tone={offline ? 'caution' : 'accent'}>
+      {offline
+        ? `This device does not have all of ${which} yet. Connect to see the full figures.`
+        : `Still receiving ${which}, so these figures may rise.`}
     </Notice>
   );
 }

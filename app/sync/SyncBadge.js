@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Count, Tag, Touchable } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
-import { useLostEditNotices, useSyncState } from '@/src/hooks/sync';
+import { useLostEditNotices, useSavingAirtime, useSyncState } from '@/src/hooks/sync';
 import { TOUCH } from '@/src/theme';
 import { SyncSheet } from './SyncSheet';
 
@@ -16,6 +16,7 @@ const ICONS = {
 export function SyncBadge() {
   const lost = useLostEditNotices();
   const { label, tone } = useSyncState();
+  const saving = useSavingAirtime();
   const [open, setOpen] = useState(false);
   // The notice of a lost edit links here.
   const [{ changes: linked }, setParams] = useParams();
@@ -33,7 +34,12 @@ export function SyncBadge() {
         style={styles.target}
         hoverStyle={null}
       >
-        <Tag label={label} tone={tone} icon={ICONS[tone]} style={styles.badge} />
+        <Tag
+          label={label}
+          tone={tone}
+          icon={saving && tone === 'good' ? 'leaf-outline' : ICONS[tone]}
+          style={styles.badge}
+        />
         <Count count={lost.length} style={styles.count} />
       </Touchable>
       {(open || Boolean(linked)) && <SyncSheet onClose={close} />}

@@ -3,7 +3,6 @@ import { SESSION_ENDED, SignInAgainSheet } from '@/app/account/SignInAgainSheet'
 import { WorkLeftWaiting } from '@/app/account/WorkLeftWaiting';
 import { formatAge } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
-import { formatBytes } from '@/domain/files';
 import {
   Button,
   Column,
@@ -19,7 +18,8 @@ import { useNow } from '@/src/hooks/clock';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useSession } from '@/src/hooks/session';
 import { useLostEditNotices, useSyncActions, useSyncState, useUnsentChanges } from '@/src/hooks/sync';
-import { sizeOf, WaitingChange } from './WaitingChange';
+import { Airtime, FilesOnHold } from './Airtime';
+import { WaitingChange } from './WaitingChange';
 
 const PAGE = 30;
 
@@ -36,22 +36,38 @@ function FirstFew({ changes, draw }) {
   );
 }
 
+function whatIsHappening({ offline, caughtUp, lackingFiles }) {
+  if (offline) return 'Carry on working. What you save is kept here and sent when the link returns.';
+  if (!caughtUp) return 'The fleet’s latest changes are arriving.';
+  return lackingFiles.some(({ state }) => state === 'coming')
+    ? 'Files are being fetched, so that they open with no link.'
+    : 'Everything that you saved on this device has reached the fleet.';
+}
+
 function NothingWaiting() {
-  const { offline, tone } = useSyncState();
+  const state = useSyncState();
   const { leftWaiting } = useSession();
-  const onlineText =
-    tone === 'good'
-      ? 'Everything that you saved on this device has reached the fleet.'
-      : 'The fleet’s latest changes are arriving.';
   return (
     <EmptyState
-      icon={offline ? 'cloud-offline-outline' : 'cloud-done-outline'}
+      icon={state.offline ? 'cloud-offline-outline' : 'cloud-done-outline'}
       title={leftWaiting.length ? 'Nothing of yours is waiting' : 'Nothing is waiting'}
-      text={
-        offline ? 'Carry on working. What you save is kept here and sent when the link returns.' : onlineText
-      }
+      text={whatIsHappening(state)}
     />
   );
+}
+
+function Troubles() {
+  const { link, storageFull, lackingFiles } = useSyncState();
+  const stuck = lackingFiles.filter(({ state }) => state === 'stuck').length;
+  const troubles = [
+    link === 'silent' &&
+      'Nothing is getting through. The link may have stalled, and syncing carries on when it clears.',
+    storageFull &&
+      'This device’s storage is full, so nothing new can be saved. What is waiting is still sent, and its files are then removed to make room.',
+    stuck > 0 &&
+      `${countOf(stuck, 'file')} could not be fetched for use with no link. Check that the device has room, then choose Sync now.`,
+  ];
+  return troubles.filter(Boolean).map((text) => <Notice key={text}>{text}</Notice>);
 }
 
 function SignInAgain() {
@@ -67,7 +83,7 @@ function SignInAgain() {
 }
 
 export function SyncSheet({ onClose }) {
-  const { lastSyncedAt, held } = useSyncState();
+  const { lastSyncedAt } = useSyncState();
   const { syncNow, retryAll, editLink } = useSyncActions();
   const changes = useUnsentChanges();
   const lost = useLostEditNotices();
@@ -76,7 +92,6 @@ export function SyncSheet({ onClose }) {
   const now = useNow();
   const failed = changes.filter(({ state }) => state === 'failed');
   const waiting = changes.filter(({ state }) => state !== 'failed');
-  const bytes = waiting.reduce((sum, change) => sum + sizeOf(change), 0);
 
   function edit(change) {
     onClose();
@@ -97,6 +112,8 @@ export function SyncSheet({ onClose }) {
     >
       {needsPassword && <SignInAgain />}
       <WorkLeftWaiting />
+      <Troubles />
+      <FilesOnHold />
       {changes.length + lost.length === 0 && <NothingWaiting />}
       <FirstFew changes={lost} draw={(notice) => <LostEdit key={notice.id} notice={notice} />} />
       <FirstFew
@@ -105,14 +122,13 @@ export function SyncSheet({ onClose }) {
           <FailedChange key={change.id} change={change} onEdit={editLink(change) && (() => edit(change))} />
         )}
       />
+      <Airtime />
       {waiting.length > 0 && (
         <Column gap="none">
-          <Text variant="overline">{`Waiting · ${countOf(waiting.length, 'change')} · ${formatBytes(bytes)}`}</Text>
+          <Text variant="overline">{`Waiting · ${countOf(waiting.length, 'change')}`}</Text>
           <FirstFew
             changes={waiting}
-            draw={(change) => (
-              <WaitingChange key={change.id} change={change} held={held.has(change)} now={now} />
-            )}
+            draw={(change) => <WaitingChange key={change.id} change={change} now={now} />}
           />
         </Column>
       )}

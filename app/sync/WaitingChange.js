@@ -1,6 +1,7 @@
 import { formatTime, localDate } from '@/domain/dates';
 import { formatBytes } from '@/domain/files';
 import { ListRow, Text } from '@/src/components';
+import { useSyncState } from '@/src/hooks/sync';
 
 const ICONS = {
   alerts: 'warning-outline',
@@ -14,21 +15,16 @@ const ICONS = {
   visaTrips: 'airplane-outline',
 };
 
-const fileBytes = (files) => files.reduce((sum, file) => sum + file.size, 0);
-
-/** Roughly what is still to be sent. */
-export const sizeOf = ({ writes, files }) =>
-  JSON.stringify(writes).length + fileBytes(files.filter((file) => !file.uploaded));
-
-function sizeInWords(change) {
-  const { files } = change;
-  if (!files.length) return formatBytes(sizeOf(change));
+function filesInWords({ files }, left) {
+  if (!files.length) return undefined;
   const noun = files[0].path.endsWith('.pdf') ? 'PDF' : 'photo';
-  const sent = files.every((file) => file.uploaded);
-  return `${files.length > 1 ? `${files.length} files` : noun} ${sent ? 'sent' : formatBytes(fileBytes(files))}`;
+  const size = files.reduce((sum, file) => sum + file.size, 0);
+  const unsent = left < size ? `${formatBytes(left)} left of ${formatBytes(size)}` : formatBytes(size);
+  return `${files.length > 1 ? `${files.length} files` : noun} ${left ? unsent : 'sent'}`;
 }
 
-export function WaitingChange({ change, held, now }) {
+export function WaitingChange({ change, now }) {
+  const { held, onHold, fileBytesLeft } = useSyncState();
   const today = localDate(change.savedAt) === localDate(now);
   return (
     <ListRow
@@ -36,8 +32,9 @@ export function WaitingChange({ change, held, now }) {
       title={change.title}
       subtitle={[
         change.vesselName,
-        sizeInWords(change),
-        held && 'waits for a change that failed',
+        filesInWords(change, fileBytesLeft(change)),
+        onHold.has(change) && 'on hold',
+        held.has(change) && 'waits for a change that failed',
         change.attempts && 'server error, trying again',
       ]
         .filter(Boolean)

@@ -3,7 +3,7 @@ import { contentTypeOf } from '../../domain/files.js';
 import { signInAddress } from '../../domain/usernames.js';
 import { presign } from '../../functions/files/presign.js';
 import { auth, db } from '../../functions/common/admin.js';
-import { collectionOf } from '../../functions/common/store.js';
+import { collectionOf, writePulses } from '../../functions/common/store.js';
 import { addressOf } from '../addresses.js';
 import { BUCKET } from '../standins/bucket.js';
 
@@ -14,14 +14,20 @@ export { recordsOf, transact } from '../../functions/common/store.js';
 
 const PER_COMMIT = 500;
 
-/** Stores whole records as they are given, `syncedAt` included. */
+/** Stores whole records as they are given, `syncedAt` included, with their pulses. */
 export async function putRecords(orgId, table, records) {
   for (let start = 0; start < records.length; start += PER_COMMIT) {
     const batch = db.batch();
-    for (const { id, ...fields } of records.slice(start, start + PER_COMMIT)) {
+    const some = records.slice(start, start + PER_COMMIT);
+    for (const { id, ...fields } of some) {
       const given = Object.entries(fields).filter(([, value]) => value !== undefined);
       batch.set(collectionOf(orgId, table).doc(id), Object.fromEntries(given));
     }
+    writePulses(
+      batch,
+      orgId,
+      some.map((record) => [table, record]),
+    );
     await batch.commit();
   }
 }

@@ -15,6 +15,7 @@ export const QUIET_TOOLS = {
 export const serverSettings = (host) => ({
   APP_URL: addressOf('app', host === LOOPBACK ? 'localhost' : host),
   FLEET_FOUNDERS: '*',
+  FIRESTORE_URL: addressOf('firestore'),
   MAIL_FROM: 'Middlewatch <middlewatch@example.com>',
   BUCKET_URL: `${addressOf('bucket', host)}/${BUCKET.name}`,
   BUCKET_REGION: BUCKET.region,

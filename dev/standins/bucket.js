@@ -37,6 +37,21 @@ async function listing(folder, { pathname, searchParams }) {
   };
 }
 
+async function download(file, range) {
+  const whole = await readFile(file).catch(() => undefined);
+  if (!whole) return failure(404, 'NoSuchKey');
+  const [, from = 0, last] = /^bytes=(\d+)-(\d+)?$/.exec(range) ?? [];
+  const body = whole.subarray(Number(from), last && Number(last) + 1);
+  if (range && !body.length) return failure(416, 'InvalidRange');
+  const headers = {
+    'content-type': contentTypeFor(file),
+    'content-length': body.length,
+    'last-modified': (await stat(file)).mtime.toUTCString(),
+    ...(range && { 'content-range': `bytes ${from}-${Number(from) + body.length - 1}/${whole.length}` }),
+  };
+  return { status: range ? 206 : 200, headers, body };
+}
+
 /** An S3-protocol bucket for presigned URLs, which keeps its objects in `folder`. */
 export async function startBucket({ bind, folder }) {
   await mkdir(folder, { recursive: true });
@@ -57,8 +72,6 @@ export async function startBucket({ bind, folder }) {
       await rm(file, { force: true });
       return { status: 204 };
     }
-    const body = await readFile(file).catch(() => undefined);
-    if (!body) return failure(404, 'NoSuchKey');
-    return { headers: { 'content-type': contentTypeFor(file), 'content-length': body.length }, body };
+    return download(file, request.headers.range);
   });
 }

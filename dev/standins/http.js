@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 const CORS = {
   'access-control-allow-origin': '*',
   'access-control-allow-methods': 'GET, PUT, POST',
-  'access-control-allow-headers': 'content-type',
+  'access-control-allow-headers': 'content-type, range',
   'access-control-max-age': '3600',
 };
 
@@ -19,7 +19,8 @@ export const json = (value, status = 200) => ({
  * caller waiting. Resolves to a function that stops the server.
  */
 export async function serve({ bind, port }, answer) {
-  const server = createServer(async (request, response) => {
+  // Node would cut off an upload that takes more than five minutes.
+  const server = createServer({ requestTimeout: 0 }, async (request, response) => {
     try {
       const url = new URL(`http://${request.headers.host}${request.url}`);
       const reply = request.method === 'OPTIONS' ? { status: 204 } : await answer(request, url);

@@ -65,7 +65,7 @@ export const documents = {
       ...(revoked.length > 0 && { allowedUserIds: without(was.allowedUserIds, revoked) }),
     };
   },
-  // A listener never hears of a record that has left its scope, so devices are told to list afresh.
+  // A query never tells of a record that has left its scope, so devices are told to list afresh.
   async alsoWrites({ before, after, get }) {
     if (!before || dequal(valuesOf(before, ACCESS), valuesOf(after, ACCESS))) return [];
     const { documentAccessVersion = 0 } = await get('vessels', after.vesselId);

@@ -2,16 +2,9 @@ import { certificates, restDays, vesselCertificates, visaTrips } from './crew.js
 import { documents } from './documents.js';
 import { budgets, expenses, fxRates, history } from './finance.js';
 import { categories, organisations, vessels, weather } from './fleet.js';
-import {
-  accessLog,
-  assignments,
-  checkIns,
-  notifications,
-  personalDetails,
-  rosters,
-  users,
-} from './people.js';
+import { accessLog, assignments, notifications, personalDetails, rosters, users } from './people.js';
 import { presence } from './presence.js';
+import { pulses } from './pulses.js';
 import { alerts, procedures, riskAssessments } from './safety.js';
 
 /**
@@ -63,7 +56,7 @@ export const TABLES = {
   presence,
   notifications,
   weather,
-  checkIns,
+  pulses,
 };
 
 /** The table that each of these fields points into. */

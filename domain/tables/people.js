@@ -186,9 +186,6 @@ export const accessLog = {
 
 export const CHECK_IN_MINUTES = 15;
 
-/** The server notes each check-in here. Its arrival proves that the device has received all before it. */
-export const checkIns = { reads: (user) => [{ id: user.id }] };
-
 // The server writes `title`, `body`, `link` and `createdAt`, and in the notice of a conflict `lostEdit`.
 export const notifications = {
   schema: z.object({ userId: id(), readAt: optional(time()) }),

@@ -2,10 +2,13 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 import { MINUTE } from '../../domain/dates.js';
 import { NOT_ACTIVE, Refusal, refuseIf } from '../../domain/refusal.js';
 import { writeSignIn } from '../accounts/signIns.js';
+import { packed } from '../sync/packing.js';
 import { callerAddress, limitRate } from './rateLimit.js';
 import { readUser } from './store.js';
 
 const RECENT = 5 * MINUTE;
+
+const onPackedCall = (options, handler) => packed(onCall(options, handler));
 
 export function denyIf(reason) {
   if (reason) throw new HttpsError('permission-denied', reason.message ?? reason);
@@ -31,11 +34,11 @@ async function requireLiveSession(user, token) {
 }
 
 /**
- * A function for an active member of a fleet who has a password of their own: `run(input, { user, now })`.
+ * A function for an active member of a fleet who has a password of their own: `run(input, { user, now, idToken })`.
  * `input` is a zod schema; options not named here are onCall's. A Refusal reaches the caller as its sentence.
  */
 export const memberCall = ({ input, evenIfInactive, evenIfTemporary, recentSignIn, ...options }, run) =>
-  onCall(options, async ({ auth, data }) => {
+  onPackedCall(options, async ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
     const [user, now] = [await readUser(auth.uid), Date.now()];
     denyIf(!user && 'This account does not belong to a fleet.');
@@ -46,13 +49,13 @@ export const memberCall = ({ input, evenIfInactive, evenIfTemporary, recentSignI
       refuseIf(
         recentSignIn && now - auth.token.auth_time * 1000 > RECENT && 'Enter your present password again.',
       );
-      return run(parsed, { user, now });
+      return run(parsed, { user, now, idToken: auth.rawToken });
     });
   });
 
 /** A function that needs no sign-in, and so has a `limit` for each network address: `run(input, { now })`. */
 export const openCall = ({ input, limit, ...options }, run) =>
-  onCall(options, ({ data, rawRequest }) =>
+  onPackedCall(options, ({ data, rawRequest }) =>
     answer(input, data, async (parsed) => {
       await limitRate(limit, callerAddress(rawRequest));
       return run(parsed, { now: Date.now() });

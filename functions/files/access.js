@@ -1,18 +1,21 @@
 import { z } from 'zod';
-import { filePath, parseFilePath } from '../../domain/files.js';
+import { filePath, parseFilePath, sizeRefusal } from '../../domain/files.js';
 import { canRead, writeRefusal } from '../../domain/policy.js';
 import { successionOf } from '../../domain/records.js';
-import { forbidden } from '../../domain/refusal.js';
+import { forbidden, invalid, toReply } from '../../domain/refusal.js';
 import { isManager, isOfficer, isViewer, looksAfterSafety } from '../../domain/roles.js';
 import { mayAddPage, mayLogExpenses } from '../../domain/tables/finance.js';
 import { filesOf, TABLES } from '../../domain/tables/index.js';
 import { recordsOf } from '../common/store.js';
 
-const NOT_A_PATH = 'That is not the path of a JPEG photo or a PDF.';
+const NOT_A_PATH = 'That is not the path of a photo or a PDF.';
 
 export const pathInput = z
   .string(NOT_A_PATH)
   .refine((path) => TABLES[parseFilePath(path)?.table]?.files, NOT_A_PATH);
+
+// Loose, so that one bad file does not fail those sent with it.
+export const fileInput = z.object({ path: z.string().max(400), size: z.int() });
 
 // A file goes up before its record, when there is only the role to go by.
 function newRecordRefusal(user, table) {
@@ -46,4 +49,14 @@ export async function fileAccess(path, { user, now }) {
     readable: holders.some((each) => canRead(user, table, each) && (!each.deletedAt || isManager(user))),
     whyNotWritable: record ? changeRefusal({ user, now }, table, record) : newRecordRefusal(user, table),
   };
+}
+
+/** The answer for a file that is refused, or that its record has already; undefined for one that is to be sent. */
+export async function whyNotToSend({ path, size }, context) {
+  const fault = pathInput.safeParse(path).error?.issues[0].message ?? sizeRefusal(size);
+  if (fault) return toReply(invalid(fault));
+
+  const { inUse, readable, whyNotWritable } = await fileAccess(path, context);
+  if (whyNotWritable && !readable) return toReply(whyNotWritable);
+  return inUse ? { stored: true } : undefined;
 }

@@ -1,9 +1,12 @@
 import { DAY, utcDate } from '../../domain/dates.js';
+import { invalid } from '../../domain/refusal.js';
 import { privateDoc, runTransaction } from '../common/admin.js';
 
 // A year of a large yacht's receipts, or its whole library of manuals.
 export const DAILY_FILES = 2000;
 export const DAILY_BYTES = 2e9;
+
+export const ALLOWANCE_SPENT = invalid('You have sent as many files as one day allows. Retry this tomorrow.');
 
 /** Gives those of the files that fit in the user's allowance for today. One that is tried again counts once. */
 export const withinAllowance = ({ user, now }, files) =>

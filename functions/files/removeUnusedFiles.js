@@ -5,8 +5,10 @@ import { filesOf, TABLES } from '../../domain/tables/index.js';
 import { forEachFleet } from '../common/forEachFleet.js';
 import { recordsOf } from '../common/store.js';
 import { BUCKET_SECRETS, deleteFile, listFiles } from './bucket.js';
+import { PIECES } from './pieces.js';
 
 async function isNeeded(orgId, path, now) {
+  if (path.startsWith(PIECES)) return false;
   const { table, recordId } = parseFilePath(path) ?? {};
   // What this version did not put there is not its to remove.
   if (!TABLES[table]?.files) return true;
@@ -34,7 +36,7 @@ async function tidyFleet(orgId) {
   }
 }
 
-/** Removes the files that no record, history line, lost edit or waiting change can need. */
+/** Removes the files that no record, history line, lost edit or waiting change can need, and abandoned pieces. */
 export const removeUnusedFiles = onSchedule(
   {
     schedule: '0 3 * * 0',

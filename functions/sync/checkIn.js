@@ -17,27 +17,31 @@ async function vesselOf(user, now) {
   return vesselId && get('vessels', vesselId);
 }
 
-const input = z.object({
+export const deviceInput = z.object({
   version: optional(z.string().regex(/^\d{1,4}\.\d{1,4}\.\d{1,4}$/)),
   deviceId: optional(z.uuid()),
 });
 
-/** Gives a device the server's clock and its User. Notes the device's version, and that the vessel was heard from. */
+/** Notes the device's version, and that its vessel was heard from. */
+export async function noteCheckIn(device, { user, now }) {
+  if (!user.active) return;
+  const vessel = await vesselOf(user, now);
+  await transact(user.orgId, async ({ get, write, writeQuietly }) => {
+    const last = await get('checkIns', user.id);
+    const { devices, oldest } = noteDevice(last?.devices, device, now);
+    // A device of version 1.0 waits for a note no older than its own check-in.
+    write('checkIns', user.id, { at: Math.max(now, last?.at ?? 0), devices });
+    if (oldest !== user.appVersion) write('users', user.id, { appVersion: oldest });
+    if (vessel && now - (vessel.lastHeardAt ?? 0) >= HEARD_EVERY)
+      writeQuietly('vessels', vessel.id, { lastHeardAt: now });
+  });
+}
+
+/** Gives the server's clock and the User, to a device that is signing in or that runs version 1.0. */
 export const checkIn = memberCall(
-  { input, evenIfInactive: true, evenIfTemporary: true },
+  { input: deviceInput, evenIfInactive: true, evenIfTemporary: true },
   async (device, { user, now }) => {
-    if (user.active) {
-      const vessel = await vesselOf(user, now);
-      await transact(user.orgId, async ({ get, write }) => {
-        const last = await get('checkIns', user.id);
-        const { devices, oldest } = noteDevice(last?.devices, device, now);
-        // Each of the user's devices waits for a note no older than its own check-in.
-        write('checkIns', user.id, { at: Math.max(now, last?.at ?? 0), devices });
-        if (oldest !== user.appVersion) write('users', user.id, { appVersion: oldest });
-        if (vessel && now - (vessel.lastHeardAt ?? 0) >= HEARD_EVERY)
-          write('vessels', vessel.id, { lastHeardAt: now });
-      });
-    }
+    await noteCheckIn(device, { user, now });
     return { now, user };
   },
 );

@@ -1,3 +1,4 @@
 export { checkIn } from './checkIn.js';
-export { readOlder } from './readOlder.js';
+export { pulseAfterCommit } from './pulseAfterCommit.js';
+export { receive } from './receive.js';
 export { runCommands } from './runCommands.js';

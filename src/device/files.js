@@ -26,12 +26,12 @@ export function openFileStore(folderName) {
   return {
     keep: (name, uri) => place(name, (partial) => new File(uri).copy(partial)),
     write: (name, bytes) => place(name, (partial) => partial.write(bytes)),
-    read: async (name) => (fileNamed(name).exists ? fileNamed(name) : undefined),
-    async readStart(name, count) {
+    async read(name, from = 0, to = Infinity) {
       if (!fileNamed(name).exists) return undefined;
       const handle = fileNamed(name).open(FileMode.ReadOnly);
       try {
-        return handle.readBytes(count);
+        handle.offset = from;
+        return handle.readBytes(Math.max(0, Math.min(to, fileNamed(name).size) - from));
       } finally {
         handle.close();
       }
@@ -42,9 +42,3 @@ export function openFileStore(folderName) {
     remove: async (name) => remove(name),
   };
 }
-
-// iOS's background session would wait out a dead link and retry by itself, behind the queue's back.
-const UPLOAD = { httpMethod: 'PUT', sessionType: 'foreground' };
-
-/** PUTs what `read` gave, and gives the reply's `{ status, body }`. */
-export const putFile = (url, body, { headers, signal }) => body.upload(url, { ...UPLOAD, headers, signal });

@@ -12,10 +12,9 @@ export function openFileStore(databaseName) {
       return blob.size;
     },
     write: (name, bytes, type) => set(name, new Blob([bytes], { type }), store),
-    read: (name) => get(name, store),
-    async readStart(name, count) {
+    async read(name, from, to) {
       const blob = await get(name, store);
-      return blob && new Uint8Array(await blob.slice(0, count).arrayBuffer());
+      return blob && new Uint8Array(await blob.slice(from, to).arrayBuffer());
     },
     size: async (name) => (await get(name, store))?.size,
     async uri(name) {
@@ -29,10 +28,4 @@ export function openFileStore(databaseName) {
       await del(name, store);
     },
   };
-}
-
-/** PUTs what `read` gave, and gives the reply's `{ status, body }`. */
-export async function putFile(url, body, { headers, signal }) {
-  const response = await fetch(url, { method: 'PUT', body, headers, signal });
-  return { status: response.status, body: await response.text() };
 }

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-const CHANNEL = 'fleet';
+export const CHANNEL = 'fleet';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({

@@ -1,10 +1,32 @@
 import { Refusal } from '@/domain/refusal';
-import { openPicture } from './jpeg';
+import { openPicture } from './pictures';
 
-const AIM_BYTES = 100_000;
-const MOST_BYTES = 150_000;
 const MOST_PIXELS = 1_600_000;
-const QUALITIES = [0.7, 0.5, 0.38, 0.28, 0.2];
+const BYTES = { slip: 40_000, page: 100_000, most: 150_000 };
+// Each quality, with about how large it makes a photo beside the first.
+const QUALITIES = [
+  [0.5, 1],
+  [0.3, 0.76],
+  [0.15, 0.6],
+  [0.05, 0.45],
+];
+// At the first quality, only a full page of small print is larger than this.
+const FULL_PAGE = 120_000;
+const COPY_QUALITY = 0.9;
+
+/** The best quality that is small enough, or else the lowest. Those that cannot be are not tried. */
+async function encodeSmall(picture, dimensions) {
+  const [[best], ...lower] = QUALITIES;
+  let encoded = await picture.encode(dimensions, 'webp', best);
+  const { size } = encoded;
+  const aim = size > FULL_PAGE ? BYTES.page : BYTES.slip;
+  for (const [quality] of [...lower.slice(0, -1).filter(([, share]) => size * share <= aim), lower.at(-1)]) {
+    if (encoded.size <= aim) break;
+    encoded.discard();
+    encoded = await picture.encode(dimensions, 'webp', quality);
+  }
+  return encoded;
+}
 
 /**
  * Makes a photo small enough for a satellite link. It limits the area, not the longer side, and gives up
@@ -19,14 +41,17 @@ export async function shrinkPhoto(originalUri, maxSide = Infinity) {
   try {
     for (; ; scale *= 0.85) {
       const dimensions = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-      for (const quality of QUALITIES) {
-        const { uri, size, discard } = await picture.encode(dimensions, quality);
-        if (size <= (quality === QUALITIES.at(-1) ? MOST_BYTES : AIM_BYTES))
-          return { uri, type: 'jpg', size, originalUri };
-        discard();
-      }
+      const { uri, size, discard } = await encodeSmall(picture, dimensions);
+      if (size <= BYTES.most) return { uri, type: 'webp', size, originalUri };
+      discard();
     }
   } finally {
     picture.close();
   }
+}
+
+/** An upright JPEG of a picture, which any app can open, as `{ uri, discard }`. */
+export async function jpegCopy(uri) {
+  const { width, height, encode, close } = await openPicture(uri);
+  return encode({ width, height }, 'jpg', COPY_QUALITY).finally(close);
 }

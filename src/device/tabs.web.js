@@ -4,28 +4,31 @@ export function openTabs(name, onMessage) {
   channel.onmessage = (event) => onMessage(event.data);
   const closing = new AbortController();
   const closed = new Promise((resolve) => closing.signal.addEventListener('abort', resolve));
-  const lead = `${name}-lead`;
+  let onLeading;
 
-  function waitForLead(onLead) {
-    const hold = () => {
-      onLead();
-      return closed;
-    };
-    // Rejects only when this tab stops waiting.
-    navigator.locks.request(lead, { signal: closing.signal }, hold).catch(() => {});
-  }
+  // It is aborted when this tab closes, or when another takes the lead from it.
+  const requestLead = (options, hold) =>
+    navigator.locks.request(`${name}-lead`, options, hold).catch((error) => {
+      if (error.name !== 'AbortError' || closing.signal.aborted) return;
+      onLeading(false);
+      waitInLine();
+    });
+  const holdLead = () => (onLeading(true), closed);
+  const waitInLine = () => void requestLead({ signal: closing.signal }, holdLead);
 
   return {
     exclusive: (work) => navigator.locks.request(`${name}-queue`, work),
 
-    /** True if this tab leads from now on; otherwise `onLeadLater` is called when its turn comes. */
-    claimLead: (onLeadLater) =>
+    /** True if this tab leads from now on. `listener(true | false)` hears when it later gains or loses the lead. */
+    claimLead: (listener) =>
       new Promise((resolve) => {
-        navigator.locks.request(lead, { ifAvailable: true }, (lock) => {
+        onLeading = listener;
+        requestLead({ ifAvailable: true }, (lock) => {
           resolve(Boolean(lock));
-          return lock ? closed : waitForLead(onLeadLater);
+          return lock ? closed : waitInLine();
         });
       }),
+    takeLead: () => void requestLead({ steal: true }, holdLead),
 
     post: (message) => closing.signal.aborted || channel.postMessage(message),
     close() {

@@ -1,18 +1,11 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { joinRows } from '@/domain/scan/rows';
-import { openPicture } from './jpeg';
-
-const QUALITY = 0.9;
-
-// On iOS, ML Kit gives frames as the sensor saw them, so a portrait photo's rows would come back as columns.
-async function uprightCopy(uri) {
-  const { width, height, encode, close } = await openPicture(uri);
-  return encode({ width, height }, QUALITY).finally(close);
-}
+import { jpegCopy } from './shrink';
 
 /** The text in a picture, one printed row to a line. `onProgress` hears a share from 0 to 1. */
 export async function recogniseText(uri, onProgress) {
-  const copy = await uprightCopy(uri);
+  // On iOS, ML Kit gives frames as the sensor saw them, so a portrait photo's rows would come back as columns.
+  const copy = await jpegCopy(uri);
   // ML Kit reports no progress of its own.
   onProgress?.(0.5);
   const { blocks } = await TextRecognition.recognize(copy.uri).finally(copy.discard);

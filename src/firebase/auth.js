@@ -1,4 +1,5 @@
 import {
+  initializeAuth,
   onAuthStateChanged,
   signInWithCustomToken,
   signInWithEmailAndPassword,
@@ -6,6 +7,7 @@ import {
 } from 'firebase/auth';
 import { ServerFault } from '@/domain/faults';
 import { Refusal } from '@/domain/refusal';
+import { authPersistence } from './authPersistence';
 
 const WRONG = 'Username or password incorrect';
 
@@ -23,13 +25,38 @@ function rethrow(cause) {
   throw MESSAGES[cause.code] ? new Refusal(MESSAGES[cause.code]) : new ServerFault({ cause });
 }
 
-export const createAuth = (auth) => ({
-  watch: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid)),
-  async holds(userId) {
-    await auth.authStateReady();
-    return auth.currentUser?.uid === userId;
-  },
-  signIn: (address, password) => signInWithEmailAndPassword(auth, address, password).catch(rethrow),
-  signInWithToken: (token) => signInWithCustomToken(auth, token).catch(rethrow),
-  signOut: () => signOut(auth),
-});
+// Auth does not tell what it sends. This is about what it costs to renew a token, or to look its user up.
+const BYTES_PER_TOKEN = 3000;
+
+export function createAuth(app, { meter, configure }) {
+  let started;
+  let lastToken;
+  let isDoubted = false;
+
+  // Auth looks its user up as it starts, which a background task with nothing to send must not pay for.
+  function auth() {
+    if (started) return started;
+    started = initializeAuth(app, { persistence: authPersistence() });
+    configure?.(started);
+    return started;
+  }
+
+  return {
+    watch: (listener) => onAuthStateChanged(auth(), (user) => listener(user?.uid)),
+    async holds(userId) {
+      await auth().authStateReady();
+      return auth().currentUser?.uid === userId;
+    },
+    async token() {
+      const token = await auth().currentUser?.getIdToken(isDoubted);
+      if (token !== lastToken) meter.count(BYTES_PER_TOKEN);
+      [lastToken, isDoubted] = [token, false];
+      return token;
+    },
+    /** Auth tells when a token expires by the device's clock, which may have been set back. */
+    doubtToken: () => (isDoubted = true),
+    signIn: (address, password) => signInWithEmailAndPassword(auth(), address, password).catch(rethrow),
+    signInWithToken: (token) => signInWithCustomToken(auth(), token).catch(rethrow),
+    signOut: () => signOut(auth()),
+  };
+}

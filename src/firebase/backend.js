@@ -1,39 +1,44 @@
 import { initializeApp } from 'firebase/app';
-import { initializeAuth } from 'firebase/auth';
-import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
-import { getFunctions, httpsCallable } from 'firebase/functions';
 import { NotSignedIn } from '@/domain/faults';
-import { rethrowCallable, timeFor, withinTime } from './answers';
 import { createAuth } from './auth';
-import { authPersistence } from './authPersistence';
-import { createRequests } from './requests';
-import { createStream } from './stream';
+import { createCall } from './calls';
+import { createCommits } from './commits';
+import { createPost } from './post';
 
 /**
- * The app's one way to Firebase. Its calls fail only with NoAnswer, ServerFault or Refusal.
- * `configure` may hold a function for each of `auth`, `functions`, `requests` and `stream`, run before its first use.
+ * The app's one way to Firebase. Its requests go through the `meter`, and fail only with NoAnswer, ServerFault or
+ * Refusal. The other options are for reaching a back end that is not Google's.
  */
-export function createBackend(firebaseOptions, configure = {}) {
-  const app = initializeApp(firebaseOptions);
-  const sdk = {
-    auth: initializeAuth(app, { persistence: authPersistence() }),
-    functions: getFunctions(app),
-    requests: getFirestore(app),
-  };
-  for (const [name, service] of Object.entries(sdk)) configure[name]?.(service);
-  // At sea a failed request is routine, and each one is handled.
-  setLogLevel('silent');
-  const auth = createAuth(sdk.auth);
-  const stream = createStream(app, configure.stream);
+export function createBackend(
+  { projectId, ...firebaseOptions },
+  {
+    meter,
+    functionsUrl = `https://us-central1-${projectId}.cloudfunctions.net`,
+    firestoreUrl = 'https://firestore.googleapis.com',
+    configureAuth,
+  },
+) {
+  const app = initializeApp({ projectId, ...firebaseOptions });
+  const auth = createAuth(app, { meter, configure: configureAuth });
+  const post = createPost({ meter, auth });
+  const call = createCall(post, functionsUrl);
+  let stream;
 
-  /** `replyBytes` allows more time for a large reply. */
-  async function call(name, data, { replyBytes = 0 } = {}) {
-    const bytes = JSON.stringify(data ?? {}).length + replyBytes;
-    // Through JSON, because the SDK would send an undefined field as null.
-    const request = httpsCallable(sdk.functions, name, { timeout: timeFor(bytes) })(
-      JSON.parse(JSON.stringify(data ?? {})),
+  // The Firestore SDK is large, and the first screen does not need it.
+  function listen(orgId, scopes, since, handlers) {
+    let hangUp;
+    let wanted = true;
+    import('./stream').then(
+      ({ createStream }) => {
+        stream ??= createStream(app, firestoreUrl, meter);
+        if (wanted) hangUp = stream(orgId, scopes, since, handlers);
+      },
+      () => wanted && handlers.onDrop(),
     );
-    return (await withinTime(request.catch(rethrowCallable), bytes)).data;
+    return () => {
+      wanted = false;
+      hangUp?.();
+    };
   }
 
   /** The back end as one user: nothing goes out while Auth holds someone else, or nobody. */
@@ -44,11 +49,11 @@ export function createBackend(firebaseOptions, configure = {}) {
         if (!(await auth.holds(profile.id))) throw new NotSignedIn();
         return request(...args);
       };
-    const requests = Object.entries({ call, ...createRequests(sdk.requests, profile) });
+    const requests = { call, ...createCommits(post, { address: firestoreUrl, projectId }, profile) };
     return {
-      ...Object.fromEntries(requests.map(([name, request]) => [name, asUser(request)])),
-      listen: (...args) => stream.listen(profile.orgId, ...args),
-      hangUp: stream.hangUp,
+      ...Object.fromEntries(Object.entries(requests).map(([name, request]) => [name, asUser(request)])),
+      listen: (...args) => listen(profile.orgId, ...args),
+      meter,
     };
   }
 

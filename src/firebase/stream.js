@@ -1,69 +1,68 @@
 import {
   collection,
   disableNetwork,
-  doc,
   enableNetwork,
-  getFirestore,
+  initializeFirestore,
   onSnapshot,
-  onSnapshotsInSync,
   query,
+  setLogLevel,
   Timestamp,
   where,
 } from 'firebase/firestore';
+import { MINUTE } from '@/domain/dates';
+import { syncedMillis } from '@/domain/records';
 import { tablePath } from '@/domain/tables';
-import { recordOf } from './snapshots';
 
-function describe(snapshot) {
-  const current = !snapshot.metadata.fromCache;
-  if (!snapshot.query) return { current, records: snapshot.exists() ? [recordOf(snapshot)] : [] };
-  const changes = snapshot.docChanges().filter((change) => change.type !== 'removed');
-  return {
-    current,
-    records: changes.map((change) => recordOf(change.doc)),
-    ids: () => new Set(snapshot.docs.map(({ id }) => id)),
-  };
+// The SDK does not tell what it sends, so the meter is given these figures from the bench.
+const BYTES = { toDial: 4000, perListener: 1500, perRecord: 1000, perMinute: 1200 };
+
+function recordOf({ doc }) {
+  const fields = doc.data();
+  return { ...fields, id: doc.id, syncedAt: syncedMillis(fields.syncedAt) };
 }
 
-/** The listeners, which are all that the full SDK is used for. */
-export function createStream(app, configure) {
-  const database = getFirestore(app);
-  configure?.(database);
-  let hungUp = false;
+/**
+ * Gives `listen(orgId, scopes, since, { onRecords, onLive, onDrop })`, which gives the function that hangs up.
+ * This is all that the Firestore SDK is used for.
+ */
+export function createStream(app, address, meter) {
+  const { host, protocol } = new URL(address);
+  const database = initializeFirestore(app, { host, ssl: protocol === 'https:' });
+  // At sea a broken stream is routine, and each one is handled.
+  setLogLevel('silent');
 
-  // Snapshots of one moment are handed over together, so that a cursor is never stored without its records.
-  const held = [];
-  onSnapshotsInSync(database, () => held.splice(0).forEach((deliver) => deliver()));
+  return function listen(orgId, scopes, since, { onRecords, onLive, onDrop }) {
+    const starting = new Set(scopes);
 
-  function targetOf(orgId, scope, since) {
-    const path = tablePath(orgId, scope.table);
-    if (scope.id) return doc(database, path, scope.id);
-    const filters = since ? [...scope.where, ['syncedAt', '>=', Timestamp.fromMillis(since)]] : scope.where;
-    return query(collection(database, path), ...filters.map((filter) => where(...filter)));
-  }
+    function hear(scope, snapshot) {
+      const changes = snapshot.docChanges().filter(({ type }) => type !== 'removed');
+      meter.count(changes.length * BYTES.perRecord);
+      if (changes.length) onRecords(scope.table, changes.map(recordOf));
+      if (snapshot.metadata.fromCache) return starting.has(scope) || onDrop();
+      return starting.delete(scope) && !starting.size && onLive();
+    }
 
-  return {
-    listen(orgId, scope, since, { next, error }) {
-      if (hungUp) enableNetwork(database);
-      hungUp = false;
-      let listening = true;
-      const stop = onSnapshot(
-        targetOf(orgId, scope, since),
+    function watch(scope) {
+      const filters = [...scope.where, ['syncedAt', '>=', Timestamp.fromMillis(since)]];
+      const records = collection(database, tablePath(orgId, scope.table));
+      return onSnapshot(
+        query(records, ...filters.map((filter) => where(...filter))),
         { includeMetadataChanges: true },
-        {
-          next: (snapshot) => held.push(() => listening && next(describe(snapshot))),
-          error,
-        },
+        (snapshot) => hear(scope, snapshot),
+        onDrop,
       );
-      return () => {
-        listening = false;
-        stop();
-      };
-    },
+    }
 
-    /** Drops the connection and the SDK's own back-off, so that the next listener dials at once. */
-    hangUp() {
-      hungUp = true;
+    enableNetwork(database);
+    const stops = scopes.map(watch);
+    meter.count(BYTES.toDial + scopes.length * BYTES.perListener);
+    const counting = setInterval(() => meter.count(BYTES.perMinute), MINUTE);
+
+    return function hangUp() {
+      clearInterval(counting);
+      // First, or the end of each listener would be sent. It also clears the SDK's own back-off.
       disableNetwork(database);
-    },
+      stops.forEach((stop) => stop());
+    };
   };
 }

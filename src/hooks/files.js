@@ -3,7 +3,7 @@ import { Refusal } from '@/domain/refusal';
 import { explainError, noteError } from '@/src/diagnostics';
 import { useFromRuntime, useRuntime } from './session';
 
-/** A stored file's address on the device. It is downloaded once, and tried again when the link returns. */
+/** A stored file's address on the device, and its type. It is downloaded once, and tried again when the link returns. */
 export function useFile(path) {
   const runtime = useRuntime();
   const online = useFromRuntime(() => runtime.status().online);
@@ -14,20 +14,27 @@ export function useFile(path) {
     let wanted = Boolean(path);
     const settle = (outcome) => wanted && setResult({ path, tries, ...outcome });
     if (wanted)
-      runtime.openFile(path).then(
-        (uri) => settle({ uri }),
-        (error) => settle({ error: explainError(error), refused: error instanceof Refusal }),
-      );
+      runtime
+        .openFile(path)
+        .then(async (uri) => ({ uri, type: await runtime.fileTypeOf(path) }))
+        .then(settle, (error) => settle({ error: explainError(error), refused: error instanceof Refusal }));
     return () => {
       wanted = false;
     };
   }, [runtime, path, tries, online]);
 
-  const { uri, error, refused } = result.path === path && result.tries === tries ? result : {};
-  return { uri, error, refused, loading: Boolean(path) && !uri && !error, retry: () => setTries(tries + 1) };
+  const { uri, type, error, refused } = result.path === path && result.tries === tries ? result : {};
+  return {
+    uri,
+    type,
+    error,
+    refused,
+    loading: Boolean(path) && !uri && !error,
+    retry: () => setTries(tries + 1),
+  };
 }
 
-const WORST_FIRST = ['missing', 'stuck', 'coming'];
+const WORST_FIRST = ['missing', 'stuck', 'held', 'coming'];
 
 /** `here` if all these files are on the device. Otherwise how fetching them ahead stands, if they are wanted. */
 export function useFilesState(paths) {

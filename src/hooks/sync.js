@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
-import { lostEditNotices, syncActions } from '@/src/services/sync';
+import { isSavingAirtime } from '@/src/offline/airtime';
+import { airtimeOf, lostEditNotices, syncActions } from '@/src/services/sync';
 import { useActions } from './actions';
 import { useFromRuntime } from './session';
 
@@ -10,6 +11,10 @@ export function useSyncState() {
 }
 
 export const useOnline = () => useFromRuntime((runtime) => runtime.status().online);
+
+export const useAirtime = () => useFromRuntime(useShallow(airtimeOf));
+
+export const useSavingAirtime = () => useFromRuntime(({ locals }) => isSavingAirtime(locals));
 
 export const useUnsentChanges = () => useFromRuntime((runtime) => runtime.changes());
 

@@ -15,13 +15,15 @@ const emptyTables = () =>
 /**
  * The device's copy of the server's records, with how far each scope has been received.
  * It takes only what its user may read. Changes are made in memory, and `persist` stores them together.
+ * Of a monthly table it opens with only what is dated from `firstMonth` on, so that the first screen comes sooner.
  */
-export async function openCache({ store, profile, leads, onChange }) {
+export async function openCache({ store, profile, leads, firstMonth, onChange }) {
   const disk = createCacheStore(store);
   let tables = emptyTables();
   let progress = {};
   let inStep = false;
   let unsaved;
+  let isFull = false;
   let unannounced = false;
   let writing = Promise.resolve();
 
@@ -33,48 +35,72 @@ export async function openCache({ store, profile, leads, onChange }) {
     for (const shard of shards) unsaved.add(shard);
   }
 
+  const isUnread = (month) => Boolean(month) && month < firstMonth;
+
+  function takeShards(shards) {
+    for (const [shard, records] of shards) tables[parseShard(shard).table].replaceShard(shard, records);
+  }
+
   /** Reads the shards that another tab has stored. After a read that failed, it reads them all. */
   async function load(changed) {
     const names = inStep ? changed : undefined;
     inStep = false;
     const head = await disk.readHead();
-    const shards = await disk.readShards(names);
-    if (!names) tables = emptyTables();
-    for (const [shard, records] of shards) tables[parseShard(shard).table].replaceShard(shard, records);
+    const shards = await disk.readShards(
+      (shard) => names?.includes(shard) ?? !isUnread(parseShard(shard).month),
+    );
+    if (!names) [tables, unsaved, isFull] = [emptyTables(), undefined, false];
+    takeShards(shards);
     progress = head.progress;
     inStep = true;
     onChange({});
   }
 
+  async function loadEarlierMonths() {
+    try {
+      takeShards(await disk.readShards((shard) => isUnread(parseShard(shard).month)));
+    } catch (error) {
+      inStep = false;
+      throw error;
+    }
+    firstMonth = undefined;
+    onChange({});
+  }
+
   /** Only for the tab that writes the cache. All of it can be fetched again, and the queue is in another store. */
-  const loadOrReset = () => load().catch(() => disk.clear().then(() => load()));
+  async function reset() {
+    await disk.clear();
+    firstMonth = undefined;
+    await load();
+  }
 
   async function write() {
     if (!unsaved) return;
     const shards = [...unsaved];
     unsaved = undefined;
-    try {
-      await disk.write(
-        shards.map((shard) => [shard, tables[parseShard(shard).table].list(shard)]),
-        progress,
-      );
-    } catch (error) {
-      touch(shards);
-      throw error;
-    }
-    onChange({ stored: shards });
+    const lists = shards.map((shard) => [shard, tables[parseShard(shard).table].list(shard)]);
+    isFull = await disk.write(lists, progress).then(
+      () => false,
+      () => true,
+    );
+    if (isFull) unsaved = new Set([...shards, ...(unsaved ?? [])]);
+    else onChange({ stored: shards });
   }
 
   function put(table, records) {
     for (const record of records.filter(readableBy(user(), table))) touch(tables[table].put(record));
   }
 
-  await (leads ? loadOrReset() : load());
+  await (leads ? load().catch(reset) : load());
 
   return {
     user,
     load,
-    loadOrReset,
+    loadEarlierMonths,
+    reset,
+    isUnread,
+    /** True until `loadEarlierMonths` has run. */
+    isOpening: (table) => Boolean(firstMonth && TABLES[table].monthsKept),
     put,
     get: (table, id) => tables[table].get(id),
     all: (table) => tables[table].values(),
@@ -87,8 +113,11 @@ export async function openCache({ store, profile, leads, onChange }) {
           records.filter((record) => supersedes(record, tables[table].get(record.id))),
         );
     },
+    /** True if there were any such records. */
     forget(table, isGone) {
-      for (const record of tables[table].values().filter(isGone)) touch(tables[table].remove(record.id));
+      const gone = tables[table].values().filter(isGone);
+      for (const { id } of gone) touch(tables[table].remove(id));
+      return gone.length > 0;
     },
 
     progress: () => progress,
@@ -97,12 +126,17 @@ export async function openCache({ store, profile, leads, onChange }) {
       touch();
     },
 
+    /** Has these shards stored again, over what another tab wrote. */
+    touch,
+
+    /** With the store full, what has changed stays in memory, and is asked for again after a restart. */
     persist() {
       if (unannounced) onChange({});
       unannounced = false;
-      writing = writing.then(write, write);
+      writing = writing.then(write);
       return writing;
     },
-    idle: () => writing.catch(() => {}),
+    isFull: () => isFull,
+    idle: () => writing,
   };
 }

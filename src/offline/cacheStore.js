@@ -1,4 +1,5 @@
-import { splitIntoParts } from './shards';
+import { TABLES } from '@/domain/tables';
+import { parseShard, splitIntoParts } from './shards';
 
 const FORMAT = 1;
 const HEAD = 'cache';
@@ -16,9 +17,10 @@ export function createCacheStore(store) {
       return head;
     },
 
-    /** All shards, or only those named. */
-    async readShards(names) {
-      const keys = (await store.keys(PREFIX)).filter((key) => !names || names.includes(shardOfKey(key)));
+    async readShards(isWanted) {
+      // Version 1.0 kept a table that this one has no use for.
+      const isRead = (shard) => parseShard(shard).table in TABLES && isWanted(shard);
+      const keys = (await store.keys(PREFIX)).filter((key) => isRead(shardOfKey(key)));
       const parts = new Map();
       for (const [key, records] of await store.readMany(keys)) {
         const shard = shardOfKey(key);

@@ -1,5 +1,5 @@
 import { COMMANDS } from '@/domain/commands';
-import { referencesIn } from '@/domain/tables';
+import { referencesIn, TABLES } from '@/domain/tables';
 
 /**
  * @typedef {'waiting' | 'sent' | 'failed'} ChangeState
@@ -39,6 +39,12 @@ export const isFailed = (change) => change.state === 'failed';
 export const isSave = (change) => !change.command || change.command.name === 'save';
 export const isCreation = (change) => Boolean(change.writes[0].creates);
 export const waitsForFile = (change) => change.files.some((file) => !file.uploaded);
+export const unsentFiles = (changes) =>
+  changes.flatMap((change) => (isFailed(change) ? [] : change.files.filter((file) => !file.uploaded)));
+
+/** An owner's write to a record that may exist. The rules refuse it if it was settled against an outdated copy. */
+export const needsLatestCopy = ({ command, writes: [{ table, creates }] }) =>
+  !command && (!creates || Boolean(TABLES[table].idOf));
 
 /** Changes with the same subject keep their order. A position is its own subject, apart from its vessel. */
 export function subjectOf({ command, writes: [{ table, id }] }) {

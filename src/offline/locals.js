@@ -1,6 +1,7 @@
 const PREFIX = 'local/';
 
 export const DRAFT = 'draft/';
+export const PREFERENCE = 'preference/';
 
 /** Small values that never leave the device: drafts, preferences, the clock's offset. Read without waiting. */
 export async function openLocals({ store, onChange }) {

@@ -1,9 +1,9 @@
 import { scopesFor } from '@/domain/policy';
 
 // The cache notes for each scope: `cursor`, the server's time up to which all changes are in; `epoch`, the
-// vessel's counter when it was last listed; and for a monthly table `from`, the month from which on it is
-// whole, with the earlier `months` that are whole too, and `older` once it has the records that
-// are kept however old.
+// vessel's counter when it was last listed; and `begun`, how far each unfinished listing has come. For a monthly
+// table it adds `from`, the month from which on it is whole, with the earlier `months` that are whole too, and
+// `older` once it has the records that are kept however old.
 
 export const scopeKey = ({ table, id, where }) => `${table}:${id ?? where.join(' ')}`;
 
@@ -18,12 +18,19 @@ const progressOf = (cache, table, counts = (scope) => !scope.fetchedWhole) =>
     .filter(counts)
     .map((scope) => cache.progress()[scopeKey(scope)]);
 
-export const isReceived = (cache, table) => progressOf(cache, table).every((progress) => progress?.cursor);
+export const isReceived = (cache, table) =>
+  !cache.isOpening(table) && progressOf(cache, table).every((progress) => progress?.cursor);
+
+/** The server's time up to which the table's changes are all in. */
+export const receivedUpTo = (cache, table) =>
+  Math.min(...progressOf(cache, table).map((progress) => progress?.cursor ?? 0));
 
 export function missingMonths(cache, table, months) {
   const all = progressOf(cache, table);
-  return months.filter((month) => !all.every((progress) => holdsMonth(progress, month)));
+  return months.filter(
+    (month) => cache.isUnread(month) || !all.every((progress) => holdsMonth(progress, month)),
+  );
 }
 
 export const hasOlder = (cache, table) =>
-  progressOf(cache, table, () => true).every((progress) => progress?.older);
+  !cache.isOpening(table) && progressOf(cache, table, () => true).every((progress) => progress?.older);

@@ -2,38 +2,43 @@ import { readableBy, scopesFor } from '@/domain/policy';
 import { without } from '@/domain/records';
 import { isManager, keepsBooks } from '@/domain/roles';
 import { PERSONAL_TABLES, TABLES } from '@/domain/tables';
+import { inScope } from '@/domain/tables/access';
 import { DRAFT } from './locals';
-import { scopeKey } from './progress';
+import { receivedUpTo, scopeKey } from './progress';
+
+function progressInScope(cache) {
+  const keys = new Set(scopesFor(cache.user()).map(scopeKey));
+  return Object.entries(cache.progress()).filter(([key]) => keys.has(key));
+}
+
+export const hasLostScopes = (cache) => progressInScope(cache).length < Object.keys(cache.progress()).length;
 
 /** After a change to the User: forgets what they may no longer read, and how far it had been received. */
 export function purgeOutOfScope(cache) {
-  const keys = new Set(scopesFor(cache.user()).map(scopeKey));
-  const progress = Object.entries(cache.progress());
-  if (progress.every(([key]) => keys.has(key))) return false;
-
   for (const table of Object.keys(TABLES)) {
     const readable = readableBy(cache.user(), table);
     cache.forget(table, (record) => !readable(record));
   }
-  cache.setProgress(Object.fromEntries(progress.filter(([key]) => keys.has(key))));
-  return true;
+  cache.setProgress(Object.fromEntries(progressInScope(cache)));
 }
 
-/** After a scope was listed afresh: forgets the records that have left it. */
-export function purgeDeparted(cache, scope, departed) {
-  const ids = new Set(departed.map((record) => record.id));
-  ids.delete(cache.user().id);
-  // A copy that was replaced meanwhile came through another scope, where it still belongs.
-  cache.forget(scope.table, (record) => ids.has(record.id) && departed.includes(record));
+/** After a scope was found `at` some time to hold just these `ids`: forgets the records that had left it. */
+export function purgeDeparted(cache, scope, { ids, at }) {
+  const staying = new Set([...ids, cache.user().id]);
+  const hasLeft = (record) => inScope(record, scope) && !staying.has(record.id) && record.syncedAt < at;
+  return cache.forget(scope.table, hasLeft);
 }
 
 /** Once every list of people is whole: forgets the records of those on none. Hours stay with their vessel. */
 export function purgeUnlistedPeople(cache) {
   if (isManager(cache.user())) return false;
-  const isUnlisted = ({ userId }) => userId !== cache.user().id && !cache.get('users', userId);
-  const tables = without(PERSONAL_TABLES, ['restDays']).filter((table) => cache.all(table).some(isUnlisted));
-  for (const table of tables) cache.forget(table, isUnlisted);
-  return tables.length > 0;
+  // A newer record may be that of someone who joined after the lists were read.
+  const listedAt = receivedUpTo(cache, 'users');
+  const isUnlisted = ({ userId, syncedAt }) =>
+    userId !== cache.user().id && !cache.get('users', userId) && syncedAt < listedAt;
+  return without(PERSONAL_TABLES, ['restDays'])
+    .map((table) => cache.forget(table, isUnlisted))
+    .includes(true);
 }
 
 /** Forgets the entries that have been turned into wages since the device received them. */
@@ -41,8 +46,7 @@ export function purgeNewWages(cache) {
   if (!keepsBooks(cache.user())) return false;
   const noted = cache.all('vessels').flatMap(({ becameWages = {} }) => Object.entries(becameWages));
   const stale = noted.filter(([id, at]) => cache.get('expenses', id)?.syncedAt < at).map(([id]) => id);
-  if (stale.length) cache.forget('expenses', ({ id }) => stale.includes(id));
-  return stale.length > 0;
+  return stale.length > 0 && cache.forget('expenses', ({ id }) => stale.includes(id));
 }
 
 /** The record of someone else's that a draft holds a copy of, as `[table, id]`. */

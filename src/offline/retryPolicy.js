@@ -24,9 +24,19 @@ export function afterServerFault(change) {
 export const retried = (change) =>
   isFailed(change) ? { ...asWaiting(change), attempts: undefined } : change;
 
+/** An owner's edit that was forbidden, and whose record has since gone out of their reach. */
+const isOutOfReach = ({ failure, command, writes: [{ table, id, creates }] }, cache) =>
+  failure?.code === 'forbidden' && !command && !creates && !cache.get(table, id);
+
 /** A change that was forbidden is tried again whenever the User changes, since that may be the permission returning. */
-export const mayNowBeAllowed = ({ failure }, user) =>
-  failure?.code === 'forbidden' && failure.userSyncedAt !== user.syncedAt;
+export const mayNowBeAllowed = (change, cache) =>
+  change.failure?.code === 'forbidden' &&
+  change.failure.userSyncedAt !== cache.user().syncedAt &&
+  !isOutOfReach(change, cache);
+
+/** With no copy to judge by it would have to be sent, only to be refused as before. */
+export const isSureToFail = (change, cache) =>
+  isOutOfReach(change, cache) && change.failure.userSyncedAt === cache.user().syncedAt;
 
 /** A failed change, with the later ones to its record if that will now never exist. */
 export function discardedWith(changes, id) {

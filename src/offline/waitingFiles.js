@@ -1,10 +1,12 @@
 import { DAY } from '@/domain/dates';
 import { StorageFault } from '@/domain/faults';
-import { filePath, parseFilePath, sizeRefusal } from '@/domain/files';
+import { FILE_TYPES, filePath, parseFilePath, sizeRefusal } from '@/domain/files';
 import { refuseIf } from '@/domain/refusal';
 import { isManager } from '@/domain/roles';
 import { filesOf, TABLES } from '@/domain/tables';
 import { DRAFT } from './locals';
+import { wholeName } from './partialFile';
+import { wantedFiles } from './wantedFiles';
 
 const ATTACHED = 'attached/';
 
@@ -16,11 +18,15 @@ export const localName = (path) => parseFilePath(path).name;
 export function createWaitingFiles({ fileStore, cache, queue, locals, clock, newId }) {
   // A manager looks at what was deleted before restoring it.
   const isOpenable = (record) => !record.deletedAt || isManager(cache.user());
+  const isStorageFull = () => queue.isFull() || cache.isFull();
+  const queuedPaths = () => queue.changes().flatMap((change) => change.files.map((file) => file.path));
 
   return {
+    isStorageFull,
+
     /** Keeps a picked file durably and gives the path that its record will carry. */
     async attach(table, recordId, { uri, type }) {
-      const path = filePath(table, recordId, newId(), type);
+      const path = filePath(table, recordId, newId(), FILE_TYPES[type].pathEnding);
       // Until a draft or a change names the file, this note keeps a sweep off it.
       await locals.set(ATTACHED + path, clock.now());
       const size = await fileStore.keep(localName(path), uri).catch((cause) => {
@@ -44,6 +50,14 @@ export function createWaitingFiles({ fileStore, cache, queue, locals, clock, new
 
     release: (files) => files.forEach(({ path }) => locals.note(ATTACHED + path, undefined)),
 
+    /** On a full device, removes the files of those of these changes that the fleet now has. */
+    async makeRoom(changes) {
+      if (!isStorageFull()) return;
+      const needed = [...queuedPaths(), ...wantedFiles({ cache, locals })];
+      const spare = changes.flatMap(({ files }) => files).filter(({ path }) => !needed.includes(path));
+      await Promise.allSettled(spare.map(({ path }) => fileStore.remove(localName(path))));
+    },
+
     /** Whether the server's copy of a record that the user may open points at this file. */
     isOnRecord(path) {
       const { table, recordId } = parseFilePath(path);
@@ -63,7 +77,7 @@ export function createWaitingFiles({ fileStore, cache, queue, locals, clock, new
 
       const paths = [
         ...notes.map(([key]) => key.slice(ATTACHED.length)),
-        ...queue.changes().flatMap((change) => change.files.map((file) => file.path)),
+        ...queuedPaths(),
         ...TABLES_WITH_FILES.flatMap((table) =>
           cache
             .all(table)
@@ -75,7 +89,7 @@ export function createWaitingFiles({ fileStore, cache, queue, locals, clock, new
       const drafts = JSON.stringify(locals.entries(DRAFT));
       await Promise.all(
         names
-          .filter((name) => !needed.has(name) && !drafts.includes(name))
+          .filter((name) => !needed.has(wholeName(name)) && !drafts.includes(name))
           .map((name) => fileStore.remove(name)),
       );
     },

@@ -1,7 +1,6 @@
 import { filesOf } from '@/domain/tables';
 import { keepPreferences } from '@/domain/vessel/papers';
-
-export const PREFERENCE = 'preference/';
+import { PREFERENCE } from './locals';
 
 /** By table, whether a record's files should be on the device before anyone opens them. The most vital come first. */
 const WANTED = {

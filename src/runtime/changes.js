@@ -21,7 +21,7 @@ function editedFields(table, values, seen) {
 }
 
 /** Turns what a user does into changes in the queue. Each action resolves only once its change is stored. */
-export function createChanges(stores) {
+export function createChanges(stores, opened) {
   const { cache, queue, view, clock, files, newId } = stores;
   const planner = createPlanner(stores);
   const queuedFor = (table, id) => queue.changesTo(table).byId.get(id) ?? [];
@@ -114,6 +114,7 @@ export function createChanges(stores) {
    * They are planned inside the transaction, so that a second tap or another tab sees the first one's change.
    */
   async function together(act) {
+    await opened;
     const { put } = await queue.transact(async () => {
       const outcomes = await Promise.all(act(actions));
       return {

@@ -1,3 +1,4 @@
+import { localDate, monthOf } from '@/domain/dates';
 import { StorageFault } from '@/domain/faults';
 import { openCache } from '@/src/offline/cache';
 import { createClock } from '@/src/offline/clock';
@@ -9,25 +10,35 @@ import { FORMAT_1_NOTES, upgradeQueue } from '@/src/offline/upgradeQueue';
 import { createView } from '@/src/offline/view';
 import { createWaitingFiles } from '@/src/offline/waitingFiles';
 
+const ignore = () => {};
+
 /**
  * Opens what the device holds for one user. Their work (queue and drafts) and their cache are separate stores,
  * so that nothing that empties the cache can touch the work.
  */
-export async function openStores({ device, profile, tabs, leads, onQueue, onCache, onLocals }) {
+export async function openStores({
+  device,
+  profile,
+  tabs,
+  onQueue = ignore,
+  onCache = ignore,
+  onLocals = ignore,
+}) {
   const { newId } = device;
   const work = storedValues(device.openStorage(`middlewatch-work-${profile.id}`));
   const copies = storedValues(device.openStorage(`middlewatch-cache-${profile.id}`));
   const fileStore = device.openFileStore(`middlewatch-files-${profile.id}`);
+  const firstMonth = monthOf(localDate(device.now()));
   let sealed = false;
-  // A reply that arrives after sign-out must not refill a cache that has been wiped.
+  // A late reply must not refill a cache that sign-out has wiped, or write over that of the tab that now leads.
   const guardedCopies = {
     ...copies,
-    write: (values) => (sealed ? Promise.reject(new StorageFault()) : copies.write(values)),
+    write: (values) => (sealed || !tabs.leads() ? Promise.reject(new StorageFault()) : copies.write(values)),
   };
 
   const opening = Promise.all([
     openLocals({ store: work, onChange: onLocals }),
-    openCache({ store: guardedCopies, profile, leads, onChange: onCache }),
+    openCache({ store: guardedCopies, profile, leads: tabs.leads(), firstMonth, onChange: onCache }),
   ]).then(([locals, cache]) => ({
     locals,
     cache,

@@ -5,8 +5,6 @@ import { changedFields, valuesOf } from '@/domain/records';
 import { budgets, fxRates } from '@/domain/tables/finance';
 import { newId } from '@/src/device/ids';
 
-const LARGE_RECAP_BYTES = 1_000_000;
-
 export const financeActions = (runtime) => ({
   /** What was `paid` already is part of a new entry, so that the two arrive, or fail, as one. */
   saveEntry({ paid, paidOn = localDate(runtime.now()), paidCharged, reference, ...entry }, original) {
@@ -79,7 +77,7 @@ export const financeActions = (runtime) => ({
 
   /** Unsent changes go first, so that the PDF matches the screen. Gives `{ name, base64 }`. */
   async exportRecap(request) {
-    await runtime.flush();
-    return runtime.call('exportRecap', request, { replyBytes: LARGE_RECAP_BYTES });
+    await runtime.flush('expenses');
+    return runtime.call('exportRecap', request);
   },
 });

@@ -15,7 +15,7 @@ export const createPushService = (runtime, notifier) => ({
     function look() {
       if (!runtime.isReceived('notifications')) return;
       const { online, caughtUp } = runtime.status();
-      handled ??= new Set(runtime.all('notifications').map(({ id }) => id));
+      handled ??= new Set((runtime.feedAtOpening ?? runtime.all('notifications')).map(({ id }) => id));
       if (!online) heldOffline = runtime.all('alerts');
       // A notification can arrive before its alert does, or before word that the alert was closed.
       const isCurrent = (alert) => alert && (caughtUp || !heldOffline.includes(alert));

@@ -2,6 +2,7 @@ import { fieldLabel, fieldText } from '@/domain/describe';
 import { recordLink } from '@/domain/links';
 import { lostFields, stillLost } from '@/domain/lostEdits';
 import { applyFields } from '@/domain/records';
+import { askForFiles, saveAirtime } from '@/src/offline/airtime';
 import { isFailed, isSave } from '@/src/offline/change';
 import { discardedWith } from '@/src/offline/retryPolicy';
 
@@ -21,8 +22,28 @@ function redo({ save, remove, command }, { table, id, ...lostEdit }, isOwn) {
   return deletedAt ? remove(table, id) : save(table, { id, ...values });
 }
 
+// Headers, and the pauses between requests.
+const OVERHEAD = 1.25;
+
+/** What is left to send and fetch, the time that will take at the link's last speed, and this month's bytes. */
+export function airtimeOf(runtime) {
+  const { bytesToSend, rates, online } = runtime.status();
+  const [toSend, toFetch] = [bytesToSend(), runtime.bytesToFetch()];
+  const timeLeft = online ? (toSend / rates.up + toFetch / rates.down) * OVERHEAD : undefined;
+  return { toSend, toFetch, timeLeft, used: runtime.dataUsed() };
+}
+
 export const syncActions = (runtime) => ({
   syncNow: runtime.syncNow,
+  saveAirtime: (saving) => saveAirtime(runtime.locals, saving),
+  /** Lets go the files that are on hold now, but not those that come later. */
+  releaseFiles() {
+    const { unsentFiles, lackingFiles } = runtime.status();
+    return askForFiles(
+      runtime.locals,
+      [...unsentFiles, ...lackingFiles].map(({ path }) => path),
+    );
+  },
   retry: runtime.retry,
   retryAll: () => runtime.retry(...runtime.changes().filter(isFailed)),
   discard: runtime.discard,

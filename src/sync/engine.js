@@ -1,100 +1,172 @@
+import { MINUTE } from '@/domain/dates';
+import { LIVE_TABLES } from '@/domain/pulses';
 import { noteError } from '@/src/diagnostics';
-import { isFailed } from '@/src/offline/change';
-import { mayNowBeAllowed, retried } from '@/src/offline/retryPolicy';
+import { isSavingAirtime } from '@/src/offline/airtime';
+import {
+  hasLostScopes,
+  purgeDrafts,
+  purgeNewWages,
+  purgeOutOfScope,
+  purgeUnlistedPeople,
+} from '@/src/offline/purge';
+import { delayAfter } from '@/src/offline/retryPolicy';
+import { isPressing, movingChanges, nextBatch } from './batches';
 import { createFetchAhead } from './fetchAhead';
 import { createLink } from './link';
-import { createMonthLoader } from './monthLoader';
+import { createLive } from './live';
 import { createReceiver } from './receiver';
 import { createSender } from './sender';
+import { createTimer } from './timer';
 import { createUploads } from './uploads';
+import { createVetting } from './vetting';
+
+// How long a device that saves airtime listens after Sync now, or for the answer to its critical alert.
+const ATTENTIVE_FOR = 5 * MINUTE;
 
 /**
  * Sending and receiving for one user. Of several tabs, only one runs this.
- * `onActivity` hears `{ link, caughtUp, sent, lackingFiles }`, from which the badge is made.
+ * `onActivity` hears the Activity from which status.js makes the badge.
  */
 export function startEngine(stores, { onActivity, onPurge }) {
-  const { remote, cache, queue, locals, clock } = stores;
-  const link = createLink({ remote, clock, queue, onAnswer, onLoss });
+  const { remote, cache, queue, locals, files } = stores;
+  const { meter } = remote;
+  const link = createLink({ checkIn, onChange: linkChanged });
   const parts = { ...stores, link };
-  const uploads = createUploads(parts);
-  const sender = createSender(parts, { beforeSending: uploads.forgetOldUploads });
-  const receiver = createReceiver(parts, { onChange: advance, onPurge });
-  const months = createMonthLoader(parts, { scopes: receiver.scopes, onChange: advance });
-  const isCaughtUp = () => receiver.isCaughtUp() && months.isDone();
-  const fetchAhead = createFetchAhead(parts, { isCaughtUp, onChange: advance });
+  const vet = createVetting(parts, advance);
+  const maySend = () => link.isOnline() && vet();
+  const receiver = createReceiver(parts, { onChange: review, onRecords: pageArrived, onPurge });
+  const live = createLive(parts, { onChange: advance, onRecords: streamed });
+  const uploads = createUploads(parts, { maySend, onChange: advance });
+  const sender = createSender(parts, {
+    maySend,
+    expects: receiver.expects,
+    beforeSending: uploads.forgetOldUploads,
+  });
+  const fetchAhead = createFetchAhead(parts, { isCaughtUp: receiver.isCaughtUp, onChange: advance });
+  const [attention, storingAgain] = [createTimer(), createTimer()];
+  const stopWatching = meter.watch({ onSilence: advance });
+  let checkedInAt;
   let waiting = 0;
   let sent = 0;
-  let retrying;
 
-  function report() {
-    const left = queue.changes().filter((change) => !isFailed(change)).length;
-    sent = left && link.isOnline() ? sent + Math.max(0, waiting - left) : 0;
-    waiting = left;
-    const caughtUp = isCaughtUp();
-    if (caughtUp && !left && locals.get('lastSyncedAt') !== receiver.confirmedAt()) {
-      link.proven();
-      locals.note('lastSyncedAt', receiver.confirmedAt());
-    }
-    onActivity({ link: link.state(), caughtUp, sent, lackingFiles: fetchAhead.lacking() });
+  async function checkIn(signal) {
+    if (!live.isLive()) receiver.doubt();
+    // A check-in changes its vessel, with no pulse for those aboard.
+    receiver.stir([...LIVE_TABLES, 'vessels']);
+    await receiver.checkIn({ signal, bare: nextBatch(queue.changes(), { limit: 1 }).length > 0 });
+    checkedInAt = receiver.answeredAt();
   }
 
-  function retryForbidden() {
-    const due = queue.changes().filter((change) => mayNowBeAllowed(change, cache.user()));
-    if (!due.length || retrying) return;
-    retrying = queue
-      .update(due, retried)
-      .catch(noteError)
-      .finally(() => (retrying = undefined));
+  function linkChanged() {
+    // It was the link that failed them.
+    if (!link.isOnline()) for (const part of [uploads, live]) part.endBackoffs();
+    review();
+  }
+
+  function pageArrived(table, records) {
+    live.compare(table, records);
+    if (records.length) link.proven();
+    if (records.some(({ deletedAt }) => deletedAt)) onPurge();
+  }
+
+  function streamed(table, records) {
+    // The server's copies of what this device is sending can wait until it has finished.
+    const isEcho = ({ deviceId }) => deviceId === queue.deviceId() && movingChanges(parts).length > 0;
+    receiver.takeRecords(
+      table,
+      records.filter((record) => !isEcho(record)),
+    );
+    review();
+  }
+
+  /** Removes what the records that have just arrived put out of the user's reach. */
+  function review() {
+    if (link.state() === 'stopped') return;
+    if (hasLostScopes(cache)) {
+      // While the records that the queue is about are still here to judge by.
+      vet();
+      purgeOutOfScope(cache);
+      onPurge();
+    }
+    if (purgeNewWages(cache)) onPurge();
+    if (receiver.isCaughtUp()) {
+      if (purgeUnlistedPeople(cache)) onPurge();
+      purgeDrafts(parts).catch(noteError);
+    }
+    cache.persist();
+    advance();
+  }
+
+  function wakeAll() {
+    if (queue.changes().some(isPressing)) attention.start(ATTENTIVE_FOR, advance);
+    for (const part of [sender, uploads, receiver]) part.wake();
+    live.wake({
+      wanted: link.isOnline() && (!isSavingAirtime(locals) || attention.isRunning()),
+      busy: movingChanges(parts).length > 0 || !receiver.isCaughtUp(),
+      checkedInAt,
+    });
   }
 
   function advance() {
     if (link.state() === 'stopped') return;
-    if (link.isOnline()) retryForbidden();
-    sender.wake();
-    uploads.wake();
-    months.wake();
+    wakeAll();
     fetchAhead.wake();
+    if (files.isStorageFull() && !storingAgain.isRunning())
+      storingAgain.start(delayAfter(2), () => Promise.all([cache.persist(), queue.persist()]).then(advance));
     report();
   }
 
-  function onAnswer(answer) {
-    cache.receive('users', [answer.user]);
-    receiver.checkedIn(answer);
+  function report() {
+    const left = movingChanges(parts).length;
+    sent = left && link.isOnline() ? sent + Math.max(0, waiting - left) : 0;
+    waiting = left;
+    const caughtUp = receiver.isCaughtUp();
+    if (caughtUp && !left && locals.get('lastSyncedAt') !== receiver.answeredAt()) {
+      link.proven();
+      locals.note('lastSyncedAt', receiver.answeredAt());
+    }
+    onActivity({
+      link: link.isOnline() && meter.isSilent() ? 'silent' : link.state(),
+      caughtUp,
+      sent,
+      unsentFiles: uploads.unsent(),
+      lackingFiles: fetchAhead.lacking(),
+      rates: { up: meter.up.rate(), down: meter.down.rate() },
+      storageFull: files.isStorageFull(),
+    });
   }
 
-  function hangUp() {
-    receiver.stop();
-    months.stop();
-    uploads.stop();
+  /** The network or the app's state has changed, so the link may have too. */
+  function tryLink() {
+    if (link.isOnline() && meter.isSilent()) link.lost();
+    link.checkAfresh();
   }
 
-  function onLoss() {
-    hangUp();
-    report();
-  }
-
-  receiver.review();
+  const reviewSoon = () => Promise.resolve().then(review);
+  reviewSoon();
   link.check();
 
   return {
     queueChanged: advance,
     preferenceChanged: advance,
     fileArrived: fetchAhead.arrived,
-    cacheChanged: receiver.review,
-    askForMonths: months.ask,
-    /** The network or the app's state has changed, so the link may have too. */
-    tryLink: () => link.check(),
+    cacheChanged: reviewSoon,
+    askForMonths: receiver.askForMonths,
+    tryLink,
     syncNow() {
-      link.check();
-      sender.hurry();
-      uploads.hurry();
-      fetchAhead.hurry();
+      attention.start(ATTENTIVE_FOR, advance);
+      receiver.doubt();
+      for (const part of [receiver, sender, uploads, fetchAhead]) part.endBackoffs();
+      tryLink();
+      advance();
     },
     stop() {
       link.stop();
-      sender.stop();
-      fetchAhead.stop();
-      hangUp();
+      // With no link, each part gives up what it has under way.
+      wakeAll();
+      for (const part of [receiver, live, sender, uploads, fetchAhead]) part.endBackoffs();
+      for (const timer of [attention, storingAgain]) timer.stop();
+      stopWatching();
     },
   };
 }

@@ -2,9 +2,10 @@ import { HOUR } from '@/domain/dates';
 import { StorageFault } from '@/domain/faults';
 import { Refusal } from '@/domain/refusal';
 import { noteError } from '@/src/diagnostics';
+import { isOnHold } from '@/src/offline/airtime';
 import { delayAfter } from '@/src/offline/retryPolicy';
 import { wantedFiles } from '@/src/offline/wantedFiles';
-import { heldByFailure } from './batches';
+import { movingChanges } from './batches';
 import { createTimer } from './timer';
 
 // Each try may cost the whole file's airtime, so after these it gets one an hour.
@@ -17,7 +18,7 @@ function stateAfter(error, tries) {
 
 /** Fetches the files that the device should hold, one at a time, while nothing else needs the link. */
 export function createFetchAhead(parts, { isCaughtUp, onChange }) {
-  const { queue, link, downloads } = parts;
+  const { locals, link, downloads } = parts;
   let wanted = new Map();
   let fetching;
 
@@ -30,8 +31,9 @@ export function createFetchAhead(parts, { isCaughtUp, onChange }) {
 
   async function start(file) {
     fetching = file;
-    await downloads.fetch(file.path).then(
-      () => (file.state = 'here'),
+    const obtain = isOnHold(locals, file.path) ? downloads.isHere : downloads.fetch;
+    await obtain(file.path).then(
+      (isHere) => (file.state = isHere ? 'here' : 'held'),
       (error) => backOff(file, error),
     );
     fetching = undefined;
@@ -43,22 +45,22 @@ export function createFetchAhead(parts, { isCaughtUp, onChange }) {
   function wake() {
     const noteOf = (path) => wanted.get(path) ?? { path, state: 'coming', tries: 0, backoff: createTimer() };
     wanted = new Map(wantedFiles(parts).map((path) => [path, noteOf(path)]));
-    const next = fetching ?? lacking().find(({ backoff }) => !backoff.isRunning());
+    for (const file of lacking())
+      if (file.state === 'held' && !isOnHold(locals, file.path)) file.state = 'coming';
+    const next = fetching ?? lacking().find(({ state, backoff }) => state !== 'held' && !backoff.isRunning());
     if (!next) return;
 
-    const held = heldByFailure(queue.changes());
-    const sending = queue.changes().filter((change) => !held.has(change));
-    if (!wanted.has(next.path) || sending.some(({ urgent }) => urgent)) downloads.breakOff(next.path);
-    else if (!fetching && !sending.length && isCaughtUp()) start(next);
+    const sending = movingChanges(parts);
+    const isUnwanted = !wanted.has(next.path) || isOnHold(locals, next.path);
+    if (isUnwanted || sending.some(({ urgent }) => urgent)) downloads.breakOff(next.path);
+    if (!fetching && !sending.length && isCaughtUp()) start(next);
   }
-
-  const stopBackoffs = () => wanted.forEach(({ backoff }) => backoff.stop());
 
   return {
     wake,
     /**
-     * The wanted files that are not here, as `[{ path, state }]`. The state is `coming`; `stuck` if it keeps
-     * failing or there is no room for it; or `missing` if the fleet does not have it either.
+     * The wanted files that are not here, as `[{ path, state }]`. The state is `coming`; `held` to save
+     * airtime; `stuck` if it keeps failing or there is no room for it; or `missing` if the fleet lacks it too.
      */
     lacking: () => lacking().map(({ path, state }) => ({ path, state })),
     /** For a file that someone has fetched by opening it. */
@@ -67,7 +69,6 @@ export function createFetchAhead(parts, { isCaughtUp, onChange }) {
       wanted.get(path).state = 'here';
       onChange();
     },
-    hurry: stopBackoffs,
-    stop: stopBackoffs,
+    endBackoffs: () => wanted.forEach(({ backoff }) => backoff.stop()),
   };
 }

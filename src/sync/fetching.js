@@ -1,22 +1,20 @@
-import { NoAnswer } from '@/domain/faults';
-import { Refusal } from '@/domain/refusal';
+import { NoAnswer, ServerFault } from '@/domain/faults';
 
-/** The server's copy of a record, taken into the cache; undefined if it is missing or out of the user's reach. */
-export async function fetchRecord({ remote, cache }, table, id) {
-  try {
-    const record = await remote.read(table, id);
-    if (record) cache.receive(table, [record]);
-    return record;
-  } catch (error) {
-    if (error instanceof Refusal) return undefined;
-    throw error;
-  }
-}
-
-/** Call before failing a change. A deactivated user's work is not at fault, and waits for their return. */
-export async function confirmStillActive(parts) {
-  const { cache } = parts;
-  await fetchRecord(parts, 'users', cache.user().id);
+/**
+ * Takes into the cache the User and the server's copy of each change's record. Gives those copies, with undefined
+ * for one that is missing or out of the user's reach.
+ */
+export async function fetchCopies({ remote, cache }, changes, signal) {
+  const reads = changes.map(({ writes: [{ table, id }] }) => ({ table, id }));
+  const { user, results } = await remote.call('receive', { reads }, { signal });
+  if (results.some(({ failed }) => failed)) throw new ServerFault();
+  cache.receive('users', [user]);
+  results.forEach(({ records = [] }, index) => cache.receive(reads[index].table, records));
   await cache.persist();
-  if (!cache.user().active) throw new NoAnswer();
+  // A deactivated user's work is not at fault, and waits for their return.
+  if (!user.active) throw new NoAnswer();
+  return results.map(({ records }) => records?.[0]);
 }
+
+/** Call before failing a change. */
+export const confirmStillActive = (parts, signal) => fetchCopies(parts, [], signal);

@@ -1,64 +1,70 @@
 import { MINUTE } from '@/domain/dates';
 import { CHECK_IN_MINUTES } from '@/domain/tables/people';
-import { APP_VERSION } from '@/domain/versions';
 import { noteError } from '@/src/diagnostics';
+import { SILENCE } from './meter';
 import { createTimer } from './timer';
 
-const PROBE_DELAYS = [1_000, 2_000, 5_000, 10_000, 20_000];
+// Most drops last a few seconds, and a try on a dead link costs nothing.
+export const PROBE_DELAYS = [1_000, 1_000, 1_000, 1_000, 2_000, 5_000, 10_000, 20_000];
 // Seldom, since airtime is dear and the stream itself reports a broken link.
 const HEARTBEAT = CHECK_IN_MINUTES * MINUTE;
-const PATIENCE = 6_000;
 
-/**
- * Whether our back end answers, which is all that "online" means here.
- * A check-in states the app's version, and brings the server's time and the current User.
- */
-export function createLink({ remote, clock, queue, onAnswer, onLoss }) {
+/** Whether our back end answers `checkIn(signal)`, which is all that "online" means here. */
+export function createLink({ checkIn, onChange }) {
   const nextCheck = createTimer();
   const patience = createTimer();
   let state = 'connecting';
   let misses = 0;
-  let latest = 0;
+  let checking;
 
-  function lose() {
-    if (state === 'stopped' || state === 'offline') return;
-    state = 'offline';
-    onLoss();
+  function become(next) {
+    state = next;
+    patience.stop();
+    onChange();
+  }
+
+  function stopChecking() {
+    checking?.abort.abort();
+    checking = undefined;
+    nextCheck.stop();
   }
 
   function lost() {
     if (state === 'stopped') return;
-    lose();
+    stopChecking();
     nextCheck.start(PROBE_DELAYS[Math.min(misses++, PROBE_DELAYS.length - 1)], check);
+    if (state !== 'offline') become('offline');
   }
 
-  async function check({ routine = false } = {}) {
-    if (state === 'stopped') return;
-    const turn = ++latest;
-    const startedAt = clock.uptime();
+  function answered() {
+    checking = undefined;
+    nextCheck.start(HEARTBEAT, check);
+    become('online');
+  }
+
+  function check() {
+    if (checking || state === 'stopped') return checking?.done;
+    const abort = new AbortController();
+    const done = checkIn(abort.signal)
+      .then(() => true, noteError)
+      .then((isAnswered) => abort.signal.aborted || (isAnswered ? answered() : lost()));
     nextCheck.stop();
-    const reply = await remote
-      .call('checkIn', { version: APP_VERSION, deviceId: queue.deviceId() })
-      .catch(noteError);
-    if (state === 'stopped') return;
-    if (!reply) {
-      if (turn === latest) lost();
-      return;
-    }
-    clock.correct(reply.now, clock.uptime() - startedAt);
-    patience.stop();
-    nextCheck.start(HEARTBEAT, () => check({ routine: true }));
-    state = 'online';
-    onAnswer({ ...reply, routine });
+    checking = { abort, done };
+    return done;
   }
 
   // Auth can take a minute to give up on a silent link, and the badge should not claim to sync meanwhile.
-  patience.start(PATIENCE, lose);
+  patience.start(SILENCE, () => become('offline'));
 
   return {
     state: () => state,
     isOnline: () => state === 'online',
     check,
+    /** For when a check-in that is under way may have gone out on a network that is no longer there. */
+    checkAfresh() {
+      stopChecking();
+      check();
+    },
     lost,
     /** Probes start afresh only once real work got through, so a half-working link is not hammered. */
     proven() {
@@ -66,7 +72,7 @@ export function createLink({ remote, clock, queue, onAnswer, onLoss }) {
     },
     stop() {
       state = 'stopped';
-      nextCheck.stop();
+      stopChecking();
       patience.stop();
     },
   };

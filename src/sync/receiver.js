@@ -1,117 +1,144 @@
-import { MINUTE } from '@/domain/dates';
+import { NoAnswer } from '@/domain/faults';
 import { scopesFor } from '@/domain/policy';
+import { TABLES } from '@/domain/tables';
+import { APP_VERSION } from '@/domain/versions';
 import { noteError } from '@/src/diagnostics';
-import { noteProgress, scopeKey } from '@/src/offline/progress';
-import { purgeDrafts, purgeNewWages, purgeOutOfScope, purgeUnlistedPeople } from '@/src/offline/purge';
+import { scopeKey } from '@/src/offline/progress';
 import { delayAfter } from '@/src/offline/retryPolicy';
-import { subscribe } from './subscription';
+import { isOfChanges, listingsFor, notePage, readOf } from './listings';
 import { createTimer } from './timer';
 
-const FIRST_PATIENCE = 2 * MINUTE;
-const LONGEST_PATIENCE = 32 * MINUTE;
+const MOST_READS = 150;
 
 /**
- * Keeps one listener on each of the user's scopes while the link is up.
- * All share one ordered stream, so when the server's note of a check-in arrives, so has everything before it.
+ * Brings the server's records to the cache, a page at a time, with the function `receive`.
+ * `onRecords(table, records)` hears what each page brings, and `onPurge` that records have left a scope.
  */
-export function createReceiver(parts, { onChange, onPurge }) {
-  const { remote, cache, link } = parts;
-  const subscriptions = new Map();
-  const watchdog = createTimer();
-  const recheck = createTimer();
-  let patience = FIRST_PATIENCE;
-  let refusals = 0;
-  let serverTime;
-  let awaited;
-  let settling;
+export function createReceiver(parts, { onChange, onRecords, onPurge }) {
+  const { remote, cache, queue, clock, link } = parts;
+  // Scopes whose changes have been read to their end, and those of them that may have had more since.
+  const current = new Set();
+  const stirred = new Set();
+  // Scopes that the server would not or could not read, until the back-off ends.
+  const setAside = new Set();
+  const backoff = createTimer();
+  const asked = new Map();
+  let failures = 0;
+  let reading;
+  let answeredAt;
 
-  const confirmedAt = () => cache.get('checkIns', cache.user().id)?.at ?? 0;
-  const allLive = () => [...subscriptions.values()].every(({ state }) => state === 'live');
+  const keysOf = (tables) => scopesFor(cache.user(), tables).map(scopeKey);
+  const isOwed = ({ key, range }) => !range.since || !current.has(key);
+  const isDue = (listing) => !setAside.has(listing.key) && (isOwed(listing) || stirred.has(listing.key));
+  const due = () => listingsFor(parts, asked).filter(isDue);
 
-  function drop(key) {
-    subscriptions.get(key).stop();
-    subscriptions.delete(key);
+  function stir(tables, justRead = []) {
+    for (const key of keysOf(tables)) if (!justRead.includes(key)) stirred.add(key);
   }
 
-  /** Makes the listeners match the User and the vessels' counters as they are now. */
-  function reconcile() {
-    if ([purgeOutOfScope(cache), purgeNewWages(cache)].includes(true)) onPurge();
-    if (!serverTime) return;
-    const scopes = new Map(scopesFor(cache.user()).map((scope) => [scopeKey(scope), scope]));
-    for (const key of [...subscriptions.keys()]) if (!scopes.has(key)) drop(key);
-    for (const [key, scope] of scopes) {
-      const epoch =
-        scope.relist && (cache.get('vessels', scope.relist.vesselId)?.[scope.relist.counter] ?? 0);
-      if (subscriptions.has(key) && subscriptions.get(key).epoch !== epoch) drop(key);
-      if (!subscriptions.has(key))
-        subscriptions.set(key, subscribe(parts, { scope, epoch, serverTime, onEvent }));
+  function takeRecords(table, records, justRead) {
+    if (table !== 'pulses') return cache.receive(table, records);
+    // A later version of the server may have tables that this one lacks.
+    const known = records.map((pulse) => pulse.table).filter((name) => name in TABLES);
+    return stir(known, justRead);
+  }
+
+  function endBackoffs() {
+    backoff.stop();
+    setAside.clear();
+  }
+
+  function backOff(listings) {
+    for (const { key } of listings) setAside.add(key);
+    if (!setAside.size) failures = 0;
+    else if (!backoff.isRunning()) backoff.start(delayAfter(++failures), () => onChange(endBackoffs()));
+  }
+
+  function takePages(listings, { results, at }) {
+    const [keys, justRead] = [keysOf(), listings.filter(isOfChanges).map(({ key }) => key)];
+    // A scope may have been purged meanwhile, along with the pages before this one.
+    const answers = listings
+      .map((listing, index) => ({ listing, ...results[index] }))
+      .filter(({ listing: { key, progress } }) => keys.includes(key) && cache.progress()[key] === progress);
+    const pages = answers.filter(({ records }) => records);
+
+    for (const key of justRead) current.delete(key);
+    for (const { listing, records, after } of pages) {
+      takeRecords(listing.scope.table, records, justRead);
+      onRecords(listing.scope.table, records);
+      if (!isOfChanges(listing) || after) continue;
+      current.add(listing.key);
+      // What changed while its pages came may lie behind them.
+      if (listing.begun) stirred.add(listing.key);
+    }
+    // After all the records, since one that has left a scope may have come into another.
+    for (const page of pages) if (notePage(cache, page, at)) onPurge();
+    backOff(answers.filter(({ refused, failed }) => refused || failed).map(({ listing }) => listing));
+  }
+
+  async function ask(listings, { device, signal }) {
+    const startedAt = clock.uptime();
+    const request = {
+      device,
+      userSyncedAt: cache.get('users', cache.user().id)?.syncedAt,
+      reads: listings.map(readOf),
+      bytes: remote.meter.down.size(),
+    };
+    const reply = await remote.call('receive', request, { signal });
+    if (device) clock.correct(reply.now, clock.uptime() - startedAt);
+    answeredAt = reply.now;
+    if (reply.user) cache.receive('users', [reply.user]);
+    takePages(listings, reply);
+    await cache.persist();
+  }
+
+  async function read(options) {
+    stir(['pulses']);
+    const listings = due().slice(0, MOST_READS);
+    const changes = listings.filter(isOfChanges);
+    for (const { key } of changes) stirred.delete(key);
+    reading = { changes, ...options };
+    try {
+      await ask(listings, options);
+    } catch (error) {
+      for (const { key } of changes) current.delete(key);
+      if (!(error instanceof NoAnswer)) backOff(listings);
+      throw error;
+    } finally {
+      reading = undefined;
     }
   }
 
-  function confirm() {
-    const at = confirmedAt();
-    for (const [key, { state }] of subscriptions) {
-      if (state === 'live' && cache.progress()[key].cursor < at) noteProgress(cache, key, { cursor: at });
-    }
-    if (at >= serverTime && allLive()) {
-      if (purgeUnlistedPeople(cache)) onPurge();
-      purgeDrafts(parts).catch(noteError);
-      watchdog.stop();
-      patience = FIRST_PATIENCE;
-      refusals = 0;
-    }
-  }
-
-  function settle() {
-    settling = undefined;
-    reconcile();
-    confirm();
-    // With the store full, what arrived stays in memory and is asked for again after a restart.
-    cache.persist().catch(noteError);
-    onChange();
-  }
-
-  const settleSoon = () => (settling ??= Promise.resolve().then(settle));
-
-  function onEvent({ dropped, refused, purged }) {
-    if (purged) onPurge();
-    // A refusal usually means that the User has changed, which a check-in brings.
-    if ((dropped || refused) && !recheck.isRunning()) {
-      recheck.start(refused && refusals++ ? delayAfter(refusals - 1) : 0, link.check);
-    }
-    settleSoon();
-  }
-
-  function stop() {
-    [...subscriptions.keys()].forEach(drop);
-    if (serverTime) remote.hangUp();
-    serverTime = undefined;
-    watchdog.stop();
-    recheck.stop();
-  }
-
-  // A long catch-up looks like a dead stream, so each redial waits twice as long.
-  function redial() {
-    patience = Math.min(patience * 2, LONGEST_PATIENCE);
-    stop();
-    onChange();
-    link.check();
+  function readOn() {
+    const abort = new AbortController();
+    read({ abort, signal: abort.signal })
+      .catch((error) => (error instanceof NoAnswer ? abort.signal.aborted || link.lost() : noteError(error)))
+      .finally(onChange);
   }
 
   return {
-    checkedIn({ now, routine }) {
-      if (!routine || !serverTime) awaited = now;
-      serverTime = now;
-      for (const [key, { state }] of [...subscriptions]) if (state === 'refused') drop(key);
-      if (!watchdog.isRunning()) watchdog.start(patience, redial);
-      settle();
+    wake() {
+      if (!link.isOnline()) reading?.abort?.abort();
+      else if (!reading && due().length) readOn();
     },
-    /** For when records reached the cache by another way than a listener. */
-    review: settleSoon,
-    scopes: () =>
-      [...subscriptions.values()].filter(({ state }) => state !== 'refused').map(({ scope }) => scope),
-    confirmedAt,
-    isCaughtUp: () => Boolean(serverTime) && confirmedAt() >= awaited && allLive(),
-    stop,
+    /** States the app's version, and brings the server's time and the User. Unless `bare`, it brings a page too. */
+    checkIn({ bare, signal }) {
+      const options = { device: { version: APP_VERSION, deviceId: queue.deviceId() }, signal };
+      return bare || reading ? ask([], options) : read(options);
+    },
+    takeRecords,
+    stir,
+    /** Has every scope read again, whatever the pulses say. */
+    doubt: () => current.clear(),
+    askForMonths(table, months) {
+      asked.set(table, [...new Set([...[...months].reverse(), ...(asked.get(table) ?? [])])]);
+      onChange();
+    },
+    answeredAt: () => answeredAt,
+    isCaughtUp: () => link.isOnline() && !listingsFor(parts, asked).some(isOwed),
+    /** Whether changes to this table are on their way. */
+    expects: (table) =>
+      [...(reading?.changes ?? []), ...due().filter(isOfChanges)].some(({ scope }) => scope.table === table),
+    endBackoffs,
   };
 }

@@ -1,27 +1,27 @@
 import { isExpected, NoAnswer, StorageFault } from '@/domain/faults';
-import { isAdmitted } from '@/domain/policy';
 import { noteError } from '@/src/diagnostics';
-import { asFailed, isFailed } from '@/src/offline/change';
+import { asFailed, isFailed, needsLatestCopy } from '@/src/offline/change';
 import { afterServerFault, APP_FAULT, delayAfter } from '@/src/offline/retryPolicy';
-import { MAX_WRITES, nextBatch } from './batches';
+import { isPressing, MAX_WRITES, nextBatch } from './batches';
 import { sendCommands } from './commandCalls';
 import { createOwnerWrites } from './ownerWrites';
 import { createTimer } from './timer';
 
-// A link that keeps dropping gets smaller batches, down to this, so that something gets through.
-const SMALLEST_FOR_BAD_LINK = 25;
-
-/** Works through the queue in order while the link is up. */
-export function createSender(parts, { beforeSending }) {
-  const { queue, cache, clock, link } = parts;
-  const sendWrites = createOwnerWrites(parts);
+/** Works through the queue while `maySend()`. `expects(table)` says that newer copies may be on their way. */
+export function createSender(parts, { maySend, expects, beforeSending }) {
+  const { remote, queue, clock, link, files } = parts;
+  const [sendWrites, sendUrgent] = [createOwnerWrites(parts), createOwnerWrites(parts, { urgent: true })];
   const backoff = createTimer();
   let limit = MAX_WRITES;
-  let running;
+  let running = false;
+  let underWay;
 
-  function pick(changes) {
-    if (!backoff.isRunning()) return nextBatch(changes, limit);
-    return nextBatch(changes, limit, { urgentOnly: true }).filter((change) => !change.attempts);
+  function pick() {
+    const urgentOnly = backoff.isRunning();
+    const batch = nextBatch(queue.changes(), { limit, bytes: remote.meter.up.size(), urgentOnly });
+    const tables = new Set(batch.filter(needsLatestCopy).map(({ writes }) => writes[0].table));
+    if ([...tables].some(expects)) return [];
+    return urgentOnly ? batch.filter(isPressing) : batch;
   }
 
   /** Halving finds the one change that is at fault, and only that one is revised. */
@@ -32,16 +32,23 @@ export function createSender(parts, { beforeSending }) {
     if (change && !isFailed(change)) backoff.start(delayAfter(change.attempts), wake);
   }
 
+  function send(batch, signal) {
+    if (batch[0].command) return sendCommands(parts, batch, signal);
+    return (batch[0].urgent ? sendUrgent : sendWrites)(batch, signal);
+  }
+
   async function sendNext() {
     // Stamps are capped at the server's time, which has to be known first.
     if (!clock.isTrusted()) return link.check();
-    const batch = pick(queue.changes());
-    const { faulted, error } = await (batch[0].command ? sendCommands(parts, batch) : sendWrites(batch)).then(
+    const [batch, abort] = [pick(), new AbortController()];
+    underWay = { batch, abort };
+    const { faulted, error } = await send(batch, abort.signal).then(
       (changes) => ({ faulted: changes }),
       (cause) => ({ faulted: batch, error: cause }),
     );
-    if (error instanceof NoAnswer && batch.length > SMALLEST_FOR_BAD_LINK)
-      limit = Math.ceil(batch.length / 2);
+    underWay = undefined;
+    await files.makeRoom(batch);
+    if (abort.signal.aborted) return undefined;
     if (error instanceof NoAnswer || error instanceof StorageFault) throw error;
     if (error && !isExpected(error)) {
       noteError(error);
@@ -49,13 +56,14 @@ export function createSender(parts, { beforeSending }) {
     }
     link.proven();
     if (faulted.length) return blame(faulted, afterServerFault);
-    limit = pick(queue.changes()).length ? Math.min(MAX_WRITES, limit * 2) : MAX_WRITES;
+    limit = pick().length ? Math.min(MAX_WRITES, limit * 2) : MAX_WRITES;
     return undefined;
   }
 
-  const hasWork = () => link.isOnline() && isAdmitted(cache.user()) && pick(queue.changes()).length > 0;
+  const hasWork = () => maySend() && pick().length > 0;
 
   async function drain() {
+    running = true;
     try {
       await beforeSending();
       while (hasWork()) await sendNext();
@@ -64,19 +72,14 @@ export function createSender(parts, { beforeSending }) {
       if (error instanceof NoAnswer) link.lost();
       else backoff.start(delayAfter(1), wake);
     }
-    running = undefined;
+    running = false;
   }
 
   function wake() {
-    if (!running && hasWork()) running = drain();
+    const givesWay = () => !underWay.batch[0].urgent && pick().some(isPressing);
+    if (underWay && (!link.isOnline() || givesWay())) underWay.abort.abort();
+    if (!running && hasWork()) drain();
   }
 
-  return {
-    wake,
-    hurry() {
-      backoff.stop();
-      wake();
-    },
-    stop: backoff.stop,
-  };
+  return { wake, endBackoffs: backoff.stop };
 }

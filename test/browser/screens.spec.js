@@ -1,5 +1,7 @@
+import { inflateRawSync } from 'node:zlib';
 import { textPdf } from '../../dev/sample/pdf.js';
 import { recordLink } from '../../domain/links.js';
+import { HEAD_START, PACKED_TYPE } from '../../domain/packing.js';
 import { MAX_CENTS } from '../../domain/money.js';
 import { cellsOf } from '../../domain/rest.js';
 import { expect, expectAccessible, expectUpToDate, test } from '../support/browser.js';
@@ -85,6 +87,11 @@ for (const [role, menu] of Object.entries(MENUS)) {
   });
 }
 
+function bodyOf(request) {
+  const isPacked = request.headers()['content-type'] === PACKED_TYPE;
+  return isPacked ? inflateRawSync(request.postDataBuffer().subarray(HEAD_START)) : request.postData();
+}
+
 test('a link to something out of scope is not available, and asks the server nothing about it', async ({
   fleet,
   openAs,
@@ -94,7 +101,7 @@ test('a link to something out of scope is not available, and asks the server not
   const page = await openAs(fleet.crew, { width: 'office' });
   let asked = '';
   page.on('request', (request) => {
-    if (!request.isNavigationRequest()) asked += request.url() + request.postData();
+    if (!request.isNavigationRequest()) asked += request.url() + bodyOf(request);
   });
   for (const link of [
     ...links,

@@ -1,12 +1,13 @@
 import { NoAnswer, NotSignedIn } from '../../domain/faults.js';
 import { refuseIf } from '../../domain/refusal.js';
 import { signInAddress } from '../../domain/usernames.js';
+import { createMeter } from '../../src/sync/meter.js';
+import { fileWith } from './memoryBucket.js';
+import { weigh } from './memoryLink.js';
 import { DENIED } from './memoryServer.js';
 import { createMemoryStream } from './memoryStream.js';
 
 export const passwordOf = (user) => `${user.username} at sea`;
-
-const byDate = (a, b) => (`${a.date} ${a.id}` < `${b.date} ${b.id}` ? -1 : 1);
 
 /** Outlasts a restart of the app, as Auth's own storage does. */
 export function createMemoryAuth(server, link) {
@@ -40,24 +41,33 @@ export function createMemoryAuth(server, link) {
 
 /** Stands in for src/firebase/backend.js. */
 export function createMemoryBackend({ server, link, auth }) {
+  const meter = createMeter(() => Date.now());
   const hasEnded = ({ userId, signedInAt }) => signedInAt < server.get('users', userId)?.signInsFrom;
 
-  function call(name, data, isOpen = true) {
+  // To the meter, an error from the server is an answer like any other.
+  async function carry(name, args, { signal } = {}, serve) {
+    const { reply, error } = await meter.carry({ bytes: weigh(name, args), signal }, (request) =>
+      link.carry(name, args, serve, request).then(
+        (answer) => ({ reply: answer }),
+        (cause) => (cause instanceof NoAnswer ? Promise.reject(cause) : (request.heard(0), { error: cause })),
+      ),
+    );
+    if (error) throw error;
+    return reply;
+  }
+
+  function call(name, data = {}, options, isOpen = true) {
     const session = { ...auth };
-    return link.carry(name, [data ?? {}], (sent) => {
+    function serve(sent) {
       if (!server.functions[name]) throw new NoAnswer();
       if (!isOpen && hasEnded(session)) throw new NotSignedIn();
       return server.functions[name](sent, session.userId);
-    });
+    }
+    if (!options?.file) return carry(name, [data], options, serve);
+    // The link shows a piece as it shows a whole file.
+    const piece = fileWith(options.file, data.from);
+    return carry('upload', [data.path, piece], options, () => serve({ ...data, piece }));
   }
-
-  const readDated = (userId, scope, { from, to = '9999', after, limit }) =>
-    server
-      .query(userId, scope)
-      .filter((record) => record.date >= from && record.date <= to)
-      .filter((record) => !after || byDate(after, record) < 0)
-      .sort(byDate)
-      .slice(0, limit);
 
   function remoteFor({ id: userId }) {
     const asUser =
@@ -67,20 +77,17 @@ export function createMemoryBackend({ server, link, auth }) {
         if (auth.userId !== userId) throw new NotSignedIn();
         return request(...args);
       };
-    const served = (name, serve) =>
-      asUser((...args) =>
-        link.carry(name, args, (...sent) => {
-          refuseIf(hasEnded(auth) && DENIED);
-          return serve(...sent);
-        }),
-      );
+    const served = (name, args, options) =>
+      carry(name, args, options, (...sent) => {
+        refuseIf(hasEnded(auth) && DENIED);
+        return server[name](userId, ...sent);
+      });
     return {
-      call: asUser((name, data) => call(name, data, false)),
-      commit: served('commit', (...args) => server.commit(userId, ...args)),
-      readLastCommit: served('readLastCommit', (deviceId) => server.readLastCommit(userId, deviceId)),
-      read: served('read', (...args) => server.read(userId, ...args)),
-      readDated: served('readDated', (...args) => readDated(userId, ...args)),
-      ...createMemoryStream(server, link, userId, () => hasEnded(auth)),
+      call: asUser((name, data, options) => call(name, data, options, false)),
+      commit: asUser((writes, note, options) => served('commit', [writes, note], options)),
+      readLastCommit: asUser((deviceId, options) => served('readLastCommit', [deviceId], options)),
+      listen: createMemoryStream(server, link, userId, () => hasEnded(auth)),
+      meter,
     };
   }
 

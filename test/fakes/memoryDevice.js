@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { toastNotifier } from '../../dev/toastNotifier.js';
+import { createTabs } from '../../src/device/tabs.js';
 import { createMediaStore } from '../../src/services/mediaStore.js';
 import { createMemoryAuth, createMemoryBackend } from './memoryBackend.js';
-import { bytesOf, reachBucket } from './memoryBucket.js';
+import { bytesOf, fileWith, reachBucket } from './memoryBucket.js';
 import { createMemoryLink } from './memoryLink.js';
-import { createMemoryTabs } from './memoryTabs.js';
 
 const FOR_EVER = () => new Promise(() => {});
 const WRITES = ['setMany', 'keep', 'write'];
 
 /** What a picker gives. The address carries the size, since there are no bytes. */
-export const pickedPhoto = (size = 90_000) => ({ uri: `picked://${size}`, type: 'jpg' });
+export const pickedPhoto = (size = 9_000) => ({ uri: `picked://${size}`, type: 'jpg' });
 
 const storageOver = (values) => ({
   getMany: (keys) => Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
@@ -23,9 +23,8 @@ const storageOver = (values) => ({
 const fileStoreOver = (files) => ({
   keep: (name, uri) =>
     files.set(name, { size: Number(/^picked:\/\/(\d+)/.exec(uri)?.[1] ?? 90_000) }).get(name).size,
-  write: (name, bytes) => void files.set(name, { size: bytes.length }),
-  readStart: (name, count) => files.get(name) && bytesOf(files.get(name), count),
-  read: (name) => files.get(name),
+  write: (name, bytes) => void files.set(name, fileWith(bytes, Number(/from(\d+)$/.exec(name)?.[1] ?? 0))),
+  read: (name, from, to) => files.get(name) && bytesOf(files.get(name), from, to),
   size: (name) => files.get(name)?.size,
   uri: (name) => `file:///${name}`,
   list: () => [...files.keys()],
@@ -37,13 +36,15 @@ export function createMemoryDevice(server, { latency } = {}) {
   const link = createMemoryLink({ latency });
   const auth = createMemoryAuth(server, link);
   const hints = new Set();
-  const newRun = () => ({ alive: true, openTabs: createMemoryTabs(), onDeath: [] });
+  const newRun = () => ({ alive: true, openTabs: createTabs(), onDeath: [] });
   let run = newRun();
 
   const device = {
     link,
     auth,
     disk: new Map(),
+    /** The notice that the system is set to show. */
+    reminder: undefined,
     clockError: 0,
     /** For how long it has slept, which its uptime leaves out. */
     slept: 0,
@@ -68,7 +69,8 @@ export function createMemoryDevice(server, { latency } = {}) {
     services,
   };
 
-  function services() {
+  /** Until the promise `tab.frozen` resolves, that tab hears nothing from the others. */
+  function services(tab = {}) {
     const own = run;
     const area = (name) => device.disk.get(name) ?? device.disk.set(name, new Map()).get(name);
 
@@ -76,6 +78,8 @@ export function createMemoryDevice(server, { latency } = {}) {
       if (own.alive && (device.fuse -= 1) < 0) device.kill();
       return own.alive;
     }
+
+    const whenAwake = (hear) => (news) => (tab.frozen ? tab.frozen.then(() => hear(news)) : hear(news));
 
     const mortal = (methods) =>
       Object.fromEntries(
@@ -97,12 +101,18 @@ export function createMemoryDevice(server, { latency } = {}) {
       settings: {},
       notifier: toastNotifier,
       backend: createMemoryBackend({ server, link, auth }),
-      mediaStoreFor: ({ call }) => createMediaStore(reachBucket(server, device, call)),
+      mediaStoreFor: (remote) => createMediaStore({ ...remote, fetchFile: reachBucket(server, device) }),
       device: {
         openStorage: (name) => mortal(storageOver(area(name))),
         openFileStore: (name) => mortal(fileStoreOver(area(name))),
-        openTabs: own.openTabs,
+        openTabs(name, onMessage) {
+          const tabs = own.openTabs(name, whenAwake(onMessage));
+          return { ...tabs, claimLead: (onLeading) => tabs.claimLead(whenAwake(onLeading)) };
+        },
         onLinkHint: (hint) => hints.add(hint) && (() => hints.delete(hint)),
+        noteWaitingWork: async (_, notice) => void (device.reminder = notice),
+        afterPaint: () =>
+          new Promise((resolve) => (device.paintTime ? setTimeout(resolve, device.paintTime) : resolve())),
         newId: randomUUID,
         now: () => Date.now() + device.clockError,
         uptime: () => Date.now() - device.slept,

@@ -1,40 +1,98 @@
 import { dequal } from 'dequal/lite';
 import { runCommand } from '../../domain/commands/index.js';
 import { MINUTE } from '../../domain/dates.js';
-import { canRead, scopesFor, writeRefusal } from '../../domain/policy.js';
-import { applyFields } from '../../domain/records.js';
+import { gapsBetween } from '../../domain/pieces.js';
+import { canRead, isAdmitted, scopesFor, writeRefusal } from '../../domain/policy.js';
+import { pulsesFor } from '../../domain/pulses.js';
+import { applyFields, without } from '../../domain/records.js';
 import { NOT_ACTIVE, Refusal, refuseIf, toReply } from '../../domain/refusal.js';
 import { inScope } from '../../domain/tables/access.js';
 import { filesOf, TABLES } from '../../domain/tables/index.js';
 import { noteDevice } from '../../domain/versions.js';
+import { readPage } from '../../functions/sync/page.js';
 
 export const DENIED = 'The server did not accept this.';
 
+const RANGES = { '>=': (value, bound) => value >= bound, '<': (value, bound) => value < bound };
+
+function compare(place, other) {
+  const index = place.findIndex((value, each) => value !== other[each]);
+  return index < 0 ? 0 : Number(place[index] > other[index]) || -1;
+}
+
 /** One fleet's back end in memory. It judges by the policy in domain/, which the rules test holds to the rules. */
 export function createMemoryServer() {
-  const tables = new Map(Object.keys(TABLES).map((table) => [table, new Map()]));
+  const tables = new Map([...Object.keys(TABLES), 'checkIns'].map((table) => [table, new Map()]));
   const lastCommits = new Map();
   const commandsDone = new Map();
   const watchers = new Set();
+  const storedAt = new WeakMap();
   const bucket = new Map();
+  const pieces = new Map();
   const applied = [];
-  let lastCommit = 0;
+  let time = 0;
 
+  // No two things happen at the same time, even while a test's clock stands still.
+  const tick = () => (time = Math.max(Date.now(), time + 0.001));
   const get = (table, id) => tables.get(table).get(id);
   const all = (table) => [...tables.get(table).values()];
 
-  const ownScope = (userId, { table, id, where }) =>
-    scopesFor(get('users', userId), [table]).find((own) => own.id === id && dequal(own.where, where));
-  const mayQuery = (userId, scope) => Boolean(ownScope(userId, scope));
+  // A filter that joins several values is allowed if the scope of each is.
+  function mayQuery(userId, { table, id, where }) {
+    const isOwn = (filters) =>
+      scopesFor(get('users', userId), [table]).some((own) => own.id === id && dequal(own.where, filters));
+    const [[field, test, values] = []] = where ?? [];
+    return isOwn(where) || (test === 'in' && values.every((value) => isOwn([[field, '==', value]])));
+  }
 
   function query(userId, scope) {
     refuseIf(!mayQuery(userId, scope) && DENIED);
     return all(scope.table).filter((record) => inScope(record, scope));
   }
 
-  function store(entries, syncedAt = (lastCommit = Math.max(Date.now(), lastCommit + 0.01))) {
-    for (const [table, record] of entries) tables.get(table).set(record.id, { ...record, syncedAt });
+  function queryOne(userId, table, id) {
+    const [user, record] = [get('users', userId), get(table, id)];
+    return record && isAdmitted(user) && canRead(user, table, record)
+      ? [record]
+      : query(userId, { table, id });
+  }
+
+  /** The `query` of `readPage`. */
+  function queryPage(userId, { table, id, where, order, after, limit }) {
+    const ranges = where.filter(([, test]) => test in RANGES);
+    const placeOf = (record) => order.map((field) => record[field]);
+    const found = id ? queryOne(userId, table, id) : query(userId, { table, where: without(where, ranges) });
+    const rows = found
+      .filter((record) => ranges.every(([field, test, bound]) => RANGES[test](record[field], bound)))
+      .filter((record) => !after || compare(placeOf(record), after) > 0)
+      .sort((a, b) => compare(placeOf(a), placeOf(b)))
+      .slice(0, limit)
+      .map((record) => ({ record, storedAt: storedAt.get(record) }));
+    return { rows, readAt: tick() };
+  }
+
+  function store(entries, syncedAt = tick()) {
+    function keep(table, record) {
+      tables.get(table).set(record.id, record);
+      storedAt.set(record, tick());
+    }
+    for (const [table, record] of entries) keep(table, { ...record, syncedAt });
+    for (const pulse of pulsesFor(entries)) keep('pulses', { ...pulse, syncedAt: tick() });
     watchers.forEach((watcher) => watcher());
+  }
+
+  function checkIn(device, userId) {
+    const [now, user] = [Date.now(), get('users', userId)];
+    const { devices, oldest } = noteDevice(get('checkIns', userId)?.devices, device, now);
+    store([['checkIns', { id: userId, at: now, devices }]]);
+    if (oldest !== user.appVersion) store([['users', { ...user, appVersion: oldest }]]);
+    return { now, user };
+  }
+
+  function uploadOf({ path, size }) {
+    const missing = gapsBetween(pieces.get(path) ?? [], size);
+    if (!missing.length && pieces.delete(path)) bucket.set(path, { size });
+    return bucket.has(path) ? { stored: true } : { missing };
   }
 
   function apply(writes) {
@@ -100,7 +158,7 @@ export function createMemoryServer() {
         [records].flat().map((record) => [table, { ...get(table, record.id), ...record }]),
         syncedAt,
       ),
-    watch: (watcher) => watchers.add(watcher),
+    watch: (watcher) => watchers.add(watcher) && (() => watchers.delete(watcher)),
     readLastCommit: (userId, deviceId) => lastCommits.get(`${userId}_${deviceId}`),
 
     commit(userId, writes, { deviceId, ...lastCommit }) {
@@ -109,11 +167,6 @@ export function createMemoryServer() {
       refuseIf(!writes.every((write) => allows(get('users', userId), write)) && DENIED);
       lastCommits.set(key, lastCommit);
       apply(writes);
-    },
-
-    read(userId, table, id) {
-      refuseIf(!(get(table, id) && canRead(get('users', userId), table, get(table, id))) && DENIED);
-      return get(table, id);
     },
 
     /** Callable functions by name. A test adds those that its screens need. */
@@ -127,20 +180,17 @@ export function createMemoryServer() {
         const user = get('users', userId);
         return { ended: !user.active || user.signInsFrom > signInsFrom };
       },
-      checkIn(device, userId) {
-        const [now, user] = [Date.now(), get('users', userId)];
-        const { devices, oldest } = noteDevice(get('checkIns', userId)?.devices, device, now);
-        store([['checkIns', { id: userId, at: now, devices }]]);
-        if (oldest !== user.appVersion) store([['users', { ...user, appVersion: oldest }]]);
-        return { now, user };
+      checkIn,
+      async receive({ device, userSyncedAt, reads, bytes = Infinity }, userId) {
+        const { now, user } = device
+          ? checkIn(device, userId)
+          : { now: Date.now(), user: get('users', userId) };
+        const page = await readPage(
+          { reads, bytes },
+          { query: async (asked) => queryPage(userId, asked), now: tick() },
+        );
+        return { now, ...(user.syncedAt !== userSyncedAt && { user }), ...page };
       },
-      readOlder: ({ table, where, before }, userId) => ({
-        records: query(userId, { table, where }).filter(
-          (record) =>
-            record.date < before &&
-            (ownScope(userId, { table, where }).fetchedWhole || TABLES[table].keptWhile(record, Date.now())),
-        ),
-      }),
       async runCommands({ commands }, userId) {
         refuseIf(!get('users', userId).active && NOT_ACTIVE);
         const results = [];
@@ -156,9 +206,14 @@ export function createMemoryServer() {
       },
       signUploads({ files }, userId) {
         refuseIf(!get('users', userId).active && NOT_ACTIVE);
-        return { results: files.map(({ path }) => ({ path, url: path })) };
+        return { results: files.map((file) => ({ path: file.path, url: file.path, ...uploadOf(file) })) };
       },
-      signDownload: ({ path }) => ({ url: path }),
+      uploadPiece({ from, piece, ...file }, userId) {
+        refuseIf(!get('users', userId).active && NOT_ACTIVE);
+        pieces.set(file.path, [...(pieces.get(file.path) ?? []), [from, from + piece.size]]);
+        return uploadOf(file);
+      },
+      signDownload: ({ path }) => ({ url: path, size: bucket.get(path)?.size }),
       removeFile: ({ path }) => bucket.delete(path),
     },
   };

@@ -1,50 +1,42 @@
-/** Listeners as Firestore runs them: one ordered stream of snapshots, each of a single moment, a little behind. */
-export function createMemoryStream(server, link, userId, hasSessionEnded) {
-  const listeners = new Set();
-  let planned = false;
+const BYTES_TO_DIAL = 8_000;
 
-  function snapshotFor(listener) {
-    const { scope, since = 0, seen } = listener;
-    if (hasSessionEnded() || !server.mayQuery(userId, scope))
-      return () => listeners.delete(listener) && listener.error();
-    const matching = server.query(userId, scope).filter((record) => scope.id || record.syncedAt >= since);
-    const records = matching.filter((record) => !seen?.has(record));
-    if (seen && !records.length) return undefined;
-    listener.seen = new Set(matching);
-    const copies = JSON.parse(JSON.stringify(records));
-    return () =>
-      listeners.has(listener) &&
-      listener.next({ current: true, records: copies, ids: () => new Set(matching.map(({ id }) => id)) });
-  }
+/** Listeners as Firestore runs them: one ordered stream, a little behind. Stands in for src/firebase/stream.js. */
+export const createMemoryStream =
+  (server, link, userId, hasSessionEnded) =>
+  (scopes, since, { onRecords, onLive, onDrop }) => {
+    const seen = new Set();
+    let state = 'dialling';
+    let planned = false;
 
-  function plan() {
-    if (planned || !listeners.size) return;
-    planned = true;
-    setTimeout(() => {
+    const deliver = (news) => setTimeout(() => state === 'closed' || news(), 2 * link.latency);
+
+    function look() {
       planned = false;
-      const deliveries = link.mode === 'up' && !link.streamStalled ? [...listeners].map(snapshotFor) : [];
-      setTimeout(() => deliveries.forEach((deliver) => deliver?.()), 4 * link.latency);
-    }, link.latency);
-  }
-
-  server.watch(plan);
-  link.watch(() => {
-    for (const listener of link.mode === 'down' ? [...listeners] : []) {
-      listener.seen = undefined;
-      listener.next({ current: false, records: [] });
+      if (state === 'closed' || link.mode !== 'up' || link.streamStalled) return;
+      if (state === 'dialling' && link.spend(BYTES_TO_DIAL) < BYTES_TO_DIAL) return;
+      if (hasSessionEnded() || !scopes.every((scope) => server.mayQuery(userId, scope))) {
+        deliver(onDrop);
+        return;
+      }
+      for (const scope of scopes) {
+        const news = server.query(userId, scope).filter((each) => each.syncedAt >= since && !seen.has(each));
+        for (const record of news) seen.add(record);
+        if (news.length) deliver(() => onRecords(scope.table, JSON.parse(JSON.stringify(news))));
+      }
+      if (state === 'dialling') deliver(onLive);
+      state = 'live';
     }
-    plan();
-  });
 
-  return {
-    listen(scope, since, handlers) {
-      const listener = { scope, since, ...handlers };
-      listeners.add(listener);
-      plan();
-      return () => listeners.delete(listener);
-    },
-    hangUp() {
+    function plan() {
+      if (!planned) setTimeout(look, link.latency);
+      planned = true;
+    }
+
+    const stops = [server.watch(plan), link.watch(() => (link.mode === 'down' ? onDrop() : plan()))];
+    plan();
+    return function hangUp() {
+      state = 'closed';
       link.streamStalled = false;
-    },
+      stops.forEach((stop) => stop());
+    };
   };
-}

@@ -68,6 +68,8 @@ const alert = () =>
 
 const upload = async (caller, path) =>
   (await call(caller, 'signUploads', { files: [{ path, size: 1 }] })).results[0];
+const readEntries = async (caller, where) =>
+  (await call(caller, 'receive', { reads: [{ table: 'expenses', where }] })).results[0];
 const download = (caller, path) => call(caller, 'signDownload', { path });
 const createUser = (caller, role) =>
   call(
@@ -109,22 +111,16 @@ const FUNCTIONS = [
     [...OFFICERS, 'bookkeeper', ...VIEWERS],
     (caller) => call(caller, 'exportRecap', onHalcyon({ month: '2026-01', today: fleet.today })),
   ],
+  // An outsider reads in their own fleet, which has no such vessel.
   [
-    'readOlder',
-    ['captain', 'yachtOwner'],
-    (caller) =>
-      call(caller, 'readOlder', {
-        table: 'expenses',
-        where: [onVessel(fleet.halcyon.id)],
-        before: fleet.today,
-        limit: 1,
-      }),
+    'receive for a vessel’s entries',
+    [...OFFICERS, ...VIEWERS, 'outsider'],
+    (caller) => readEntries(caller, [onVessel(fleet.halcyon.id)]),
   ],
-  // An outsider's whole fleet is their own.
   [
-    'readOlder for the whole fleet',
+    'receive for the whole fleet’s',
     ['manager', 'accountant', 'outsider'],
-    (caller) => call(caller, 'readOlder', { table: 'expenses', where: [], before: fleet.today, limit: 1 }),
+    (caller) => readEntries(caller, []),
   ],
   ['refreshWeather', [...ALL_ABOARD, ...VIEWERS], (caller) => call(caller, 'refreshWeather', onHalcyon())],
   ['createUser for crew', OFFICERS, (caller) => createUser(caller, 'crew')],
@@ -200,6 +196,17 @@ const FUNCTIONS = [
     'signUploads for a portrait',
     OFFICERS_AND_OWNER,
     (caller) => upload(caller, newPath('users', fleet.crew.id)),
+  ],
+  [
+    'uploadPiece for an expense',
+    ['crew', 'outsider'],
+    async (caller) =>
+      call(caller, 'uploadPiece', {
+        path: newPath('expenses', (await crewExpense()).id),
+        size: 9,
+        from: 0,
+        base64: 'AAAA',
+      }),
   ],
   [
     'removeFile',

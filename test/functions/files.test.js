@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
+import { hasFile, privateDoc } from '../../dev/backend/data.js';
 import { filePath, MAX_FILE_BYTES } from '../../domain/files.js';
 import { call } from '../support/calls.js';
 import { createFleet } from '../support/fleet.js';
@@ -64,5 +65,25 @@ it('refuses each bad file with its reason, and signs the rest', async () => {
     expect.stringContaining('not the path'),
     expect.stringContaining('not the path'),
     undefined,
+  ]);
+});
+
+it('serves from any byte a file that it has joined, and keeps no piece of it', async () => {
+  const { path, point } = await newReceipt();
+  const send = (from, text) =>
+    call(fleet.captain, 'uploadPiece', { path, size: PHOTO.length, from, base64: btoa(text) });
+  await expect(send(2, 'receipts')).rejects.toThrow('too long');
+  await Promise.all([send(5, 'eipt'), send(0, 'a r')]);
+  expect(await send(2, 'Rece')).toEqual({ stored: true });
+  await point(path);
+  const { url } = await call(fleet.manager, 'signDownload', { path });
+  const rest = await fetch(url, { headers: { range: 'bytes=2-' } });
+  expect([rest.status, await rest.text()]).toEqual([206, 'receipt']);
+
+  expect(await send(0, 'another 1')).toEqual({ stored: true });
+  const { id: folder } = privateDoc('uploads', fleet.captain.id, path, PHOTO.length);
+  expect([await (await fetch(url)).text(), await hasFile(fleet.orgId, `pieces/${folder}/0-3`)]).toEqual([
+    PHOTO,
+    false,
   ]);
 });

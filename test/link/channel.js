@@ -1,7 +1,7 @@
 const PACKET = 1460;
 
 /** One direction of a link that all connections share. They take turns, a packet each. */
-export function createChannel(shape) {
+export function createChannel(shape, direction) {
   const flows = new Set();
   let freeAt = 0;
   let timer;
@@ -23,7 +23,7 @@ export function createChannel(shape) {
 
       const size = packet?.length ?? 0;
       channel.bytes += size;
-      freeAt = Math.max(freeAt, now) + (size * 8) / shape.kbps;
+      freeAt = Math.max(freeAt, now) + (size * 8) / shape[direction];
       deliver(flow, packet, freeAt - now + shape.roundTrip / 2);
     }
   }

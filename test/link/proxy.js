@@ -4,8 +4,12 @@ import net from 'node:net';
 import { LOOPBACK, PORTS } from '../../dev/addresses.js';
 import { createChannel } from './channel.js';
 
-export const SATELLITE = { roundTrip: 700, kbps: 256 };
-const FAST = { roundTrip: 0, kbps: Infinity };
+// Speeds are in kbit/s, and times in milliseconds.
+export const FAST = { roundTrip: 0, down: Infinity, up: Infinity };
+export const SATELLITE = { roundTrip: 700, down: 256, up: 256 };
+export const THIN = { roundTrip: 1000, down: 88, up: 22 };
+// The first drop comes early, so that short work meets one too.
+export const BROKEN = { ...THIN, drops: { first: 8_000, every: 60_000, lasting: 3_000 } };
 
 const ignore = () => {};
 
@@ -24,9 +28,10 @@ async function listen(server) {
  */
 export async function startLink(appPort) {
   const shape = { ...FAST, stalled: false };
-  const [up, down] = [createChannel(shape), createChannel(shape)];
+  const [up, down] = ['up', 'down'].map((direction) => createChannel(shape, direction));
   const sockets = new Set();
   let isCut = false;
+  let dropping;
 
   const forwarder = http.createServer(
     { keepAliveTimeout: 600_000, requestTimeout: 0 },
@@ -77,6 +82,16 @@ export async function startLink(appPort) {
     isCut ? browser.destroy() : track(browser).once('data', (opening) => admit(browser, opening)),
   );
 
+  function dropIn(delay, drops) {
+    dropping = setTimeout(() => {
+      link.cut();
+      dropping = setTimeout(() => {
+        link.restore();
+        dropIn(drops.every - drops.lasting, drops);
+      }, drops.lasting);
+    }, delay);
+  }
+
   const link = {
     /** Playwright's `proxy` option. */
     proxy: {
@@ -86,7 +101,11 @@ export async function startLink(appPort) {
     /** `(request, url)` may give `{ status, body }` to answer in the server's place, 'break off' or 'lose the reply'. */
     meddle: undefined,
     bytes: () => ({ sent: up.bytes, received: down.bytes }),
-    slow: (speed) => Object.assign(shape, speed),
+    slow({ drops, ...speed }) {
+      Object.assign(shape, speed);
+      clearTimeout(dropping);
+      if (drops) dropIn(drops.first, drops);
+    },
     stall: () => Object.assign(shape, { stalled: true }),
     cut() {
       isCut = true;
@@ -98,6 +117,7 @@ export async function startLink(appPort) {
       down.pump();
     },
     stop() {
+      clearTimeout(dropping);
       link.cut();
       shaper.close();
       forwarder.close();

@@ -135,10 +135,15 @@ test('the filter Overdue and the recap reach past the month in view', async () =
 
 test('Unpaid says that it is not complete until the older debts have arrived', async () => {
   const server = fleetWith(invoice('old', { date: monthsAgo(30) }), invoice('new'));
-  const { readOlder } = server.functions;
+  const { receive } = server.functions;
   let answer;
   const held = new Promise((resolve) => (answer = resolve));
-  server.functions.readOlder = (...request) => held.then(() => readOlder(...request));
+  server.functions.receive = async ({ reads, ...request }, userId) => {
+    const recent = reads.filter(({ keptOnly }) => !keptOnly);
+    const isLast = recent.length < reads.length && recent.every(({ since }) => since);
+    if (isLast) await held;
+    return receive({ ...request, reads: isLast ? reads : recent }, userId);
+  };
   const device = createMemoryDevice(server);
   device.auth.become('captain');
   device.disk.set(

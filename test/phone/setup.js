@@ -54,14 +54,17 @@ jest.mock('expo-image-manipulator', () => {
     width: 3024,
     height: 4032,
     release() {},
-    async saveAsync() {
-      const file = new File(Paths.cache, `${require('node:crypto').randomUUID()}.jpg`);
-      file.write('a small photo');
+    async saveAsync({ format }) {
+      const file = new File(
+        Paths.cache,
+        `${require('node:crypto').randomUUID()}.${format === 'jpeg' ? 'jpg' : format}`,
+      );
+      file.write(format === 'webp' ? 'RIFF....WEBP' : 'a small photo');
       return { uri: file.uri };
     },
   };
   const context = { resize: () => context, renderAsync: async () => picture };
-  return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
+  return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' } };
 });
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

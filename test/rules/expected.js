@@ -194,6 +194,19 @@ export const EXPECTED = [
     byCommand: { create: OFFICERS_AND_OWNER, update: OFFICERS_AND_OWNER },
   },
   { table: 'accessLog', record: { id: 'l', userId: 'crew' }, get: MANAGER, list: MANAGER, listAll: MANAGER },
+  ...[
+    ['a vessel', vesselId, [...ALL_ABOARD, ...VIEWERS]],
+    ['a person', 'crew', ['manager', 'crew', 'accountant']],
+    ['everyone', 'everyone', WHOLE_FLEET],
+  ].map(([whom, audience, readers]) => ({
+    name: `pulses for ${whom}`,
+    table: 'pulses',
+    record: { id: `expenses_${audience}`, table: 'expenses', audience },
+    where: [['audience', 'in', [audience]]],
+    get: readers,
+    list: readers,
+    listAll: OFFICE,
+  })),
   { table: 'checkIns', record: { id: 'crew', at: 1 }, get: OWNER },
   {
     table: 'restDays',
@@ -295,5 +308,6 @@ export const EXPECTED = [
   serversOwn('rateLimits', 'rateLimits'),
   serversOwn('setUps', 'setUps'),
   serversOwn('temporaryPasswords', 'temporaryPasswords'),
+  serversOwn('uploads', 'uploads'),
   serversOwn('workAccounts', 'workAccounts'),
 ];

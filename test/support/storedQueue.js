@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { filePath, parseFilePath } from '../../domain/files.js';
 
-/** A new expense as the queue stores it (docs/sync.md). `photo` is the bytes of a JPEG. */
-export function queuedExpense({ id = randomUUID(), photo, ...fields }) {
+/** A new expense as the queue stores it (docs/sync.md). `photo` is the bytes of its receipt. */
+export function queuedExpense({ id = randomUUID(), photo, type = 'jpg', ...fields }) {
   const now = Date.now();
-  const receiptPath = photo && filePath('expenses', id, randomUUID(), 'jpg');
+  const receiptPath = photo && filePath('expenses', id, randomUUID(), type);
   return {
     change: {
       id: randomUUID().slice(-12),
       savedAt: now,
       stamp: now,
       after: 0,
-      basedOn: 0,
+      state: 'waiting',
       title: `Expense · ${fields.note}`,
       writes: [{ table: 'expenses', id, fields: { ...fields, receiptPath }, stamped: true, creates: true }],
       files: photo ? [{ path: receiptPath, size: photo.length }] : [],

@@ -77,6 +77,27 @@ describe('two tabs', () => {
     expect([arrived(), second.badge()]).toEqual([['a', 'b'], 'Up to date']);
   });
 
+  test('carry on when the sending one is frozen, which then follows the other', async () => {
+    const second = await launch(captain.device);
+    const thaw = captain.freeze();
+    await log(second, 'a');
+    await pass(7_000);
+    expect(arrived()).toEqual(['a']);
+    thaw();
+    await pass(0);
+    await log(captain, 'b');
+    await pass();
+    const states = [captain, second].map(({ runtime }) => [
+      runtime.isLeading(),
+      runtime.all('expenses').length,
+    ]);
+    expect([arrived(), ...states]).toEqual([
+      ['a', 'b'],
+      [false, 3],
+      [true, 3],
+    ]);
+  });
+
   test('keep the cache whole when the second fails to read it', async () => {
     const [key, text] = [...stored('cache')].find(([name]) => name.includes('expenses'));
     stored('cache').set(key, '{ torn');
@@ -210,6 +231,28 @@ describe('a store that fails', () => {
     captain.device.storageFault = undefined;
     await pass(MINUTE);
     expect([arrived(), captain.badge()]).toEqual([['a'], 'Up to date']);
+  });
+
+  test('because it is full says so, sends each file once, and removes those to make room', async () => {
+    const second = await launch(captain.device);
+    captain.device.connect('down');
+    for (const id of ['a', 'b']) await logWithPhoto(captain, id);
+    await captain.runtime.save('vessels', { id: 'halcyon', status: 'in_port' });
+    captain.device.storageFault = 'full';
+    captain.device.connect('up');
+    await pass(10 * MINUTE);
+    const uploads = captain.link.requests.filter(({ name }) => name === 'upload');
+    expect([arrived().sort(), uploads.length, stored('files').size]).toEqual([['a', 'b', 'halcyon'], 2, 0]);
+    expect([captain.badge(), second.badge()]).toEqual(['Storage full', 'Storage full']);
+
+    captain = await restart(captain);
+    captain.device.storageFault = undefined;
+    await pass(MINUTE);
+    expect([arrived().length, captain.runtime.all('expenses').length, captain.badge()]).toEqual([
+      3,
+      3,
+      'Up to date',
+    ]);
   });
 
   test('is never taken for an empty queue', async () => {

@@ -2,8 +2,8 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { HOUR, MINUTE } from '../../domain/dates.js';
 import { filePath } from '../../domain/files.js';
 import { keepPreferences, namedAttachments } from '../../domain/vessel/papers.js';
+import { PREFERENCE } from '../../src/offline/locals.js';
 import { localName } from '../../src/offline/waitingFiles.js';
-import { PREFERENCE } from '../../src/offline/wantedFiles.js';
 import { fileOf } from '../fakes/memoryBucket.js';
 import { pickedPhoto } from '../fakes/memoryDevice.js';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
@@ -12,7 +12,7 @@ import { boardAs, expense, launch, pass, restart, runInFakeTime, whileOffline } 
 runInFakeTime();
 
 const PDF = { size: 5_000, text: '%PDF-1.4' };
-const SLOW_PDF = { ...PDF, pieces: 5, pause: MINUTE };
+const SLOW_PDF = { ...PDF, pieces: 25, pause: 12_000 };
 const LOGIN_PAGE = fileOf('\n<!DOCTYPE html><h1>Marina Wi-Fi: log in</h1>');
 
 let server;
@@ -164,7 +164,7 @@ describe('a download', () => {
     store().set(localName(path), LOGIN_PAGE);
     expect(await chef.runtime.isFileHere(path)).toBe(false);
     await whyNotOpen(path);
-    expect(store().get(localName(path))).toEqual({ size: PDF.size });
+    expect(store().get(localName(path))).toEqual(PDF);
   });
 
   test.each([

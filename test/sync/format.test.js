@@ -3,6 +3,7 @@ import { MINUTE, monthOf } from '../../domain/dates.js';
 import { rateBook } from '../../domain/finance/rates.js';
 import { settlementOf } from '../../domain/finance/totals.js';
 import { readableBy } from '../../domain/policy.js';
+import { scopeKey } from '../../src/offline/progress.js';
 import { createMemoryDevice } from '../fakes/memoryDevice.js';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
 // What version 1.0 stores, on the server and on a captain's phone. Never edit these: a new format gets its own.
@@ -25,7 +26,7 @@ function deviceHolding(disk, server) {
   return device;
 }
 
-test('a device that holds format 1 opens whole and delivers its queue', async () => {
+test('a device that holds format 1 opens whole, delivers its queue and fetches nothing again', async () => {
   const server = createMemoryFleet();
   server.put(
     'expenses',
@@ -52,6 +53,9 @@ test('a device that holds format 1 opens whole and delivers its queue', async ()
     payments: { deposit: { cents: 40_000 } },
   });
   expect(server.get('expenses', 'berth')).not.toHaveProperty('note');
+  const { progress } = sample['middlewatch-cache-captain'].cache;
+  const reads = device.link.requests.flatMap(({ args }) => args[0].reads ?? []);
+  expect(reads.filter((read) => progress[scopeKey(read)] && !read.since && !read.keptOnly)).toEqual([]);
 });
 
 test.each(Array.from({ length: 20 }, (_, step) => 21 + step * 2))(
@@ -101,7 +105,8 @@ test('a fleet stored in format 1 opens with every record and the same totals', a
   expect(badge()).toBe('Up to date');
 
   const held = (table) => runtime.groups(table).flatMap((group) => group.records);
-  for (const table of Object.keys(fleet.records)) {
+  // The server's notes of check-ins are nobody's records, and only version 1.0 asks for them.
+  for (const table of Object.keys(fleet.records).filter((name) => name !== 'checkIns')) {
     const readable = server.all(table).filter(readableBy(runtime.user(), table));
     expect(readable, table).not.toEqual([]);
     expect(new Set(held(table)), table).toEqual(new Set(readable));

@@ -27,13 +27,20 @@ export const expense = (fields) => ({
 
 /** Starts the app, without its screens, as one more tab on the device. */
 export async function launch(device) {
-  const session = createSession(device.services());
+  const tab = {};
+  const session = createSession(device.services(tab));
   const close = session.open();
   const app = {
     device,
     link: device.link,
     alive: true,
     close,
+    /** Gives the function that thaws it. */
+    freeze() {
+      let thaw;
+      tab.frozen = new Promise((resolve) => (thaw = resolve));
+      return thaw;
+    },
     actions: session.actions,
     session: session.state.getState,
     signOut: () => Promise.all([session.actions.signOut(), pass(100)]),

@@ -4,6 +4,7 @@ import { Tag } from '../Tag';
 const MARKS = {
   here: { label: 'On this device', icon: 'checkmark', tone: 'good' },
   coming: { label: 'To fetch', icon: 'cloud-download-outline', tone: 'accent' },
+  held: { label: 'On hold', icon: 'pause-outline', tone: 'caution' },
   stuck: { label: 'Not fetched', icon: 'cloud-offline-outline', tone: 'caution' },
   missing: { label: 'File missing', icon: 'alert-circle-outline', tone: 'danger' },
 };

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { contentTypeOf, parseFilePath } from '@/domain/files';
+import { FILE_TYPES } from '@/domain/files';
 import { PdfView } from '@/src/device/PdfView';
 import { PhotoView } from '@/src/device/PhotoView';
 import { shareFile } from '@/src/device/share';
+import { jpegCopy } from '@/src/device/shrink';
 import { useFile } from '@/src/hooks/files';
 import { colours, dimmed, outlined } from '@/src/theme';
 import { IconButton } from '../Button';
@@ -14,13 +15,25 @@ import { ErrorState, Loading } from '../states';
 const MOST_ZOOM = 8;
 const FILE_ENDING = /\.(pdf|jpe?g|png|heic|webp)$/i;
 
+async function saveCopy(uri, type, title) {
+  // Many mail and accounting programs cannot open WebP.
+  if (type === 'webp') {
+    const copy = await jpegCopy(uri);
+    return saveCopy(copy.uri, 'jpg', title).finally(copy.discard);
+  }
+  return shareFile({
+    name: `${title.replace(FILE_ENDING, '')}.${type}`,
+    mimeType: FILE_TYPES[type].mimeType,
+    uri,
+  });
+}
+
 function Viewer({ path, title, height }) {
-  const { uri, error, refused, retry } = useFile(path);
+  const { uri, type, error, refused, retry } = useFile(path);
   const [zoom, setZoom] = useState(1);
   const [expanded, setExpanded] = useState(false);
   const [unreadable, setUnreadable] = useState(false);
   const [drawn, setDrawn] = useState(false);
-  const { type } = parseFilePath(path);
   const Content = type === 'pdf' ? PdfView : PhotoView;
   const zoomTo = (wanted) => setZoom(Math.min(MOST_ZOOM, Math.max(1, wanted)));
 
@@ -63,17 +76,7 @@ function Viewer({ path, title, height }) {
           disabled={zoom === MOST_ZOOM}
           onPress={() => zoomTo(zoom * 2)}
         />
-        <IconButton
-          icon="download-outline"
-          label="Save a copy"
-          onPress={() =>
-            shareFile({
-              name: `${title.replace(FILE_ENDING, '')}.${type}`,
-              mimeType: contentTypeOf(path),
-              uri,
-            })
-          }
-        />
+        <IconButton icon="download-outline" label="Save a copy" onPress={() => saveCopy(uri, type, title)} />
         {height && <IconButton icon="expand-outline" label="Full screen" onPress={() => setExpanded(true)} />}
       </Row>
       {expanded && <FileSheet path={path} title={title} onClose={() => setExpanded(false)} />}

@@ -1,15 +1,17 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-/** Opens a picture, upright, to be encoded as JPEG at any size. That drops HEIC and the GPS tag. */
+const FORMATS = { jpg: SaveFormat.JPEG, webp: SaveFormat.WEBP };
+
+/** Opens a picture, upright, to be encoded as `jpg` or `webp` at any size. That drops HEIC and the GPS tag. */
 export async function openPicture(uri) {
   const picture = await ImageManipulator.manipulate(uri).renderAsync();
   return {
     width: picture.width,
     height: picture.height,
-    async encode(dimensions, quality) {
+    async encode(dimensions, type, quality) {
       const resized = await ImageManipulator.manipulate(picture).resize(dimensions).renderAsync();
-      const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+      const saved = await resized.saveAsync({ format: FORMATS[type], compress: quality });
       resized.release();
       const file = new File(saved.uri);
       return { uri: saved.uri, size: file.size, discard: () => file.delete() };
