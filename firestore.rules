@@ -289,8 +289,17 @@ service cloud.firestore {
               && 'voidedBy' in payments[payments.size() - 1]
               && (payments.size() < 3 || 'voidedBy' in payments[1]));
         }
+        // Rules cannot loop, so the paths are joined and counted by one pattern.
+        function arePagesOfThis(paths) {
+          return paths.concat(['']).join(' ')
+            .matches('(expenses/' + id + '/[0-9a-f-]{36}[.](jpg|pdf) ){' + string(paths.size()) + '}');
+        }
+        // A correction has the pages of the entry that it replaces, so only a new path has to be its own.
+        function addsOwnPages(pages, known) {
+          return pages.size() <= 9 && arePagesOfThis(pages.removeAll(known));
+        }
         function editable() {
-          return 'kind categoryId cents currency charged split taxCents date dueDate supplier invoiceNumber crewUserId note ownPocket receiptPath deletedAt'.split(' ');
+          return 'kind categoryId cents currency charged split taxCents date dueDate supplier invoiceNumber crewUserId note ownPocket receiptPath morePages deletedAt'.split(' ');
         }
         function isEntry(entry, user) {
           return ownerWrites(entry, user, orgId, 'createdBy')
@@ -317,11 +326,14 @@ service cloud.firestore {
             && creates(entry, id, editable().concat(['createdBy', 'vesselId', 'payments']))
             && isId(entry.vesselId)
             && (!('receiptPath' in entry) || isFileOf(entry.receiptPath, 'expenses', id))
+            && (!('morePages' in entry) || addsOwnPages(entry.morePages, []))
             && (!('payments' in entry) || isFirstPayment(entry.payments[id], entry, user));
         }
-        // A correction has the receipt of the entry that it replaces, so only a new path has to be its own.
         function mayChange(changed, stored, entry) {
-          return (!('receiptPath' in changed && 'receiptPath' in entry) || isFileOf(entry.receiptPath, 'expenses', id))
+          return (!('receiptPath' in changed && 'receiptPath' in entry)
+              || isFileOf(entry.receiptPath, 'expenses', id)
+              || entry.receiptPath in stored.morePages)
+            && (!('morePages' in entry) || addsOwnPages(entry.morePages, stored.get('morePages', [])))
             && !('loggedBy' in entry && entry.kind == 'wage')
             && (!('payments' in entry)
               || !changed.hasAny('cents currency charged kind ownPocket deletedAt'.split(' '))

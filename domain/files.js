@@ -1,4 +1,5 @@
 import { DAY } from './dates.js';
+import { locked } from './refusal.js';
 
 const MAX_MEGABYTES = 25;
 export const MAX_FILE_BYTES = MAX_MEGABYTES * 2 ** 20;
@@ -12,14 +13,22 @@ export const sizeRefusal = (bytes) =>
 
 /**
  * Every type of file, by its usual ending. `starts` tells it by its first bytes.
- * A path ends in its `pathEnding`. That of any photo is `jpg`, since version 1.0 fails on an ending that it lacks.
+ * A path ends in its `pathEnding`: `jpg` for any photo and `pdf` for the rest, since version 1.0 fails on an ending
+ * that it lacks. Word and Excel files share their first bytes; `officeTypeOf` tells them apart.
  */
 export const FILE_TYPES = {
   jpg: { mimeType: 'image/jpeg', pathEnding: 'jpg', starts: /^\xFF\xD8\xFF/ },
   webp: { mimeType: 'image/webp', pathEnding: 'jpg', starts: /^RIFF[^]{4}WEBP/ },
   pdf: { mimeType: 'application/pdf', pathEnding: 'pdf', starts: /%PDF-/ },
+  office: {
+    mimeType: 'application/octet-stream',
+    pathEnding: 'pdf',
+    starts: /^(PK\x03\x04|\xD0\xCF\x11\xE0)/,
+  },
 };
 export const START_BYTES = 256;
+
+export const PDF_LOCKED = locked('This PDF needs its password.');
 
 const PATH_ENDINGS = Object.values(FILE_TYPES).map(({ pathEnding }) => pathEnding);
 const FILE_PATH = new RegExp(`^([A-Za-z]+)/([\\w-]{1,160})/([0-9a-f-]{36}\\.(${PATH_ENDINGS.join('|')}))$`);
@@ -35,13 +44,14 @@ export function parseFilePath(path) {
 /** The type under which the bucket keeps a file. */
 export const contentTypeOf = (path) => FILE_TYPES[parseFilePath(path).type].mimeType;
 
-/** A file's key in FILE_TYPES, by its bytes. Its path decides only if they are of no known type. */
-export function fileTypeOf(path, bytes) {
-  const start = String.fromCharCode(...bytes.subarray(0, START_BYTES));
-  return (
-    Object.keys(FILE_TYPES).find((type) => FILE_TYPES[type].starts.test(start)) ?? parseFilePath(path).type
-  );
-}
+export const startOf = (bytes) => String.fromCharCode(...bytes.subarray(0, START_BYTES));
+
+/** The key in FILE_TYPES of a file with these bytes, if it has one. */
+export const typeOfBytes = (bytes) =>
+  Object.keys(FILE_TYPES).find((type) => FILE_TYPES[type].starts.test(startOf(bytes)));
+
+/** A stored file's type. Its path decides only if its bytes are of no known type. */
+export const fileTypeOf = (path, bytes) => typeOfBytes(bytes) ?? parseFilePath(path).type;
 
 export const formatBytes = (bytes) =>
   bytes < 999_500 ? `${Math.max(1, Math.round(bytes / 1000))} kB` : `${(bytes / 1e6).toFixed(1)} MB`;

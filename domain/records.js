@@ -30,6 +30,8 @@ export const without = (list, unwanted) =>
 
 /** Makes in `list` the additions and removals that turned `from` into `to`. */
 export function mergeList(list, from, to) {
+  // If nobody else has changed the list, an item that took another's place stays in it.
+  if (dequal(itemsOf(list), itemsOf(from))) return itemsOf(to);
   const kept = without(list, without(from, to));
   return [...kept, ...without(without(to, from), kept)];
 }

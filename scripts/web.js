@@ -9,7 +9,7 @@ import { generateSW } from 'workbox-build';
 const require = createRequire(import.meta.url);
 const root = fileURLToPath(new URL('..', import.meta.url));
 
-// Text recognition, the PDF viewer and the photo encoder load these at run time, from the app's own address.
+// Text recognition, the PDF viewer and the picture codecs load these at run time, from the app's own address.
 const VENDOR_FILES = [
   ['tesseract.js', 'dist/worker.min.js', 'ocr'],
   ['tesseract.js-core', 'tesseract-core-simd-lstm.wasm.js', 'ocr'],
@@ -17,6 +17,8 @@ const VENDOR_FILES = [
   ['pdfjs-dist', 'legacy/build/pdf.min.mjs', 'pdf'],
   ['pdfjs-dist', 'legacy/build/pdf.worker.min.mjs', 'pdf'],
   ['pdfjs-dist', 'standard_fonts', 'pdf'],
+  ['pdfjs-dist', 'cmaps', 'pdf'],
+  ['libheif-js', 'libheif-wasm/libheif-bundle.mjs', 'heif'],
   ['@jsquash/webp', 'codec/enc/webp_enc_simd.wasm', 'webp'],
   ['@jsquash/webp', 'codec/enc/webp_enc.wasm', 'webp'],
 ];
@@ -45,11 +47,20 @@ export async function writeServiceWorker(folder) {
     globIgnores: [
       'vendor/ocr/**',
       'vendor/pdf/standard_fonts/**',
+      'vendor/pdf/cmaps/**',
+      'vendor/heif/**',
+      '**/UTIF-*.js',
       'vendor/webp/webp_enc.wasm',
       'metadata.json',
     ],
     runtimeCaching: [
-      { urlPattern: /\/vendor\//, handler: 'StaleWhileRevalidate', options: { cacheName: 'vendor' } },
+      // Asking again might cost a ship megabytes, so a new version of one of these needs a new folder.
+      // An address with a query is the app's test of the link's speed, which no cache may answer.
+      {
+        urlPattern: /\/(vendor\/|UTIF-)[^?]*$/,
+        handler: 'CacheFirst',
+        options: { cacheName: 'vendor' },
+      },
     ],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,

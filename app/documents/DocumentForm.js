@@ -19,10 +19,11 @@ function Fields({ id, isNew }) {
         name="filePath"
         label="File"
         addLabel="Attach a photo or PDF"
-        hint="Up to 25 MB."
+        hint="Word and Excel files too. Up to 25 MB."
         table="documents"
         recordId={id}
         pdf
+        office
         onPick={nameAfter}
       />
       <TextField name="title" label="Title" />

@@ -16,6 +16,7 @@ import { openEntryForm } from './entry/EntryFormHost';
 import { showsOwnExpenses } from './ownExpenses';
 import { financeTitle, openPage, useFinancePages } from './pages';
 import { PeriodStepper, SpanChips, usePeriod } from './period';
+import { PileButton, PileNotice } from './pile/ways';
 import { YearPlan } from './plan/YearPlan';
 import { Rates } from './rates/Rates';
 import { Recap } from './Recap';
@@ -110,11 +111,13 @@ export function FinanceScreen({ vessel }) {
               onPress={() => setSearching(!searching)}
             />
           )}
+          {adds && mayAdd && <PileButton vessel={vessel} />}
           {(office || adds) && mayAdd && !own && <ScanButton onScanned={add} />}
         </>
       }
     >
       {backToFigures ? <SystemBack onBack={backToFigures} /> : null}
+      {adds && <PileNotice vessel={vessel} inset />}
       {!own && !seesWages(user) && page !== 'rates' && <WithoutWages />}
       {hasVessels || own ? (
         <Content vessel={vessel} own={own} period={period} searching={searching} />

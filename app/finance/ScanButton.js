@@ -1,20 +1,22 @@
-import { readInvoice } from '@/domain/scan/invoice';
 import { Button, useScanner } from '@/src/components';
 import { newId } from '@/src/device/ids';
-import { useAttach } from '@/src/hooks/files';
+import { givePdfPassword } from '@/src/hooks/files';
+import { usePageActions } from '@/src/hooks/receipts';
 
 export function ScanButton({ onScanned }) {
-  const attach = useAttach();
+  const { attachPage } = usePageActions();
   const scanner = useScanner({
     title: 'Reading the invoice',
     async onRead(text, file) {
       const id = newId();
-      const receiptPath = await attach('expenses', id, file);
+      const receiptPath = await attachPage(id, file);
+      givePdfPassword(receiptPath, file.password);
       // A date that was not read stays empty, rather than passing for today's.
       onScanned({
         id,
         scanned: true,
-        values: { kind: 'invoice', date: '', receiptPath, ...readInvoice(text) },
+        values: { kind: 'invoice', date: '', receiptPath },
+        read: [{ path: receiptPath, text }],
       });
     },
   });

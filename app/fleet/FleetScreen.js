@@ -1,3 +1,4 @@
+import { PileNotice } from '@/app/finance/pile/ways';
 import { countOf } from '@/domain/describe';
 import { Grid, NoVessels, Page, PageBody } from '@/src/components';
 import { useMonthToDate } from '@/src/hooks/finance';
@@ -23,6 +24,7 @@ export function FleetScreen() {
       title="Fleet"
     >
       <PageBody>
+        <PileNotice />
         {vessels.length === 0 && <NoVessels />}
         <Grid min={340}>
           {vessels.map((vessel) => (

@@ -9,11 +9,18 @@ import { forbidden, gone, NOT_AVAILABLE, refuseIf } from '../refusal.js';
 import { isOfficer, runsVessel } from '../roles.js';
 import { managersOnly, officersOnly } from '../tables/access.js';
 import { currency, file, id, optional } from '../tables/fields.js';
-import { mayAddPage, NOTHING_TO_PAY, payment, paymentFault, REPLACED } from '../tables/finance.js';
+import {
+  mayAddPage,
+  MOST_PAGES,
+  NOTHING_TO_PAY,
+  payment,
+  paymentFault,
+  REPLACED,
+  TOO_MANY_PAGES,
+} from '../tables/finance.js';
 import { competingWrite, getLive, plainWrite } from './writes.js';
 
 const MAX_PAYMENTS = 200;
-const MAX_PAGES = 10;
 
 /** The entry, or the correction that has replaced it. */
 async function presentEntry(get, expenseId) {
@@ -100,7 +107,7 @@ export const addPage = {
     const { table, recordId } = parseFilePath(path) ?? {};
     refuseIf((table !== 'expenses' || recordId !== expenseId) && 'That file belongs to another record.');
     if (pagesOf(entry).includes(path)) return [];
-    refuseIf(pagesOf(entry).length >= MAX_PAGES && `An entry takes at most ${MAX_PAGES} pages.`);
+    refuseIf(pagesOf(entry).length >= MOST_PAGES && TOO_MANY_PAGES);
     return [plainWrite('expenses', entry.id, { addedPages: [...(entry.addedPages ?? []), path] })];
   },
 };

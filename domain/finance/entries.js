@@ -1,3 +1,4 @@
+import { plainAmount } from '../money.js';
 import { nameKey } from '../search.js';
 import { perGroup } from './groups.js';
 import { sharesOf } from './split.js';
@@ -8,9 +9,9 @@ export const authorOf = (entry) => entry.loggedBy ?? entry.createdBy;
 /** The vessel that an entry was moved to may know its author by no other record. */
 export const authorName = (entry, nameOf) => nameOf('users', authorOf(entry), entry.loggedByName);
 
-/** The paths of an entry's receipt: its owner's, and then those that others added. */
-export const pagesOf = ({ receiptPath, addedPages = [] }) =>
-  receiptPath ? [receiptPath, ...addedPages] : addedPages;
+/** The paths of an entry's pages, in order: its owner's, and then those that others added. */
+export const pagesOf = ({ receiptPath, morePages = [], addedPages = [] }) =>
+  [...new Set([receiptPath, ...morePages, ...addedPages])].filter(Boolean);
 
 /** Who was paid. `nameOf(table, id)` names the records that an entry points at. */
 export const payeeOf = (entry, nameOf) =>
@@ -28,6 +29,12 @@ export function categoriesOf(entry, nameOf, within = Boolean) {
 
 export const entryTitle = (entry, nameOf) =>
   payeeOf(entry, nameOf) ?? entry.note ?? categoriesOf(entry, nameOf);
+
+/** What a saved copy of its receipt is called, so that a folder of them sorts by date. */
+export const receiptName = ({ date, supplier, cents, currency }) =>
+  [date, supplier?.trim().slice(0, 60), cents && `${plainAmount(cents, currency)} ${currency}`]
+    .filter(Boolean)
+    .join(' ') || 'Receipt';
 
 export const isLive = (entry) => !entry.deletedAt;
 

@@ -27,7 +27,14 @@ const BLANKS = {
   paid: '',
   ownPocket: false,
 };
-const COMMON_BLANKS = { vesselId: '', categoryId: '', note: '', receiptPath: '', taxInPerCent: false };
+const COMMON_BLANKS = {
+  vesselId: '',
+  categoryId: '',
+  note: '',
+  receiptPath: '',
+  morePages: [],
+  taxInPerCent: false,
+};
 const PAYMENT_BLANKS = { reference: '', paidCharged: '', paidChargedCurrency: '' };
 
 export const kindHas = (kind, field) => FIELDS_OF_KIND[kind].includes(field);

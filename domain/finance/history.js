@@ -30,6 +30,8 @@ function describeChange({ field, from, to, reference }, currencies, nameOf) {
   if (field === 'deletedAt') return to ? 'Deleted' : 'Restored';
   if (field === 'replacedBy') return 'Replaced by a correction';
   if (field === 'addedPages') return 'Added a receipt';
+  if (field === 'morePages')
+    return `${['Removed', 'Replaced', 'Added'][Math.sign((to?.length ?? 0) - (from?.length ?? 0)) + 1]} a page`;
   if (field === 'payment') {
     const deed = `${to ? 'Paid' : 'Voided a payment of'} ${formatMoney(to ?? from, currencies.to)}`;
     return reference ? `${deed}, reference ${reference}` : deed;

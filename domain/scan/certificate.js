@@ -1,7 +1,7 @@
 import { monthsAfter } from '../dates.js';
 import { findType } from './certificateType.js';
-import { homesOf } from './currency.js';
 import { findDates } from './dates.js';
+import { homesOf } from './homes.js';
 import { withKinds } from './labels.js';
 import { plainLine, printedLines, withoutBlanks } from './lines.js';
 import { readMachineZone } from './machineZone.js';
@@ -52,7 +52,9 @@ function readDates(plain, monthFirst) {
 
 const AMERICAN_HEADING = /^(?:united states|u\.? ?s\.? coast guard)/i;
 const isAmerican = (lines) =>
-  homesOf(lines).join() === 'USD' || lines.slice(0, 2).some((line) => AMERICAN_HEADING.test(line));
+  homesOf(lines)
+    .map(({ value }) => value)
+    .join() === 'USD' || lines.slice(0, 2).some((line) => AMERICAN_HEADING.test(line));
 
 /** Gives `{ type, number, issuedOn, expiresOn }`, each left out unless the text says which it is. */
 export function readCertificate(text) {

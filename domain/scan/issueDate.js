@@ -1,7 +1,8 @@
+import { addDays } from '../dates.js';
+import { amountsOn } from './amounts.js';
 import { findDates } from './dates.js';
 import { withKinds } from './labels.js';
-import { best } from './lines.js';
-import { amountsOn } from './total.js';
+import { ranked } from './lines.js';
 
 const LABELS = {
   other:
@@ -31,8 +32,8 @@ function possibleDates(lines, monthFirst) {
 }
 
 /** A date scores by its label, for being repeated, and for having a time beside it, as a till prints it. */
-export function findIssueDate(lines, monthFirst) {
-  const dates = possibleDates(lines, monthFirst);
+function rankDates(lines, monthFirst, latest) {
+  const dates = possibleDates(lines, monthFirst).filter(({ date }) => !(date > latest));
   // A hotel's bill lists charges day by day, and is drawn up on the last of them.
   const priced = dates.filter(({ line, before }) => before.length < 4 && amountsOn(lines[line]).length);
   const days = [...new Set(priced.map(({ date }) => date))].sort();
@@ -42,13 +43,29 @@ export function findIssueDate(lines, monthFirst) {
 
   const scored = others
     .filter(({ inPeriod }) => !inPeriod)
-    .map(({ date, kind, timed }) => ({
+    .map(({ date, kind, timed, line }) => ({
       value: date,
       score:
         (WEIGHTS[kind] ?? UNLABELLED) +
         Math.min(others.filter((other) => other.date === date).length, 3) * 0.75 +
         (timed ? 0.5 : 0) +
+        // With its year in two figures, a date can be read from either end.
+        (lines[line].includes(date.slice(0, 4)) ? 0.25 : 0) +
         (lastCharge && date >= lastCharge ? 1 : 0),
     }));
-  return best(scored, 0) ?? lastCharge;
+  return ranked([...scored, { value: lastCharge, score: 0 }]).filter(
+    ({ value, score }) => value && score >= 0,
+  );
+}
+
+/** Gives `{ date, isDoubted }`. A date that would lie ahead is read the other way round, or not at all. */
+export function findIssueDate(lines, { monthFirst, isOrderKnown, today }) {
+  // Somewhere on Earth it is tomorrow.
+  const latest = today && addDays(today, 1);
+  const [[first, second], [otherWay]] = [monthFirst, !monthFirst].map((order) =>
+    rankDates(lines, order, latest),
+  );
+  if (!first) return { date: otherWay?.value, isDoubted: true };
+  const isAmbiguous = !isOrderKnown && otherWay && otherWay.value !== first.value;
+  return { date: first.value, isDoubted: isAmbiguous || first.score - second?.score < 0.5 };
 }

@@ -23,9 +23,17 @@ export const plainLine = (line) =>
       /\d/.test(figures) ? figures.replaceAll('o', '0').replaceAll('l', '1') : figures,
     );
 
-/** The `value` with the highest `score`, the first among equals, unless none reaches `least`. */
-export const best = (scored, least) =>
-  scored.filter(({ score }) => score >= least).sort((a, b) => b.score - a.score)[0]?.value;
+/** Each `value` once, with its highest `score`. The highest comes first, and among equals the earliest. */
+export function ranked(scored) {
+  const seen = new Set();
+  return [...scored]
+    .sort((a, b) => b.score - a.score)
+    .filter(({ value }) => !seen.has(value) && seen.add(value));
+}
+
+/** Adds to a score the points of each of `[holds, points]` that holds. */
+export const withClues = (score, clues) =>
+  clues.reduce((sum, [holds, points]) => sum + (holds ? points : 0), score);
 
 export const withoutBlanks = (found) =>
-  Object.fromEntries(Object.entries(found).filter(([, value]) => value));
+  Object.fromEntries(Object.entries(found).filter(([, value]) => value && value.length !== 0));

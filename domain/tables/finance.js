@@ -49,6 +49,8 @@ export const WAGES_CATEGORY = 'crew-wages';
 export const REPEATED_WAGE = 'wage_';
 // The rules cannot loop, so they spell out each share.
 export const MOST_SHARES = 8;
+export const MOST_PAGES = 10;
+export const TOO_MANY_PAGES = `An entry takes at most ${MOST_PAGES} pages.`;
 
 export const mayLogExpenses = (user) =>
   isOfficer(user) || keepsBooks(user) || hasPermission(user, 'crewCanLogExpenses');
@@ -118,6 +120,12 @@ function splitFault(entry) {
   return left !== 0 && (left > 0 ? `${amount} is left to share` : `That is ${amount} too much`);
 }
 
+/** The owner's pages after the first. That one is `receiptPath`, the only page that version 1.0 knows. */
+const morePages = z.preprocess(
+  (paths) => (paths?.length === 0 ? undefined : paths),
+  optional(z.array(file()).max(MOST_PAGES - 1, TOO_MANY_PAGES)),
+);
+
 export const REPLACED = gone(
   'A captain or manager has corrected this entry meanwhile. If your change is still needed, make it on the corrected entry, or ask them to.',
 );
@@ -160,6 +168,7 @@ export const expenses = {
       note: optional(text(500)),
       ownPocket: optional(z.boolean()),
       receiptPath: optional(file()),
+      morePages,
       createdBy: id(),
     })
     .check(
@@ -180,7 +189,8 @@ export const expenses = {
   ],
   atCreation: ({ id, payments }, user) =>
     payments && { payments: { [id]: { ...payments[id], by: user.id, byName: user.displayName } } },
-  files: ['receiptPath', 'addedPages'],
+  lists: ['morePages'],
+  files: ['receiptPath', 'morePages', 'addedPages'],
   deletable: true,
   restorable: true,
   monthsKept: 13,

@@ -3,16 +3,17 @@ import { colours } from '@/src/theme';
 
 const style = { flex: 1, backgroundColor: colours.ground };
 
-export const PdfView = ({ uri, label, zoom, maxZoom, onDrawn, onError }) => (
+export const PdfView = ({ uri, password, label, zoom, maxZoom, onDrawn, onLocked, onError }) => (
   <Pdf
     source={{ uri }}
+    password={password}
     accessibilityLabel={label}
     scale={zoom}
     maxScale={maxZoom}
     trustAllCerts={false}
     renderActivityIndicator={() => null}
     onLoadComplete={onDrawn}
-    onError={onError}
+    onError={(error) => (/password/i.test(error?.message) ? onLocked() : onError())}
     style={style}
   />
 );

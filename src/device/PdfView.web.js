@@ -1,16 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { PDF_LOCKED } from '@/domain/files';
+import { drawPage, loadPdf } from './pdf.web';
 import { ZoomFrame } from './ZoomFrame.web';
 
-const FOLDER = '/vendor/pdf/';
 const WIDEST_CANVAS = 3000;
-
-async function openPdf(uri) {
-  const pdfjs = await import(/* @metro-ignore */ `${FOLDER}pdf.min.mjs`);
-  pdfjs.GlobalWorkerOptions.workerSrc = `${FOLDER}pdf.worker.min.mjs`;
-  const data = await (await fetch(uri)).arrayBuffer();
-  return pdfjs.getDocument({ data, isEvalSupported: false, standardFontDataUrl: `${FOLDER}standard_fonts/` })
-    .promise;
-}
 
 // A manual may run to hundreds of pages, so only those in view hold a picture.
 function PdfPage({ pdf, number, label, zoom, onDrawn, onError }) {
@@ -31,14 +24,11 @@ function PdfPage({ pdf, number, label, zoom, onDrawn, onError }) {
     if (!inView) return element.replaceChildren();
     let wanted = true;
     async function draw() {
-      const page = await pdf.getPage(number);
       const width = Math.min(WIDEST_CANVAS, element.clientWidth * Math.max(1.5, devicePixelRatio));
-      const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
-      const canvas = Object.assign(document.createElement('canvas'), { width, height: viewport.height });
-      canvas.style.cssText = 'display: block; width: 100%';
-      await page.render({ canvasContext: canvas.getContext('2d'), viewport }).promise;
+      const canvas = await drawPage(pdf, number, width);
       if (!wanted) return;
-      setAspectRatio(width / viewport.height);
+      canvas.style.cssText = 'display: block; width: 100%';
+      setAspectRatio(canvas.width / canvas.height);
       element.replaceChildren(canvas);
       succeed();
     }
@@ -58,14 +48,14 @@ function PdfPage({ pdf, number, label, zoom, onDrawn, onError }) {
   );
 }
 
-export function PdfView({ uri, label, zoom, onDrawn, onError }) {
+export function PdfView({ uri, password, label, zoom, onDrawn, onLocked, onError }) {
   const [pdf, setPdf] = useState();
-  const fail = useEffectEvent(onError);
+  const fail = useEffectEvent((error) => (error.reason === PDF_LOCKED ? onLocked() : onError()));
   useEffect(() => {
-    const opening = openPdf(uri).catch(() => void fail());
+    const opening = loadPdf(uri, password).catch((error) => void fail(error));
     opening.then(setPdf);
     return () => void opening.then((opened) => opened?.destroy());
-  }, [uri]);
+  }, [uri, password]);
 
   return (
     <ZoomFrame label={label} zoom={zoom}>

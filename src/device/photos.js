@@ -1,31 +1,31 @@
 import * as ImagePicker from 'expo-image-picker';
-import { shrinkPhoto } from './shrink';
 
 const PHOTOS = { mediaTypes: ['images'] };
 
 export class CameraUnavailable extends Error {}
 
-async function shrunk(result, { maxSide, onChosen } = {}) {
-  const asset = result?.assets?.[0];
-  if (!asset) return undefined;
-  onChosen?.();
-  return { ...(await shrinkPhoto(asset.uri, maxSide)), name: asset.fileName };
-}
+const picksIn = (result) =>
+  (result?.assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName, isPhoto: true }));
 
 // The camera's own name for a photo is a random one.
-const unnamed = (photo) => photo && { ...photo, name: undefined };
+const unnamed = (pick) => ({ ...pick, name: undefined });
 
-/** Each of these gives `{ uri, type, size, name, originalUri }`, or nothing if the user backs out. */
-export const pickPhoto = async (options) =>
-  shrunk(await ImagePicker.launchImageLibraryAsync(PHOTOS), options);
+/** Each of these gives picks, as `[{ uri, name, isPhoto }]`: none if the user backs out. */
+export const pickPhotos = async ({ several }) =>
+  picksIn(
+    await ImagePicker.launchImageLibraryAsync({
+      ...PHOTOS,
+      allowsMultipleSelection: Boolean(several),
+      orderedSelection: true,
+    }),
+  );
 
-export async function takePhoto(options) {
+export async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   const result = granted && (await ImagePicker.launchCameraAsync(PHOTOS).catch(() => undefined));
   if (!result) throw new CameraUnavailable();
-  return unnamed(await shrunk(result, options));
+  return picksIn(result).map(unnamed);
 }
 
 /** The photo that was being taken when Android killed the app to make room for the camera. */
-export const recoverPhoto = async (options) =>
-  unnamed(await shrunk(await ImagePicker.getPendingResultAsync(), options));
+export const recoverPhoto = async () => picksIn(await ImagePicker.getPendingResultAsync()).map(unnamed);

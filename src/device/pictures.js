@@ -3,9 +3,13 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const FORMATS = { jpg: SaveFormat.JPEG, webp: SaveFormat.WEBP };
 
-/** Opens a picture, upright, to be encoded as `jpg` or `webp` at any size. That drops HEIC and the GPS tag. */
-export async function openPicture(uri) {
-  const picture = await ImageManipulator.manipulate(uri).renderAsync();
+/**
+ * Opens a picture as its camera held it, and then `turns` quarter turns clockwise, to be encoded as `jpg` or `webp` at
+ * any size. That drops HEIC and the GPS tag.
+ */
+export async function openPicture(uri, turns = 0) {
+  const opened = ImageManipulator.manipulate(uri);
+  const picture = await (turns ? opened.rotate(90 * turns) : opened).renderAsync();
   return {
     width: picture.width,
     height: picture.height,

@@ -1,3 +1,5 @@
+import { decodePicture } from './decoders.web';
+
 const LEAST_LEGIBLE_JPEG = 0.3;
 
 let libwebp;
@@ -23,19 +25,25 @@ async function asWebp(context, quality) {
 
 const ENCODERS = { jpg: asJpeg, webp: asWebp };
 
-/** Opens a picture, upright, to be encoded as `jpg` or `webp` at any size. That drops the GPS tag. */
-export async function openPicture(uri) {
-  const picture = await createImageBitmap(await (await fetch(uri)).blob());
+/**
+ * Opens a picture as its camera held it, and then `turns` quarter turns clockwise, to be encoded as `jpg` or `webp` at
+ * any size. That drops the GPS tag.
+ */
+export async function openPicture(uri, turns = 0) {
+  const picture = await decodePicture(await (await fetch(uri)).blob());
+  const turned = ({ width, height }) => (turns % 2 ? { width: height, height: width } : { width, height });
   return {
-    width: picture.width,
-    height: picture.height,
+    ...turned(picture),
     async encode({ width, height }, type, quality) {
       const context = new OffscreenCanvas(width, height).getContext('2d');
       // Without paper beneath, dark print on a clear ground would be lost.
       context.fillStyle = 'white';
       context.fillRect(0, 0, width, height);
       context.imageSmoothingQuality = 'high';
-      context.drawImage(picture, 0, 0, width, height);
+      context.translate(width / 2, height / 2);
+      context.rotate((turns * Math.PI) / 2);
+      const drawn = turned({ width, height });
+      context.drawImage(picture, -drawn.width / 2, -drawn.height / 2, drawn.width, drawn.height);
       const blob = await ENCODERS[type](context, quality);
       const encoded = URL.createObjectURL(blob);
       return { uri: encoded, size: blob.size, discard: () => URL.revokeObjectURL(encoded) };

@@ -28,21 +28,31 @@ async function encodeSmall(picture, dimensions) {
   return encoded;
 }
 
+const open = (uri, turns) =>
+  openPicture(uri, turns).catch((error) => {
+    throw error instanceof Refusal
+      ? error
+      : new Refusal('That picture could not be read. Use a JPEG or PNG.');
+  });
+
+const scaleToFit = ({ width, height }, pixels) => Math.min(1, Math.sqrt(pixels / (width * height)));
+
+const scaled = ({ width, height }, scale) => ({
+  width: Math.ceil(width * scale),
+  height: Math.ceil(height * scale),
+});
+
 /**
  * Makes a photo small enough for a satellite link. It limits the area, not the longer side, and gives up
  * quality before pixels, so that a long till roll keeps its small print.
  */
-export async function shrinkPhoto(originalUri, maxSide = Infinity) {
-  const picture = await openPicture(originalUri).catch(() => {
-    throw new Refusal('That picture could not be read. Use a JPEG or PNG.');
-  });
-  const { width, height } = picture;
-  let scale = Math.min(1, Math.sqrt(MOST_PIXELS / (width * height)), maxSide / Math.max(width, height));
+export async function shrinkPhoto(originalUri, { maxSide = Infinity, turns = 0 } = {}) {
+  const picture = await open(originalUri, turns);
+  let scale = Math.min(scaleToFit(picture, MOST_PIXELS), maxSide / Math.max(picture.width, picture.height));
   try {
     for (; ; scale *= 0.85) {
-      const dimensions = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-      const { uri, size, discard } = await encodeSmall(picture, dimensions);
-      if (size <= BYTES.most) return { uri, type: 'webp', size, originalUri };
+      const { uri, size, discard } = await encodeSmall(picture, scaled(picture, scale));
+      if (size <= BYTES.most) return { uri, type: 'webp', size, originalUri, turns };
       discard();
     }
   } finally {
@@ -50,8 +60,9 @@ export async function shrinkPhoto(originalUri, maxSide = Infinity) {
   }
 }
 
-/** An upright JPEG of a picture, which any app can open, as `{ uri, discard }`. */
-export async function jpegCopy(uri) {
-  const { width, height, encode, close } = await openPicture(uri);
-  return encode({ width, height }, 'jpg', COPY_QUALITY).finally(close);
+/** A JPEG of a picture, which any app can open, as `{ uri, discard }`. */
+export async function jpegCopy(uri, { turns, mostPixels = Infinity } = {}) {
+  const picture = await open(uri, turns);
+  const dimensions = scaled(picture, scaleToFit(picture, mostPixels));
+  return picture.encode(dimensions, 'jpg', COPY_QUALITY).finally(picture.close);
 }

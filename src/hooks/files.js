@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { create } from 'zustand';
 import { Refusal } from '@/domain/refusal';
 import { explainError, noteError } from '@/src/diagnostics';
 import { useFromRuntime, useRuntime } from './session';
@@ -61,3 +62,10 @@ export function useFilesState(paths) {
 }
 
 export const useAttach = () => useRuntime().attach;
+
+// By path, and only until the app is closed.
+const usePasswords = create(() => ({}));
+
+export const usePdfPassword = (path) => usePasswords((passwords) => passwords[path]);
+
+export const givePdfPassword = (path, password) => usePasswords.setState({ [path]: password });

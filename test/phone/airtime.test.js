@@ -67,7 +67,7 @@ test('a photo waits as WebP, is shared as a JPEG, and goes by the background tas
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const [uri, { mimeType }] = shareAsync.mock.lastCall;
   expect([new File(uri).name, new File(uri).textSync(), mimeType]).toEqual([
-    'Receipt.jpg',
+    expect.stringMatching(/^\d{4}-\d\d-\d\d 86\.40 EUR\.jpg$/),
     'a small photo',
     'image/jpeg',
   ]);

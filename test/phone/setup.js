@@ -28,6 +28,15 @@ jest.mock('@react-native-ml-kit/text-recognition', () => ({
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
+  digest: async (_, bytes) => Uint8Array.from(require('node:crypto').hash('sha256', bytes, 'buffer')).buffer,
+}));
+jest.mock('expo-pdf-text-extract', () => ({
+  getPageCount: jest.fn(async () => 1),
+  extractTextFromPage: jest.fn(async () => ''),
+}));
+jest.mock('react-native-pdf-page-image', () => ({
+  generate: jest.fn(async (_, page) => ({ uri: `file:///page-${page}.png` })),
+  close: async () => {},
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ decimalSeparator: '.' }]) }));
@@ -63,7 +72,7 @@ jest.mock('expo-image-manipulator', () => {
       return { uri: file.uri };
     },
   };
-  const context = { resize: () => context, renderAsync: async () => picture };
+  const context = { resize: () => context, rotate: jest.fn(() => context), renderAsync: async () => picture };
   return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' } };
 });
 

@@ -4,6 +4,7 @@ import { addMonths, formatMonth, monthOf } from '@/domain/dates';
 import { createMemoryDevice } from '../fakes/memoryDevice.js';
 import { find, fleetWith, gone, pickDate, shows, today } from './financeHelpers.js';
 import { press, type } from './gestures.js';
+import { pickedFile } from './pickedFile.js';
 import { renderApp } from './renderApp.js';
 
 let timestamp = 0;
@@ -74,7 +75,7 @@ test('an error goes when the form itself fills the field', async () => {
   await type('Folder', 'Plans');
   await press('Save document');
   await waitFor(() => expect(screen.getByLabelText('Title')).toHaveProp('aria-invalid', true));
-  const plan = { uri: 'file:///plan.pdf', name: 'Fire plan.pdf', mimeType: 'application/pdf', size: 900 };
+  const plan = pickedFile('Fire plan.pdf', '%PDF-1.4');
   DocumentPicker.getDocumentAsync.mockResolvedValueOnce({ assets: [plan] });
   await press('Attach a photo or PDF');
   await press('Choose a PDF or file', 'radio');

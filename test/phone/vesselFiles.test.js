@@ -7,6 +7,7 @@ import { fileOf } from '../fakes/memoryBucket.js';
 import { createMemoryDevice } from '../fakes/memoryDevice.js';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
 import { press, type } from './gestures.js';
+import { pickedFile } from './pickedFile.js';
 import { renderApp } from './renderApp.js';
 
 const PDF = '%PDF-1.4 the plan %%EOF';
@@ -62,7 +63,7 @@ test('an attachment keeps its name, by which its procedure can be found', async 
   await type('Title', 'Abandon ship');
   await type('Text', 'Go to your station.');
   getDocumentAsync.mockResolvedValueOnce({
-    assets: [{ uri: 'picked://900', name: 'Muster list.pdf', size: 900 }],
+    assets: [pickedFile('Muster list.pdf', '%PDF-1.4')],
   });
   await press('Add attachment');
   await press('Choose a PDF or file', 'radio');

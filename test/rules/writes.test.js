@@ -51,8 +51,17 @@ const claimWith = (...voided) => ({
 const split = (cents, categoryIds = cents.map(() => 'deck')) => ({ split: { categoryIds, cents } });
 const charged = (fields) => ({ charged: { cents: 109, currency: 'USD', ...fields } });
 const correction = { replaces: 'old', loggedBy: 'otherCrew', receiptPath: fileOf('expenses', 'old') };
+const pages = (count, id = 'e') =>
+  Array.from({ length: count }, () => `expenses/${id}/${crypto.randomUUID()}.jpg`);
+const oldPages = pages(2, 'old');
 
 const ACCEPTED = {
+  'nine more pages': { fields: { morePages: pages(9) } },
+  'the removal of every further page': { stored: { morePages: pages(2) }, fields: { morePages: [] } },
+  'a correction’s second page as its first, and a new one': {
+    stored: { ...correction, morePages: oldPages },
+    fields: { receiptPath: oldPages[0], morePages: [oldPages[1], ...pages(1)] },
+  },
   'a fuel bill in rupiahs': { fields: { cents: 10_000_000_000_000, currency: 'IDR' } },
   'what was charged': { fields: charged() },
   'what a first payment was charged': alreadyPaid(charged()),
@@ -204,6 +213,11 @@ const REFUSED = {
   'an oversized note': { fields: { note: 'x'.repeat(501) } },
   'an oversized supplier': { fields: { supplier: 'x'.repeat(121) } },
   'another expense’s file': { fields: { receiptPath: fileOf('expenses', 'other') } },
+  'an eleventh page': { fields: { morePages: pages(10) } },
+  'another expense’s file as a further page': { fields: { morePages: [...pages(1), ...oldPages] } },
+  'the same in an edit': { stored: {}, fields: { morePages: oldPages } },
+  'two paths as one page': { fields: { morePages: [pages(2).join(' ')] } },
+  'pages that are no list': { fields: { morePages: 'x' } },
   'a document’s file': { stored: {}, fields: { receiptPath: fileOf('documents', 'e') } },
   'another certificate’s file': {
     table: 'certificates',
@@ -282,12 +296,14 @@ it('takes the fullest entry, new and edited, in a commit of 500, but not if one 
     invoiceNumber: 'A-1',
     note: 'Stores',
     receiptPath: fileOf('expenses', id),
+    morePages: pages(9, id),
     payments: { [id]: { ...payment, ...inDong, date, reference: 'Transfer' } },
     updatedAt: now,
   });
   const edit = (id, more) => ({
     ...split([1e11 - 1, 1e11 + more, ...Array(6).fill(1e11)]),
     receiptPath: fileOf('expenses', id).replace('jpg', 'pdf'),
+    morePages: pages(9, id),
     edits: { cents: String(now + 1) },
     basedOn: now,
   });

@@ -47,6 +47,7 @@ export const STOPS = {
   'New invoice': [[...BOOKS, ...OFFICERS], '/finance', 'Add expense', 'Invoice'],
   'New wage': [OFFICERS, '/finance', 'Add expense', 'Wage'],
   'Expense with errors': [SPENDERS, '/finance', 'Add expense', 'Save expense'],
+  Receipts: [SPENDERS, '/receipts'],
   Entry: [SPENDERS, OWN_ENTRY],
   'Edit entry': [SPENDERS, OWN_ENTRY, 'Edit'],
   'Delete entry': [SPENDERS, OWN_ENTRY, 'Delete entry'],

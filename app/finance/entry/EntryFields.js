@@ -1,6 +1,6 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { monthOf } from '@/domain/dates';
-import { authorName, authorOf } from '@/domain/finance/entries';
+import { authorName, authorOf, pagesOf } from '@/domain/finance/entries';
 import { isPaidInForm, isSplitInForm, kindHas } from '@/domain/finance/entryForm';
 import { locksOn } from '@/domain/finance/locks';
 import { countedCopy } from '@/domain/records';
@@ -10,7 +10,6 @@ import {
   ChoiceField,
   DateField,
   Field,
-  FileField,
   Row,
   SelectField,
   Text,
@@ -21,6 +20,8 @@ import { useToday } from '@/src/hooks/clock';
 import { useCrewPosts } from '@/src/hooks/crew';
 import { useRates } from '@/src/hooks/finance';
 import { useNameOf, useRecord, useUser } from '@/src/hooks/records';
+import { AmountOffers, Doubt } from '../receipt/doubts';
+import { ReceiptField } from '../receipt/ReceiptField';
 import { RepeatWagesButton } from '../RepeatWages';
 import { AmountField } from './AmountField';
 import { ChargedField } from './ChargedField';
@@ -108,7 +109,8 @@ export function EntryFields({ entry, correcting, vesselId: inView, monthInView, 
     />
   );
   // The quick form stays short: there, the note says where the money went.
-  const isQuick = kind === 'expense' && !scanned && !entry;
+  const supplierRead = useWatch({ compute: ({ reading }) => Boolean(reading.filled.supplier) });
+  const isQuick = kind === 'expense' && !scanned && !entry && !supplierRead;
 
   return (
     <>
@@ -122,11 +124,13 @@ export function EntryFields({ entry, correcting, vesselId: inView, monthInView, 
             <RepeatWagesButton vesselId={inView} month={monthInView ?? monthOf(today)} onSaved={onClose} />
           )}
           <AmountField key={id} autoFocus={!entry && !scanned} />
+          <AmountOffers />
         </>
       )}
       <DuplicateWarning />
       {!entry && !inView && <EntryVessel />}
       {!isQuick && supplier}
+      {supplier && <Doubt field="supplier" />}
       {has('crewUserId') && <CrewField vesselId={vesselId} entry={entry} />}
       {isSplit ? (
         <Field label="Category">
@@ -149,6 +153,7 @@ export function EntryFields({ entry, correcting, vesselId: inView, monthInView, 
           <TextField name="note" label="Note" grow />
         )}
       </Row>
+      <Doubt field="date" />
       {monthInView && <MonthOffer month={monthInView} />}
       {!entry && inView && <EntryVessel inView={inView} />}
       {billed && (
@@ -161,13 +166,13 @@ export function EntryFields({ entry, correcting, vesselId: inView, monthInView, 
       )}
       {isPaid && <FirstPaymentFields />}
       {!correcting && (
-        <FileField
-          name="receiptPath"
-          label={billed ? 'Document' : 'Receipt'}
-          addLabel={billed ? 'Attach a photo or PDF' : 'Add receipt photo'}
-          table="expenses"
-          recordId={id}
-          pdf
+        <ReceiptField
+          entry={entry}
+          kept={isFixed ? pagesOf(stored) : []}
+          kinds={kinds}
+          billed={billed}
+          scanned={scanned}
+          onSupplier={recallCategory}
         />
       )}
       {has('ownPocket') && !isFixed && <OwnPocketField entry={entry} />}

@@ -1,22 +1,14 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { isMainCurrency } from '@/domain/currencies';
-import { entryDoubts } from '@/domain/finance/doubts';
-import { entryForm, entryFormValues } from '@/domain/finance/entryForm';
 import { formatMoney } from '@/domain/money';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
-import { Button, FormSheet, Text, showSaved, useDraft, useSubmit, useZodForm } from '@/src/components';
+import { Button, FormSheet, Text, useDraft, useSubmit } from '@/src/components';
 import { newId } from '@/src/device/ids';
-import { deviceLocale } from '@/src/device/locale';
-import { useToday } from '@/src/hooks/clock';
-import { useFinanceActions, useRates } from '@/src/hooks/finance';
-import { usePreference } from '@/src/hooks/local';
+import { useFinanceActions } from '@/src/hooks/finance';
 import { useNameOf } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
-import { useOtherCurrency } from './AmountField';
-import { BesideScan } from './BesideScan';
+import { BesideScan } from '../receipt/BesideScan';
 import { EntryFields } from './EntryFields';
-import { tooLateFor, useVesselLeft } from './EntryVessel';
+import { useEntryForm } from './useEntryForm';
 
 function Footer({ onAnother }) {
   const { submitTo } = useSubmit();
@@ -34,20 +26,10 @@ function Footer({ onAnother }) {
 }
 
 /** With `fromDraft` it opens only if a draft has been left, and goes on with that. */
-export function EntryForm({ id, values, fromDraft, onSaved, onClose, ...context }) {
-  const today = useToday();
+export function EntryForm({ id, values, read, fromDraft, onSaved, onClose, ...context }) {
   const nameOf = useNameOf();
-  const vesselLeft = useVesselLeft();
-  const rates = useRates();
-  const { saveEntry, correctEntry, findEntry } = useFinanceActions();
-  const [currency, rememberCurrency] = usePreference('currency', rates.base);
-  const [, rememberOther] = useOtherCurrency();
-  const [lastSaved, setLastSaved] = useState();
-  const startWith = (fields) => ({ ...entryFormValues(fields), paidOn: today });
-  const start = startWith(
-    context.entry ?? { id, vesselId: context.vesselId, kind: 'expense', currency, date: today, ...values },
-  );
-  const form = useZodForm(entryForm({ locale: deviceLocale(), today, base: rates.base, findEntry }), start);
+  const { findEntry } = useFinanceActions();
+  const { form, start, ...entryForm } = useEntryForm({ id, values, read, ...context });
   const draft = useDraft('entry', form, {
     context,
     defaults: start,
@@ -62,33 +44,14 @@ export function EntryForm({ id, values, fromDraft, onSaved, onClose, ...context 
   const noun = correcting ? 'correction' : type;
 
   async function save(fields, what = noun) {
-    const saved = findEntry(await (correcting ? correctEntry : saveEntry)(fields, entry));
-    if (!entry && fields.currency !== currency) {
-      rememberCurrency(fields.currency);
-      if (!isMainCurrency(fields.currency)) rememberOther(fields.currency);
-    }
-    showSaved(what, 'expenses', saved);
+    const saved = await entryForm.save(fields, { entry, correcting, what });
     onSaved?.(saved);
   }
 
   async function saveAndContinue(fields) {
-    await save(fields, formatMoney(fields.cents, fields.currency));
-    setLastSaved(fields);
-    form.reset(
-      startWith({
-        id: newId(),
-        kind,
-        vesselId: fields.vesselId,
-        currency: fields.currency,
-        date: fields.date,
-      }),
-    );
-  }
-
-  function doubtsOf(fields) {
-    const left = !entry && vesselLeft(fields);
-    const misplaced = left && left.only && !left.takes ? [tooLateFor(left)] : [];
-    return [...entryDoubts(fields, { today, rates, known: entry ?? lastSaved }), ...misplaced];
+    const { vesselId, cents, currency, date } = fields;
+    await save(fields, formatMoney(cents, currency));
+    entryForm.startAnother({ id: newId(), vesselId, values: { kind, currency, date } });
   }
 
   function close() {
@@ -108,7 +71,7 @@ export function EntryForm({ id, values, fromDraft, onSaved, onClose, ...context 
       unsaved={Boolean(fromDraft || scanned)}
       resumed={fromDraft}
       footer={<Footer onAnother={!entry && !scanned && saveAndContinue} />}
-      doubtsOf={doubtsOf}
+      doubtsOf={(entered) => entryForm.doubtsOf(entered, entry)}
       onSubmit={save}
       onClose={close}
     >

@@ -9,7 +9,8 @@ const hide = () => useRequest.setState({ request: undefined });
 
 /**
  * Opens the form from any screen: `{ entry }` to edit, or `{ vesselId, values? }` for a new one.
- * `scanned` shows the receipt beside the fields, and `onSaved(entry)` hears of each save.
+ * `scanned` shows the receipt beside the fields, and `read` is its text, as `[{ path, text }]`.
+ * `onSaved(entry)` hears of each save.
  */
 export const openEntryForm = (request) => useRequest.setState({ request: { id: newId(), ...request } });
 

@@ -57,19 +57,21 @@ export function MoreDetails({ categories, isFixed, supplier }) {
   if (!open && inside.some((name) => errors[name])) setOpen(true);
   return (
     offered.length > 0 && (
-      <Disclosure
-        label="More details"
-        hint={offered.map((name) => DETAILS[name]).join(', ')}
-        open={open}
-        onChange={setOpen}
-      >
-        {offered.includes('charged') && <ChargedField cents={cents} currency={currency} />}
-        <SplitFields categories={categories} />
-        <TaxField cents={cents} currency={currency} />
-        {supplier}
-        <TextField name="invoiceNumber" label="Invoice number" autoComplete="off" autoCorrect={false} />
+      <>
+        <Disclosure
+          label="More details"
+          hint={offered.map((name) => DETAILS[name]).join(', ')}
+          open={open}
+          onChange={setOpen}
+        >
+          {offered.includes('charged') && <ChargedField cents={cents} currency={currency} />}
+          <SplitFields categories={categories} />
+          <TaxField cents={cents} currency={currency} />
+          {supplier}
+          <TextField name="invoiceNumber" label="Invoice number" autoComplete="off" autoCorrect={false} />
+        </Disclosure>
         <SameInvoiceWarning />
-      </Disclosure>
+      </>
     )
   );
 }

@@ -1,9 +1,10 @@
 import { pagesOf } from '@/domain/finance/entries';
 import { countedCopy } from '@/domain/records';
 import { mayAddPage } from '@/domain/tables/finance';
-import { Button, Field, FileView, showToast, useFilePicker } from '@/src/components';
+import { Button, Field, showToast, useFilePicker } from '@/src/components';
 import { useFinanceActions } from '@/src/hooks/finance';
 import { useUser } from '@/src/hooks/records';
+import { ReceiptPages } from '../receipt/ReceiptPages';
 
 function AddPageButton({ entry, label }) {
   const { addPage } = useFinanceActions();
@@ -26,14 +27,7 @@ export function Receipt({ entry }) {
   const mayAdd = entry.createdBy !== user.id && mayAddPage(user, entry) && Boolean(countedCopy(entry));
   return (
     <>
-      {pages.map((path, index) => (
-        <FileView
-          key={path}
-          path={path}
-          title={index ? `Receipt, page ${index + 1}` : 'Receipt'}
-          height={340}
-        />
-      ))}
+      <ReceiptPages key={entry.id} entry={entry} height={340} />
       {mayAdd && <AddPageButton entry={entry} label={pages.length > 0 ? 'Add a page' : 'Add receipt'} />}
     </>
   );

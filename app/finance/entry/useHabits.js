@@ -46,7 +46,7 @@ export function useCategoryRecall(categories) {
     recalled.current = isOffered ? last : '';
     if (chosen !== recalled.current) setValue('categoryId', recalled.current);
   }
-  // A scan brings its supplier with it.
+  // A copy or a draft brings its supplier with it.
   const recallFirst = useEffectEvent(() => getValues('supplier') && recall(getValues('supplier')));
   useEffect(() => void recallFirst(), []);
   return recall;

@@ -1,5 +1,6 @@
 import { ClockPrompt } from '@/app/crew/clocks/ClockPrompt';
 import { openEntryForm } from '@/app/finance/entry/EntryFormHost';
+import { PileButton, PileNotice } from '@/app/finance/pile/ways';
 import { isCaptain, isOfficer, isViewer } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
 import { VESSEL_STATUSES, VESSEL_TYPES } from '@/domain/tables/fleet';
@@ -81,12 +82,15 @@ export function HomeScreen({ vessel }) {
   const user = useUser();
   const Panels = useOffice() ? OfficePanels : PhonePanels;
   const logExpense = (
-    <Button
-      kind="primary"
-      icon="add"
-      label="Log expense"
-      onPress={() => openEntryForm({ vesselId: vessel.id })}
-    />
+    <>
+      <PileButton vessel={vessel} />
+      <Button
+        kind="primary"
+        icon="add"
+        label="Log expense"
+        onPress={() => openEntryForm({ vesselId: vessel.id })}
+      />
+    </>
   );
   return (
     <Page
@@ -96,6 +100,7 @@ export function HomeScreen({ vessel }) {
     >
       <PageBody>
         <StatusLine vessel={vessel} />
+        <PileNotice vessel={vessel} />
         {isCaptain(user) && <ClockPrompt key={vessel.id} vessel={vessel} />}
         {isViewer(user) ? <ViewerPanels vessel={vessel} /> : <Panels vessel={vessel} />}
       </PageBody>

@@ -23,8 +23,8 @@ function Thumbnail({ path }) {
   );
 }
 
-/** A file as one line that opens it. `children` are buttons at its end. */
-export function Attachment({ path, title, children }) {
+/** A file as one line that opens it. `children` are buttons at its end. It takes a FileView's props too. */
+export function Attachment({ path, title, children, ...view }) {
   const [open, setOpen] = useState(false);
   return (
     <Row gap="none" style={[inputFrame, styles.frame]}>
@@ -40,13 +40,35 @@ export function Attachment({ path, title, children }) {
         </Text>
       </Touchable>
       {children}
-      {open && <FileSheet path={path} title={title} onClose={() => setOpen(false)} />}
+      {open && <FileSheet path={path} title={title} {...view} onClose={() => setOpen(false)} />}
     </Row>
   );
 }
 
+/** Opens a `picker`, and holds the form's save back while that prepares a file. With no `label` it only does the latter. */
+export function AttachButton({ picker, label, pdf, invalid }) {
+  const { setWaiting } = useSubmit();
+  const busy = Boolean(picker.busy);
+  useEffect(() => {
+    setWaiting(busy);
+    return () => setWaiting(false);
+  }, [busy, setWaiting]);
+  return (
+    label && (
+      <Touchable
+        onPress={picker.open}
+        disabled={busy}
+        style={[inputFrame, styles.frame, styles.empty, invalid && styles.invalid]}
+      >
+        <Icon name={pdf && !HAS_CAMERA ? 'attach-outline' : 'camera-outline'} size={20} />
+        <Text tone="secondary">{busy ? 'Preparing the file' : label}</Text>
+      </Touchable>
+    )
+  );
+}
+
 /**
- * Holds the path of a photo (or with `pdf` a PDF) of the record `table`/`recordId`.
+ * Holds the path of a photo of the record `table`/`recordId`: with `pdf` perhaps a PDF, with `office` a Word or Excel file.
  * With `multiple` it holds a list of paths, which it shows by their `titles`.
  */
 export function FileField({
@@ -57,17 +79,19 @@ export function FileField({
   table,
   recordId,
   pdf,
+  office,
   maxSide,
   multiple,
   titles,
   onPick,
 }) {
   const { value, onChange, error } = useField(name);
-  const { setWaiting, resumed } = useSubmit();
+  const { resumed } = useSubmit();
   const attach = useAttach();
   const paths = [value || []].flat();
   const picker = useFilePicker({
     pdf,
+    office,
     maxSide,
     resumed,
     async onPick(file) {
@@ -76,11 +100,6 @@ export function FileField({
       onPick?.(file, path);
     },
   });
-  const busy = Boolean(picker.busy);
-  useEffect(() => {
-    setWaiting(busy);
-    return () => setWaiting(false);
-  }, [busy, setWaiting]);
 
   return (
     <Field hint={hint} error={picker.error ?? error}>
@@ -99,16 +118,12 @@ export function FileField({
           </Attachment>
         );
       })}
-      {(multiple || paths.length === 0) && (
-        <Touchable
-          onPress={picker.open}
-          disabled={busy}
-          style={[inputFrame, styles.frame, styles.empty, error && styles.invalid]}
-        >
-          <Icon name={pdf && !HAS_CAMERA ? 'attach-outline' : 'camera-outline'} size={20} />
-          <Text tone="secondary">{busy ? 'Preparing the file' : addLabel}</Text>
-        </Touchable>
-      )}
+      <AttachButton
+        picker={picker}
+        label={(multiple || paths.length === 0) && addLabel}
+        pdf={pdf}
+        invalid={error}
+      />
       {picker.sheet}
     </Field>
   );

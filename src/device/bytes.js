@@ -1,0 +1,3 @@
+import { File } from 'expo-file-system';
+
+export const bytesAt = (uri) => new File(uri).bytes();

@@ -1,0 +1,1 @@
+export const bytesAt = async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer());

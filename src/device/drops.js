@@ -1,0 +1,2 @@
+/** Files are dropped and pasted only in a browser. */
+export function useDroppedFiles() {}
