@@ -1,5 +1,4 @@
 import './environment.js';
-import { contentTypeOf } from '../../domain/files.js';
 import { signInAddress } from '../../domain/usernames.js';
 import { presign } from '../../functions/files/presign.js';
 import { auth, db } from '../../functions/common/admin.js';
@@ -45,7 +44,7 @@ export const hasFile = async (orgId, path) => (await fetch(await fileUrl(orgId, 
 export async function putFile(orgId, path, bytes, storedAt = Date.now()) {
   const response = await fetch(await fileUrl(orgId, path, 'PUT'), {
     method: 'PUT',
-    headers: { 'content-type': contentTypeOf(path), 'last-modified': new Date(storedAt).toUTCString() },
+    headers: { 'last-modified': new Date(storedAt).toUTCString() },
     body: bytes,
   });
   if (!response.ok) throw new Error(`The bucket answered ${response.status} for ${path}.`);

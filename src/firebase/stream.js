@@ -15,6 +15,8 @@ import { tablePath } from '@/domain/tables';
 
 // The SDK does not tell what it sends, so the meter is given these figures from the bench.
 const BYTES = { toDial: 4000, perListener: 1500, perRecord: 1000, perMinute: 1200 };
+// Just short of when the SDK calls itself offline, though its first request may still be on its way.
+const SDK_PATIENCE = 9_000;
 
 function recordOf({ doc }) {
   const fields = doc.data();
@@ -32,14 +34,15 @@ export function createStream(app, address, meter) {
   setLogLevel('silent');
 
   return function listen(orgId, scopes, since, { onRecords, onLive, onDrop }) {
-    const starting = new Set(scopes);
+    const [starting, dialledAt] = [new Set(scopes), performance.now()];
 
     function hear(scope, snapshot) {
       const changes = snapshot.docChanges().filter(({ type }) => type !== 'removed');
       meter.count(changes.length * BYTES.perRecord);
       if (changes.length) onRecords(scope.table, changes.map(recordOf));
-      if (snapshot.metadata.fromCache) return starting.has(scope) || onDrop();
-      return starting.delete(scope) && !starting.size && onLive();
+      const isOnlySlow = starting.has(scope) && performance.now() - dialledAt > SDK_PATIENCE;
+      if (!snapshot.metadata.fromCache) return starting.delete(scope) && !starting.size && onLive();
+      return isOnlySlow || onDrop();
     }
 
     function watch(scope) {

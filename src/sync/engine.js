@@ -49,11 +49,13 @@ export function startEngine(stores, { onActivity, onPurge }) {
   let waiting = 0;
   let sent = 0;
 
-  async function checkIn(signal) {
+  async function checkIn({ signal, isLongShot }) {
     if (!live.isLive()) receiver.doubt();
     // A check-in changes its vessel, with no pulse for those aboard.
     receiver.stir([...LIVE_TABLES, 'vessels']);
-    await receiver.checkIn({ signal, bare: nextBatch(queue.changes(), { limit: 1 }).length > 0 });
+    // What is ready to be sent does not wait for a page.
+    const bare = isLongShot || nextBatch(queue.changes(), { limit: 1 }).length > 0;
+    await receiver.checkIn({ signal, bare });
     checkedInAt = receiver.answeredAt();
   }
 
@@ -131,7 +133,7 @@ export function startEngine(stores, { onActivity, onPurge }) {
       sent,
       unsentFiles: uploads.unsent(),
       lackingFiles: fetchAhead.lacking(),
-      rates: { up: meter.up.rate(), down: meter.down.rate() },
+      rates: meter.rates(),
       storageFull: files.isStorageFull(),
     });
   }

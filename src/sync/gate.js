@@ -13,12 +13,13 @@ export function createGate(room) {
     }
   }
 
+  /** `request(share)` can ask what share of the bytes under way are its own. */
   return async function through(bytes, request) {
     await new Promise((enter) => {
       line.push({ bytes, enter });
       admit();
     });
-    return request().finally(() => {
+    return request(() => bytes / inside).finally(() => {
       inside -= bytes;
       admit();
     });

@@ -9,7 +9,7 @@ export const PROBE_DELAYS = [1_000, 1_000, 1_000, 1_000, 2_000, 5_000, 10_000, 2
 // Seldom, since airtime is dear and the stream itself reports a broken link.
 const HEARTBEAT = CHECK_IN_MINUTES * MINUTE;
 
-/** Whether our back end answers `checkIn(signal)`, which is all that "online" means here. */
+/** Whether our back end answers a `checkIn`, which is all that "online" means here. */
 export function createLink({ checkIn, onChange }) {
   const nextCheck = createTimer();
   const patience = createTimer();
@@ -45,7 +45,7 @@ export function createLink({ checkIn, onChange }) {
   function check() {
     if (checking || state === 'stopped') return checking?.done;
     const abort = new AbortController();
-    const done = checkIn(abort.signal)
+    const done = checkIn({ signal: abort.signal, isLongShot: misses > PROBE_DELAYS.length })
       .then(() => true, noteError)
       .then((isAnswered) => abort.signal.aborted || (isAnswered ? answered() : lost()));
     nextCheck.stop();

@@ -20,6 +20,7 @@ export function createMeter(uptime) {
   const quiet = createTimer();
   let underWay = 0;
   let roundTrip = 0;
+  let lastShare = 1;
   let silent = false;
 
   const tell = (event, value) => watchers.forEach((watcher) => watcher[event]?.(value));
@@ -35,7 +36,7 @@ export function createMeter(uptime) {
     setSilent(false);
   }
 
-  async function measure(bytes, signal, request) {
+  async function measure({ bytes = 0, signal }, request, share) {
     const [abort, deadline, startedAt] = [new AbortController(), createTimer(), uptime()];
     const sent = bytes + HEADERS.up;
     let received = HEADERS.down;
@@ -69,7 +70,8 @@ export function createMeter(uptime) {
       });
       up.carried(sent, answeredIn, roundTrip);
       down.carried(received, uptime() - startedAt, answeredIn);
-      if (bytes < SMALL_REQUEST) roundTrip = Math.min(answeredIn, LONGEST_ROUND_TRIP);
+      if (share) lastShare = share();
+      else roundTrip = Math.min(answeredIn, LONGEST_ROUND_TRIP);
       return result;
     } catch (cause) {
       const error = isExpected(cause) ? cause : new NoAnswer({ cause });
@@ -90,10 +92,12 @@ export function createMeter(uptime) {
      * Runs `request({ signal, heard })`, which sends about `bytes` and calls `heard(bytes)` as its reply comes in.
      * Any failure of the request that has no sentence of its own is a NoAnswer.
      */
-    carry({ bytes = 0, signal }, request) {
-      const run = () => measure(bytes, signal, request);
-      return bytes < SMALL_REQUEST ? run() : through(bytes + HEADERS.up, run);
-    },
+    carry: (load, request) =>
+      load.bytes >= SMALL_REQUEST
+        ? through(load.bytes + HEADERS.up, (share) => measure(load, request, share))
+        : measure(load, request),
+    /** The whole link's last speed, in bytes a millisecond. */
+    rates: () => ({ up: up.rate() / lastShare, down: down.rate() }),
     /** For bytes that cross the link by another way. */
     count,
     /** True while requests are under way and nothing has come back for a while. */

@@ -51,7 +51,7 @@ export function createSender(parts, { maySend, expects, beforeSending }) {
     if (abort.signal.aborted) return undefined;
     if (error instanceof NoAnswer || error instanceof StorageFault) throw error;
     if (error && !isExpected(error)) {
-      noteError(error);
+      if (faulted.length === 1) noteError(error);
       return blame(faulted, (change) => asFailed(change, APP_FAULT));
     }
     link.proven();

@@ -199,7 +199,7 @@ const FUNCTIONS = [
   ],
   [
     'uploadPiece for an expense',
-    ['crew', 'outsider'],
+    [...OFFICERS_AND_OWNER, 'outsider'],
     async (caller) =>
       call(caller, 'uploadPiece', {
         path: newPath('expenses', (await crewExpense()).id),

@@ -11,7 +11,7 @@ import { sendInBackground } from '@/src/runtime/background';
 import { bytesOf } from '../fakes/memoryBucket.js';
 import { createMemoryDevice } from '../fakes/memoryDevice.js';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
-import { press, type } from './gestures.js';
+import { logExpenseWithPhoto, press } from './gestures.js';
 import { renderApp } from './renderApp.js';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -47,21 +47,11 @@ function createPhone() {
   };
 }
 
-async function logWithPhoto() {
-  await press('Add expense');
-  await type('Amount', '86.40');
-  await press('Fuel', 'radio');
-  await press('Add receipt photo');
-  await press('Take a photo', 'radio');
-  await screen.findByRole('button', { name: 'View Receipt' });
-  await press('Save expense');
-}
-
 test('a photo waits as WebP, is shared as a JPEG, and goes by the background task once the app is closed', async () => {
   const phone = createPhone();
   const { connect } = await renderApp({ ...phone, as: 'chef', path: '/finance' });
   await connect('down');
-  await logWithPhoto();
+  await logExpenseWithPhoto();
   await press(/Fuel · receipt/);
   await press('Save a copy');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());

@@ -11,3 +11,13 @@ export async function press(name, role = 'button') {
 }
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export async function logExpenseWithPhoto() {
+  await press('Add expense');
+  await type('Amount', '86.40');
+  await press('Fuel', 'radio');
+  await press('Add receipt photo');
+  await press('Take a photo', 'radio');
+  await screen.findByRole('button', { name: 'View Receipt' });
+  await press('Save expense');
+}

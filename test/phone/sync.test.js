@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { noteError } from '@/src/diagnostics';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
-import { press, type } from './gestures.js';
+import { logExpenseWithPhoto, press, type } from './gestures.js';
 import { renderApp } from './renderApp.js';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -51,13 +51,7 @@ test('a failed acknowledgement offers no Edit, while a failed procedure does', a
 test('a failed record’s own page gives the reason, and Discard names the photo that goes with it', async () => {
   const { server, connect } = await renderApp({ as: 'chef', path: '/finance' });
   await connect('down');
-  await press('Add expense');
-  await type('Amount', '86.40');
-  await press('Fuel', 'radio');
-  await press('Add receipt photo');
-  await press('Take a photo', 'radio');
-  await screen.findByRole('button', { name: 'View Receipt' });
-  await press('Save expense');
+  await logExpenseWithPhoto();
   server.put('users', { id: 'chef', crewCanLogExpenses: false });
   await connect('up');
 

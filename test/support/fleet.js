@@ -37,7 +37,7 @@ function fleetHandle(orgId, fleetCode) {
 
   async function putAll(table, list) {
     const records = list.map((fields) => ({
-      id: TABLES[table].idOf?.(fields) ?? randomUUID(),
+      id: fields.id ?? TABLES[table].idOf?.(fields) ?? randomUUID(),
       updatedAt: Date.now() - HOUR,
       ...fields,
     }));
