@@ -14,7 +14,7 @@ import { VesselSwitcher } from './VesselSwitcher';
 const NEED_NO_RECORDS = ['more', 'account'];
 
 function FirstSync() {
-  if (useSyncState().online) return <Loading label="Receiving the fleet’s records" />;
+  if (!useSyncState().offline) return <Loading label="Receiving the fleet’s records" />;
   return (
     <EmptyState
       icon="cloud-offline-outline"

@@ -24,7 +24,7 @@ export const serverSettings = (host) => ({
   WORK_ACCOUNT_CLIENT_ID,
   WEATHER_FORECAST_URL: addressOf('weather'),
   WEATHER_MARINE_URL: addressOf('weather'),
-  WEATHER_CREDIT: 'Sample weather',
+  WEATHER_CREDIT: 'Weather data by Open-Meteo.com',
 });
 
 export const SERVER_SECRETS = {

@@ -88,6 +88,7 @@ export const STOPS = {
   'New trip': [WORKING, '/calendar', 'Add trip'],
 
   Documents: [WORKING, '/documents'],
+  'Keep on this device': [WORKING, '/documents', 'Keep on this device'],
   Document: [WORKING, '/documents?document=:documents'],
   'Full screen': [WORKING, '/documents?document=:documents', 'Full screen'],
   'Delete document': [KEEP_SAFETY, '/documents?document=:documents', 'Delete'],

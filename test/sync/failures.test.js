@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { DAY, MINUTE } from '../../domain/dates.js';
 import { recentErrors } from '../../src/diagnostics.js';
 import { pickedPhoto } from '../fakes/memoryDevice.js';
@@ -153,7 +153,7 @@ test('an entry deleted before it was sent can be restored, with its photo', asyn
   await whileOffline(captain, async () => {
     await log(captain, 'a', { receiptPath: await captain.runtime.attach('expenses', 'a', pickedPhoto()) });
     await captain.runtime.remove('expenses', 'a');
-    await pass(40 * DAY);
+    vi.setSystemTime(Date.now() + 40 * DAY);
   });
   const manager = await boardAs(server, 'manager');
   await manager.runtime.command('restoreExpense', { expenseId: 'a' });
