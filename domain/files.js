@@ -53,5 +53,9 @@ export const typeOfBytes = (bytes) =>
 /** A stored file's type. Its path decides only if its bytes are of no known type. */
 export const fileTypeOf = (path, bytes) => typeOfBytes(bytes) ?? parseFilePath(path).type;
 
+/** What to call a file of which only the path is known. A document's `.pdf` may hold a Word or Excel file. */
+export const nounOfFile = (path) =>
+  (path.endsWith('.jpg') && 'photo') || (path.startsWith('documents/') ? 'file' : 'PDF');
+
 export const formatBytes = (bytes) =>
   bytes < 999_500 ? `${Math.max(1, Math.round(bytes / 1000))} kB` : `${(bytes / 1e6).toFixed(1)} MB`;

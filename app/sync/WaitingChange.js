@@ -1,5 +1,5 @@
 import { formatTime, localDate } from '@/domain/dates';
-import { formatBytes } from '@/domain/files';
+import { formatBytes, nounOfFile } from '@/domain/files';
 import { ListRow, Text } from '@/src/components';
 import { useSyncState } from '@/src/hooks/sync';
 
@@ -17,7 +17,7 @@ const ICONS = {
 
 function filesInWords({ files }, left) {
   if (!files.length) return undefined;
-  const noun = files[0].path.endsWith('.pdf') ? 'PDF' : 'photo';
+  const noun = nounOfFile(files[0].path);
   const size = files.reduce((sum, file) => sum + file.size, 0);
   const unsent = left < size ? `${formatBytes(left)} left of ${formatBytes(size)}` : formatBytes(size);
   return `${files.length > 1 ? `${files.length} files` : noun} ${left ? unsent : 'sent'}`;

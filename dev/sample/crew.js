@@ -4,7 +4,7 @@ import { filePath } from '../../domain/files.js';
 import { coversDate, hasEnded } from '../../domain/reach.js';
 import { ALL_REST, cellsOf } from '../../domain/rest.js';
 import { isCaptain, isManager, isViewer, listedOn } from '../../domain/roles.js';
-import { CERTIFICATE_TYPES } from '../../domain/scan/certificate.js';
+import { CERTIFICATE_TYPES } from '../../domain/scan/certificateType.js';
 import { textPdf } from './pdf.js';
 
 const HOMES = [

@@ -6,8 +6,6 @@ import { withKinds } from './labels.js';
 import { plainLine, printedLines, withoutBlanks } from './lines.js';
 import { readMachineZone } from './machineZone.js';
 
-export { CERTIFICATE_TYPES } from './certificateType.js';
-
 const LABELS = {
   birth:
     /b[il]rth|\bborn\b|\bd\.?o\.?b\b|naissance|nascita|nacimiento|geburt|geboorte|(?:issued|awarded) (?:to|by)\b(?!.*\bon\b)/,

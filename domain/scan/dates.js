@@ -27,7 +27,7 @@ const IN_FIGURES = new RegExp(
 // Each spelling, with how its match gives [year, month, day].
 const SPELLINGS = [
   [
-    /(?<![\d/])((?:19|20)\d\d)([./-])(\d\d?)\2(\d\d?)(?![\d/])/g,
+    /(?<![\d/])((?:19|20)\d\d)([./-])(\d\d?)\2(\d\d?)(?!\/|\d(?!\d:\d))/g,
     ([, year, , month, day]) => [year, month, day],
   ],
   [

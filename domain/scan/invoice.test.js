@@ -80,6 +80,7 @@ describe('readInvoice', () => {
     ],
     ['headings', 'Auftrag vom Lieferdatum Datum | 20.03.2026 30.03.2026 03.04.2026'],
     ['the foot of a till roll', 'Change due 0.00 | 03/04/2026'],
+    ['a date that runs into its time', '2026-04-0309:30'],
     ['a taxi’s clock', 'Start 03/04/26 22:10'],
     ['a till on American settings', 'Order #41 4/3/2026 1:07 PM | Total £9.30'],
     ['a day that is also spelt out', 'Date 04/03/2026 | Printed 3 Apr 2026 | Total €9.30'],

@@ -7,7 +7,8 @@ const PERCENT = /(?<![\d.,])(\d\d?(?:[.,]\d+)?) ?%/g;
 const SURE_ENOUGH = 3;
 const SURE = 4.5;
 const CLEAR_LEAD = 1.5;
-const WORTH_OFFERING = 2;
+// As a share of the best score.
+const WORTH_OFFERING = 0.35;
 const MOST_OTHERS = 3;
 
 export const ratesIn = (lines) =>
@@ -114,7 +115,7 @@ export function findTotal(rows, taxRates) {
   const isFound = first.score >= SURE_ENOUGH;
   const isDoubted = first.score < SURE || first.score - others[0]?.score <= CLEAR_LEAD;
   const offered = (isFound ? others : [first, ...others]).filter(
-    ({ score }) => isDoubted || score >= WORTH_OFFERING,
+    ({ score }) => isDoubted || score >= first.score * WORTH_OFFERING,
   );
   const otherCents = offered.slice(0, MOST_OTHERS).map(({ value }) => value);
   return { cents: isFound ? first.value : undefined, otherCents, isDoubted };

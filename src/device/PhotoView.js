@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -6,11 +6,16 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Picture } from './Picture';
 
 /** A photo to pinch and drag. */
-export function PhotoView({ uri, label, zoom, maxZoom, onZoom, onError }) {
+export function PhotoView({ uri, label, zoom, maxZoom, leastWidth, onZoom, onError }) {
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   const scale = useSharedValue(zoom);
   const offset = useSharedValue({ x: 0, y: 0 });
   useEffect(() => scale.set(withTiming(zoom)), [scale, zoom]);
+
+  const [aspectRatio, setAspectRatio] = useState();
+  const firstZoom = height && leastWidth / (aspectRatio * height);
+  const widen = useEffectEvent(onZoom);
+  useEffect(() => void (firstZoom && widen(firstZoom)), [firstZoom]);
 
   function inFrame(x, y) {
     'worklet';
@@ -42,6 +47,7 @@ export function PhotoView({ uri, label, zoom, maxZoom, onZoom, onError }) {
             alt={label}
             contentFit="contain"
             allowDownscaling={false}
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
             onError={onError}
             style={styles.fill}
           />

@@ -12,6 +12,7 @@ const NOT_LOADED = 'This browser needs a connection for its first scan.';
 
 // A link that brings the smallest of those files in this time brings them all in a minute or two.
 const FAST_LINK_MS = 1200;
+const SLOW_FOR_MS = 120_000;
 const KEPT_IDLE_MS = 30_000;
 const MOST_PIXELS = 4_000_000;
 const CONFIDENT = 55;
@@ -29,11 +30,23 @@ export async function hasRecogniser() {
 
 const download = async (address, options) => (await fetch(address, options)).blob();
 
+async function fetchFiles() {
+  if (performance.now() < shared.slowUntil) return false;
+  try {
+    await download(`${FILES.worker}?speed`, { cache: 'no-store', signal: AbortSignal.timeout(FAST_LINK_MS) });
+    return Boolean(
+      await Promise.all(Object.values(FILES).map((file) => download(file, { priority: 'low' }))),
+    );
+  } catch (error) {
+    // With no link at all, it is a TypeError.
+    if (error instanceof DOMException) shared.slowUntil = performance.now() + SLOW_FOR_MS;
+    return false;
+  }
+}
+
 /** True once the files have come. The service worker keeps them. */
 export const fetchRecogniserIfFast = () =>
-  download(`${FILES.worker}?speed`, { cache: 'no-store', signal: AbortSignal.timeout(FAST_LINK_MS) })
-    .then(() => Promise.all(Object.values(FILES).map((file) => download(file, { priority: 'low' }))))
-    .then(Boolean, () => false);
+  (shared.fetching ??= fetchFiles().finally(() => (shared.fetching = undefined)));
 
 async function createWorker(errorHandler) {
   const tesseract = await import('tesseract.js');

@@ -1,4 +1,4 @@
-import { CERTIFICATE_TYPES } from '@/domain/scan/certificate';
+import { CERTIFICATE_TYPES } from '@/domain/scan/certificateType';
 import { DateField, FileField, Notice, TextField } from '@/src/components';
 import { PastDateField } from '../PastDateField';
 

@@ -7,6 +7,8 @@ import { useFromRuntime } from '@/src/hooks/session';
 
 // The service worker, which keeps what is fetched, needs a moment on a first visit.
 const SETTLED_MS = 3000;
+// Bytes a millisecond.
+const FAST_SYNC = 100;
 
 /** Shrinks the pile's pictures and reads them, in order, whichever screen is open. */
 function Reader() {
@@ -25,17 +27,19 @@ function Reader() {
   return null;
 }
 
-/** So that a browser's first scan works at sea. A link that proves slow is left alone until the next day. */
+/** So that a browser's first scan works at sea. A slow link is tried again the next day, or once sync finds it fast. */
 function useRecogniserFetchedAhead(isQuiet) {
   const { bringRecogniser } = usePageActions();
   const today = useToday();
   const [slowOn, noteSlow] = usePreference('linkTooSlowOn');
+  const seemsFast = useFromRuntime((runtime) => runtime.status().rates?.down > FAST_SYNC);
+  const isWorthTrying = isQuiet && (seemsFast || slowOn !== today);
   useEffect(() => {
-    if (!isQuiet || slowOn === today) return undefined;
+    if (!isWorthTrying) return undefined;
     const bring = () => bringRecogniser().then((isHere) => isHere || noteSlow(today), noteError);
     const timer = setTimeout(bring, SETTLED_MS);
     return () => clearTimeout(timer);
-  }, [isQuiet, slowOn, today, bringRecogniser, noteSlow]);
+  }, [isWorthTrying, today, bringRecogniser, noteSlow]);
 }
 
 export function PileWorker() {

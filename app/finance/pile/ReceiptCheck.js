@@ -3,12 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { formatMoney } from '@/domain/money';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
 import { Form, PageBody, SubmitButton } from '@/src/components';
+import { useOffice } from '@/src/hooks/layout';
 import { usePileActions } from '@/src/hooks/receipts';
 import { useVessels } from '@/src/hooks/vessels';
 import { EntryFields } from '../entry/EntryFields';
 import { useEntryForm } from '../entry/useEntryForm';
 import { BesideScan } from '../receipt/BesideScan';
 import { PileFooter } from './PileFooter';
+import { Summary } from './Summary';
 
 const SaveButton = () => (
   <SubmitButton label={`Save ${EXPENSE_KINDS[useWatch({ name: 'kind' })].toLowerCase()}`} />
@@ -17,6 +19,7 @@ const SaveButton = () => (
 /** One receipt of the pile in the entry's own form. With no vessel of its own, it takes that of the `lastSaved`. */
 export function ReceiptCheck({ receipt, lastSaved, onSaving }) {
   const { id, page, read, typed } = receipt;
+  const office = useOffice();
   const { keepTyped, clearSaved } = usePileActions();
   const inService = useVessels().flatMap((vessel) => (vessel.archived ? [] : vessel.id));
   const onlyVessel = inService.length === 1 ? inService[0] : undefined;
@@ -48,6 +51,7 @@ export function ReceiptCheck({ receipt, lastSaved, onSaving }) {
         </BesideScan>
       </PageBody>
       <PileFooter receipt={receipt}>
+        {!office && <Summary />}
         <SaveButton />
       </PileFooter>
     </Form>

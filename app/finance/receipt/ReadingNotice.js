@@ -3,25 +3,23 @@ import { PDF_LOCKED } from '@/domain/files';
 import { Button, Notice } from '@/src/components';
 import { usePagesInForm } from './usePagesInForm';
 
-// The last two stand under "More details", so their values are given here.
-const WORDS = {
-  cents: () => 'amount',
-  date: () => 'date',
-  supplier: () => 'supplier',
+// These stand under "More details", so their values are given here.
+const DETAILS = {
   taxCents: (typed) => `tax of ${typed}`,
   invoiceNumber: (number) => `invoice number ${number}`,
 };
+const ALL = { cents: () => 'amount', date: () => 'date', supplier: () => 'supplier', ...DETAILS };
 
-const filledInWords = (values) =>
-  Object.keys(WORDS)
+const filledInWords = (values, words) =>
+  Object.keys(words)
     .filter((field) => values[field] && values[field] === values.reading.filled[field])
-    .map((field) => WORDS[field](values[field]))
+    .map((field) => words[field](values[field]))
     .join(', ');
 
 /** Says how the reading of the form's receipt stands. After a scan it also says if nothing was found. */
 export function ReadingNotice({ isUnread, scanned }) {
   const { reading, note } = usePagesInForm();
-  const filled = useWatch({ compute: filledInWords });
+  const filled = useWatch({ compute: (values) => filledInWords(values, scanned ? DETAILS : ALL) });
   const { fault, found, asked = 0 } = reading;
 
   if (isUnread && fault === PDF_LOCKED.message)
@@ -38,7 +36,7 @@ export function ReadingNotice({ isUnread, scanned }) {
     return <Notice>Nothing could be read. Fill it in by hand.</Notice>;
   return (
     <Notice tone="accent">
-      {`Check each field against the picture before you save.${filled && ` Read: ${filled}.`}`}
+      {`Check each field against the picture before you save.${filled && ` Also read: ${filled}.`}`}
     </Notice>
   );
 }

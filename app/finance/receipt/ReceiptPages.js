@@ -12,7 +12,7 @@ export const namesOfPage = (entry, index, title) =>
  * An entry's pages, large, one at a time, so that only those looked at are fetched. It fills its parent unless given a
  * `height`. With `onTurn(path)`, a turn is the caller's to keep.
  */
-export function ReceiptPages({ entry, title = 'Receipt', height, onTurn }) {
+export function ReceiptPages({ entry, title = 'Receipt', height, leastWidth, onTurn }) {
   const pages = pagesOf(entry);
   const [chosen, choose] = useState(0);
   const index = Math.min(chosen, pages.length - 1);
@@ -27,6 +27,7 @@ export function ReceiptPages({ entry, title = 'Receipt', height, onTurn }) {
         <FileView
           path={path}
           height={height}
+          leastWidth={leastWidth}
           onTurn={onTurn && (() => onTurn(path))}
           {...namesOfPage(entry, index, title)}
         />

@@ -14,10 +14,13 @@ const Mark = ({ children }) => (
   </Row>
 );
 
-/** Marks a field that the reader filled but doubts, until the user changes it. */
+/** Whether the reader filled a field but doubts it. That lasts until the user changes its value. */
+export const isDoubted = ({ found, filled }, field, value) =>
+  found?.doubts?.includes(field) && value === filled[field];
+
 export function Doubt({ field }) {
-  const [value, { found, filled }] = useWatch({ name: [field, 'reading'] });
-  return found?.doubts?.includes(field) && value === filled[field] ? (
+  const [value, reading] = useWatch({ name: [field, 'reading'] });
+  return isDoubted(reading, field, value) ? (
     <Mark>{`Check the ${NOUNS[field]}: it was hard to read.`}</Mark>
   ) : null;
 }

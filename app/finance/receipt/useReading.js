@@ -54,11 +54,8 @@ export function useFilling({ paths, reading, textOf, note }, { kinds, onSupplier
     if ('supplier' in changes && changes.supplier !== values.supplier) onSupplier(changes.supplier);
   }
 
-  // The reader's rules are no part of the first screen's script.
   const start = useEffectEvent(() =>
-    text !== undefined || reading.found
-      ? whileWanted(import('@/domain/scan/invoice'), fill, noteError)
-      : undefined,
+    text !== undefined || reading.found ? whileWanted(import('@/domain/scan'), fill, noteError) : undefined,
   );
   useEffect(() => start(), [text]);
 }

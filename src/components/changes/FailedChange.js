@@ -1,4 +1,5 @@
 import { countOf } from '@/domain/describe';
+import { nounOfFile } from '@/domain/files';
 import { useSyncActions } from '@/src/hooks/sync';
 import { Button } from '../Button';
 import { Row } from '../layout';
@@ -7,12 +8,11 @@ import { ChangeCard } from './ChangeCard';
 
 function whatDiscardingDoes(change, changes) {
   const files = changes.flatMap((each) => each.files);
-  const noun = files.every(({ path }) => path.endsWith('.pdf')) ? 'PDF' : 'photo';
   return [
     change.writes[0].creates
       ? `“${change.title}” is only on this device. Once discarded, it is gone.`
       : `“${change.title}” will go back to how the fleet has it.`,
-    files.length === 1 && `The ${noun} that you attached goes with it.`,
+    files.length === 1 && `The ${nounOfFile(files[0].path)} that you attached goes with it.`,
     files.length > 1 && `The ${files.length} files that you attached go with it.`,
     changes.length > 1 && `It also takes ${countOf(changes.length - 1, 'later change')} to it.`,
   ]

@@ -57,7 +57,7 @@ function useTurnedCopy(uri) {
 }
 
 function Viewer({ file, height, ...view }) {
-  const { path, title, copyName = title, onTurn } = view;
+  const { path, title, copyName = title, leastWidth, onTurn } = view;
   const [turned, turnCopy] = useTurnedCopy(file.uri);
   const { uri, type } = turned ?? file;
   const [zoom, setZoom] = useState(1);
@@ -85,6 +85,7 @@ function Viewer({ file, height, ...view }) {
             label={title}
             zoom={zoom}
             maxZoom={MOST_ZOOM}
+            leastWidth={leastWidth}
             onZoom={zoomTo}
             onError={() => setUnreadable(true)}
           />
@@ -109,7 +110,8 @@ function Viewer({ file, height, ...view }) {
 
 /**
  * A record's photo or PDF, zoomable. It fills its parent unless given a `height`. A saved copy is called `copyName`, or
- * else `title`. With `onTurn`, turning a photo is the caller's to do, and to keep.
+ * else `title`. With `onTurn`, turning a photo is the caller's to do, and to keep. A photo opens zoomed to
+ * `leastWidth` if it would be narrower.
  */
 export function FileView(view) {
   const { error, refused, retry, ...file } = useFile(view.path);
