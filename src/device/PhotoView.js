@@ -9,7 +9,8 @@ import { Picture } from './Picture';
 export function PhotoView({ uri, label, zoom, maxZoom, leastWidth, onZoom, onError }) {
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   const scale = useSharedValue(zoom);
-  const offset = useSharedValue({ x: 0, y: 0 });
+  // A photo that opens zoomed starts at its top.
+  const offset = useSharedValue({ x: 0, y: leastWidth ? Infinity : 0 });
   useEffect(() => scale.set(withTiming(zoom)), [scale, zoom]);
 
   const [aspectRatio, setAspectRatio] = useState();

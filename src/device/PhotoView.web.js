@@ -6,7 +6,7 @@ export function PhotoView({ uri, label, zoom, maxZoom, leastWidth, onZoom, onErr
     if (leastWidth) onZoom((leastWidth * naturalHeight) / (naturalWidth * frame.clientHeight));
   }
   return (
-    <ZoomFrame label={label} zoom={zoom}>
+    <ZoomFrame label={label} zoom={zoom} fromTop={Boolean(leastWidth)}>
       <img
         src={uri}
         alt={label}

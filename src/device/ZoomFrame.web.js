@@ -1,7 +1,10 @@
 import { useLayoutEffect, useRef } from 'react';
 
-/** Scrolls, or is dragged with the mouse, over enlarged content, and keeps its middle in view as it grows. */
-export function ZoomFrame({ label, zoom, children }) {
+/**
+ * Scrolls, or is dragged with the mouse, over enlarged content, and keeps its middle in view as it grows.
+ * With `fromTop` it keeps the top in view instead, until it has been scrolled.
+ */
+export function ZoomFrame({ label, zoom, fromTop, children }) {
   const frame = useRef();
   const last = useRef({ zoom, left: 0, top: 0 });
 
@@ -12,9 +15,9 @@ export function ZoomFrame({ label, zoom, children }) {
     last.current.zoom = zoom;
     frame.current.scrollTo(
       (left + clientWidth / 2) * growth - clientWidth / 2,
-      (top + clientHeight / 2) * growth - clientHeight / 2,
+      fromTop && !top ? 0 : (top + clientHeight / 2) * growth - clientHeight / 2,
     );
-  }, [zoom]);
+  }, [zoom, fromTop]);
 
   return (
     <div

@@ -35,7 +35,7 @@ test('a browser that has never scanned reads a pile with no link, and through a 
 }) => {
   await fleet.put('expenses', fleet.expense({ id: 'earlier', supplier: 'Gull Stores' }));
   const page = await openAs(fleet.captain, { width: 'office', path: '/finance' });
-  const slip = (total) => ['GULL STORES', `${fleet.today} 09:30`, `Total ${total} EUR`, `Visa ${total} EUR`];
+  const slip = (total) => ['GULL STORES', `Date ${fleet.today}`, `Total ${total} EUR`, `Visa ${total} EUR`];
   const sideways = await photoOf(page, slip('12.40'), { sideways: true });
   await expect
     .poll(() => page.evaluate(async () => (await (await caches.open('vendor')).keys()).length), {

@@ -35,8 +35,9 @@ export function PileFooter({ receipt, children }) {
       style={[styles.footer, { paddingHorizontal: useGutter() }]}
     >
       <Row grow={office} wrap>
-        {hasOthers && <Button grow={!office} label="Skip" onPress={() => skip(receipt)} />}
-        {earlier && <Button grow={!office} label="Join to the one before" onPress={joinToEarlier} />}
+        {/* Each keeps its place from one receipt to the next. */}
+        <Button grow={!office} label="Skip" disabled={!hasOthers} onPress={() => skip(receipt)} />
+        <Button grow={!office} label="Join to the one before" disabled={!earlier} onPress={joinToEarlier} />
         <Button grow={!office} label="Drop" onPress={askToDrop} />
       </Row>
       <Column gap="sm" grow={office}>

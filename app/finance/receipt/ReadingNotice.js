@@ -30,7 +30,8 @@ export function ReadingNotice({ isUnread, scanned }) {
     const retry = <Button kind="quiet" label="Read it now" onPress={() => note({ asked: asked + 1 })} />;
     return <Notice action={retry}>{fault}</Notice>;
   }
-  if (isUnread) return <Notice tone="accent">Being read on this device. You need not wait.</Notice>;
+  if (isUnread || (reading.pages.length > 0 && !found))
+    return <Notice tone="accent">Being read on this device. You need not wait.</Notice>;
   if (!scanned) return filled ? <Notice tone="accent">{`Read from the receipt: ${filled}.`}</Notice> : null;
   if (found && !found.cents && !found.date)
     return <Notice>Nothing could be read. Fill it in by hand.</Notice>;
