@@ -59,7 +59,16 @@ export const appConfig = (assets) => ({
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,
   icon: `${assets}/icon.png`,
-  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // For "Save Image" in the share sheet.
+      NSPhotoLibraryAddUsageDescription:
+        'Middlewatch adds a copy of a receipt or document to your photos when you choose to save it there.',
+    },
+  },
   android: {
     package: IDENTIFIER,
     allowBackup: false,
@@ -92,7 +101,9 @@ export const appConfig = (assets) => ({
           "Middlewatch reports a captain's location as the vessel's position while the app is open.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The App Store wants a reason for the motion API, which this library always links.
+        motionUsagePermission:
+          'Middlewatch does not read your motion or fitness activity, and never asks to.',
       },
     ],
     ['expo-status-bar', { style: 'light' }],

@@ -33,12 +33,14 @@ test('each Android permission that a library asks for is either used or blocked'
   ).toEqual([]);
 });
 
-test('iOS asks only for the camera, photos and location in use, each with our own reason', () => {
+test('iOS has our own reason for each protected API that the app links, and for no other', () => {
   const reasons = Object.entries(config.ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
   const ours = expect.stringMatching(/^Middlewatch /);
   expect(Object.fromEntries(reasons)).toEqual({
     NSCameraUsageDescription: ours,
     NSLocationWhenInUseUsageDescription: ours,
+    NSMotionUsageDescription: ours,
+    NSPhotoLibraryAddUsageDescription: ours,
     NSPhotoLibraryUsageDescription: ours,
   });
 });
