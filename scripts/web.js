@@ -65,6 +65,7 @@ export async function writeServiceWorker(folder) {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     navigateFallback: '/index.html',
+    importScripts: ['/notifications.js'],
     cleanupOutdatedCaches: true,
     clientsClaim: true,
     skipWaiting: true,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button, Notice } from '@/src/components';
 import { explainError } from '@/src/diagnostics';
 import { useAccountActions } from '@/src/hooks/account';
@@ -9,6 +9,8 @@ export function WorkAccountButton({ readInvitation, onSignedIn }) {
   const { workAccount } = useServices();
   const { continueWithWorkAccount } = useAccountActions();
   const [failure, setFailure] = useState();
+  const [ready, setReady] = useState(!workAccount?.prepare);
+  useEffect(() => void workAccount?.prepare?.().finally(() => setReady(true)), [workAccount]);
   if (!workAccount) return null;
 
   async function signIn() {
@@ -23,7 +25,13 @@ export function WorkAccountButton({ readInvitation, onSignedIn }) {
 
   return (
     <>
-      <Button icon="logo-microsoft" label="Continue with work account" onPress={signIn} />
+      <Button
+        icon="logo-microsoft"
+        label="Continue with work account"
+        busy={!ready}
+        disabled={!ready}
+        onPress={signIn}
+      />
       {failure && <Notice tone="danger">{failure}</Notice>}
     </>
   );

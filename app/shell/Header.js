@@ -12,6 +12,8 @@ import { titleOf, useCountOf, useMenu } from './routing';
 import { WrongClock } from './WrongClock';
 
 export const HEADER_HEIGHT = 56;
+// Room for about ten letters of the vessel's name. A long badge wraps instead.
+const LEAST_SWITCHER_WIDTH = 132;
 
 function HeaderButton({ route, user }) {
   const openLink = useOpenLink();
@@ -44,7 +46,9 @@ export function Header({ switcher }) {
   return (
     <SafeAreaView edges={['top']} role="banner" style={styles.header}>
       <Row style={{ minHeight: HEADER_HEIGHT - 1, paddingHorizontal: useGutter() }}>
-        <Row grow>{switcher || (!office && <Wordmark />)}</Row>
+        <Row grow style={{ minWidth: LEAST_SWITCHER_WIDTH }}>
+          {switcher || (!office && <Wordmark />)}
+        </Row>
         <SyncBadge />
         {buttons.map((route) => (
           <HeaderButton key={route.name} route={route} user={user} />

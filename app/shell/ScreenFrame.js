@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AlertBanner } from '@/app/compliance/alerts/AlertBanner';
+import { InstallAdvice } from '@/app/sync/InstallAdvice';
 import { EmptyState, ErrorBoundary, Loading, NotAvailable, Notice, NoVessels, Page } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
 import { useOrganisation, useReceived, useUser } from '@/src/hooks/records';
 import { useNeedsUpdate, useSyncState } from '@/src/hooks/sync';
 import { useVesselScope } from '@/src/hooks/vessels';
 import { Header } from './Header';
-import { mayOpen, settingOf, titleOf } from './routing';
+import { mayOpen, settingOf, titleOf, useMenu } from './routing';
 import { VesselSwitcher } from './VesselSwitcher';
 
 // The way to sign out has to stay open.
@@ -35,6 +36,7 @@ const UpdateNeeded = () =>
 function OpenScreen({ screen }) {
   const user = useUser();
   const [params] = useParams();
+  const [landing] = useMenu();
   const organisation = useOrganisation();
   const received = useReceived('vessels') && organisation;
   const { vessel: chosen, lastVessel, vessels, select } = useVesselScope();
@@ -66,6 +68,7 @@ function OpenScreen({ screen }) {
       />
       <AlertBanner />
       <UpdateNeeded />
+      {received && screen.name === landing.name && <InstallAdvice />}
       <ErrorBoundary>{content()}</ErrorBoundary>
     </SafeAreaView>
   );

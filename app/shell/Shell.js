@@ -94,7 +94,7 @@ export function Shell() {
   const [linking] = useState(linkingOptions);
   // A notification that started the app opens its record at once, so the navigator has to be there first.
   const [ready, setReady] = useState(false);
-  useEffect(askToKeepStorage, []);
+  useEffect(() => void askToKeepStorage(), []);
   return (
     <NavigationContainer
       theme={THEME}

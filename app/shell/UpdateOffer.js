@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, Notice } from '@/src/components';
 import { watchForUpdate } from '@/src/device/updates';
 
@@ -9,8 +10,10 @@ export function UpdateOffer() {
   }, []);
   if (!update) return null;
   return (
-    <Notice tone="accent" action={<Button kind="quiet" label="Update now" onPress={update.restart} />}>
-      A new version is ready. Unsent work is kept.
-    </Notice>
+    <SafeAreaView edges={['top']}>
+      <Notice tone="accent" action={<Button kind="quiet" label="Update now" onPress={update.restart} />}>
+        A new version is ready. Unsent work is kept.
+      </Notice>
+    </SafeAreaView>
   );
 }

@@ -38,6 +38,7 @@ export function SyncBadge() {
           label={label}
           tone={tone}
           icon={saving && tone === 'good' ? 'leaf-outline' : ICONS[tone]}
+          lines={3}
           style={styles.badge}
         />
         <Count count={lost.length} style={styles.count} />
@@ -50,5 +51,5 @@ export function SyncBadge() {
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH, justifyContent: 'center', flexShrink: 1 },
   count: { position: 'absolute', top: 0, right: -6 },
-  badge: { paddingVertical: 6 },
+  badge: { minHeight: 30 },
 });

@@ -11,11 +11,11 @@ const tints = stylesFor(colours, (colour, tone) => (colour.startsWith('#') ? tin
 
 export const Dot = ({ tone }) => <View style={[styles.dot, fills[tone]]} />;
 
-export function Tag({ label, tone = 'secondary', icon, style }) {
+export function Tag({ label, tone = 'secondary', icon, lines = 1, style }) {
   return (
     <Row style={[styles.tag, tints[tone], style]}>
       {icon ? <Icon name={icon} size={14} tone={tone} /> : <Dot tone={tone} />}
-      <Text variant="tag" tone={tone} lines={1} shrink>
+      <Text variant="tag" tone={tone} lines={lines} shrink>
         {label}
       </Text>
     </Row>

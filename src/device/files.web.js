@@ -1,8 +1,9 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { del, get, keys, set } from 'idb-keyval';
+import { openDatabase } from './database.web';
 
 /** Files by name, as bytes in IndexedDB: the `blob:` address that a picker gives dies on reload. */
 export function openFileStore(databaseName) {
-  const store = createStore(databaseName, 'files');
+  const store = openDatabase(databaseName, 'files');
   const addresses = new Map();
 
   return {

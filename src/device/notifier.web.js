@@ -1,5 +1,3 @@
-let follow;
-
 /** The browser's notifications. `raise` resolves to false if they are not allowed. */
 export const systemNotifier = {
   // Browsers ask for the permission only in answer to a click.
@@ -9,20 +7,25 @@ export const systemNotifier = {
       capture: true,
     }),
 
+  // A phone's browser lets only a service worker show one.
   async raise({ id, title, body, link, critical }) {
-    if (window.Notification?.permission !== 'granted') return false;
-    // With the same tag, several tabs raise it once.
-    const notification = new Notification(title, { body, tag: id, requireInteraction: Boolean(critical) });
-    notification.onclick = () => {
-      window.focus();
-      follow?.(link);
-      notification.close();
-    };
+    const registration = await navigator.serviceWorker?.getRegistration();
+    if (!registration?.active || window.Notification?.permission !== 'granted') return false;
+    await registration.showNotification(title, {
+      body,
+      icon: '/icon-192.png',
+      // With the same tag, several tabs raise it once.
+      tag: id,
+      requireInteraction: Boolean(critical),
+      data: { link },
+    });
     return true;
   },
 
+  // public/notifications.js passes the tap on.
   onOpen(openLink) {
-    follow = openLink;
-    return () => (follow = undefined);
+    const follow = ({ data }) => data?.link && openLink(data.link);
+    navigator.serviceWorker?.addEventListener('message', follow);
+    return () => navigator.serviceWorker?.removeEventListener('message', follow);
   },
 };

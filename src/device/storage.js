@@ -1,2 +1,2 @@
-// SQLite on a phone and IndexedDB on the web. The package's default export would be the 5 MB localStorage.
+// An SQLite database for each name.
 export { createAsyncStorage as openStorage } from '@react-native-async-storage/async-storage';

@@ -18,7 +18,7 @@ export const createServices = (settings, backendOptions) => ({
   settings,
   backend: createBackend(settings.firebase, { ...backendOptions, meter: createMeter(uptime) }),
   mediaStoreFor: createMediaStore,
-  workAccount: settings.workAccountClientId ? createWorkAccount(settings) : undefined,
+  workAccount: settings.workAccountClientId ? createWorkAccount(settings, backendOptions) : undefined,
   notifier: systemNotifier,
   device: {
     openStorage,

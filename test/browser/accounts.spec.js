@@ -57,6 +57,7 @@ test('a new fleet gets vessels, a captain and crew, and each sees only their par
   });
   await fill(manager, { 'Code from the e-mail': await codeSentTo(email) });
   await button(manager, 'Set up fleet').click();
+  await expectUpToDate(manager);
 
   await button(manager, 'Add your first vessel').click();
   await addVessel(manager, 'Petrel');

@@ -186,6 +186,8 @@ test('a captain fills in a profile and prints the crew list with no link', async
   await button(page, 'Save details').click();
   await button(page, 'Crew list').click();
   await fill(page, { Port: 'Palma', 'Last port of call': 'Antibes' });
+  // Chromium makes no PDF while its own print dialog is open.
+  await page.evaluate(() => void (window.print = () => (window.printedAs = document.title)));
   await button(page, 'Make PDF').click();
   for (const words of [
     'Port of arrival Palma',
@@ -195,7 +197,13 @@ test('a captain fills in a profile and prints the crew list with no link', async
   ]) {
     await expect(printed(page)).toContainText(words);
   }
-  await expect(printed(page)).not.toContainText('Olga');
+  expect(await page.evaluate(() => window.printedAs)).toMatch(/Crew list.*Halcyon/i);
+  // A phone's browser prints the page itself, so that has to be the list and nothing of the app.
+  const onPaper = async () => (await pagesOf(await page.pdf({ preferCSSPageSize: true }))).join('\f');
+  expect(await onPaper()).toMatch(/^[^\f]*Antibes[^\f]*X1234567[^\f]*$/);
+  expect(await onPaper()).not.toMatch(/Olga|Offline/);
+  await expect.poll(() => page.keyboard.press('Shift').then(() => printed(page).count())).toBe(0);
+  await expect(page).toHaveTitle('Crew · Middlewatch');
   await page.context().setOffline(false);
   await expect
     .poll(() => fleet.get('personalDetails', fleet.crew.id))

@@ -32,6 +32,10 @@ function watch(context, faults) {
   context.on('requestfailed', noteOutsider);
 }
 
+// As for an installed app. A test's window would be refused.
+const grantLastingStorage = () =>
+  window.StorageManager && (StorageManager.prototype.persist = async () => true);
+
 export async function submitSignIn(page, { fleetCode, username, password }) {
   await page.getByLabel('Username').fill(username);
   const change = page.getByRole('button', { name: 'Change fleet' });
@@ -61,13 +65,18 @@ export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   fleet: async ({}, provide) => provide(await createFleet()),
 
-  /** `open({ width, path, ...contextOptions })` gives a page on a new device, signed out. */
+  /**
+   * `open({ width, path, before, ...contextOptions })` gives a page on a new device, signed out.
+   * `before` runs in each of its pages before the app does.
+   */
   async open({ browser }, provide) {
     const [contexts, faults] = [[], []];
-    await provide(async ({ width = 'phone', path = '/', ...options } = {}) => {
+    await provide(async ({ width = 'phone', path = '/', before, ...options } = {}) => {
       const context = await browser.newContext({ ...WIDTHS[width], ...options });
       contexts.push(context);
       watch(context, faults);
+      await context.addInitScript(grantLastingStorage);
+      if (before) await context.addInitScript(before);
       const page = await context.newPage();
       await page.goto(path);
       return page;

@@ -59,4 +59,4 @@ export const goTo = (page, address) =>
   }, address);
 
 /** What the page last sent to the printer. */
-export const printed = (page) => page.frameLocator('iframe').locator('body');
+export const printed = (page) => page.locator('#printed');

@@ -3,11 +3,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { outlined, radius, space } from '@/src/theme';
 import { Scrim } from './Scrim';
 
+const clearOf = (systemBar) => Math.max(space.xl, systemBar + space.sm);
+
 /** A box over a scrim, in the middle or `docked` to the bottom. Its header and footer stay in view. */
 export function Dialog({ header, footer, width, docked, fill, onClose, children }) {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const margins = { paddingTop: clearOf(top), paddingBottom: docked ? 0 : clearOf(bottom) };
   return (
-    <KeyboardAvoidingView behavior="height" style={[styles.place, docked && styles.atBottom]}>
+    <KeyboardAvoidingView behavior="height" style={[styles.place, margins, docked && styles.atBottom]}>
       <View
         tabIndex={-1}
         style={[
@@ -37,8 +40,8 @@ export function Dialog({ header, footer, width, docked, fill, onClose, children 
 }
 
 const styles = StyleSheet.create({
-  place: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
-  atBottom: { justifyContent: 'flex-end', paddingHorizontal: 0, paddingBottom: 0 },
+  place: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xl },
+  atBottom: { justifyContent: 'flex-end', paddingHorizontal: 0 },
   box: {
     ...outlined,
     zIndex: 1,
