@@ -36,7 +36,7 @@ export function mergeList(list, from, to) {
   return [...kept, ...without(without(to, from), kept)];
 }
 
-/** Keeps the microseconds, so that two commits in one millisecond stay in order. */
+/** Keeps any microseconds. Live Firestore gives them for a commit's own time, but not for a `syncedAt`. */
 export const syncedMillis = ({ seconds, nanoseconds }) =>
   seconds * 1000 + Math.round(nanoseconds / 1000) / 1000;
 

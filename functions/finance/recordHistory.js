@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { changesBetween } from '../../domain/finance/history.js';
+import { syncedMillis } from '../../domain/records.js';
 import { toRecord, transact } from '../common/store.js';
 
 /** Writes who changed which values of an expense, and when. Owners write directly, hence a trigger. */
@@ -15,8 +16,8 @@ export const recordHistory = onDocumentUpdated(
     const by =
       (!isDeepStrictEqual(before.changedBy, after.changedBy) && after.changedBy?.id) || after.createdBy;
     const at = Math.floor(after.syncedAt);
-    // An event can be delivered twice, so the line takes its id from the commit.
-    const lineId = `${expenseId}_${Math.round(after.syncedAt * 1000)}`;
+    // An event can be delivered twice, so the line takes its id from the commit. Two may share a `syncedAt`.
+    const lineId = `${expenseId}_${Math.round(syncedMillis(data.after.updateTime) * 1000)}`;
 
     await transact(orgId, async ({ get, list, write }) => {
       const [author, { vesselId, date }] = await Promise.all([get('users', by), get('expenses', expenseId)]);

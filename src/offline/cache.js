@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { readableBy } from '@/domain/policy';
 import { TABLES } from '@/domain/tables';
 import { createCacheStore } from './cacheStore';
@@ -5,9 +6,12 @@ import { createShardedTable, parseShard } from './shards';
 
 // `updatedAt` comes first: it only ever rises on the server, while an acknowledged write has no `syncedAt` yet
 // and a commit that waited for a lock can land with an earlier one.
-const supersedes = (incoming, held) =>
-  !held ||
-  ((incoming.updatedAt ?? 0) - (held.updatedAt ?? 0) || incoming.syncedAt - (held.syncedAt ?? 0)) > 0;
+function supersedes(incoming, held, inOrder) {
+  if (!held) return true;
+  const lead = (incoming.updatedAt ?? 0) - (held.updatedAt ?? 0) || incoming.syncedAt - (held.syncedAt ?? 0);
+  // Two commits in one millisecond get the same `syncedAt`.
+  return lead > 0 || (lead === 0 && inOrder && !dequal(incoming, held));
+}
 
 const emptyTables = () =>
   Object.fromEntries(Object.keys(TABLES).map((table) => [table, createShardedTable(table)]));
@@ -105,12 +109,13 @@ export async function openCache({ store, profile, leads, firstMonth, onChange })
     get: (table, id) => tables[table].get(id),
     all: (table) => tables[table].values(),
     lists: (table) => tables[table].lists(),
-    receive(table, records) {
+    /** Pages and the stream bring a record's copies `inOrder`. A reply to a call may have been overtaken. */
+    receive(table, records, { inOrder = false } = {}) {
       // A later version of the server may answer with records of a table that this one lacks.
       if (table in tables)
         put(
           table,
-          records.filter((record) => supersedes(record, tables[table].get(record.id))),
+          records.filter((record) => supersedes(record, tables[table].get(record.id), inOrder)),
         );
     },
     /** True if there were any such records. */

@@ -37,7 +37,7 @@ export function createReceiver(parts, { onChange, onRecords, onPurge }) {
   }
 
   function takeRecords(table, records, justRead) {
-    if (table !== 'pulses') return cache.receive(table, records);
+    if (table !== 'pulses') return cache.receive(table, records, { inOrder: true });
     // A later version of the server may have tables that this one lacks.
     const known = records.map((pulse) => pulse.table).filter((name) => name in TABLES);
     return stir(known, justRead);

@@ -2,7 +2,8 @@ import { isExpected, NoAnswer, StorageFault } from '@/domain/faults';
 import { noteError } from '@/src/diagnostics';
 import { asFailed, isFailed, needsLatestCopy } from '@/src/offline/change';
 import { afterServerFault, APP_FAULT, delayAfter } from '@/src/offline/retryPolicy';
-import { isPressing, MAX_WRITES, nextBatch } from './batches';
+import { isPressing, nextBatch } from './batches';
+import { createBatchLimit } from './batchLimit';
 import { sendCommands } from './commandCalls';
 import { createOwnerWrites } from './ownerWrites';
 import { createTimer } from './timer';
@@ -12,21 +13,25 @@ export function createSender(parts, { maySend, expects, beforeSending }) {
   const { remote, queue, clock, link, files } = parts;
   const [sendWrites, sendUrgent] = [createOwnerWrites(parts), createOwnerWrites(parts, { urgent: true })];
   const backoff = createTimer();
-  let limit = MAX_WRITES;
+  const limit = createBatchLimit();
   let running = false;
   let underWay;
 
   function pick() {
     const urgentOnly = backoff.isRunning();
-    const batch = nextBatch(queue.changes(), { limit, bytes: remote.meter.up.size(), urgentOnly });
+    const batch = nextBatch(queue.changes(), {
+      limit: limit.value(),
+      bytes: remote.meter.up.size(),
+      urgentOnly,
+    });
     const tables = new Set(batch.filter(needsLatestCopy).map(({ writes }) => writes[0].table));
     if ([...tables].some(expects)) return [];
     return urgentOnly ? batch.filter(isPressing) : batch;
   }
 
-  /** Halving finds the one change that is at fault, and only that one is revised. */
+  /** Smaller batches find the one change that is at fault, and only that one is revised. */
   async function blame(faulted, revise) {
-    limit = Math.ceil(faulted.length / 2);
+    limit.failed(faulted.length);
     if (faulted.length > 1) return;
     const [change] = (await queue.update(faulted, revise)).put;
     if (change && !isFailed(change)) backoff.start(delayAfter(change.attempts), wake);
@@ -56,8 +61,7 @@ export function createSender(parts, { maySend, expects, beforeSending }) {
     }
     link.proven();
     if (faulted.length) return blame(faulted, afterServerFault);
-    limit = pick().length ? Math.min(MAX_WRITES, limit * 2) : MAX_WRITES;
-    return undefined;
+    return pick().length ? limit.succeeded() : limit.reset();
   }
 
   const hasWork = () => maySend() && pick().length > 0;

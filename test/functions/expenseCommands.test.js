@@ -129,6 +129,12 @@ it('keeps a history of who changed which value, in the month of its entry', asyn
     ]);
 });
 
+it('keeps a line for each of two commits in one millisecond, in their order', async () => {
+  const [id, syncedAt] = [await newEntry(), new Date()];
+  for (const cents of [1, 2]) await newEntry({ id, cents, syncedAt });
+  await expect.poll(() => historyOf(id)).toMatchObject([{ changes: [{ to: 1 }] }, { changes: [{ to: 2 }] }]);
+});
+
 it('starts a transaction again that was closed under it, but not one with a bad value', async () => {
   async function triesAfter(details) {
     let tries = 0;

@@ -212,3 +212,13 @@ describe('nothing is sent for want of knowing better', () => {
       expect([entry.note, Object.keys(entry.payments)]).toEqual(['Paid', ['p', 'q']]);
   });
 });
+
+test('a download outlasts stalls of 70 s in one request', async () => {
+  const receiptPath = `expenses/a/${crypto.randomUUID()}.pdf`;
+  server.bucket.set(receiptPath, { size: 30_000, pieces: 3, pause: 70_000 });
+  server.put('expenses', expense({ id: 'a', createdBy: 'manager', receiptPath }));
+  connect();
+  await pass();
+  await Promise.all([captain.runtime.openFile(receiptPath), pass(4 * MINUTE)]);
+  expect([await captain.runtime.isFileHere(receiptPath), requests('download').length]).toEqual([true, 1]);
+});

@@ -251,3 +251,13 @@ describe('what leaves a user’s scope leaves their device', () => {
     expect(ids(chef, 'expenses')).toEqual(['fuel']);
   });
 });
+
+test('the later of two commits in one millisecond is kept', async () => {
+  const captain = await boardAs(server, 'captain');
+  const syncedAt = Date.now();
+  for (const note of ['First', 'Second']) {
+    server.put('expenses', entry('a', { note }), syncedAt);
+    await pass();
+    expect(captain.runtime.get('expenses', 'a')).toMatchObject({ note, syncedAt });
+  }
+});

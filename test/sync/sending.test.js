@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { DAY, MINUTE } from '../../domain/dates.js';
 import { ServerFault } from '../../domain/faults.js';
 import { countedCopy } from '../../domain/records.js';
+import { refuseIf } from '../../domain/refusal.js';
 import { pickedPhoto } from '../fakes/memoryDevice.js';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
 import { boardAs, expense, pass, runInFakeTime } from './harness.js';
@@ -130,6 +131,21 @@ describe('server errors', () => {
     expect(arrived()).toHaveLength(1);
     expect(captain.badge()).toBe('Up to date');
   });
+});
+
+test.each([
+  [19, 55],
+  [9, 100],
+])('if the rules allow only %i changes in a commit, 500 still go within %i s', async (most, seconds) => {
+  const ids = Array.from({ length: 500 }, (_, index) => `e${index}`);
+  captain.link.intercept = (name, writes) => refuseIf(name === 'commit' && writes.length > most && 'Denied');
+  await offline(() =>
+    captain.runtime.together(({ save }) => ids.map((id) => save('expenses', expense({ id })))),
+  );
+  await pass(seconds * 1000);
+  expect([arrived(), captain.badge()]).toEqual([ids, 'Up to date']);
+  const refused = requests('commit').filter(({ args: [writes] }) => writes.length > most);
+  expect(refused.length).toBeLessThanOrEqual(10);
 });
 
 describe('one stuck change', () => {
