@@ -1,3 +1,5 @@
+import { DEFAULT_REGION } from '../domain/region.js';
+
 export const PROJECT_ID = 'demo-middlewatch';
 export const LOOPBACK = '127.0.0.1';
 export const WORK_ACCOUNT_CLIENT_ID = 'middlewatch-local';
@@ -14,8 +16,11 @@ export const PORTS = {
   mailLog: 9441,
 };
 
+/** What the Firebase CLI opens for its own use. */
+export const CLI_PORTS = { hub: 4400, logging: 4500, websocket: 9150, eventarc: 9299, tasks: 9499 };
+
 export const addressOf = (service, host = LOOPBACK) => `http://${host}:${PORTS[service]}`;
 
-export const functionsUrl = (host) => `${addressOf('functions', host)}/${PROJECT_ID}/us-central1`;
+export const functionsUrl = (host) => `${addressOf('functions', host)}/${PROJECT_ID}/${DEFAULT_REGION}`;
 
 export const functionUrl = (name) => `${functionsUrl()}/${name}`;

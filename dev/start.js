@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
-import { LOOPBACK } from './addresses.js';
+import { LOOPBACK, PORTS } from './addresses.js';
 import { startBackend } from './backend/index.js';
 import { requireFreePorts, requirePrograms } from './backend/preflight.js';
 import { runAllSchedules } from './backend/schedules.js';
@@ -49,7 +49,7 @@ async function main() {
   const withApp = !flags['no-app'];
 
   requirePrograms();
-  if (withApp) await requireFreePorts(['app']);
+  if (withApp) await requireFreePorts({ app: PORTS.app });
   console.log('Starting the emulators…');
   starting.push(startBackend({ dataFolder, host, watch: true, log: console.log }));
   await Promise.all(starting);

@@ -1,3 +1,6 @@
+// First, since a function takes its region as it is defined.
+import './common/region.js';
+
 export * from './accounts/index.js';
 export * from './crew/index.js';
 export * from './files/index.js';

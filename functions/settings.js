@@ -1,4 +1,5 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
+import { DEFAULT_REGION } from '../domain/region.js';
 
 // `firebase deploy` asks for each value that is missing. docs/release.md explains them.
 
@@ -7,6 +8,12 @@ const required = (name, description) =>
 const optional = (name, description, fallback = '') => defineString(name, { description, default: fallback });
 
 export const APP_URL = required('APP_URL', 'Address of the web app, for links in e-mail');
+
+export const FUNCTIONS_REGION = optional(
+  'FUNCTIONS_REGION',
+  'Region to run the functions in, beside the database',
+  DEFAULT_REGION,
+);
 
 export const FLEET_FOUNDERS = optional(
   'FLEET_FOUNDERS',

@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
-import { PROJECT_ID } from '../addresses.js';
+import { addressOf, PROJECT_ID } from '../addresses.js';
 import { QUIET_TOOLS } from './settings.js';
 
 // The CLI marks a function's own output with ">" and its errors with "⬢". The rest is progress.
@@ -27,7 +27,14 @@ export async function startEmulators({ workspace, dataFolder, log }) {
     // In a group of its own it gets one signal, from us. A second would make it skip saving the data.
     detached: true,
   });
-  const exited = once(cli, 'exit');
+  let hasFirestore = false;
+  // A CLI that crashes leaves its Firestore running.
+  const exited = once(cli, 'exit').then(
+    ([code]) =>
+      code !== 0 &&
+      hasFirestore &&
+      fetch(`${addressOf('firestore')}/shutdown`, { method: 'POST' }).catch(() => {}),
+  );
   const interrupt = () => cli.kill('SIGINT');
   process.once('exit', interrupt);
 
@@ -45,6 +52,7 @@ export async function startEmulators({ workspace, dataFolder, log }) {
       createInterface({ input }).on('line', (raw) => {
         const line = stripVTControlCharacters(raw);
         lastLines = [...lastLines.slice(-20), line];
+        hasFirestore ||= line.includes('Firestore Emulator UI websocket is running');
         if (line.includes('All emulators ready')) resolve();
         if (line.includes('Failed to load function definition')) fail();
         if (isWorthShowing(line)) log(line);

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { LOOPBACK, PORTS } from '../addresses.js';
+import { CLI_PORTS, LOOPBACK, PORTS } from '../addresses.js';
 import { startBucket } from '../standins/bucket.js';
 import { startIssuer } from '../standins/issuer.js';
 import { startMail } from '../standins/mail.js';
@@ -10,7 +10,7 @@ import { startEmulators } from './emulators.js';
 import { isListening, requireFreePorts, requirePrograms } from './preflight.js';
 import { prepareWorkspace } from './workspace.js';
 
-const SERVICES = Object.keys(PORTS).filter((service) => service !== 'app');
+const { app, ...SERVICE_PORTS } = PORTS;
 
 /**
  * Starts the emulators and the stand-ins, and resolves to a function that stops them all.
@@ -19,7 +19,7 @@ const SERVICES = Object.keys(PORTS).filter((service) => service !== 'app');
  */
 export async function startBackend({ dataFolder, host = LOOPBACK, watch = false, log = () => {} } = {}) {
   requirePrograms();
-  await requireFreePorts(SERVICES);
+  await requireFreePorts({ ...SERVICE_PORTS, ...CLI_PORTS });
 
   const bind = host === LOOPBACK ? LOOPBACK : '0.0.0.0';
   const workspace = await mkdtemp(join(tmpdir(), 'mw-'));
@@ -46,6 +46,6 @@ export async function startBackend({ dataFolder, host = LOOPBACK, watch = false,
 
 /** Uses the back end that is running, or else starts one. The function it gives stops only its own. */
 export async function ensureBackend(options) {
-  const listening = await Promise.all(SERVICES.map((service) => isListening(PORTS[service])));
+  const listening = await Promise.all(Object.values(SERVICE_PORTS).map(isListening));
   return listening.every(Boolean) ? async () => {} : startBackend(options);
 }

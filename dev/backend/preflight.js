@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { connect } from 'node:net';
 import which from 'which';
-import { LOOPBACK, PORTS } from '../addresses.js';
+import { LOOPBACK } from '../addresses.js';
 
 export const findOnPath = (program) => which.sync(program, { nothrow: true });
 
@@ -25,10 +25,11 @@ export function requirePrograms() {
   }
 }
 
-export async function requireFreePorts(services) {
-  for (const service of services) {
-    if (await isListening(PORTS[service])) {
-      throw new Error(`Port ${PORTS[service]} (${service}) is in use. Stop what is using it and try again.`);
+/** `ports` are given by the name of what needs each. */
+export async function requireFreePorts(ports) {
+  for (const [service, port] of Object.entries(ports)) {
+    if (await isListening(port)) {
+      throw new Error(`Port ${port} (${service}) is in use. Stop what is using it and try again.`);
     }
   }
 }

@@ -1,3 +1,4 @@
+import { DEFAULT_REGION } from '../../domain/region.js';
 import { addressOf, LOOPBACK, PORTS, WORK_ACCOUNT_CLIENT_ID } from '../addresses.js';
 import { BUCKET } from '../standins/bucket.js';
 
@@ -14,6 +15,7 @@ export const QUIET_TOOLS = {
 /** The values of functions/settings.js that lead to the stand-ins. Devices reach those on `host`. */
 export const serverSettings = (host) => ({
   APP_URL: addressOf('app', host === LOOPBACK ? 'localhost' : host),
+  FUNCTIONS_REGION: DEFAULT_REGION,
   FLEET_FOUNDERS: '*',
   FIRESTORE_URL: addressOf('firestore'),
   MAIL_FROM: 'Middlewatch <middlewatch@example.com>',

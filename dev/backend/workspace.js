@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { context } from 'esbuild';
 import { functionsBundle } from '../../scripts/functions.js';
-import { PORTS } from '../addresses.js';
+import { CLI_PORTS, LOOPBACK, PORTS } from '../addresses.js';
 import { SERVER_SECRETS, serverSettings } from './settings.js';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -23,9 +23,11 @@ export async function prepareWorkspace({ folder, bind, host, watch }) {
   const copy = (file) => copyFile(join(ROOT, file), join(folder, file));
   const write = (file, content) => writeFile(join(folder, file), content);
   const config = JSON.parse(await readFile(join(ROOT, 'firebase.json'), 'utf8'));
+  const { websocket, ...ownPorts } = CLI_PORTS;
   const emulators = {
+    ...Object.fromEntries(Object.entries(ownPorts).map(([name, port]) => [name, { host: LOOPBACK, port }])),
     auth: { host: bind, port: PORTS.auth },
-    firestore: { host: bind, port: PORTS.firestore },
+    firestore: { host: bind, port: PORTS.firestore, websocketPort: websocket },
     functions: { host: bind, port: PORTS.functions },
     ui: { enabled: false },
     singleProjectMode: false,

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { LOOPBACK } from '../addresses.js';
 
 const CORS = {
   'access-control-allow-origin': '*',
@@ -7,6 +8,12 @@ const CORS = {
   'access-control-allow-headers': 'content-type, range',
   'access-control-max-age': '3600',
 };
+
+/** Only pages that this machine serves may use a stand-in. */
+function corsFor({ headers: { origin, host } }) {
+  const ours = [LOOPBACK, 'localhost', host?.split(':')[0]];
+  return URL.canParse(origin) && ours.includes(new URL(origin).hostname) && CORS;
+}
 
 export const json = (value, status = 200) => ({
   status,
@@ -24,9 +31,10 @@ export async function serve({ bind, port }, answer) {
     try {
       const url = new URL(`http://${request.headers.host}${request.url}`);
       const reply = request.method === 'OPTIONS' ? { status: 204 } : await answer(request, url);
-      if (reply) response.writeHead(reply.status ?? 200, { ...CORS, ...reply.headers }).end(reply.body);
+      if (reply)
+        response.writeHead(reply.status ?? 200, { ...corsFor(request), ...reply.headers }).end(reply.body);
     } catch (error) {
-      response.writeHead(500, { ...CORS, 'content-type': 'text/plain' }).end(error.message);
+      response.writeHead(500, { ...corsFor(request), 'content-type': 'text/plain' }).end(error.message);
     }
   });
   await once(server.listen(port, bind), 'listening');

@@ -12,7 +12,7 @@ async function readMessage(stream) {
 
 /**
  * An SMTP server that prints each message. Tests ask its log for one address's mail with `GET /?to=`, and have it
- * refuse that address from then on with a POST.
+ * refuse that address from a POST until a DELETE.
  */
 export async function startMail({ log }) {
   const received = [];
@@ -37,6 +37,7 @@ export async function startMail({ log }) {
   const stopLog = await serve({ bind: LOOPBACK, port: PORTS.mailLog }, (request, url) => {
     const to = url.searchParams.get('to');
     if (request.method === 'POST') refused.add(to);
+    if (request.method === 'DELETE') refused.delete(to);
     return json(received.filter((mail) => mail.to.includes(to)));
   });
   return () => Promise.all([stopLog(), new Promise((resolve) => smtp.close(resolve))]);

@@ -11,3 +11,4 @@ export { setPasswordByCode } from './setPasswordByCode.js';
 export { setTemporaryPassword } from './setTemporaryPassword.js';
 export { setUpFleet } from './setUpFleet.js';
 export { signInWithWorkAccount } from './signInWithWorkAccount.js';
+export { tellAddress } from './tellAddress.js';

@@ -53,11 +53,12 @@ export const memberCall = ({ input, evenIfInactive, evenIfTemporary, recentSignI
     });
   });
 
-/** A function that needs no sign-in, and so has a `limit` for each network address: `run(input, { now })`. */
+/** A function that needs no sign-in, and so has a `limit` for each network address: `run(input, { now, address })`. */
 export const openCall = ({ input, limit, ...options }, run) =>
   onPackedCall(options, ({ data, rawRequest }) =>
     answer(input, data, async (parsed) => {
-      await limitRate(limit, callerAddress(rawRequest));
-      return run(parsed, { now: Date.now() });
+      const address = callerAddress(rawRequest);
+      await limitRate(limit, address);
+      return run(parsed, { now: Date.now(), address });
     }),
   );

@@ -1,4 +1,3 @@
-import { projectID } from 'firebase-functions/params';
 import {
   documentsOf,
   fromDocument,
@@ -8,7 +7,6 @@ import {
 } from '../../domain/firestoreJson.js';
 import { NOT_AVAILABLE, refuseIf } from '../../domain/refusal.js';
 import { tablePath } from '../../domain/tables/index.js';
-import { FIRESTORE_URL } from '../settings.js';
 
 export const OPERATORS = {
   '==': 'EQUAL',
@@ -39,16 +37,16 @@ function structuredQuery(collection, { table, where, order, after, limit }) {
 
 /** Gives the `query` of `readPage`. It goes to Firestore with the caller's own token, so that the rules decide. */
 export const queryAsCaller =
-  ({ user, idToken }) =>
+  ({ address, projectId }, { user, idToken }) =>
   async (query) => {
-    const root = documentsOf(projectID.value());
+    const root = documentsOf(projectId);
     const collection = `${root}/${tablePath(user.orgId, query.table)}`;
     const parent = collection.slice(0, collection.lastIndexOf('/'));
     const [method, body] = query.id
       ? [`${root}:batchGet`, { documents: [`${collection}/${query.id}`] }]
       : [`${parent}:runQuery`, { structuredQuery: structuredQuery(collection, query) }];
 
-    const response = await fetch(`${FIRESTORE_URL.value()}/v1/${method}`, {
+    const response = await fetch(`${address}/v1/${method}`, {
       method: 'POST',
       headers: { authorization: `Bearer ${idToken}`, 'content-type': 'application/json' },
       body: JSON.stringify(body),

@@ -1,8 +1,10 @@
 import * as logger from 'firebase-functions/logger';
+import { projectID } from 'firebase-functions/params';
 import { z } from 'zod';
 import { date, id, optional } from '../../domain/tables/fields.js';
 import { TABLES } from '../../domain/tables/index.js';
 import { memberCall } from '../common/callable.js';
+import { FIRESTORE_URL } from '../settings.js';
 import { deviceInput, noteCheckIn } from './checkIn.js';
 import { readPage } from './page.js';
 import { OPERATORS, queryAsCaller } from './queryAsCaller.js';
@@ -41,7 +43,8 @@ export const receive = memberCall(
   async ({ device, userSyncedAt, ...wanted }, context) => {
     const { user, now } = context;
     if (device) await noteCheckIn(device, context);
-    const page = await readPage(wanted, { query: queryAsCaller(context), now, onError: logger.error });
+    const query = queryAsCaller({ address: FIRESTORE_URL.value(), projectId: projectID.value() }, context);
+    const page = await readPage(wanted, { query, now, onError: logger.error });
     return { now, ...(user.syncedAt !== userSyncedAt && { user }), ...page };
   },
 );

@@ -1,5 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { NotSignedIn } from '@/domain/faults';
+import { functionsUrlOf } from '@/domain/region';
 import { createAuth } from './auth';
 import { createCall } from './calls';
 import { createCommits } from './commits';
@@ -10,10 +11,10 @@ import { createPost } from './post';
  * Refusal. The other options are for reaching a back end that is not Google's.
  */
 export function createBackend(
-  { projectId, ...firebaseOptions },
+  { projectId, region, ...firebaseOptions },
   {
     meter,
-    functionsUrl = `https://us-central1-${projectId}.cloudfunctions.net`,
+    functionsUrl = functionsUrlOf(projectId, region),
     firestoreUrl = 'https://firestore.googleapis.com',
     configureAuth,
   },

@@ -7,6 +7,7 @@ export function readSettings(values) {
       apiKey: values.EXPO_PUBLIC_FIREBASE_API_KEY,
       projectId: values.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
       authDomain: values.EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN,
+      region: values.EXPO_PUBLIC_FUNCTIONS_REGION,
     },
     workAccountClientId: values.EXPO_PUBLIC_WORK_ACCOUNT_CLIENT_ID,
   };

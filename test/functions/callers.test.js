@@ -290,6 +290,7 @@ const OPEN = [
   'requestReset',
   'setPasswordByCode',
   'signInWithWorkAccount',
+  'tellAddress',
 ];
 
 it('has a row for every function that can be called', async () => {

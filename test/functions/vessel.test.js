@@ -2,7 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { addDays, DAY, HOUR, MINUTE } from '../../domain/dates.js';
 import { call, command, save } from '../support/calls.js';
 import { createFleet } from '../support/fleet.js';
-import { mailTo, newAddress, setWeatherFault } from '../support/standins.js';
+import { deliverAgain } from '../support/inProcess.js';
+import { acceptMailTo, mailTo, newAddress, refuseMailTo, setWeatherFault } from '../support/standins.js';
 
 describe('weather', () => {
   let places = 0;
@@ -131,6 +132,27 @@ test('only a critical alert reaches the vessel’s active people and the manager
   expect(await act(fleet.crew, 'acknowledgeAlert')).toBe('acknowledged');
   expect(await act(fleet.crew, 'closeAlert')).toBeUndefined();
   expect(await act(fleet.captain, 'closeAlert')).toBe('closed');
+});
+
+test('a critical alert’s mail is retried after the mail server refuses it, and nobody gets it twice', async () => {
+  const fleet = await createFleet();
+  const second = await fleet.addPerson({ username: 'second', displayName: 'Second', role: 'manager' });
+  const [full, open] = [newAddress(), newAddress()];
+  await fleet.put('personalDetails', { userId: fleet.manager.id, vesselIds: [], email: full });
+  await fleet.put('personalDetails', { userId: second.id, vesselIds: [], email: open });
+  await refuseMailTo(full);
+  const raised = { vesselId: fleet.halcyon.id, raisedBy: fleet.captain.id, raisedAt: Date.now() };
+  const { id } = await fleet.put('alerts', { ...raised, level: 'critical', text: 'Fire' });
+  await expect.poll(() => fleet.get('notifications', `alert_${id}_${second.id}`)).toHaveProperty('mailedAt');
+
+  const retry = () => deliverAgain('announceAlert', fleet.orgId, 'alerts', id);
+  const counts = () => Promise.all([full, open].map(async (email) => (await mailTo(email)).length));
+  await expect(retry()).rejects.toThrow('could not be sent');
+  expect(await counts()).toEqual([0, 1]);
+  await acceptMailTo(full);
+  await retry().then(retry);
+  expect(await counts()).toEqual([1, 1]);
+  expect(await fleet.list('notifications')).toHaveLength(5);
 });
 
 test('the server refuses a high risk without controls, also when an edit makes it so', async () => {

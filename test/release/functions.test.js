@@ -1,7 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { build } from 'esbuild';
 import { describe, expect, it } from 'vitest';
-import { SERVER_SECRETS, serverSettings } from '../../dev/backend/settings.js';
+import { QUIET_TOOLS, SERVER_SECRETS, serverSettings } from '../../dev/backend/settings.js';
 import * as settings from '../../functions/settings.js';
 import { functionsBundle } from '../../scripts/functions.js';
 
@@ -22,6 +23,16 @@ describe('the deployed functions', () => {
       .map(({ path }) => path.match(/^(@[^/]+\/)?[^/]+/)[0])
       .filter((name) => !dependencies[name]);
     expect([...new Set(undeclared)]).toEqual([]);
+  });
+
+  it('all take their region from its setting', async () => {
+    await build(functionsBundle('test-results/functions'));
+    const listRegions = `const all = await import('./test-results/functions/index.js');
+      console.log(JSON.stringify(Object.values(all).map(({ __endpoint }) => __endpoint.region?.name)));`;
+    const regions = execFileSync(process.execPath, ['--input-type=module', '--eval', listRegions], {
+      env: { ...process.env, ...QUIET_TOOLS },
+    });
+    expect(new Set(JSON.parse(regions))).toEqual(new Set(['FUNCTIONS_REGION']));
   });
 
   it('have a local value for each setting, and a line in the release guide', () => {

@@ -6,11 +6,14 @@ export { runSchedule } from '../../dev/backend/schedules.js';
 
 export const newAddress = () => `${randomUUID()}@example.com`;
 
-/** The messages sent to an address, oldest first, as `{ subject, text }`. */
-export const mailTo = async (to) =>
-  (await fetch(`${addressOf('mailLog')}/?${new URLSearchParams({ to })}`)).json();
+const askMailLog = (to, method) =>
+  fetch(`${addressOf('mailLog')}/?${new URLSearchParams({ to })}`, { method });
 
-export const refuseMailTo = (to) => post(`${addressOf('mailLog')}/?${new URLSearchParams({ to })}`);
+/** The messages sent to an address, oldest first, as `{ subject, text }`. */
+export const mailTo = async (to) => (await askMailLog(to, 'GET')).json();
+
+export const refuseMailTo = (to) => askMailLog(to, 'POST');
+export const acceptMailTo = (to) => askMailLog(to, 'DELETE');
 
 export const codeSentTo = async (address) => (await mailTo(address)).at(-1).text.match(/Your code: (\d+)/)[1];
 
