@@ -35,7 +35,8 @@ export function SyncBadge() {
         hoverStyle={null}
       >
         <Tag
-          label={label}
+          // A number wraps together with its word.
+          label={label.replace(/(\d) /g, '$1\u00A0')}
           tone={tone}
           icon={saving && tone === 'good' ? 'leaf-outline' : ICONS[tone]}
           lines={3}
