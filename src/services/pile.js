@@ -15,8 +15,8 @@ import { pileStore, storedPile, waitingReceipts } from './pileStore';
 const ENTERED = 'enteredReceipts';
 const MOST_REMEMBERED = 1000;
 
+// All that was picked is stored before the slower work of shrinking starts.
 const inTurn = pLimit(1);
-const shrinkingInTurn = pLimit(1);
 
 const ownPagesOf = ({ typed, page }) => pagesOf(typed ?? { receiptPath: page });
 
@@ -78,18 +78,15 @@ export function pileActions(runtime) {
 
     /** Stores each pick. Gives those that were left out, as `[{ name, why }]`. */
     async addAll(picks, vesselId) {
-      const leftOut = [];
-      for (const pick of picks) {
-        await inTurn(add, pick, vesselId).catch((error) =>
-          leftOut.push({ name: pick.name, why: explainError(error) }),
-        );
-      }
-      return leftOut;
+      const leftOut = picks.map((pick) =>
+        inTurn(add, pick, vesselId).catch((error) => ({ name: pick.name, why: explainError(error) })),
+      );
+      return (await Promise.all(leftOut)).filter(Boolean);
     },
 
     /** Makes the page that will be sent. */
     shrink: (id) =>
-      shrinkingInTurn(async () => {
+      inTurn(async () => {
         const { original, page } = store.find(id) ?? {};
         if (!original || page) return;
         try {

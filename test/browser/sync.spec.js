@@ -216,7 +216,7 @@ test('a photo is shrunk to WebP with no link even in Safari, goes in pieces thro
   const office = await openAs(fleet.manager, { path: `/finance?entry=${id}`, width: 'office' });
   const [copy] = await Promise.all([office.waitForEvent('download'), button(office, 'Save a copy').click()]);
   expect([copy.suggestedFilename(), (await readFile(await copy.path())).toString('hex', 0, 3)]).toEqual([
-    'Receipt.jpg',
+    `${fleet.today} 7.00 EUR.jpg`,
     'ffd8ff',
   ]);
 });
