@@ -1,8 +1,8 @@
 rules_version = '2';
 
 // The policy of domain/tables, stated a second time; test/rules holds the two together.
-// Whatever is not allowed here is refused. A request reads one other document, the caller's User,
-// so a commit of any size stays inside Firestore's limit on such reads.
+// Whatever is not allowed here is refused. A request reads the caller's User, and a change of date the organisation,
+// so a commit of any size stays inside Firestore's limit on such reads. Only an answer to a query reads its entry.
 service cloud.firestore {
   match /databases/{database}/documents {
 
@@ -66,6 +66,9 @@ service cloud.firestore {
     function forOfficers() {
       return !isCrew() && forShipsCompany();
     }
+    function holds(accountId) {
+      return seesItsVessel() && accountId in me().heldAccounts;
+    }
     function forPersonAnd(overseesCrew) {
       return isManager()
         || isMe(resource.data.userId)
@@ -85,6 +88,9 @@ service cloud.firestore {
     }
     function isAmount(value, currency) {
       return value is int && value > 0 && value <= (currency.matches('EUR|USD|GBP') ? 1000000000 : 10000000000000);
+    }
+    function isMoney(money) {
+      return money.size() == 2 && isCurrency(money.currency) && isAmount(money.cents, money.currency);
     }
     function isTime(value) {
       return value is int && value > 0 && value <= 9007199254740991;
@@ -161,6 +167,14 @@ service cloud.firestore {
     function maySend(user, record) {
       return reaches(user, record.vesselId) || wasAboard(user.formerVessels[record.vesselId], record.date);
     }
+    function heldOn(user, record) {
+      return user.role != 'crew' || record.date <= user.heldUntil[record.accountId];
+    }
+    // A new record may be dated in a closed month, but none may be moved into one.
+    function isOpenDate(record, orgId) {
+      return record.date[0:7]
+        > get(/databases/$(database)/documents/organisations/$(orgId)).data.get(['closed', record.vesselId, 'month'], '');
+    }
 
     match /users/{id} {
       // Also when deactivated, which is how a device finds out.
@@ -209,6 +223,21 @@ service cloud.firestore {
       match /history/{id} {
         allow read: if activeIn(orgId) && forThoseWhoSeeWages();
       }
+      match /moneyAccounts/{id} {
+        allow read: if activeIn(orgId) && (forThoseWhoSeeWages() || holds(id));
+      }
+      match /charters/{id} {
+        allow read: if activeIn(orgId) && seesItsVessel() && (!isCrew() || keepsBooks() || me().crewCanLogExpenses == true);
+      }
+      match /settlements/{id} {
+        allow read: if activeIn(orgId) && seesItsVessel() && (!isCrew() || keepsBooks());
+      }
+      match /closes/{id} {
+        allow read: if activeIn(orgId) && forThoseWhoSeeWages();
+      }
+      match /lastHeard/{id} {
+        allow read: if activeIn(orgId) && forOfficers();
+      }
       match /vesselCertificates/{id} {
         allow read: if activeIn(orgId) && forOfficers();
       }
@@ -252,10 +281,7 @@ service cloud.firestore {
             : kind in ['expense', 'invoice', 'wage', 'fee', 'refund'];
         }
         function isCharge(charged, currency) {
-          return charged.size() == 2
-            && charged.currency != currency
-            && isCurrency(charged.currency)
-            && isAmount(charged.cents, charged.currency);
+          return charged.currency != currency && isMoney(charged);
         }
         // Rules cannot loop, so the amounts are filled up to eight and added one by one.
         function addsUpTo(c, cents) {
@@ -269,15 +295,21 @@ service cloud.firestore {
             && amounts.join(' ').matches('[1-9][0-9]*( [1-9][0-9]*){1,7}')
             && addsUpTo(amounts.concat([0, 0, 0, 0, 0, 0]), cents);
         }
+        function isSharedOut(split, cents) {
+          return isSplit(split.categoryIds, split.cents, cents)
+            && (split.size() == 2
+              || (split.size() == 3 && split.toCharter.size() == split.cents.size() && split.toCharter.hasOnly([true, false])));
+        }
         function isFirstPayment(payment, entry, user) {
           return user.role != 'crew'
             && (entry.kind in ['invoice', 'wage', 'fee'] || (entry.kind == 'expense' && entry.ownPocket))
             && entry.payments.size() == 1
-            && payment.keys().hasOnly('cents date reference charged by byName'.split(' '))
+            && payment.keys().hasOnly('cents date reference charged accountId by byName'.split(' '))
             && isAmount(payment.cents, entry.currency)
             && (!('charged' in payment) || isCharge(payment.charged, entry.currency))
             && isDate(payment.date)
             && (!('reference' in payment) || isText(payment.reference, 80))
+            && (!('accountId' in payment || 'paidFrom' in entry) || (entry.paidFrom == [payment.accountId] && isId(payment.accountId)))
             && payment.by == entry.createdBy
             && payment.byName == user.displayName;
         }
@@ -299,23 +331,23 @@ service cloud.firestore {
           return pages.size() <= 9 && arePagesOfThis(pages.removeAll(known));
         }
         function editable() {
-          return 'kind categoryId cents currency charged split taxCents date dueDate supplier invoiceNumber crewUserId note ownPocket receiptPath morePages deletedAt'.split(' ');
+          return 'kind categoryId cents currency charged split taxCents date dueDate supplier invoiceNumber crewUserId note ownPocket accountId movedAt charterId receiptPath morePages deletedAt'.split(' ');
         }
         function isEntry(entry, user) {
           return ownerWrites(entry, user, orgId, 'createdBy')
             && mayLog(user, entry.kind)
-            && isId(entry.categoryId)
+            && (entry.categoryId + ' ' + entry.get('crewUserId', '-') + ' ' + entry.get('accountId', '-') + ' ' + entry.get('charterId', '-'))
+              .matches('[\\w-]{1,160}( [\\w-]{1,160}){3}')
             && isCurrency(entry.currency)
             && isAmount(entry.cents, entry.currency)
             && (!('charged' in entry) || isCharge(entry.charged, entry.currency))
-            && (!('split' in entry)
-              || (entry.split.size() == 2 && isSplit(entry.split.categoryIds, entry.split.cents, entry.cents)))
+            && (!('split' in entry) || isSharedOut(entry.split, entry.cents))
             && (!('taxCents' in entry) || (entry.taxCents is int && entry.taxCents > 0 && entry.taxCents <= entry.cents))
             && isDate(entry.date)
             && (!('dueDate' in entry) || isDate(entry.dueDate))
             && (!('supplier' in entry) || isText(entry.supplier, 120))
             && (!('invoiceNumber' in entry) || isText(entry.invoiceNumber, 40))
-            && (!('crewUserId' in entry) || isId(entry.crewUserId))
+            && entry.get('movedAt', 1) is int
             && (!('note' in entry) || isText(entry.note, 500))
             && entry.get('ownPocket', false) is bool
             && (!('deletedAt' in entry) || isAboutNow(entry.deletedAt))
@@ -323,36 +355,136 @@ service cloud.firestore {
         }
         function mayCreate(entry, user) {
           return isEntry(entry, user)
-            && creates(entry, id, editable().concat(['createdBy', 'vesselId', 'payments']))
+            && creates(entry, id, editable().concat('createdBy vesselId payments paidFrom'.split(' ')))
             && isId(entry.vesselId)
             && (!('receiptPath' in entry) || isFileOf(entry.receiptPath, 'expenses', id))
             && (!('morePages' in entry) || addsOwnPages(entry.morePages, []))
-            && (!('payments' in entry) || isFirstPayment(entry.payments[id], entry, user));
+            && (!('accountId' in entry) || heldOn(user, entry))
+            && ('payments' in entry ? isFirstPayment(entry.payments[id], entry, user) : !('paidFrom' in entry));
         }
-        function mayChange(changed, stored, entry) {
+        function pagesOf(entry) {
+          return entry.get('morePages', []).concat([entry.get('receiptPath', ''), '']);
+        }
+        // An approval or a close fixes all but the note, and a payment the money. None lets a page go.
+        function keepsWhatIsFixed(changed, stored, entry) {
+          return 'approvedBy' in entry || 'closedIn' in entry
+            ? changed.hasOnly('note receiptPath morePages updatedAt basedOn edits syncedAt'.split(' '))
+              && pagesOf(entry).hasAll(pagesOf(stored))
+            : !('payments' in entry)
+              || (!changed.hasAny('cents currency charged kind ownPocket deletedAt'.split(' '))
+                && pagesOf(entry).hasAll(pagesOf(stored)))
+              || areAllVoided(stored.payments.values(), stored.get('paymentsVoided', 0));
+        }
+        function mayChange(changed, stored, entry, user) {
           return (!('receiptPath' in changed && 'receiptPath' in entry)
               || isFileOf(entry.receiptPath, 'expenses', id)
               || entry.receiptPath in stored.morePages)
             && (!('morePages' in entry) || addsOwnPages(entry.morePages, stored.get('morePages', [])))
             && !('loggedBy' in entry && entry.kind == 'wage')
-            && (!('payments' in entry)
-              || !changed.hasAny('cents currency charged kind ownPocket deletedAt'.split(' '))
-              || areAllVoided(stored.payments.values(), stored.get('paymentsVoided', 0)));
+            && (!('accountId' in changed && 'accountId' in entry) || heldOn(user, entry))
+            && (!('date' in changed) || isOpenDate(entry, orgId))
+            && keepsWhatIsFixed(changed, stored, entry);
         }
         function mayUpdate(stored, entry, user) {
           return isEntry(entry, user)
             && updates(entry, stored, editable())
             && mayLog(user, stored.kind)
-            && mayChange(entry.diff(stored).affectedKeys(), stored, entry);
+            && mayChange(entry.diff(stored).affectedKeys(), stored, entry, user);
         }
         function isShownToMe() {
           return keepsBooks()
-            ? resource.data.kind != 'wage' && (seesItsVessel() || isMe(resource.data.createdBy))
+            ? resource.data.kind != 'wage'
+              && (isMe(resource.data.createdBy) || (seesItsVessel() && resource.data.categoryId != 'crew-wages'))
             : forThoseWhoSeeWages() || (isMe(resource.data.createdBy) && (isCrew() || resource.data.ownPocket == true));
         }
-        allow read: if activeIn(orgId) && (isShownToMe() || isMe(resource.data.loggedBy));
+        function touchesMyAccount() {
+          return resource.data.kind != 'wage'
+            && (holds(resource.data.accountId) || (seesItsVessel() && resource.data.paidFrom.hasAny(me().heldAccounts.keys())));
+        }
+        allow read: if activeIn(orgId) && (isShownToMe() || isMe(resource.data.loggedBy) || touchesMyAccount());
         allow create: if mayCreate(request.resource.data, me());
         allow update: if mayUpdate(resource.data, request.resource.data, me());
+      }
+
+      match /transfers/{id} {
+        function hasItsEnds(moved) {
+          return moved.kind in ['moneyIn', 'topUp', 'withdrawal', 'advance', 'return', 'exchange', 'moneyOut']
+            && (moved.kind == 'moneyIn' ? !('fromAccountId' in moved) : isId(moved.fromAccountId))
+            && (moved.kind == 'moneyOut' ? !('toAccountId' in moved) : isId(moved.toAccountId))
+            && moved.get('fromAccountId', '') != moved.get('toAccountId', '')
+            && (!('charterId' in moved) || (isId(moved.charterId) && moved.kind in ['moneyIn', 'moneyOut']));
+        }
+        function isAllowed(stored, moved, user) {
+          return ownerWrites(moved, user, orgId, 'createdBy')
+            && user.role != 'crew'
+            && touchesOnly(moved, stored, id, ['createdBy', 'vesselId', 'kind', 'fromAccountId', 'toAccountId', 'charterId'],
+              ['sent', 'received', 'date', 'movedAt', 'note', 'deletedAt'])
+            && isId(moved.vesselId)
+            && hasItsEnds(moved)
+            && isMoney(moved.sent) && isMoney(moved.received)
+            && (moved.sent.currency != moved.received.currency || moved.sent == moved.received)
+            && isDate(moved.date)
+            && isTime(moved.movedAt)
+            && (!('note' in moved) || isText(moved.note, 500))
+            && (!('deletedAt' in moved) || isAboutNow(moved.deletedAt))
+            && !('closedIn' in moved)
+            && (stored == null || moved.date == stored.date || isOpenDate(moved, orgId))
+            && maySend(user, moved);
+        }
+        allow read: if activeIn(orgId)
+          && (forThoseWhoSeeWages()
+            || holds(resource.data.fromAccountId)
+            || holds(resource.data.toAccountId)
+            || (keepsBooks() && seesItsVessel() && resource.data.charterId != ''));
+        allow create: if isAllowed(null, request.resource.data, me());
+        allow update: if isAllowed(resource.data, request.resource.data, me());
+      }
+
+      match /counts/{id} {
+        function isAllowed(stored, count, user) {
+          return ownerWrites(count, user, orgId, 'createdBy')
+            && touchesOnly(count, stored, id,
+              'createdBy vesselId accountId accountName cents currency date countedAt note fromUserId toUserId'.split(' '), ['deletedAt'])
+            && isId(count.vesselId) && isId(count.accountId)
+            && isId(count.get('fromUserId', '-')) && isId(count.get('toUserId', '-'))
+            && isText(count.accountName, 60)
+            && isCurrency(count.currency)
+            && (count.cents == 0 || isAmount(count.cents, count.currency))
+            && isDate(count.date)
+            && isTime(count.countedAt)
+            && (!('note' in count) || isText(count.note, 500))
+            && (!('deletedAt' in count) || isAboutNow(count.deletedAt))
+            && !('confirmedAt' in count)
+            && heldOn(user, count)
+            && maySend(user, count);
+        }
+        allow read: if activeIn(orgId)
+          && (forThoseWhoSeeWages() || holds(resource.data.accountId) || (seesItsVessel() && isMe(resource.data.toUserId)));
+        allow create: if isAllowed(null, request.resource.data, me());
+        allow update: if isAllowed(resource.data, request.resource.data, me());
+      }
+
+      match /comments/{id} {
+        function isAuthorOf(entry) {
+          return isMe(entry.get('loggedBy', entry.createdBy));
+        }
+        function isAllowed(comment, user) {
+          return isOwnWrite(comment, user, orgId, 'createdBy')
+            && creates(comment, id, 'createdBy vesselId expenseId userId onWage kind text filePath createdAt'.split(' '))
+            && isId(comment.vesselId) && isId(comment.expenseId) && isId(comment.userId)
+            && comment.onWage is bool
+            && comment.kind in ['question', 'request', 'answer']
+            && ('text' in comment ? isText(comment.text, 1000) : comment.kind == 'request' || 'filePath' in comment)
+            && (!('filePath' in comment) || isFileOf(comment.filePath, 'comments', id))
+            && isTime(comment.createdAt)
+            && ((user.role != 'crew' && reaches(user, comment.vesselId))
+              || (comment.kind == 'answer'
+                && isMe(comment.userId)
+                && isAuthorOf(get(/databases/$(database)/documents/organisations/$(orgId)/expenses/$(comment.expenseId)).data)));
+        }
+        allow read: if activeIn(orgId)
+          && (forThoseWhoSeeWages() || (isMe(resource.data.userId) && resource.data.onWage == false));
+        allow create: if isAllowed(request.resource.data, me());
       }
 
       match /restDays/{id} {

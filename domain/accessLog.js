@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { formatDate } from './dates.js';
+import { formatDate, formatMonth } from './dates.js';
 import { PERMISSIONS, ROLES } from './roles.js';
 
 const LOGGED_FIELDS = {
@@ -53,6 +53,8 @@ const WORDS = {
   workAccount: () => 'Linked a work account',
   keysWithdrawn: ({ from }) =>
     `A new role or vessel withdrew what a captain had set up: ${describeWaysIn(from)}`,
+  reopened: ({ to }, vesselName) =>
+    `Reopened ${formatMonth(to.month)} for ${vesselName(to.vesselId)}: ${to.reason}`,
   assignment({ from, to }, vesselName) {
     const post = (terms) => `${terms.rank}, ${formatSpell(terms)}`;
     if (!to) return `Assignment to ${vesselName(from.vesselId)} removed (was ${post(from)})`;

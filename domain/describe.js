@@ -8,6 +8,14 @@ const LABELS = {
   cents: 'Amount',
   taxCents: 'Tax',
   categoryId: 'Category',
+  accountId: 'Money account',
+  fromAccountId: 'Money account',
+  toAccountId: 'Money account',
+  charterId: 'Charter',
+  expenseId: 'Entry',
+  holderId: 'Holder',
+  openingCents: 'Opening balance',
+  movedAt: 'Time',
   crewUserId: 'Crew member',
   vesselId: 'Vessel',
   receiptPath: 'Receipt',
@@ -32,11 +40,19 @@ export function fieldText(table, record, field, nameOf) {
   if (field === 'deletedAt' || typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (value === undefined || value === null) return 'None';
   const money = (cents) => formatMoney(cents, record.currency ?? record.baseCurrency);
-  if (field === 'cents' || field === 'taxCents') return money(value);
-  if (field === 'charged') return formatMoney(value.cents, value.currency);
+  if (/^cents$|Cents$/.test(field)) return money(value);
+  if (value.currency) return formatMoney(value.cents, value.currency);
   if (field === 'split')
     return sharesOf(record)
-      .map((share) => `${nameOf('categories', share.categoryId)} ${money(share.cents)}`)
+      .map(
+        (share) =>
+          `${nameOf('categories', share.categoryId)} ${money(share.cents)}${share.toCharter ? ' for the charter' : ''}`,
+      )
+      .join(', ');
+  if (field === 'holderId') return nameOf('users', value);
+  if (field === 'rates')
+    return Object.entries(value)
+      .map(([code, rate]) => `${code} ${formatRate(rate)}`)
       .join(', ');
   if (field === 'toBase') return formatRate(value);
   if (field === 'cells') return `${value.replaceAll('0', '').length / 2} h`;

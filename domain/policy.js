@@ -29,11 +29,10 @@ export function readableBy(user, table) {
 export const canRead = (user, table, record) => readableBy(user, table)(record);
 
 function writerRefusal({ user, table, before, after }) {
-  const { schema, owner, createdByServer, idOf, overtaken } = TABLES[table];
+  const { schema, owner, createdByServer, idOf, overtaken, openToViewers } = TABLES[table];
   if (!user?.active) return NOT_ACTIVE;
   if (!schema || (createdByServer && !before)) return NOT_AVAILABLE;
-  if (owner && isViewer(user) && table !== 'notifications')
-    return forbidden('Your account is for viewing only.');
+  if (owner && isViewer(user) && !openToViewers) return forbidden('Your account is for viewing only.');
   const reason = before && overtaken?.({ before, after });
   if (reason) return reason;
   if (owner && [before ?? after, after].some((copy) => copy[owner] !== user.id)) {
@@ -75,8 +74,8 @@ function changedNames(before, after) {
  * The `edited` fields count as changed even if they keep their values, since they will then beat earlier edits.
  * For tables with an owner, firestore.rules states the same.
  */
-export function writeRefusal({ user, table, before, after, now, edited = [] }) {
+export function writeRefusal({ user, table, before, after, now, organisation, edited = [] }) {
   const changed = [...new Set([...changedNames(before, after), ...edited])];
-  const write = { user, table, before, after, now, changed };
+  const write = { user, table, before, after, now, organisation, changed };
   return writerRefusal(write) || TABLES[table].refusal?.(write) || fieldRefusal(write) || undefined;
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { formatMonth, monthOf } from '@/domain/dates';
+import { countedMonth } from '@/domain/closing/months';
+import { formatMonth } from '@/domain/dates';
 import { mayAddEntry } from '@/domain/finance/own';
 import { isInPeriod } from '@/domain/finance/periods';
 import { seesWages } from '@/domain/roles';
@@ -10,6 +11,9 @@ import { useOrganisation, useUser } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
 import { space } from '@/src/theme';
 import { Budgets } from './budgets/Budgets';
+import { Accounts } from './cash/Accounts';
+import { Charters } from './charters/Charters';
+import { Close } from './close/Close';
 import { Dashboard } from './dashboard/Dashboard';
 import { SystemBack, useBackToFigures } from './drillDown';
 import { openEntryForm } from './entry/EntryFormHost';
@@ -21,6 +25,8 @@ import { YearPlan } from './plan/YearPlan';
 import { Rates } from './rates/Rates';
 import { Recap } from './Recap';
 import { RepeatWagesButton } from './RepeatWages';
+import { QueriesPage } from './review/QueriesPage';
+import { Review } from './review/Review';
 import { ScanButton } from './ScanButton';
 import { ToPay } from './toPay/ToPay';
 import { RecentlyDeleted } from './transactions/RecentlyDeleted';
@@ -31,8 +37,13 @@ const CONTENTS = {
   'to-pay': ToPay,
   dashboard: Dashboard,
   recap: Recap,
+  cash: Accounts,
+  charters: Charters,
   budgets: Budgets,
   plan: YearPlan,
+  review: Review,
+  queries: QueriesPage,
+  close: Close,
   rates: Rates,
   deleted: RecentlyDeleted,
 };
@@ -60,7 +71,7 @@ const WithoutWages = () => (
 export function FinanceScreen({ vessel }) {
   const user = useUser();
   const office = useOffice();
-  const { baseCurrency } = useOrganisation();
+  const { baseCurrency, closed } = useOrganisation();
   const vessels = useVessels();
   const hasVessels = vessels.length > 0;
   const [params, setParams] = useParams();
@@ -75,11 +86,12 @@ export function FinanceScreen({ vessel }) {
   const mayAdd = mayAddEntry(user) && (hasVessels || own);
 
   // An entry dated in another month would otherwise seem to vanish.
-  const isOutside = (entry) => steps && !isInPeriod(entry, period);
-  const follow = (entry) => isStepped && isOutside(entry) && setParams({ month: monthOf(entry.date) });
+  const monthFor = (entry) => countedMonth(entry, closed?.[entry.vesselId]);
+  const isOutside = (entry) => steps && !isInPeriod(entry, period, monthFor(entry));
+  const follow = (entry) => isStepped && isOutside(entry) && setParams({ month: monthFor(entry) });
   useWhyHidden(
     (saved, table) =>
-      table === 'expenses' && isOutside(saved) && `It is listed in ${formatMonth(saved.date)}.`,
+      table === 'expenses' && isOutside(saved) && `It is listed in ${formatMonth(monthFor(saved))}.`,
   );
   const inService = vessels.filter(({ archived }) => !archived);
   const vesselId = vessel?.id ?? (inService.length === 1 ? inService[0].id : undefined);

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { monthOf } from '@/domain/dates';
+import { countedMonth } from '@/domain/closing/months';
 import { RECAP_COLUMNS, recapOf } from '@/domain/finance/recap';
 import { describeTally, owedTally } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';
@@ -9,7 +9,7 @@ import { shareFile } from '@/src/device/share';
 import { useToday } from '@/src/hooks/clock';
 import { useDebts, useEntryMonths, useFinanceActions, useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
-import { useUser } from '@/src/hooks/records';
+import { useOrganisation, useUser } from '@/src/hooks/records';
 import { useSyncState } from '@/src/hooks/sync';
 import { useShowDebts } from './drillDown';
 import { noteFor } from './figures';
@@ -36,13 +36,14 @@ function OtherDebts({ vessel, month }) {
   const rates = useRates();
   const showDebts = useShowDebts();
   const { debts, complete } = useDebts(vessel?.id);
+  const { closed } = useOrganisation();
   const others = useMemo(
     () =>
       owedTally(
-        debts.filter(({ date }) => monthOf(date) !== month),
+        debts.filter((debt) => countedMonth(debt, closed?.[debt.vesselId]) !== month),
         rates,
       ),
-    [debts, month, rates],
+    [debts, month, rates, closed],
   );
   return (
     others.count > 0 && (

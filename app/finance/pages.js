@@ -1,12 +1,18 @@
+import { useShallow } from 'zustand/react/shallow';
 import { hasOnlyOwnExpenses } from '@/domain/finance/own';
 import { FINANCE_PAGES, financePagesOf } from '@/domain/finance/pages';
 import { OWN, useEntryGroups } from '@/src/hooks/finance';
 import { useUser } from '@/src/hooks/records';
+import { useFromRuntime } from '@/src/hooks/session';
 import { NO_ORIGIN } from './drillDown';
 import { showsOwnExpenses } from './ownExpenses';
 import { OWED_TO_YOU } from './toPay/DebtTile';
 
-const OWN_PAGES = [FINANCE_PAGES[0], { ...FINANCE_PAGES[1], label: OWED_TO_YOU }];
+const OWN_PAGES = [
+  FINANCE_PAGES[0],
+  { ...FINANCE_PAGES[1], label: OWED_TO_YOU },
+  FINANCE_PAGES.find(({ value }) => value === 'queries'),
+];
 
 export const financeTitle = (user) => (hasOnlyOwnExpenses(user) ? 'My Expenses' : 'Finance');
 
@@ -20,6 +26,14 @@ export function openPage(user, params) {
 export function useFinancePages(params) {
   const user = useUser();
   const hasOwn = useEntryGroups(OWN).some(({ records }) => records.length > 0);
+  const open = openPage(user, params);
+  const listed = useFromRuntime(
+    useShallow((runtime) =>
+      financePagesOf(user).filter(
+        (page) => page === open || (page.listed?.(user, (table) => runtime.all(table).length > 0) ?? true),
+      ),
+    ),
+  );
   if (hasOnlyOwnExpenses(user)) return [];
   const own = showsOwnExpenses(user, params);
   const offer = (label, selected, { tab, mine }) => ({
@@ -28,9 +42,7 @@ export function useFinancePages(params) {
     params: { ...NO_ORIGIN, entry: undefined, tab, mine },
   });
   return [
-    ...financePagesOf(user).map((page) =>
-      offer(page.label, !own && page === openPage(user, params), { tab: page.value }),
-    ),
+    ...listed.map((page) => offer(page.label, !own && page === open, { tab: page.value })),
     ...(hasOwn || own ? [offer('My expenses', own, { mine: '1' })] : []),
   ];
 }

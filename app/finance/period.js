@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { formatMonth, monthOf } from '@/domain/dates';
+import { addMonths, formatMonth, monthOf } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { DEBT_FILTERS } from '@/domain/finance/filters';
 import { rangeForm } from '@/domain/finance/forms';
@@ -26,11 +26,11 @@ function spanIn(params) {
   return params.span === 'all' && !listsDebts ? undefined : params.span;
 }
 
-/** The period that the URL names, as far as the open page can show it; this month if it names none. */
+/** The period that the URL names, as far as the open page can show it; the page's usual month if it names none. */
 export function usePeriod() {
   const [params] = useParams();
-  const thisMonth = monthOf(useToday());
-  const month = DATE.safeParse(`${params.month}-01`).success ? params.month : thisMonth;
+  const usual = addMonths(monthOf(useToday()), pageIn(params).looksBack ? -1 : 0);
+  const month = DATE.safeParse(`${params.month}-01`).success ? params.month : usual;
   const span = spanIn(params);
   const { start, end, due } = pageIn(params).value === 'transactions' ? params : NO_RANGE;
   return useMemo(() => {

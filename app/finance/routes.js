@@ -4,20 +4,42 @@ import { mayLogExpenses } from '@/domain/tables/finance';
 import { onDemand } from '@/src/components';
 import { EntryFormHost } from './entry/EntryFormHost';
 import { showsOwnExpenses } from './ownExpenses';
-import { financeTitle, useFinancePages } from './pages';
+import { financeTitle, openPage, useFinancePages } from './pages';
 import { PileWorker } from './pile/PileWorker';
+
+const UNDER_FINANCE = {
+  order: { manager: 22, captain: 22, crew: 57, viewer: 22 },
+  listed: false,
+  under: 'finance',
+};
 
 export const routes = [
   {
     name: 'finance',
     title: financeTitle,
     icon: 'wallet',
-    component: onDemand(async () => (await import('./FinanceScreen')).FinanceScreen),
+    component: onDemand(async () => (await import('./screens')).FinanceScreen),
     order: { manager: 20, captain: 20, crew: (user) => (seesSpending(user) ? 15 : 55), viewer: 20 },
     listed: (user, holds) => seesSpending(user) || mayLogExpenses(user) || holds('expenses'),
-    vessel: (user, params) => (params.tab === 'rates' || showsOwnExpenses(user, params) ? undefined : 'any'),
+    vessel: (user, params) =>
+      openPage(user, params).ofFleet || showsOwnExpenses(user, params) ? undefined : 'any',
     usePages: useFinancePages,
     Background: EntryFormHost,
+  },
+  {
+    name: 'cash',
+    title: 'Cash book',
+    icon: 'cash',
+    component: onDemand(async () => (await import('./screens')).CashBookScreen),
+    ...UNDER_FINANCE,
+  },
+  {
+    name: 'charter',
+    title: 'Charter',
+    icon: 'sunny',
+    component: onDemand(async () => (await import('./screens')).CharterScreen),
+    openTo: seesSpending,
+    ...UNDER_FINANCE,
   },
   {
     name: 'receipts',

@@ -1,3 +1,4 @@
+import { CashAboard } from '@/app/finance/cash/holdings';
 import { ConvertedSum } from '@/app/finance/figures';
 import { PositionLine, WEATHER_PARTS, whyNoWeather } from '@/app/vessel/Conditions';
 import { formatAge } from '@/domain/dates';
@@ -82,6 +83,7 @@ export function VesselCard({ vessel, spent, spentKnown, onPress }) {
           </>
         )}
       </Row>
+      <CashAboard vessel={vessel} />
       {expired.length > 0 && (
         <Row>
           <Tag label={`${countOf(expired.length, 'certificate')} expired`} tone="danger" />

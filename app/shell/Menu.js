@@ -129,8 +129,9 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colours.selected },
   pages: { marginLeft: 20, marginVertical: space.xs },
+  // Lower than a thumb needs, so that all of Finance's pages and the menu fit a laptop's screen.
   page: {
-    minHeight: TOUCH,
+    minHeight: 28,
     justifyContent: 'center',
     paddingLeft: 18,
     borderLeftWidth: 2,

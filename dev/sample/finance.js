@@ -13,6 +13,7 @@ import { monthsOfYear } from '../../domain/finance/periods.js';
 import { formatMoney } from '../../domain/money.js';
 import { hasEnded } from '../../domain/reach.js';
 import { isCaptain, isViewer } from '../../domain/roles.js';
+import { addCash, addQuery } from './cash.js';
 import { textPdf } from './pdf.js';
 import { chargeFor, purchaseBy } from './purchases.js';
 import { JUNIOR_WAGE, LOCAL_MONEY, MONTHLY_WAGES, PURSES, RATES } from './spending.js';
@@ -120,6 +121,11 @@ export function addFinance(sample) {
     };
   });
 
+  for (const { vesselId, spenders, captain } of ships) {
+    const { lastHeardAt } = records.vessels.find(({ id }) => id === vesselId);
+    const people = Object.fromEntries([captain, ...spenders].map(({ id }) => [id, lastHeardAt]));
+    sample.add('lastHeard', { id: vesselId, vesselId, people });
+  }
   addRates(sample, months);
   const wages = months.flatMap((month) => ships.flatMap((ship) => wagesOf(ship, month)));
   for (const wage of wages.slice(-Math.ceil(size.expenses / 2))) addEntry(sample, wage);
@@ -129,6 +135,8 @@ export function addFinance(sample) {
   while (records.expenses.length < size.expenses) {
     addEntry(sample, purchaseBy(random.pick(ships), addDays(today, -random.int(0, days)), random));
   }
+  addCash(sample, ships[0]);
   addReceipts(sample);
+  addQuery(sample, ships[0]);
   addBudgets(sample, months);
 }

@@ -11,7 +11,7 @@ import { addVesselRecords } from './vessel.js';
 
 export const SAMPLE_LOGINS = JSON.parse(readFileSync(new URL('../accounts.json', import.meta.url), 'utf8'));
 
-const USUAL_SIZE = { vessels: 4, crewPerVessel: 5, expenses: 1300 };
+const USUAL_SIZE = { vessels: 4, crewPerVessel: 5, expenses: 1300, accountMonths: 2 };
 
 /**
  * Makes a fleet in memory, dated back from `now`. Each area adds to it in turn with `add(table, fields)`,

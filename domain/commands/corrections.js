@@ -1,13 +1,16 @@
 import { z } from 'zod';
+import { payingRefusal } from '../cash/accounts.js';
 import { formatDate } from '../dates.js';
 import { authorOf } from '../finance/entries.js';
 import { changesBetween, describeChanges } from '../finance/history.js';
 import { lockRefusal } from '../finance/locks.js';
+import { paymentsOf } from '../finance/payments.js';
 import { recordLink } from '../links.js';
 import { namesFrom } from '../names.js';
+import { notify } from '../notices.js';
 import { canRead } from '../policy.js';
 import { applyFields, changedFields, valuesOf } from '../records.js';
-import { NOT_AVAILABLE, refuseIf, schemaRefusal } from '../refusal.js';
+import { gone, locked, NOT_AVAILABLE, refuseIf, schemaRefusal } from '../refusal.js';
 import { officersOnly } from '../tables/access.js';
 import { fieldValues, id } from '../tables/fields.js';
 import { expenses, REPLACED } from '../tables/finance.js';
@@ -17,7 +20,7 @@ export const CORRECTABLE = Object.keys(expenses.schema.shape).filter(
   (field) => field !== expenses.owner && !expenses.files.includes(field),
 );
 /** What commands have added to an entry. */
-const CARRIED_OVER = ['payments', 'paymentsVoided', 'addedPages'];
+const CARRIED_OVER = ['payments', 'paymentsVoided', 'paidFrom', 'addedPages'];
 
 const mayCorrect = officersOnly('correct or move an entry');
 
@@ -35,13 +38,32 @@ async function replacementOf(old, values, { user, get }) {
   );
 }
 
+/** An entry can name only its own vessel's accounts and charters. */
+async function strayRefusal(old, entry, get) {
+  const isInItsBooks = ({ accountId, closedIn, voidedBy }) => !voidedBy && (accountId || closedIn);
+  if (old.vesselId !== entry.vesselId && paymentsOf(old).some(isInItsBooks))
+    return locked(
+      'A payment of this entry is in its vessel’s books. Void that payment, then move the entry.',
+    );
+  const charter = entry.charterId && (await get('charters', entry.charterId));
+  if (entry.charterId && charter?.vesselId !== entry.vesselId)
+    return gone('That charter is not one of this vessel’s.');
+  return entry.accountId && payingRefusal(entry, entry.accountId, get);
+}
+
 async function namesIn(entries, { get, list }) {
   const found = (table, field) =>
     Promise.all(entries.filter((entry) => entry[field]).map((entry) => get(table, entry[field])));
-  const [vessels, users, categories] = (
-    await Promise.all([found('vessels', 'vesselId'), found('users', 'crewUserId'), list('categories', [])])
+  const [vessels, users, moneyAccounts, charters, categories] = (
+    await Promise.all([
+      found('vessels', 'vesselId'),
+      found('users', 'crewUserId'),
+      found('moneyAccounts', 'accountId'),
+      found('charters', 'charterId'),
+      list('categories', []),
+    ])
   ).map((records) => records.filter(Boolean));
-  return namesFrom({ vessels, users, categories, assignments: [] });
+  return namesFrom({ vessels, users, moneyAccounts, charters, categories, assignments: [] });
 }
 
 /** Tells the author, and whoever corrected it before. Someone who cannot read the new entry learns nothing of it. */
@@ -50,15 +72,12 @@ async function notices(old, entry, changes, context) {
   const ids = [...new Set([authorOf(old), old.createdBy])].filter((userId) => userId !== user.id);
   const people = await Promise.all(ids.map((userId) => get('users', userId)));
   const what = describeChanges(changes, entry.currency, await namesIn([old, entry], context)).join('; ');
-  return people.filter(Boolean).map((person) =>
-    plainWrite('notifications', `corrected_${entry.id}_${person.id}`, {
-      userId: person.id,
+  return people.filter(Boolean).flatMap((person) =>
+    notify([person], `corrected_${entry.id}`, now, {
       title: `${user.displayName} corrected your entry of ${formatDate(old.date)}`,
       ...(canRead(person, 'expenses', entry)
         ? { body: what, link: recordLink('expenses', entry.id) }
         : { body: 'It is no longer among your entries.', link: '/finance' }),
-      createdAt: now,
-      updatedAt: now,
     }),
   );
 }
@@ -90,8 +109,9 @@ export const correctExpense = {
     const changes = changesBetween(old, entry);
     const changed = changes.map(({ field }) => field);
     refuseIf(changes.length === 0 && 'Nothing has been changed.');
-    refuseIf(mayCorrect({ user, after: entry }) || lockRefusal(old, changed));
+    refuseIf(mayCorrect({ user, after: entry }) || lockRefusal(old, [...changed, 'replacedBy']));
     await getLive(get, 'vessels', entry.vesselId);
+    refuseIf(await strayRefusal(old, entry, get));
 
     const { vesselId, date } = entry;
     const line = {

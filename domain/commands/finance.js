@@ -1,14 +1,15 @@
 import { z } from 'zod';
+import { payingRefusal } from '../cash/accounts.js';
+import { monthIsClosed } from '../closing/months.js';
 import { parseFilePath } from '../files.js';
 import { isRestorable, RESTORE_DAYS } from '../finance/deleted.js';
 import { pagesOf } from '../finance/entries.js';
 import { lockRefusal } from '../finance/locks.js';
 import { isPaidOnEntry } from '../finance/payments.js';
-import { changedFields, successionOf } from '../records.js';
-import { forbidden, gone, NOT_AVAILABLE, refuseIf } from '../refusal.js';
-import { isOfficer, runsVessel } from '../roles.js';
+import { changedFields } from '../records.js';
+import { forbidden, NOT_AVAILABLE, refuseIf } from '../refusal.js';
 import { managersOnly, officersOnly } from '../tables/access.js';
-import { currency, file, id, optional } from '../tables/fields.js';
+import { currency, file, id, optional, time } from '../tables/fields.js';
 import {
   mayAddPage,
   MOST_PAGES,
@@ -18,31 +19,20 @@ import {
   REPLACED,
   TOO_MANY_PAGES,
 } from '../tables/finance.js';
-import { competingWrite, getLive, plainWrite } from './writes.js';
+import { editEntry, entryRunBy, presentEntry } from './entries.js';
+import { getLive, plainWrite } from './writes.js';
 
 const MAX_PAYMENTS = 200;
-
-/** The entry, or the correction that has replaced it. */
-async function presentEntry(get, expenseId) {
-  const succession = await successionOf(get, 'expenses', expenseId);
-  return getLive(get, 'expenses', succession.at(-1)?.id ?? expenseId);
-}
-
-async function entryRunBy({ user, get }, expenseId, action) {
-  const entry = await presentEntry(get, expenseId);
-  const wasMoved = entry.id !== expenseId && isOfficer(user) && !runsVessel(user, entry.vesselId);
-  refuseIf(wasMoved && gone('This entry has been moved to a vessel that you do not run. Tell a manager.'));
-  refuseIf(officersOnly(action)({ user, after: entry }));
-  return entry;
-}
-
-const editEntry = (context, entry, fields) =>
-  competingWrite(context, { table: 'expenses', id: entry.id, current: entry }, fields);
 
 /** `currency` is the entry's as the payer saw it. */
 export const pay = {
   verb: 'Payment',
-  input: payment.extend({ expenseId: id(), paymentId: id(), currency: optional(currency()) }),
+  input: payment.extend({
+    expenseId: id(),
+    paymentId: id(),
+    currency: optional(currency()),
+    movedAt: optional(time()),
+  }),
   async run({ expenseId, paymentId, currency: paidIn, ...paid }, context) {
     const { payments = {}, ...entry } = await entryRunBy(context, expenseId, 'record a payment');
     if (payments[paymentId]) return [];
@@ -56,10 +46,13 @@ export const pay = {
     refuseIf(
       Object.keys(payments).length >= MAX_PAYMENTS && `An entry takes at most ${MAX_PAYMENTS} payments.`,
     );
+    const { accountId } = paid;
+    refuseIf(accountId && (await payingRefusal(entry, accountId, context.get)));
     const { id: by, displayName: byName } = context.user;
     return [
       plainWrite('expenses', entry.id, {
         [`payments.${paymentId}`]: changedFields({}, { ...paid, by, byName }),
+        ...(accountId && { paidFrom: [...new Set([...(entry.paidFrom ?? []), accountId])] }),
       }),
     ];
   },
@@ -72,6 +65,8 @@ export const voidPayment = {
     const { payments = {}, ...entry } = await entryRunBy(context, expenseId, 'void a payment');
     refuseIf(!Object.hasOwn(payments, paymentId) && 'That payment is not on this entry.');
     if (payments[paymentId].voidedBy) return [];
+    const { closedIn } = payments[paymentId];
+    refuseIf(closedIn && monthIsClosed(closedIn, 'this payment cannot be voided'));
     const fields = {
       [`payments.${paymentId}`]: { ...payments[paymentId], voidedBy: context.user.id },
       paymentsVoided: Object.values(payments).filter(({ voidedBy }) => voidedBy).length + 1,
@@ -89,6 +84,7 @@ export const recategorise = {
     refuseIf(
       entry.split && 'This entry is split between categories, so it takes a correction to change them.',
     );
+    refuseIf(lockRefusal(entry, ['categoryId']));
     await getLive(context.get, 'categories', categoryId);
     return [editEntry(context, entry, { categoryId })];
   },
@@ -137,6 +133,10 @@ export const restoreExpense = {
     if (!entry.deletedAt) return [];
     refuseIf(entry.replacedBy && 'A correction has replaced this entry, so it cannot be restored.');
     refuseIf(!isRestorable(entry, context.now) && `An entry can be restored for ${RESTORE_DAYS} days only.`);
-    return [editEntry(context, entry, { deletedAt: null })];
+    const restoring = editEntry(context, entry, { deletedAt: null });
+    // What was approved was its deletion.
+    const unapproved = entry.approvedBy &&
+      'deletedAt' in restoring.fields && { approvedBy: null, approvedAt: null };
+    return [{ ...restoring, fields: { ...restoring.fields, ...unapproved } }];
   },
 };

@@ -1,11 +1,14 @@
 import { applyFields } from '../records.js';
 import { NOT_ACTIVE, refuseIf } from '../refusal.js';
+import { confirmHandover, deleteCashRecord, placeEntry } from './cash.js';
+import { settleCharter, undoSettlement } from './charters.js';
 import { recordClockChange, removeClockChange } from './clocks.js';
 import { correctExpense } from './corrections.js';
 import { addPage, deleteExpense, pay, recategorise, restoreExpense, voidPayment } from './finance.js';
 import { approveHours, reopenHours } from './hours.js';
 import { reportLostEdits, tellLosers } from './lostEdits.js';
 import { movePerson } from './people.js';
+import { approveEntry, withdrawApproval } from './review.js';
 import { save } from './save.js';
 import { acknowledgeAlert, closeAlert, reportPosition, setDocumentAccess } from './vessel.js';
 
@@ -19,6 +22,13 @@ export const COMMANDS = {
   correctExpense,
   deleteExpense,
   restoreExpense,
+  placeEntry,
+  deleteCashRecord,
+  confirmHandover,
+  settleCharter,
+  undoSettlement,
+  approveEntry,
+  withdrawApproval,
   movePerson,
   approveHours,
   reopenHours,

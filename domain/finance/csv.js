@@ -1,7 +1,6 @@
-import Papa from 'papaparse';
+import { accountsOf } from '../cash/accounts.js';
 import { monthOf } from '../dates.js';
-import { decimalMarkOf } from '../figures.js';
-import { plainAmount } from '../money.js';
+import { spreadsheetFor } from '../spreadsheet.js';
 import { EXPENSE_KINDS } from '../tables/finance.js';
 import { authorName, pagesOf, payeeOf } from './entries.js';
 import { lineShare, linesOf } from './lines.js';
@@ -9,11 +8,6 @@ import { listOfPayments, overpaidAmount, paymentLabel } from './payments.js';
 import { RATE_MISSING, formatRate, rateBetween } from './rates.js';
 import { exchangeTally } from './totals.js';
 import { chargeOn, worthOf } from './value.js';
-
-// Without it, Excel reads the file in the computer's old code page.
-const BYTE_ORDER_MARK = '\uFEFF';
-// What a spreadsheet would run as a formula. A refund's negative amount is not one.
-const FORMULA = /^(?!-\d+[.,]\d\d$)[=+\-@\t\r]/;
 
 function rateOf(entry, rates) {
   if (!chargeOn(entry)) return rates.rateFor(monthOf(entry.date), entry.currency);
@@ -27,12 +21,11 @@ function differenceOn(entry, rates) {
 }
 
 /**
- * A row for each line of the entries, or for those `within` a filter. It is for the Excel of `locale`: where the
- * decimal mark is a comma, that expects semicolons. `categories` is a Map by id.
+ * A row for each line of the entries, or for those `within` a filter.
+ * `categories` is a Map by id.
  */
 export function entriesCsv(records, { rates, nameOf, categories, within, locale, today }) {
-  const mark = decimalMarkOf(locale);
-  const amount = (cents) => (cents === undefined ? '' : plainAmount(cents).replace('.', mark));
+  const { mark, amount, csv } = spreadsheetFor(locale);
   const rate = (toBase) => (toBase === undefined ? RATE_MISSING : formatRate(toBase).replace('.', mark));
   const shareOf = (figureOf) => (entry, line) => amount(lineShare(line, figureOf(entry)));
   const columns = {
@@ -57,23 +50,22 @@ export function entriesCsv(records, { rates, nameOf, categories, within, locale,
     'Payment reference': (entry) => listOfPayments(entry, 'reference'),
     'Category code': (_, line) => categories.get(line.categoryId)?.code,
     Department: (_, line) => categories.get(line.categoryId)?.department,
-    Split: ({ split }, line) => split && `${line.index + 1} of ${split.length}`,
+    Split: ({ split }, line) => split && `${line.index + 1} of ${split.cents.length}`,
     'Invoice number': (entry) => entry.invoiceNumber,
     Tax: shareOf((entry) => entry.taxCents),
     [`Tax in ${rates.base}`]: shareOf((entry) => entry.taxCents && worthOf(entry, rates, entry.taxCents)),
     Charged: shareOf((entry) => chargeOn(entry)?.cents),
     'Charged in': (entry) => chargeOn(entry)?.currency,
     [`Lost on exchange in ${rates.base}`]: shareOf((entry) => differenceOn(entry, rates)),
+    'Paid from': (entry) =>
+      accountsOf(entry)
+        .map((id) => nameOf('moneyAccounts', id))
+        .join(', '),
+    Charter: (_, line) => line.charterId && nameOf('charters', line.charterId),
   };
   const cells = Object.values(columns);
   const data = records
     .flatMap((record) => linesOf(record, rates, within))
     .map((line) => cells.map((cell) => cell(line.entry, line)));
-  return (
-    BYTE_ORDER_MARK +
-    Papa.unparse(
-      { fields: Object.keys(columns), data },
-      { delimiter: mark === ',' ? ';' : ',', escapeFormulae: FORMULA },
-    )
-  );
+  return csv(Object.keys(columns), data);
 }

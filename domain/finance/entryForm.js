@@ -4,11 +4,12 @@ import { parseAmount, plainAmount, sumOf } from '../money.js';
 import { checkOn, date, optional } from '../tables/fields.js';
 import { expenses, payment, share, WAGES_CATEGORY } from '../tables/finance.js';
 import { locksOn } from './locks.js';
+import { isPaidOnEntry } from './payments.js';
 import { lastOpenMonth } from './periods.js';
 import { sharesOf, splitInto } from './split.js';
 import { chargeCurrency, dependingOn, readTax, typedAmount, typedAs, typedCharge } from './typedValues.js';
 
-const PURCHASE = ['supplier', 'invoiceNumber', 'split', 'taxCents'];
+const PURCHASE = ['supplier', 'invoiceNumber', 'split', 'taxCents', 'charterId'];
 const FIELDS_OF_KIND = {
   expense: [...PURCHASE, 'charged', 'ownPocket'],
   invoice: [...PURCHASE, 'dueDate', 'paid'],
@@ -22,6 +23,7 @@ const BLANKS = {
   split: [],
   taxCents: '',
   charged: '',
+  charterId: '',
   crewUserId: '',
   dueDate: '',
   paid: '',
@@ -30,6 +32,8 @@ const BLANKS = {
 const COMMON_BLANKS = {
   vesselId: '',
   categoryId: '',
+  accountId: '',
+  movedAt: '',
   note: '',
   receiptPath: '',
   morePages: [],
@@ -58,7 +62,13 @@ export function entryFormValues({ id, cents, charged, split, taxCents, ...entry 
     cents: typed(cents),
     charged: typed(charged?.cents, charged?.currency),
     chargedCurrency: charged?.currency ?? '',
-    split: split ? sharesOf({ split }).map((each) => ({ ...each, cents: typed(each.cents) })) : [],
+    split: split
+      ? sharesOf({ split }).map((each) => ({
+          categoryId: each.categoryId,
+          cents: typed(each.cents),
+          toCharter: each.toCharter ?? true,
+        }))
+      : [],
     taxCents: typed(taxCents),
   };
 }
@@ -86,9 +96,11 @@ export function restOfSplit({ cents, currency, split }, locale) {
 function withSplitFinished(values, locale) {
   if (!isSplitInForm(values)) return { ...values, split: null };
   const { left, takes } = restOfSplit(values, locale);
-  const split = values.split.map((each, index) =>
-    index === takes ? { ...each, cents: plainAmount(left) } : each,
-  );
+  const split = values.split.map((each, index) => ({
+    ...each,
+    ...(index === takes && { cents: plainAmount(left) }),
+    ...(!values.charterId && { toCharter: true }),
+  }));
   // The entry's own category is for devices that know no splits. A share without one has its own error.
   return { ...values, split, categoryId: split[0].categoryId || 'none' };
 }
@@ -99,6 +111,7 @@ const forItsKind = (values) => ({
   ...Object.fromEntries(
     Object.keys(BLANKS).map((field) => [field, (kindHas(values.kind, field) && values[field]) || null]),
   ),
+  ...(!isPaidOnEntry(values) && !isPaidInForm(values) && { accountId: null }),
   ...(!isPaidInForm(values) && { paidOn: undefined, reference: undefined, paidCharged: undefined }),
 });
 
@@ -113,7 +126,9 @@ function typedFields(values, { locale, today, base }) {
     id: z.string(),
     cents: amount,
     charged: charge(values.chargedCurrency),
-    split: optional(z.array(share.extend({ cents: amount })).transform(splitInto)),
+    split: optional(
+      z.array(share.extend({ cents: amount, toCharter: z.boolean().optional() })).transform(splitInto),
+    ),
     taxCents: optional(typedAs((text) => readTax(text, { inPerCent, cents, currency, locale }))),
     paid: optional(amount),
     paidOn: date().optional(),

@@ -1,10 +1,15 @@
+import { accountsOf, isUnplaced } from '../cash/accounts.js';
+import { lacksReceipt } from '../closing/review.js';
 import { isGrouped, plainFigures } from '../figures.js';
 import { parseAmount, plainAmount } from '../money.js';
 import { fold, searchWords } from '../search.js';
 import { departmentFinder } from './departments.js';
-import { authorOf, pagesOf } from './entries.js';
+import { authorOf } from './entries.js';
 import { PAYMENT_STATES, isOverdue, overpaidAmount, owedAmount, paymentState } from './payments.js';
 import { sharesOf } from './split.js';
+
+/** A filter's value for entries with no account, no charter or no receipt. */
+export const NONE = 'none';
 
 export const STATE_FILTERS = {
   owed: 'Unpaid or part paid',
@@ -76,16 +81,18 @@ function searchTest(query, { nameOf, categories }) {
 }
 
 /** The test for the lines, or the shares of a split, that these filters leave; undefined if they leave all. */
-export function linesWithin({ category, department }, departments) {
-  if (!category && !department) return undefined;
+export function linesWithin({ category, department, charter }, departments) {
+  if (!category && !department && !charter) return undefined;
   const departmentOf = departmentFinder(departments);
-  return ({ categoryId }) =>
-    (!category || categoryId === category) && (!department || departmentOf(categoryId)?.id === department);
+  return ({ categoryId, charterId = NONE }) =>
+    (!charter || charterId === charter) &&
+    (!category || categoryId === category) &&
+    (!department || departmentOf(categoryId)?.id === department);
 }
 
 /** `context` is `{ today, nameOf, categories, departments }`, where `categories` is a Map by id. */
 export function filterEntries(entries, filters, context) {
-  const { vessel, currency, kind, payment, receipt, author, query } = filters;
+  const { vessel, currency, kind, payment, receipt, author, account, query } = filters;
   const within = linesWithin(filters, context.departments);
   const inState = Object.hasOwn(STATE_TESTS, payment)
     ? STATE_TESTS[payment]
@@ -96,7 +103,8 @@ export function filterEntries(entries, filters, context) {
     currency && ((entry) => entry.currency === currency),
     kind && ((entry) => entry.kind === kind),
     author && ((entry) => authorOf(entry) === author),
-    receipt === 'none' && ((entry) => entry.kind !== 'wage' && pagesOf(entry).length === 0),
+    account && (account === NONE ? isUnplaced : (entry) => accountsOf(entry).includes(account)),
+    receipt === NONE && lacksReceipt,
     payment && ((entry) => inState(entry, context.today)),
     query?.trim() && searchTest(query, context),
   ];

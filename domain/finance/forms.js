@@ -1,6 +1,6 @@
 // The smaller forms of Finance. An entry's is in entryForm.js.
 import { z } from 'zod';
-import { checkOn, date, month, optional } from '../tables/fields.js';
+import { checkOn, date, month, optional, time } from '../tables/fields.js';
 import { fxRates, payment } from '../tables/finance.js';
 import { rangeFault } from './periods.js';
 import { parseInverse, parseRate } from './rates.js';
@@ -8,7 +8,10 @@ import { chargeCurrency, dependingOn, typedAmount, typedCharge } from './typedVa
 
 const withCharge = (schema, { locale, ...currencies }) =>
   dependingOn(({ chargedCurrency }) =>
-    schema.extend({ charged: optional(typedCharge(locale, chargeCurrency(chargedCurrency, currencies))) }),
+    schema.extend({
+      movedAt: optional(time()),
+      charged: optional(typedCharge(locale, chargeCurrency(chargedCurrency, currencies))),
+    }),
   );
 
 /** For payments in full. `context` is `{ locale, currency, base }`. */

@@ -11,8 +11,10 @@ const change = (field, from, to) => ({
 
 /** What a history line notes of one write to an entry, as `[{ field, from, to }]`. */
 export function changesBetween(before, after) {
-  const changes = [...Object.keys(expenses.schema.shape), 'addedPages', 'replacedBy']
-    .filter((field) => field !== expenses.owner && !dequal(before[field], after[field]))
+  // A close approves a whole month, which is worth no line on each entry.
+  const byHand = before.closedIn === after.closedIn ? ['approvedBy'] : [];
+  const changes = [...Object.keys(expenses.schema.shape), 'addedPages', 'replacedBy', ...byHand]
+    .filter((field) => ![expenses.owner, 'movedAt'].includes(field) && !dequal(before[field], after[field]))
     .map((field) => change(field, before[field], after[field]));
   if (!before.deletedAt !== !after.deletedAt && !after.replacedBy)
     changes.push(change('deletedAt', before.deletedAt, after.deletedAt));
@@ -29,6 +31,7 @@ export function changesBetween(before, after) {
 function describeChange({ field, from, to, reference }, currencies, nameOf) {
   if (field === 'deletedAt') return to ? 'Deleted' : 'Restored';
   if (field === 'replacedBy') return 'Replaced by a correction';
+  if (field === 'approvedBy') return to ? 'Approved' : 'Withdrew the approval';
   if (field === 'addedPages') return 'Added a receipt';
   if (field === 'morePages')
     return `${['Removed', 'Replaced', 'Added'][Math.sign((to?.length ?? 0) - (from?.length ?? 0)) + 1]} a page`;

@@ -1,6 +1,7 @@
 import { shareOut, sumOf } from '../money.js';
 import { countedCopy } from '../records.js';
 import { owedAmount } from './payments.js';
+import { charterOfShare, sharesOf } from './split.js';
 import { signed, worthOf } from './value.js';
 
 /**
@@ -10,6 +11,7 @@ import { signed, worthOf } from './value.js';
  * @property {object} entry
  * @property {number} index  Its place among the entry's lines.
  * @property {string} categoryId
+ * @property {string} [charterId]  If it is a guest's cost, and not the vessel's.
  * @property {number} cents  In the entry's currency, and negative for a refund.
  * @property {number} [converted]  In the base currency, unless a rate is missing.
  * @property {number} owed  What is still to pay of `cents`.
@@ -33,6 +35,7 @@ function wholeLine(entry, rates) {
     entry,
     index: 0,
     categoryId: entry.categoryId,
+    charterId: entry.charterId,
     cents: signed(entry, entry.cents),
     converted: signed(entry, worthOf(entry, rates)),
     owed,
@@ -46,6 +49,7 @@ function sharedOut({ entry, ...whole }) {
     entry,
     index,
     categoryId,
+    charterId: charterOfShare(entry, index),
     cents: cents[index],
     converted: converted[index],
     owed: owed[index],
@@ -66,6 +70,8 @@ export function linesOf(record, rates, within) {
   return entry ? linesAsShown(entry, rates, within) : NO_LINES;
 }
 
+export const isVessels = (line) => !line.charterId;
+
 /** A line's share of another figure of its entry, such as the tax. */
 export const lineShare = ({ entry, index }, cents) => signed(entry, byShare(entry, cents)[index]);
 
@@ -79,7 +85,9 @@ export function joinLines(lines) {
 
 /** What a list shows as an entry's cost: all of it, or its lines `within` a filter. */
 export const costOf = (entry, rates, within) =>
-  within ? joinLines(linesAsShown(entry, rates, within)) : wholeLine(entry, rates);
+  within && !sharesOf(entry).every(within)
+    ? joinLines(linesAsShown(entry, rates, within))
+    : wholeLine(entry, rates);
 
 /** The cost of each record that counts. */
 export const costsOf = (records, rates, within) =>

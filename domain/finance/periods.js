@@ -67,8 +67,8 @@ export function rangeOf({ start, end, due }) {
   return { month: monthOf(end), span: 'range', months, start, end, due, label };
 }
 
-export function isInPeriod(entry, { span, months, start, end, due }) {
-  if (span !== 'range') return span === 'all' || months.includes(monthOf(entry.date));
+export function isInPeriod(entry, { span, months, start, end, due }, countedIn = monthOf(entry.date)) {
+  if (span !== 'range') return span === 'all' || months.includes(countedIn);
   const date = due ? entry.dueDate : entry.date;
   return start <= date && date <= end;
 }

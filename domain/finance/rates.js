@@ -38,6 +38,23 @@ const rounded = (rate, digits = DIGITS) => Number(rate.toPrecision(digits));
 /** A rate keeps six significant digits, or six decimals if those are more. */
 export const keptRate = (rate) => (Number(rate.toFixed(DIGITS)) === rate ? rate : rounded(rate));
 
+/** The rates under the base `from`, worked out for the base `to`, in each month that has a rate for that. */
+export function crossRates(fxRates, from, to) {
+  const { rateFor } = rateBook(fxRates, from);
+  return fxRates
+    .filter((rate) => rate.baseCurrency === from && !rate.deletedAt && rateFor(rate.month, to))
+    .map(({ month, currency, toBase }) => ({
+      month,
+      currency: currency === to ? from : currency,
+      baseCurrency: to,
+      toBase: keptRate((currency === to ? 1 : toBase) / rateFor(month, to)),
+    }));
+}
+
+/** A rate book for showing, in another of the main currencies, figures that are kept in `base`. */
+export const ratesIn = (currency, fxRates, base) =>
+  rateBook(currency === base ? fxRates : crossRates(fxRates, base, currency), currency);
+
 /** The rate at which `from` cents came to `to` cents. */
 export const rateBetween = (from, to) => rounded(to / from);
 
@@ -88,6 +105,10 @@ export function describeGaps(gaps) {
   const when = months.length === 1 ? formatMonth(months[0]) : `${months.length} months`;
   return `${inCurrencyOrder(gaps.map(({ currency }) => currency)).join(', ')}: ${RATE_MISSING} for ${when}`;
 }
+
+export const distinctGaps = (gaps) => [
+  ...new Map(gaps.map((gap) => [gap.month + gap.currency, gap])).values(),
+];
 
 export const latestGapsFirst = (gaps) =>
   [...gaps].sort((a, b) => b.month.localeCompare(a.month) || a.currency.localeCompare(b.currency));

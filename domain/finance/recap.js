@@ -1,9 +1,10 @@
 import { inCurrencyOrder } from '../currencies.js';
+import { formatMonth } from '../dates.js';
 import { formatMoney } from '../money.js';
 import { departmentsOf, withSubtotals } from './departments.js';
-import { costsOf } from './lines.js';
+import { costsOf, isVessels } from './lines.js';
 import { overpaidAmount } from './payments.js';
-import { describeGap, describeRate } from './rates.js';
+import { describeGap, describeRate, distinctGaps } from './rates.js';
 import {
   currenciesIn,
   describeDifference,
@@ -49,20 +50,23 @@ function rowsOf(sums, base) {
 
 /** A month's entries by type, for the `kinds` that the reader sees. The screen and the PDF both show exactly this. */
 export function recapOf(records, { month, rates, today, kinds = SECTIONS }) {
-  const counted = costsOf(records, rates).map(({ entry }) => entry);
+  const { chartered } = spendingOf([{ records }], rates);
+  const counted = costsOf(records, rates, isVessels).map(({ entry }) => entry);
   function section(title, entries, kind) {
-    const sums = settlementOf(entries, rates, today);
+    const sums = settlementOf(entries, rates, today, isVessels);
     const overpaid = entries.filter((entry) => overpaidAmount(entry) > 0).length;
     return { kind, title, entries, sums, overpaid, rows: rowsOf(sums, rates.base) };
   }
   const whole = section('Whole month', counted);
-  const foreign = inCurrencyOrder(counted.map((entry) => rateNeededBy(entry).currency)).filter(
-    (currency) => currency !== rates.base,
-  );
-  const [tax, exchange] = [taxTally(counted, rates), exchangeTally(counted, rates)];
+  // An entry that arrived late has the rate of its own month.
+  const needed = distinctGaps(counted.map(rateNeededBy));
+  const foreign = inCurrencyOrder(needed.map(({ currency }) => currency))
+    .filter((currency) => currency !== rates.base)
+    .flatMap((currency) => needed.filter((rate) => rate.currency === currency));
+  const [tax, exchange] = [taxTally(counted, rates), exchangeTally(records, rates)];
   return {
     whole,
-    gaps: sumOfTallies([whole.sums.total, exchange]).gaps,
+    gaps: sumOfTallies([whole.sums.total, exchange, chartered]).gaps,
     hasCharges: counted.some(chargeOn),
     // Reported beside the totals, by a fleet that has any.
     besides: [
@@ -78,6 +82,12 @@ export function recapOf(records, { month, rates, today, kinds = SECTIONS }) {
         words: describeDifference(exchange.converted, rates.base),
         note: 'On paying these; not in the total',
       },
+      {
+        label: 'Charged to charters',
+        tally: chartered,
+        words: formatMoney(chartered.converted, rates.base),
+        note: 'The guests’ cost; not in the total',
+      },
     ].filter(({ tally }) => tally.count > 0),
     sections: Object.entries(SECTIONS)
       .filter(([kind]) => kind in kinds)
@@ -88,9 +98,10 @@ export function recapOf(records, { month, rates, today, kinds = SECTIONS }) {
           kind,
         ),
       ),
-    ratesUsed: foreign.map((currency) => {
-      const toBase = rates.rateFor(month, currency);
-      return toBase ? describeRate(currency, toBase, rates.base) : describeGap({ month, currency });
+    ratesUsed: foreign.map((rate) => {
+      const toBase = rates.rateFor(rate.month, rate.currency);
+      const when = rate.month === month ? '' : ` in ${formatMonth(rate.month)}`;
+      return toBase ? describeRate(rate.currency, toBase, rates.base) + when : describeGap(rate);
     }),
   };
 }

@@ -1,9 +1,9 @@
 import { inCurrencyOrder } from '../currencies.js';
-import { formatMoney } from '../money.js';
+import { formatMoney, sumOf } from '../money.js';
 import { perGroup } from './groups.js';
-import { costsOf, joinLines, linesOf } from './lines.js';
+import { costsOf, isVessels, joinLines, lineShare, linesOf } from './lines.js';
 import { hasChargedPayment, isOverdue } from './payments.js';
-import { exchangeDifferences, rateNeededBy, signed, worthOf } from './value.js';
+import { exchangeDifferences, rateNeededBy, worthOf } from './value.js';
 
 const perCurrency = () => ({ EUR: 0, USD: 0, GBP: 0 });
 
@@ -70,24 +70,24 @@ export function owedTally(records, rates) {
   return tally;
 }
 
-/** The tax that some entries, which count, say is part of their amounts. */
+/** The tax that some entries, which count, say is part of what they cost the vessel. */
 export function taxTally(entries, rates) {
   const tally = emptyTally();
-  for (const entry of entries.filter(({ taxCents }) => taxCents))
-    addLine(
-      tally,
-      entry,
-      signed(entry, entry.taxCents),
-      signed(entry, worthOf(entry, rates, entry.taxCents)),
-    );
+  for (const entry of entries.filter(({ taxCents }) => taxCents)) {
+    const lines = linesOf(entry, rates, isVessels);
+    const ofVessel = (cents) => cents && sumOf(lines.map((line) => lineShare(line, cents)));
+    if (lines.length > 0)
+      addLine(tally, entry, ofVessel(entry.taxCents), ofVessel(worthOf(entry, rates, entry.taxCents)));
+  }
   return tally;
 }
 
 /** What the entries' payments cost more than they paid off. It is in the base currency alone, and is no spending. */
-export function exchangeTally(records, rates) {
+export function exchangeTally(records, rates, counts = () => true) {
   const tally = emptyTally();
   for (const { entry } of costsOf(records.filter(hasChargedPayment), rates)) {
-    for (const { cents = 0, gap } of exchangeDifferences(entry, rates)) {
+    for (const { id, cents = 0, gap } of exchangeDifferences(entry, rates)) {
+      if (!counts(entry, entry.payments[id])) continue;
       addIn(tally, rates.base, 1, cents, cents);
       if (gap) noteGap(tally, gap);
     }
@@ -111,34 +111,65 @@ export function settlementOf(records, rates, today, within) {
   return sums;
 }
 
-/** A group's `total`, which counts entries, and its tallies `byCategory`, which count lines. */
+/** The same for what the entries cost their vessels, with a tally of what they cost guests as `chartered`. */
+export function vesselsSettlementOf(records, rates, today, within) {
+  const charged = records.filter((record) => (record.accepted ?? record).charterId);
+  if (charged.length === 0) return settlementOf(records, rates, today, within);
+  const side = (isWanted) => (line) => isVessels(line) === isWanted && (within?.(line) ?? true);
+  return {
+    ...settlementOf(records, rates, today, side(true)),
+    chartered: settlementOf(charged, rates, today, side(false)).total,
+  };
+}
+
+/**
+ * What a group cost its vessel: a `total`, which counts entries, and tallies `byCategory`, which count lines.
+ * What it cost her guests is apart, `byCharter`.
+ */
 export const talliesOf = perGroup((group, rates) => {
-  const [total, byCategory] = [emptyTally(), new Map()];
+  const [total, byCategory, byCharter] = [emptyTally(), new Map(), new Map()];
+  const add = (tally, line) => line && addLine(tally, line.entry, line.cents, line.converted);
   for (const record of group.records) {
-    const lines = linesOf(record, rates);
-    for (const { entry, categoryId, cents, converted } of lines)
-      addLine(tallyAt(byCategory, categoryId), entry, cents, converted);
-    const whole = joinLines(lines);
-    if (whole) addLine(total, whole.entry, whole.cents, whole.converted);
+    const all = linesOf(record, rates);
+    const charterId = all[0]?.entry.charterId;
+    const lines = charterId ? all.filter(isVessels) : all;
+    for (const line of lines) add(tallyAt(byCategory, line.categoryId), line);
+    add(total, joinLines(lines));
+    if (lines.length < all.length)
+      add(tallyAt(byCharter, charterId), joinLines(all.filter((line) => line.charterId)));
   }
-  return { total, byCategory };
+  return { total, byCategory, byCharter };
 });
 
-/** Adds groups into a total and Maps of tallies. */
+/** Adds groups into a total and Maps of tallies. What was `chartered` is in none of the others. */
 export function spendingOf(groups, rates) {
-  const spending = { total: emptyTally(), byVessel: new Map(), byCategory: new Map(), byMonth: new Map() };
+  const [byVessel, byCategory, byMonth, byCharter] = [new Map(), new Map(), new Map(), new Map()];
+  const total = emptyTally();
   for (const group of groups) {
-    const { total, byCategory } = talliesOf(group, rates);
-    for (const [categoryId, tally] of byCategory) addTally(tallyAt(spending.byCategory, categoryId), tally);
-    addTally(tallyAt(spending.byVessel, group.vesselId), total);
-    addTally(tallyAt(spending.byMonth, group.month), total);
-    addTally(spending.total, total);
+    const its = talliesOf(group, rates);
+    for (const [categoryId, tally] of its.byCategory) addTally(tallyAt(byCategory, categoryId), tally);
+    for (const [charterId, tally] of its.byCharter) addTally(tallyAt(byCharter, charterId), tally);
+    for (const sum of [tallyAt(byVessel, group.vesselId), tallyAt(byMonth, group.month), total])
+      addTally(sum, its.total);
   }
-  return spending;
+  return {
+    total,
+    byVessel,
+    byCategory,
+    byMonth,
+    byCharter,
+    chartered: sumOfTallies([...byCharter.values()]),
+  };
 }
 
 const exchangeOf = perGroup(({ records }, rates) => exchangeTally(records, rates));
 
 /** Every rate that the groups lack, for their spending or their exchange differences. */
 export const gapsIn = (groups, rates) =>
-  sumOfTallies(groups.flatMap((group) => [talliesOf(group, rates).total, exchangeOf(group, rates)])).gaps;
+  sumOfTallies(
+    groups.flatMap((group) => [
+      talliesOf(group, rates).total,
+      ...talliesOf(group, rates).byCharter.values(),
+      exchangeOf(group, rates),
+    ]),
+  ).gaps;

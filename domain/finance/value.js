@@ -31,6 +31,21 @@ export function worthOf(entry, rates, cents = entry.cents) {
 }
 
 /**
+ * An amount in any other currency, as `{ cents }`: what was paid or charged in that, or else `estimated` at a `given`
+ * rate or the month's. Without a rate it gives the `gap`, and the currency that it is `from`.
+ */
+export function amountIn(wanted, { cents, currency, charged, date }, rates, given = {}) {
+  const known = [{ cents, currency }, charged].filter(Boolean);
+  const exact = known.find((each) => each.currency === wanted);
+  if (exact) return { cents: exact.cents };
+  const [from, month] = [known.at(-1), monthOf(date)];
+  const [fromRate, toRate] = [from.currency, wanted].map((code) => rates.rateFor(month, code));
+  const rate = given[from.currency] ?? fromRate / toRate;
+  if (rate) return { cents: convertCents(from.cents, rate), estimated: true };
+  return { gap: { month, currency: fromRate ? wanted : from.currency, from: from.currency } };
+}
+
+/**
  * For each payment that says what it was charged: the `cents` in the base currency that it cost more than what it
  * paid off was worth, or the `gap` in the rates that hides that.
  */

@@ -31,17 +31,20 @@ const STYLE = markup`
   .grid { font-size: 7pt; line-height: 1.15 } .grid th, .grid td { padding: 0.5pt 2pt; border-color: #888 }
   .grid .work { background: #555 } .grid .skipped { padding: 0; text-align: center }
   .flagged td:not(:last-child) { font-weight: bold }
+  .ruled th, .ruled td { border-width: 0 0 0.5pt; border-color: #999 } .figure { text-align: right }
+  .receipts { break-before: page } .receipts img { max-width: 100%; max-height: 165mm }
+  .receipts figure { display: inline-block; width: 32%; margin: 0 1% 4pt 0; vertical-align: top; break-inside: avoid }
   .notes { columns: 3; font-size: 6pt } .notes p { margin: 0 0 1pt; break-inside: avoid }`;
 
 /** A landscape A4 document as `{ name, html }`. `facts` are the `[label, value]` boxes under its title. */
-export function printedPage({ name, title, subtitle, facts, body, declaration, signatures }) {
+export function printedPage({ name, title, subtitle, facts, body, declaration, signatures, annex }) {
   const page = markup`<!doctype html>
     <html lang="en"><head><meta charset="utf-8"><title>${name}</title><style>${STYLE}</style></head><body>
     <h1>${title}</h1><p>${subtitle}</p>
     <table class="facts"><tr>${facts.map(([label, value]) => markup`<td><small>${label}</small> ${value}</td>`)}</tr></table>
     ${body}
     <footer>${declaration}
-    <div class="signatures">${signatures.map((words) => markup`<p>${words}</p>`)}</div></footer>
+    <div class="signatures">${signatures.map((words) => markup`<p>${words}</p>`)}</div></footer>${annex}
     </body></html>`;
   return { name, html: page.source };
 }

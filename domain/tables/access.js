@@ -25,6 +25,18 @@ export const ownVesselsById = (user) =>
 
 export const own = (user, field = 'userId') => [{ where: [[field, '==', user.id]] }];
 
+export const narrowed = (scopes, ...filters) =>
+  scopes.map(({ where }) => ({ where: [...where, ...filters] }));
+
+/** The money accounts that a crew member holds on their vessels, as `[[accountId, vesselId]]`. */
+export const accountsHeldBy = (user) =>
+  Object.entries(user.heldAccounts ?? {}).filter(([, vesselId]) => user.vesselIds.includes(vesselId));
+
+export const touchingHeld = (user, field, test = '==') =>
+  accountsHeldBy(user).map(([accountId, vesselId]) => ({
+    where: [onVessel(vesselId), [field, test, accountId]],
+  }));
+
 export const servingOn = (vesselId) => ['vesselIds', 'array-contains', vesselId];
 
 /** One's own personal records and, for those who pass the test, their crews'. */

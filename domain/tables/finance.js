@@ -1,8 +1,14 @@
+import { dequal } from 'dequal/lite';
 import { z } from 'zod';
+import { heldOn, NOT_YOUR_ACCOUNT } from '../cash/accounts.js';
+import { WRITE_OFF } from '../cash/balances.js';
+import { movesOpenBalance } from '../cash/movements.js';
+import { fixedRateRefusal, rateId } from '../closing/fixedRates.js';
+import { closedDateRefusal, isLate } from '../closing/months.js';
 import { CURRENCIES } from '../currencies.js';
 import { DAY, formatMonth } from '../dates.js';
 import { isRestorable } from '../finance/deleted.js';
-import { lockRefusal } from '../finance/locks.js';
+import { lockRefusal, lostPageRefusal } from '../finance/locks.js';
 import { isPaidOnEntry, owedAmount } from '../finance/payments.js';
 import { keptRate } from '../finance/rates.js';
 import { excessOf, formatMoney, sumOf } from '../money.js';
@@ -19,7 +25,7 @@ import {
   seesWages,
   seesWholeFleet,
 } from '../roles.js';
-import { managersOnly, own, ownVessels, ownVesselsIf, wholeFleet } from './access.js';
+import { managersOnly, narrowed, own, ownVessels, ownVesselsIf, touchingHeld, wholeFleet } from './access.js';
 import {
   baseCurrency,
   cents,
@@ -32,6 +38,7 @@ import {
   month,
   optional,
   text,
+  time,
   withinLimit,
 } from './fields.js';
 
@@ -68,17 +75,26 @@ export const kindsSeenBy = (user) =>
 // A slip in the year would otherwise put an entry where nobody looks.
 const isMisdated = ({ date, updatedAt }) => updatedAt - Date.parse(date) > 4 * 365 * DAY;
 
-const narrowed = (scopes, filter) => scopes.map(({ where }) => ({ where: [...where, filter] }));
+const NO_WAGE = ['kind', 'in', ALL_BUT_WAGES];
+const NOT_UNDER_WAGES = ['categoryId', '!=', WAGES_CATEGORY];
 
 function entryScopes(user) {
   if (seesWholeFleet(user)) return wholeFleet();
   const mine = own(user, 'createdBy');
-  const corrected = { ...own(user, 'loggedBy')[0], fetchedWhole: true };
-  if (keepsBooks(user))
-    return [...narrowed([...mine, ...ownVessels(user)], ['kind', 'in', ALL_BUT_WAGES]), corrected];
-  if (isCrew(user)) return [...mine, corrected];
+  const whole = (scope) => ({ ...scope, fetchedWhole: true });
+  const corrected = whole(own(user, 'loggedBy')[0]);
+  if (isCrew(user)) {
+    return [
+      ...(keepsBooks(user)
+        ? [...narrowed(mine, NO_WAGE), ...narrowed(ownVessels(user), NO_WAGE, NOT_UNDER_WAGES)]
+        : mine),
+      corrected,
+      ...narrowed(touchingHeld(user, 'accountId'), NO_WAGE),
+      ...narrowed(touchingHeld(user, 'paidFrom', 'array-contains'), NO_WAGE).map(whole),
+    ];
+  }
   // A captain who has left a vessel still has their claims on it, paid or not.
-  const claims = { ...narrowed(mine, ['ownPocket', '==', true])[0], fetchedWhole: true };
+  const claims = whole(narrowed(mine, ['ownPocket', '==', true])[0]);
   return [...ownVessels(user), claims, corrected];
 }
 
@@ -95,6 +111,7 @@ export const payment = z.object({
   cents: cents(),
   date: date(),
   reference: optional(text(80)),
+  accountId: optional(id()),
   charged: charged(),
 });
 
@@ -111,8 +128,16 @@ export const share = z.object({
 const shares = (each) => z.array(each).min(2).max(MOST_SHARES);
 
 const split = z
-  .strictObject({ categoryIds: shares(share.shape.categoryId), cents: shares(share.shape.cents) })
-  .refine((lists) => lists.categoryIds.length === lists.cents.length, 'Give each share a category');
+  .strictObject({
+    categoryIds: shares(share.shape.categoryId),
+    cents: shares(share.shape.cents),
+    toCharter: shares(z.boolean()).optional(),
+  })
+  .refine((lists) => lists.categoryIds.length === lists.cents.length, 'Give each share a category')
+  .refine(
+    (lists) => (lists.toCharter ?? lists.cents).length === lists.cents.length,
+    'Say whose each share is',
+  );
 
 function splitFault(entry) {
   const left = entry.split ? entry.cents - sumOf(entry.split.cents) : 0;
@@ -137,15 +162,19 @@ function firstPaymentRefusal(user, entry) {
   if (isPaidOnEntry(entry)) return NOTHING_TO_PAY;
   const signed = payment.extend({ by: z.literal(user.id), byName: z.literal(user.displayName) }).strict();
   const malformed = schemaRefusal(z.strictObject({ [entry.id]: signed }), entry.payments);
-  const fault = !malformed && paymentFault(entry.payments[entry.id], entry);
-  return fault ? invalid(fault) : malformed;
+  if (malformed) return malformed;
+  const first = entry.payments[entry.id];
+  const isListed = !entry.paidFrom || dequal(entry.paidFrom, [first.accountId]);
+  const fault = paymentFault(first, entry) || (!isListed && 'That is not the account of its payment.');
+  return fault && invalid(fault);
 }
 
 /** For an entry that is not the user's own to edit. Its first author may still have the receipt. */
 export const mayAddPage = (user, entry) =>
   runsVessel(user, entry.vesselId) || (entry.loggedBy === user.id && !isViewer(user));
 
-// Commands add to `payments`: { [id]: { cents, date, reference?, charged?, by, byName, voidedBy? } }.
+// Commands add to `payments`: { [id]: { cents, date, reference?, charged?, accountId?, by, byName, voidedBy? } }.
+// `paidFrom` lists those accounts, for their holders' queries. A manager adds `approvedBy`, and a close `closedIn`.
 // They also count `paymentsVoided`, since the rules cannot, and list the `addedPages` of the receipt.
 // A correction names the entry that it `replaces` and who that was `loggedBy`, with their `loggedByName`.
 // The old entry is deleted, and names what it was `replacedBy`.
@@ -167,6 +196,9 @@ export const expenses = {
       crewUserId: optional(id()),
       note: optional(text(500)),
       ownPocket: optional(z.boolean()),
+      accountId: optional(id()),
+      movedAt: optional(time()),
+      charterId: optional(id()),
       receiptPath: optional(file()),
       morePages,
       createdBy: id(),
@@ -186,25 +218,38 @@ export const expenses = {
   together: [
     ['cents', 'currency', 'charged', 'split', 'taxCents'],
     ['kind', 'ownPocket', 'crewUserId'],
+    ['accountId', 'movedAt'],
   ],
   atCreation: ({ id, payments }, user) =>
-    payments && { payments: { [id]: { ...payments[id], by: user.id, byName: user.displayName } } },
+    payments && {
+      payments: { [id]: { ...payments[id], by: user.id, byName: user.displayName } },
+      ...(payments[id]?.accountId && { paidFrom: [payments[id].accountId] }),
+    },
   lists: ['morePages'],
   files: ['receiptPath', 'morePages', 'addedPages'],
   deletable: true,
   restorable: true,
   monthsKept: 13,
-  keptWhile: (entry, now) =>
-    entry.deletedAt ? isRestorable(entry, now) : owedAmount(entry) > 0 || isMisdated(entry),
+  keptWhile: (entry, { now, organisation }) =>
+    entry.deletedAt
+      ? isRestorable(entry, now)
+      : owedAmount(entry) > 0 ||
+        isMisdated(entry) ||
+        movesOpenBalance(entry) ||
+        isLate(entry, organisation.closed?.[entry.vesselId]),
   reads: entryScopes,
   understands: (entry) =>
     hasKnownCharge(entry) && (!entry.payments || Object.values(entry.payments).every(hasKnownCharge)),
   overtaken({ before, after }) {
     if (before.replacedBy) return REPLACED;
-    const isTwin = before.createdBy !== after.createdBy && before.id.startsWith(REPEATED_WAGE);
-    return isTwin && invalid('Someone else has entered this wage meanwhile, so yours is not needed.');
+    if (before.createdBy === after.createdBy) return undefined;
+    const deed =
+      (before.id.startsWith(REPEATED_WAGE) && 'entered this wage') ||
+      (before.id.startsWith(WRITE_OFF) && 'written this off');
+    return deed && invalid(`Someone else has ${deed} meanwhile, so yours is not needed.`);
   },
-  refusal({ user, before, after, changed = [], now }) {
+  refusal(write) {
+    const { user, before, after, changed = [], now } = write;
     if (!mayLogExpenses(user)) return forbidden('Ask your captain for permission to log expenses.');
     if (isCrew(user) && ![before ?? after, after].every(({ kind }) => kind in kindsFor(user))) {
       return forbidden(
@@ -212,10 +257,12 @@ export const expenses = {
       );
     }
     if (!maySendRecord(user, after, now)) return NOT_YOUR_VESSEL;
+    if (changed.includes('accountId') && after.accountId && !heldOn(user, after.accountId, after.date))
+      return NOT_YOUR_ACCOUNT;
     if (!before) return after.payments && firstPaymentRefusal(user, after);
     if (after.loggedBy && after.kind === 'wage')
       return invalid('Someone else logged this entry first, so it takes a correction to make it a wage.');
-    return lockRefusal(before, changed);
+    return lockRefusal(before, changed) || lostPageRefusal(before, after) || closedDateRefusal(write);
   },
   title: (entry, { nameOf }) =>
     `${EXPENSE_KINDS[entry.kind]} · ${formatMoney(entry.cents, entry.currency)} ${entry.split ? 'split' : nameOf('categories', entry.categoryId)}`,
@@ -238,10 +285,11 @@ export const fxRates = {
     })
     .refine((rate) => rate.currency !== rate.baseCurrency, 'The base currency needs no rate'),
   fixed: ['month', 'currency', 'baseCurrency'],
-  idOf: (rate) => `${rate.month}_${rate.currency}_${rate.baseCurrency}`,
+  idOf: rateId,
   deletable: true,
   reads: wholeFleet,
   refusal: managersOnly('set exchange rates'),
+  check: fixedRateRefusal,
   title: (rate) => `Rate · ${rate.currency}, ${formatMonth(rate.month)}`,
 };
 
@@ -258,8 +306,7 @@ export const budgets = {
   fixed: ['vesselId', 'month', 'categoryId', 'baseCurrency'],
   idOf: (budget) => `${budget.vesselId}_${budget.month}_${budget.categoryId}_${budget.baseCurrency}`,
   deletable: true,
-  reads: (user) =>
-    keepsBooks(user) ? narrowed(ownVessels(user), ['categoryId', '!=', WAGES_CATEGORY]) : history.reads(user),
+  reads: (user) => (keepsBooks(user) ? narrowed(ownVessels(user), NOT_UNDER_WAGES) : history.reads(user)),
   refusal: managersOnly('set budgets'),
   title: (budget, { nameOf }) =>
     `Budget · ${nameOf('categories', budget.categoryId)}, ${formatMonth(budget.month)}`,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ratesForNewBase } from '../closing/fixedRates.js';
 import { utcDate } from '../dates.js';
 import { normaliseImo } from '../imo.js';
 import { hasEnded } from '../reach.js';
@@ -16,11 +17,13 @@ export const VESSEL_STATUSES = {
   laid_up: 'Laid up',
 };
 
+// A close adds to `closed`: { [vesselId]: { month, at } }.
 export const organisations = {
   schema: z.object({ name: text(80, 'Enter the fleet’s name'), baseCurrency: baseCurrency() }),
   createdByServer: true,
   reads: (user) => [{ id: user.orgId }],
   refusal: managersOnly('change the fleet’s settings'),
+  alsoWrites: ratesForNewBase,
   title: () => 'Fleet settings',
 };
 

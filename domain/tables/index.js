@@ -1,3 +1,6 @@
+import { counts, moneyAccounts, transfers } from './cash.js';
+import { charters, settlements } from './charters.js';
+import { closes, comments, lastHeard } from './closing.js';
 import { certificates, restDays, vesselCertificates, visaTrips } from './crew.js';
 import { documents } from './documents.js';
 import { budgets, expenses, fxRates, history } from './finance.js';
@@ -13,7 +16,7 @@ import { alerts, procedures, riskAssessments } from './safety.js';
  * reads(user)      the scopes that the user may query
  * schema           the fields that people write; without one, only the server's own jobs write the table
  * owner            the field naming who writes it straight to Firestore; without one, a command writes it
- * refusal(write)   why this user may not make this write, from the record alone
+ * refusal(write)   why this user may not make this write, from the record and the organisation alone
  * overtaken(write) what has happened to the stored record, if that is a truer reason than any other to refuse a write
  * check(write)     the same, for a command, where it takes other records
  * derive(write)    fields that the server adds to a command's write
@@ -27,9 +30,9 @@ import { alerts, procedures, riskAssessments } from './safety.js';
  * files            fields that hold file paths
  * personal         carries `vesselIds`: the vessels whose captains can query it
  * monthsKept       stored by the month of `date`; a new device fetches this many months
- * keptWhile(record, now)  and also these records, however old
+ * keptWhile(record, { now, organisation })  and also these records, however old
  * understands(record)  false for a record that only a later version can show
- * createdByServer, deletable, restorable, losesQuietly, urgent(record)
+ * createdByServer, deletable, restorable, losesQuietly, openToViewers, urgent(record)
  * title(record), labels   its words for people
  */
 export const TABLES = {
@@ -38,7 +41,15 @@ export const TABLES = {
   vessels,
   categories,
   fxRates,
+  moneyAccounts,
+  charters,
   expenses,
+  transfers,
+  counts,
+  settlements,
+  comments,
+  closes,
+  lastHeard,
   budgets,
   history,
   assignments,
@@ -61,7 +72,12 @@ export const TABLES = {
 
 /** The table that each of these fields points into. */
 export const REFERENCES = {
+  accountId: 'moneyAccounts',
+  fromAccountId: 'moneyAccounts',
+  toAccountId: 'moneyAccounts',
   categoryId: 'categories',
+  charterId: 'charters',
+  expenseId: 'expenses',
   crewUserId: 'users',
   userId: 'users',
   vesselId: 'vessels',

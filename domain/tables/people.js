@@ -4,8 +4,9 @@ import { futureDateRefusal } from '../crew/pastDates.js';
 import { utcDate } from '../dates.js';
 import { hasEnded } from '../reach.js';
 import { without } from '../records.js';
-import { forbidden, NOT_AVAILABLE, OWN_ADDRESS } from '../refusal.js';
+import { forbidden, locked, NOT_AVAILABLE, OWN_ADDRESS } from '../refusal.js';
 import {
+  isCrew,
   isManager,
   isOfficer,
   isViewer,
@@ -54,7 +55,7 @@ export const MANAGER_GIVES = forbidden('Only a manager can give or take that per
 
 const PROFILE_FIELDS = ['displayName', 'photoPath'];
 
-// The server adds `appVersion`, the oldest that the person's devices run.
+// The server adds `appVersion`, the oldest that the person's devices run, and what they hold; see cash/accounts.js.
 export const users = {
   schema: z.object({
     username: z
@@ -100,6 +101,9 @@ export const users = {
     if (before.username !== after.username && (await others(['username', '==', after.username])).length) {
       return USERNAME_TAKEN;
     }
+    // An account that has paid wages must not stay with them.
+    if (isCrew(after) && !isCrew(before) && Object.keys(before.heldAccounts ?? {}).length > 0)
+      return locked('This person holds a money account. Give it another holder before you make them crew.');
     const leads = (person) => isManager(person) && person.active;
     const last = leads(before) && !leads(after) && !(await others(['role', '==', 'manager'])).some(leads);
     return last && 'The fleet needs at least one active manager.';
@@ -190,6 +194,7 @@ export const CHECK_IN_MINUTES = 15;
 export const notifications = {
   schema: z.object({ userId: id(), readAt: optional(time()) }),
   owner: 'userId',
+  openToViewers: true,
   createdByServer: true,
   deletable: true,
   // Two devices that both mark an item read have nothing to tell each other.

@@ -21,6 +21,7 @@ export const fileInput = z.object({ path: z.string().max(400), size: z.int() });
 function newRecordRefusal(user, table) {
   const mayAdd = {
     certificates: !isViewer(user),
+    comments: true,
     expenses: mayLogExpenses(user),
     documents: looksAfterSafety(user),
     procedures: looksAfterSafety(user),

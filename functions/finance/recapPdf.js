@@ -3,7 +3,7 @@ import fonts from 'pdfmake/fonts/Roboto.js';
 import { formatDate } from '../../domain/dates.js';
 import { countOf } from '../../domain/describe.js';
 import { payeeOf } from '../../domain/finance/entries.js';
-import { joinLines, linesOf } from '../../domain/finance/lines.js';
+import { isVessels, joinLines, linesOf } from '../../domain/finance/lines.js';
 import { listOfPayments, paymentLabel } from '../../domain/finance/payments.js';
 import { RATE_MISSING } from '../../domain/finance/rates.js';
 import { breakdownsOf, RECAP_COLUMNS } from '../../domain/finance/recap.js';
@@ -93,7 +93,7 @@ function listing({ title, entries }, context) {
   const rows = entries
     .toSorted((a, b) => a.date.localeCompare(b.date))
     .map((entry) => {
-      const lines = linesOf(entry, rates);
+      const lines = linesOf(entry, rates, isVessels);
       const { cents, converted, owed } = joinLines(lines);
       return [
         formatDate(entry.date, 'D MMM'),

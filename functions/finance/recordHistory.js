@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { departureNotes } from '../../domain/finance/departures.js';
 import { changesBetween } from '../../domain/finance/history.js';
 import { syncedMillis } from '../../domain/records.js';
 import { toRecord, transact } from '../common/store.js';
@@ -22,9 +23,7 @@ export const recordHistory = onDocumentUpdated(
     await transact(orgId, async ({ get, list, write }) => {
       const [author, { vesselId, date }] = await Promise.all([get('users', by), get('expenses', expenseId)]);
       const moved = before.date === after.date ? [] : await list('history', [['expenseId', '==', expenseId]]);
-      // It has left the scope of those who keep the books, whose devices would otherwise never hear.
-      if (after.kind === 'wage' && before.kind !== 'wage')
-        write('vessels', vesselId, { [`becameWages.${expenseId}`]: after.syncedAt });
+      for (const { table, id, fields } of departureNotes(before, after)) write(table, id, fields);
       for (const line of moved) write('history', line.id, { date });
       write('history', lineId, { expenseId, vesselId, date, at, by, byName: author?.displayName, changes });
     });

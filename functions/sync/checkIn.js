@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { MINUTE } from '../../domain/dates.js';
+import { HOUR, MINUTE } from '../../domain/dates.js';
 import { isManager, isViewer } from '../../domain/roles.js';
 import { optional } from '../../domain/tables/fields.js';
+import { mayLogExpenses } from '../../domain/tables/finance.js';
 import { noteDevice } from '../../domain/versions.js';
 import { vesselAboard } from '../../domain/vessel/whereabouts.js';
 import { memberCall } from '../common/callable.js';
@@ -32,6 +33,12 @@ export async function noteCheckIn(device, { user, now }) {
     // A device of version 1.0 waits for a note no older than its own check-in.
     write('checkIns', user.id, { at: Math.max(now, last?.at ?? 0), devices });
     if (oldest !== user.appVersion) write('users', user.id, { appVersion: oldest });
+    // Each hour's first check-in is enough to say who has sent their receipts.
+    if (mayLogExpenses(user) && Math.floor(now / HOUR) > Math.floor((last?.heardAt ?? 0) / HOUR)) {
+      write('checkIns', user.id, { heardAt: now });
+      for (const vesselId of user.vesselIds)
+        writeQuietly('lastHeard', vesselId, { vesselId, [`people.${user.id}`]: now });
+    }
     if (vessel && now - (vessel.lastHeardAt ?? 0) >= HEARD_EVERY)
       writeQuietly('vessels', vessel.id, { lastHeardAt: now });
   });

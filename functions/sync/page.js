@@ -33,7 +33,7 @@ function queryFor(read) {
  * Gives `{ results, at }`, where everything stored before `at` was there to be read. A result is `{ records }`, with
  * `after` if there is more; `{ refused }` or `{ failed }`; or null if the page was full before its turn.
  */
-export async function readPage({ reads, bytes }, { query, now, onError }) {
+export async function readPage({ reads, bytes }, { query, now, organisation, onError }) {
   let room = bytes / PACKS_TO;
   let at = now;
 
@@ -62,7 +62,7 @@ export async function readPage({ reads, bytes }, { query, now, onError }) {
     const unfinished = () => (after ? { records, after } : null);
     for (let found = await (firstLook ?? lookOn(read, after)); found; found = await lookOn(read, after)) {
       for (const { record, storedAt } of found.rows) {
-        if (storedAt >= since && (!keptOnly || TABLES[table].keptWhile?.(record, now))) {
+        if (storedAt >= since && (!keptOnly || TABLES[table].keptWhile?.(record, { now, organisation }))) {
           if (room <= 0 && !id) return unfinished();
           records.push(record);
           room -= JSON.stringify(record).length;

@@ -3,6 +3,7 @@ import { hasPulses } from '../../domain/pulses.js';
 import { TABLES } from '../../domain/tables/index.js';
 import { db } from '../common/admin.js';
 import { recordsOf, writePulses } from '../common/store.js';
+import { announceCommit } from '../finance/announceCommit.js';
 
 const OWNED = Object.keys(TABLES).filter((table) => TABLES[table].owner && hasPulses(table));
 
@@ -22,5 +23,6 @@ export const pulseAfterCommit = onDocumentWritten(
     const batch = db.batch();
     writePulses(batch, orgId, changed.flat(), { deviceId: note.id.split('_').at(-1) });
     await batch.commit();
+    await announceCommit(orgId, note.get('userId'), changed.flat());
   },
 );

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { date, id, optional } from '../../domain/tables/fields.js';
 import { TABLES } from '../../domain/tables/index.js';
 import { memberCall } from '../common/callable.js';
+import { recordsOf } from '../common/store.js';
 import { FIRESTORE_URL } from '../settings.js';
 import { deviceInput, noteCheckIn } from './checkIn.js';
 import { readPage } from './page.js';
@@ -44,7 +45,10 @@ export const receive = memberCall(
     const { user, now } = context;
     if (device) await noteCheckIn(device, context);
     const query = queryAsCaller({ address: FIRESTORE_URL.value(), projectId: projectID.value() }, context);
-    const page = await readPage(wanted, { query, now, onError: logger.error });
+    const organisation =
+      wanted.reads.some(({ keptOnly }) => keptOnly) &&
+      (await recordsOf(user.orgId).get('organisations', user.orgId));
+    const page = await readPage(wanted, { query, now, organisation, onError: logger.error });
     return { now, ...(user.syncedAt !== userSyncedAt && { user }), ...page };
   },
 );

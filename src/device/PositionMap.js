@@ -9,7 +9,7 @@ const HAS_SYSTEM_MAP = Platform.OS !== 'android' || Constants.expoConfig.extra.h
 
 /** The system's map needs tiles, so with no link the coastline takes its place. */
 export function PositionMap({ lat, lon, online }) {
-  if (!HAS_SYSTEM_MAP || !online) return <Coastline lat={lat} lon={lon} />;
+  if (!HAS_SYSTEM_MAP || !online) return <Coastline marks={[{ lat, lon }]} />;
   const coordinate = { latitude: lat, longitude: lon };
   return (
     <MapView

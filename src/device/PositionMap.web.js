@@ -4,6 +4,6 @@ const Coastline = lazy(() => import('./Coastline'));
 
 export const PositionMap = ({ lat, lon }) => (
   <Suspense>
-    <Coastline lat={lat} lon={lon} />
+    <Coastline marks={[{ lat, lon }]} />
   </Suspense>
 );

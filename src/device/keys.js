@@ -1,2 +1,4 @@
 /** A phone has a back button instead. */
 export function useEscapeKey() {}
+
+export function useKeys() {}

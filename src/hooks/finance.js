@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { asCounted } from '@/domain/closing/months';
 import { monthOf, monthsEnding } from '@/domain/dates';
 import { againstBudget } from '@/domain/finance/budgets';
 import { debtsOf } from '@/domain/finance/debts';
@@ -49,9 +50,27 @@ function useGroupsOf(vesselId, groups) {
 
 const idOf = (vesselId) => (vesselId === OWN ? undefined : vesselId);
 
+const counted = new WeakMap();
+
+/** The entries' groups that are `wanted`, by the month that each entry counts in. */
+function useCountedGroups(wanted) {
+  const closed = useOrganisation()?.closed;
+  return useFromRuntime(
+    useShallow((runtime) => {
+      const dated = runtime.groups('expenses');
+      if (!counted.has(dated) || counted.get(dated).closed !== closed)
+        counted.set(dated, { closed, groups: asCounted(dated, closed) });
+      return counted.get(dated).groups.filter(wanted);
+    }),
+  );
+}
+
+const isOf = (vesselId, group) => !idOf(vesselId) || group.vesselId === vesselId;
+
 /** The `groups` of entries for some months, and the months that are still `missing` from the device. */
 export function useEntryMonths(months, vesselId) {
-  const { groups, missing } = useMonths('expenses', months, idOf(vesselId));
+  const { missing } = useMonths('expenses', months, idOf(vesselId));
+  const groups = useCountedGroups((group) => months.includes(group.month) && isOf(vesselId, group));
   return { groups: useGroupsOf(vesselId, groups), missing };
 }
 
@@ -97,11 +116,17 @@ export function useAgainstBudget(months, vesselId) {
 }
 
 /** The groups of every month that is on the device, in whole or in part. */
-export function useEntryGroups(vesselId) {
-  const wanted = (group) => !idOf(vesselId) || group.vesselId === vesselId;
-  return useGroupsOf(
+export const useEntryGroups = (vesselId) =>
+  useGroupsOf(
     vesselId,
-    useFromRuntime(useShallow((runtime) => runtime.groups('expenses').filter(wanted))),
+    useCountedGroups((group) => isOf(vesselId, group)),
+  );
+
+/** True once the device has the recent months, and the older entries that debts and balances rest on. */
+export function useHasKeptEntries() {
+  const recent = monthsEnding(monthOf(useToday()), expenses.monthsKept);
+  return useFromRuntime(
+    (runtime) => runtime.hasOlder('expenses') && runtime.missingMonths('expenses', recent).length === 0,
   );
 }
 
@@ -117,10 +142,7 @@ export function useDebts(vesselId) {
   const rates = useRates();
   const claimsOnly = vesselId === OWN;
   const groups = useEntryGroups(vesselId);
-  const recent = monthsEnding(monthOf(today), expenses.monthsKept);
-  const complete = useFromRuntime(
-    (runtime) => runtime.hasOlder('expenses') && runtime.missingMonths('expenses', recent).length === 0,
-  );
+  const complete = useHasKeptEntries();
   return useMemo(
     () => ({ ...debtsOf(groups, { rates, today, claimsOnly }), complete }),
     [groups, rates, today, claimsOnly, complete],

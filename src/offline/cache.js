@@ -99,6 +99,7 @@ export async function openCache({ store, profile, leads, firstMonth, onChange })
 
   return {
     user,
+    organisation: () => tables.organisations.get(user().orgId),
     load,
     loadEarlierMonths,
     reset,

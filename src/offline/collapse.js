@@ -5,13 +5,15 @@ import { isFailed, isSave, isSent, isWaiting, waitsForFile } from './change';
 
 /** Of a record's queued changes, the saves that a new save takes the place of. `last` is the whole queue's last. */
 export function savesToReplace(table, changes, last) {
-  const firstFailed = changes.findIndex((change) => isSave(change) && isFailed(change));
+  // The save of another record may write to this one too.
+  const isItsSave = (change) => isSave(change) && change.writes[0].table === table;
+  const firstFailed = changes.findIndex((change) => isItsSave(change) && isFailed(change));
   if (firstFailed >= 0)
-    return changes.slice(firstFailed).filter((change) => isSave(change) && !isSent(change));
+    return changes.slice(firstFailed).filter((change) => isItsSave(change) && !isSent(change));
 
   // Where a table is checked against other records, what was queued since may rely on the earlier save.
   const mayMove = (change) => !TABLES[table].check || change === last || waitsForFile(change);
-  const isOpen = (change) => isSave(change) && isWaiting(change) && mayMove(change);
+  const isOpen = (change) => isItsSave(change) && isWaiting(change) && mayMove(change);
   return changes.slice(changes.findLastIndex((change) => !isOpen(change)) + 1);
 }
 

@@ -1,6 +1,7 @@
+import { TABLES_WITH_DEPARTURES } from '@/domain/finance/departures';
 import { readableBy, scopesFor } from '@/domain/policy';
 import { without } from '@/domain/records';
-import { isManager, keepsBooks } from '@/domain/roles';
+import { isCrew, isManager } from '@/domain/roles';
 import { PERSONAL_TABLES, TABLES } from '@/domain/tables';
 import { inScope } from '@/domain/tables/access';
 import { DRAFT } from './locals';
@@ -41,12 +42,17 @@ export function purgeUnlistedPeople(cache) {
     .includes(true);
 }
 
-/** Forgets the entries that have been turned into wages since the device received them. */
-export function purgeNewWages(cache) {
-  if (!keepsBooks(cache.user())) return false;
-  const noted = cache.all('vessels').flatMap(({ becameWages = {} }) => Object.entries(becameWages));
+/** Forgets the entries that have become wages, or left the user's money account, since the device received them. */
+export function purgeDepartedEntries(cache) {
+  if (!isCrew(cache.user())) return false;
+  const noted = TABLES_WITH_DEPARTURES.flatMap(cache.all).flatMap(({ departed = {} }) =>
+    Object.entries(departed),
+  );
   const stale = noted.filter(([id, at]) => cache.get('expenses', id)?.syncedAt < at).map(([id]) => id);
-  return stale.length > 0 && cache.forget('expenses', ({ id }) => stale.includes(id));
+  return (
+    stale.length > 0 &&
+    cache.forget('expenses', ({ id, createdBy }) => stale.includes(id) && createdBy !== cache.user().id)
+  );
 }
 
 /** The record of someone else's that a draft holds a copy of, as `[table, id]`. */

@@ -83,7 +83,16 @@ export function createPlanner(stores) {
       }
       const write = { table, id, fields, stamped: true, ...(!before && { creates: true }) };
       const after = afterWrite(before, write);
-      refuseIf(writeRefusal({ user: cache.user(), table, before, after, now: clock.now() }));
+      refuseIf(
+        writeRefusal({
+          user: cache.user(),
+          table,
+          before,
+          after,
+          now: clock.now(),
+          organisation: cache.organisation(),
+        }),
+      );
       return changeFor(before, { writes: [write], ...edit });
     },
 

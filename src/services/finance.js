@@ -1,16 +1,36 @@
+import { likelyTime } from '@/domain/cash/movements';
 import { CORRECTABLE } from '@/domain/commands/corrections';
 import { wholeParts } from '@/domain/conflicts';
 import { localDate } from '@/domain/dates';
+import { fixedValuesOf } from '@/domain/finance/locks';
 import { changedFields, valuesOf } from '@/domain/records';
 import { budgets, fxRates } from '@/domain/tables/finance';
 import { newId } from '@/src/device/ids';
 
+/** An entry that comes to name an account says when the money moved: for an old entry, by when it was logged. */
+function timed(entry, original, now) {
+  if (!entry.accountId || entry.movedAt || entry.accountId === original?.accountId) return entry;
+  return { ...entry, movedAt: original ? original.updatedAt : likelyTime(entry.date, now) };
+}
+
 export const financeActions = (runtime) => ({
   /** What was `paid` already is part of a new entry, so that the two arrive, or fail, as one. */
   saveEntry({ paid, paidOn = localDate(runtime.now()), paidCharged, reference, ...entry }, original) {
-    const payment = changedFields({}, { cents: paid, date: paidOn, charged: paidCharged, reference });
+    const payment = changedFields(
+      {},
+      { cents: paid, date: paidOn, charged: paidCharged, reference, accountId: entry.accountId },
+    );
     const payments = paid && !original ? { [entry.id]: payment } : undefined;
-    return runtime.save('expenses', { ...entry, payments }, original);
+    return runtime.save(
+      'expenses',
+      {
+        ...timed(entry, original, runtime.now()),
+        ...fixedValuesOf(original && runtime.get('expenses', entry.id)),
+        ...(payments && { accountId: undefined }),
+        payments,
+      },
+      original,
+    );
   },
 
   addEntries: (entries) => runtime.together(({ save }) => entries.map((entry) => save('expenses', entry))),
@@ -19,7 +39,7 @@ export const financeActions = (runtime) => ({
   async correctEntry(values, seen) {
     const changes = changedFields(
       { ...seen, ownPocket: seen.ownPocket || null },
-      valuesOf(values, CORRECTABLE),
+      valuesOf(timed(values, seen), CORRECTABLE),
     );
     const { fields } = wholeParts('expenses', seen, changes);
     const correctionId = newId();
@@ -50,11 +70,12 @@ export const financeActions = (runtime) => ({
         ),
     ),
 
-  /** Each payment is `{ entry, cents, date, reference?, charged? }`. */
+  /** Each payment is `{ entry, cents, date, reference?, charged?, accountId? }`. */
   pay: (payments) =>
     runtime.together(({ command }) =>
       payments.map(({ entry, ...paid }) =>
         command('pay', {
+          ...(paid.accountId && { movedAt: likelyTime(paid.date, runtime.now()) }),
           ...changedFields({}, paid),
           expenseId: entry.id,
           paymentId: newId(),

@@ -17,8 +17,11 @@ export const lostEditNotices = (runtime) =>
 function redo({ save, remove, command }, { table, id, ...lostEdit }, isOwn) {
   const { deletedAt, ...values } = lostFields(lostEdit);
   if (table === 'expenses' && deletedAt === null) return command('restoreExpense', { expenseId: id });
-  if (table === 'expenses' && !isOwn)
-    return command(deletedAt ? 'deleteExpense' : 'recategorise', { expenseId: id, ...values });
+  if (table === 'expenses' && !isOwn) {
+    const name = (deletedAt && 'deleteExpense') || (values.accountId ? 'placeEntry' : 'recategorise');
+    return command(name, { expenseId: id, ...values });
+  }
+  if (table === 'transfers' && !isOwn) return command('deleteCashRecord', { table, id });
   return deletedAt ? remove(table, id) : save(table, { id, ...values });
 }
 

@@ -5,7 +5,7 @@ import { isSavingAirtime } from '@/src/offline/airtime';
 import {
   hasLostScopes,
   purgeDrafts,
-  purgeNewWages,
+  purgeDepartedEntries,
   purgeOutOfScope,
   purgeUnlistedPeople,
 } from '@/src/offline/purge';
@@ -90,7 +90,7 @@ export function startEngine(stores, { onActivity, onPurge }) {
       purgeOutOfScope(cache);
       onPurge();
     }
-    if (purgeNewWages(cache)) onPurge();
+    if (purgeDepartedEntries(cache)) onPurge();
     if (receiver.isCaughtUp()) {
       if (purgeUnlistedPeople(cache)) onPurge();
       purgeDrafts(parts).catch(noteError);

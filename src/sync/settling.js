@@ -64,7 +64,13 @@ export function readyToCommit(waiting, parts) {
   const write = writeOf(change, parts);
   if (!write || !(before || creates)) return change;
   const reason =
-    writeRefusal({ user, table, before, after: afterWrite(before, write), now: clock.now() }) ??
-    missingReference(change, cache);
+    writeRefusal({
+      user,
+      table,
+      before,
+      after: afterWrite(before, write),
+      now: clock.now(),
+      organisation: cache.organisation(),
+    }) ?? missingReference(change, cache);
   return reason ? asFailed(change, reason, user) : change;
 }

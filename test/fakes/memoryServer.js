@@ -1,6 +1,10 @@
 import { dequal } from 'dequal/lite';
+import { planClose, planReopening } from '../../domain/closing/close.js';
+import { newsOfCommit } from '../../domain/closing/news.js';
 import { runCommand } from '../../domain/commands/index.js';
 import { MINUTE } from '../../domain/dates.js';
+import { departureNotes } from '../../domain/finance/departures.js';
+import { notify } from '../../domain/notices.js';
 import { gapsBetween } from '../../domain/pieces.js';
 import { canRead, isAdmitted, scopesFor, writeRefusal } from '../../domain/policy.js';
 import { pulsesFor } from '../../domain/pulses.js';
@@ -22,7 +26,9 @@ function compare(place, other) {
 
 /** One fleet's back end in memory. It judges by the policy in domain/, which the rules test holds to the rules. */
 export function createMemoryServer() {
-  const tables = new Map([...Object.keys(TABLES), 'checkIns'].map((table) => [table, new Map()]));
+  const tables = new Map(
+    [...Object.keys(TABLES), 'checkIns', 'closeSettings'].map((table) => [table, new Map()]),
+  );
   const lastCommits = new Map();
   const commandsDone = new Map();
   const watchers = new Set();
@@ -98,7 +104,10 @@ export function createMemoryServer() {
   function apply(writes) {
     const hasFiles = ({ table, fields }) => filesOf(table, fields).every((path) => bucket.has(path));
     applied.push(...writes.map((write) => ({ ...write, hasFiles: hasFiles(write) })));
+    const edited = writes.flatMap(({ table, id }) => (table === 'expenses' && get(table, id)) || []);
     store(writes.map((write) => [write.table, resultOf(write)]));
+    for (const note of edited.flatMap((before) => departureNotes(before, get('expenses', before.id))))
+      store([[note.table, resultOf(note)]]);
   }
 
   const resultOf = ({ table, id, fields, creates }) => ({
@@ -121,22 +130,38 @@ export function createMemoryServer() {
       inTime &&
       follows &&
       deletedNow &&
-      !writeRefusal({ user, table, before, after, now })
+      !writeRefusal({ user, table, before, after, now, organisation: get('organisations', user.orgId) })
     );
+  }
+
+  const contextOf = (userId) => ({
+    user: get('users', userId),
+    now: Date.now(),
+    get: async (...key) => get(...key),
+    list: async (table, where) => all(table).filter((record) => inScope(record, { where })),
+  });
+
+  const planned = (plan) => async (input, userId) => {
+    const { writes, ...reply } = await plan(input, contextOf(userId));
+    store(writes.map((write) => [write.table, resultOf(write)]));
+    return reply;
+  };
+
+  async function announce(userId, writes) {
+    const written = {};
+    for (const { table, id } of writes) (written[table] ??= []).push(get(table, id));
+    for (const { userIds, key, ...message } of await newsOfCommit(written, contextOf(userId))) {
+      const people = userIds.map((id) => ({ id }));
+      store(notify(people, key, Date.now(), message).map((write) => [write.table, resultOf(write)]));
+    }
   }
 
   async function carryOut(userId, command) {
     const user = get('users', userId);
     if (!commandsDone.has(command.id)) {
-      const list = async (table, where) => all(table).filter((record) => inScope(record, { where }));
       const writes = await runCommand(
         { ...command, stamp: Math.min(command.stamp, Date.now() + MINUTE) },
-        {
-          user,
-          now: Date.now(),
-          get: async (...key) => get(...key),
-          list,
-        },
+        contextOf(userId),
       );
       apply(writes);
       commandsDone.set(command.id, writes);
@@ -167,6 +192,7 @@ export function createMemoryServer() {
       refuseIf(!writes.every((write) => allows(get('users', userId), write)) && DENIED);
       lastCommits.set(key, lastCommit);
       apply(writes);
+      announce(userId, writes);
     },
 
     /** Callable functions by name. A test adds those that its screens need. */
@@ -181,13 +207,19 @@ export function createMemoryServer() {
         return { ended: !user.active || user.signInsFrom > signInsFrom };
       },
       checkIn,
+      closeMonth: planned(planClose),
+      reopenMonth: planned(planReopening),
       async receive({ device, userSyncedAt, reads, bytes = Infinity }, userId) {
         const { now, user } = device
           ? checkIn(device, userId)
           : { now: Date.now(), user: get('users', userId) };
         const page = await readPage(
           { reads, bytes },
-          { query: async (asked) => queryPage(userId, asked), now: tick() },
+          {
+            query: async (asked) => queryPage(userId, asked),
+            now: tick(),
+            organisation: get('organisations', user.orgId),
+          },
         );
         return { now, ...(user.syncedAt !== userSyncedAt && { user }), ...page };
       },

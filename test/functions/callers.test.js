@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
 import { listFunctions } from '../../dev/backend/schedules.js';
 import { COMMANDS } from '../../domain/commands/index.js';
+import { approvedValuesOf } from '../../domain/commands/review.js';
 import { filePath } from '../../domain/files.js';
 import { onVessel } from '../../domain/tables/access.js';
 import { askAuth, call, command } from '../support/calls.js';
@@ -122,6 +123,12 @@ const FUNCTIONS = [
     ['manager', 'accountant', 'outsider'],
     (caller) => readEntries(caller, []),
   ],
+  ['closeMonth', ['manager'], (caller) => call(caller, 'closeMonth', onHalcyon({ month: '2020-01' }))],
+  [
+    'reopenMonth',
+    ['manager'],
+    (caller) => call(caller, 'reopenMonth', onHalcyon({ month: '2020-01', reason: 'A slip' })),
+  ],
   ['refreshWeather', [...ALL_ABOARD, ...VIEWERS], (caller) => call(caller, 'refreshWeather', onHalcyon())],
   ['createUser for crew', OFFICERS, (caller) => createUser(caller, 'crew')],
   ['createUser for a captain', ['manager'], (caller) => createUser(caller, 'captain')],
@@ -217,6 +224,20 @@ const FUNCTIONS = [
 
 const onExpense = (input, fields) => async () => ({ expenseId: (await crewExpense(fields)).id, ...input });
 
+const safe = () =>
+  fleet.put(
+    'moneyAccounts',
+    onHalcyon({ name: 'Safe', kind: 'cash', currency: 'EUR', openingCents: 0, openedOn: fleet.today }),
+  );
+const handover = async () =>
+  fleet.put(
+    'counts',
+    onHalcyon({ accountId: (await safe()).id, toUserId: fleet.crew.id, createdBy: fleet.captain.id }),
+  );
+const charter = async (fields) => ({
+  charterId: (await fleet.put('charters', onHalcyon({ guest: 'Smith', ...fields }))).id,
+});
+
 const COMMAND_INPUTS = {
   save: [
     SAFETY,
@@ -239,6 +260,16 @@ const COMMAND_INPUTS = {
   correctExpense: [OFFICERS, () => onExpense({ correctionId: randomUUID(), fields: { cents: 1 } })()],
   deleteExpense: [OFFICERS, onExpense()],
   restoreExpense: [['manager'], onExpense({}, { deletedAt: Date.now() })],
+  placeEntry: [OFFICERS, async () => onExpense({ accountId: (await safe()).id })()],
+  deleteCashRecord: [OFFICERS, async () => ({ table: 'counts', id: (await handover()).id })],
+  confirmHandover: [['crew'], async () => ({ countId: (await handover()).id })],
+  settleCharter: [
+    OFFICERS,
+    async () => ({ ...(await charter()), date: fleet.today, rows: { money: [], lines: [] } }),
+  ],
+  undoSettlement: [OFFICERS, () => charter({ settledOn: fleet.today })],
+  approveEntry: [['manager'], () => onExpense({ seen: approvedValuesOf(fleet.expense()) })()],
+  withdrawApproval: [['manager'], onExpense({}, { approvedBy: 'someone' })],
   approveHours: [SAFETY, async () => ({ userId: fleet.crew.id, days: [await restDay()] })],
   reopenHours: [
     SAFETY,

@@ -11,7 +11,16 @@ const indexField = ([fieldPath, test]) =>
 function neededIndexes() {
   const indexes = Object.keys(ROLES)
     .flatMap((role) => Object.keys(PERMISSIONS).map((permission) => ({ role, [permission]: true })))
-    .flatMap((user) => scopesFor({ ...user, id: 'me', orgId: 'fleet', active: true, vesselIds: ['vessel'] }))
+    .flatMap((user) =>
+      scopesFor({
+        ...user,
+        id: 'me',
+        orgId: 'fleet',
+        active: true,
+        vesselIds: ['vessel'],
+        heldAccounts: { float: 'vessel' },
+      }),
+    )
     .filter(({ where }) => where?.length)
     .flatMap(({ table, where }) =>
       ['syncedAt', ...(TABLES[table].monthsKept ? ['date'] : [])].map((range) => ({

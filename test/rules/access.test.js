@@ -117,6 +117,12 @@ it.each([
   ['expenses', [['kind', '!=', 'expense']]],
   ['expenses', [['kind', '>', 'refund']]],
   ['expenses', [['ownPocket', '==', true]]],
+  ['expenses', [['kind', '==', 'expense']]],
+  ['moneyAccounts', []],
+  ['transfers', []],
+  ['counts', []],
+  ['closes', []],
+  ['comments', []],
   ['history', []],
   ['budgets', []],
 ])(

@@ -22,6 +22,7 @@ const WHOLE_FLEET = [...OFFICERS, 'otherCaptain', ...ALL_ABOARD.slice(2), ...VIE
 const vesselId = 'halcyon';
 const personal = { userId: 'crew', vesselIds: [vesselId] };
 const ofVessel = [['vesselId', '==', vesselId]];
+const FUEL = ['categoryId', '==', 'fuel'];
 const ofPerson = [
   ['userId', '==', 'crew'],
   ['vesselIds', 'array-contains', vesselId],
@@ -97,7 +98,77 @@ const entry = (kind, createdBy, ...readers) => ({
   },
   edit: { cents: 200 },
   ...moneyRecord(...readers),
-  where: [...ofVessel, ['createdBy', '==', createdBy], ['kind', '==', kind]],
+  where: [...ofVessel, ['createdBy', '==', createdBy], ['kind', '==', kind], FUEL],
+});
+
+/** An entry of a captain who has left, with more `fields`, and the filter that finds it by those. */
+const formerCaptains = (name, kind, fields, filter, ...readers) => ({
+  ...entry(kind, 'otherCaptain', ...readers),
+  name,
+  record: { ...entry(kind, 'otherCaptain').record, ...fields },
+  where: [...ofVessel, ['kind', '==', kind], ...(fields.categoryId ? [] : [FUEL]), filter],
+});
+
+const euros = { cents: 100, currency: 'EUR' };
+
+const transfer = (name, ends, ...readers) => ({
+  table: 'transfers',
+  name,
+  record: {
+    id: 't',
+    vesselId,
+    ...ends,
+    sent: euros,
+    received: euros,
+    date: '2026-01-15',
+    movedAt: 1,
+    createdBy: 'captain',
+  },
+  edit: { note: 'For stores' },
+  ...moneyRecord(...readers),
+  where: [...ofVessel, ...Object.entries(ends).map(([field, value]) => [field, '==', value])],
+  ...all(['captain']),
+});
+
+const account = (id, ...readers) => ({
+  table: 'moneyAccounts',
+  name: `the money account \`${id}\``,
+  record: { id, vesselId, name: id, kind: 'cash', currency: 'EUR', openingCents: 0, openedOn: '2026-01-01' },
+  edit: { name: 'Renamed' },
+  ...moneyRecord(),
+  get: moneyRecord(...readers).get,
+  byCommand: { create: OFFICERS, update: OFFICERS },
+});
+
+const count = (name, fields, ...readers) => ({
+  table: 'counts',
+  name,
+  record: { id: 'c', vesselId, accountName: 'Cash', ...euros, date: '2026-01-15', countedAt: 1, ...fields },
+  edit: { cents: 200 },
+  ...moneyRecord(...readers),
+  where: [...ofVessel, ...Object.entries(fields).map(([field, value]) => [field, '==', value])],
+  create: [fields.createdBy],
+  delete: [fields.createdBy],
+});
+
+const comment = (name, fields, ...readers) => ({
+  table: 'comments',
+  name,
+  record: {
+    id: 'q',
+    vesselId,
+    expenseId: 'asked',
+    userId: 'crew',
+    onWage: false,
+    kind: 'question',
+    text: 'Why?',
+    createdAt: 1,
+    ...fields,
+  },
+  edit: { text: 'How?' },
+  ...moneyRecord(...readers),
+  where: [...ofVessel, ['userId', '==', 'crew'], ['onWage', '==', Boolean(fields.onWage)]],
+  create: [fields.createdBy],
 });
 
 export const EXPECTED = [
@@ -173,10 +244,77 @@ export const EXPECTED = [
     ...entry('expense', 'otherCaptain', 'crew', 'bookkeeper'),
     name: 'corrections of an entry that `crew` logged',
     record: { ...entry('expense', 'otherCaptain').record, loggedBy: 'crew', replaces: 'old' },
-    where: [...ofVessel, ['loggedBy', '==', 'crew'], ['kind', '==', 'expense']],
+    where: [...ofVessel, ['loggedBy', '==', 'crew'], ['kind', '==', 'expense'], FUEL],
   },
   // Not even one that they logged while they were a captain.
   entry('wage', 'bookkeeper'),
+  formerCaptains('expenses under Crew wages', 'expense', { categoryId: 'crew-wages' }, [
+    'categoryId',
+    '==',
+    'crew-wages',
+  ]),
+  formerCaptains(
+    'expenses from the float',
+    'expense',
+    { accountId: 'float' },
+    ['accountId', '==', 'float'],
+    'crew',
+    'bookkeeper',
+  ),
+  formerCaptains(
+    'expenses from the safe',
+    'expense',
+    { accountId: 'safe' },
+    ['accountId', '==', 'safe'],
+    'bookkeeper',
+  ),
+  formerCaptains(
+    'bills paid from the float',
+    'invoice',
+    { paidFrom: ['float'] },
+    ['paidFrom', 'array-contains', 'float'],
+    'crew',
+    'bookkeeper',
+  ),
+  formerCaptains('wages paid from the float', 'wage', { paidFrom: ['float'] }, [
+    'paidFrom',
+    'array-contains',
+    'float',
+  ]),
+  account('float', 'crew'),
+  account('safe'),
+  transfer('advances to the float', { kind: 'advance', fromAccountId: 'safe', toAccountId: 'float' }, 'crew'),
+  transfer('returns from the float', { kind: 'return', fromAccountId: 'float', toAccountId: 'safe' }, 'crew'),
+  transfer('money from the owner', { kind: 'moneyIn', toAccountId: 'safe' }),
+  transfer('money from a charterer', { kind: 'moneyIn', toAccountId: 'safe', charterId: 'c' }, 'bookkeeper'),
+  count('counts of the float', { accountId: 'float', createdBy: 'crew' }, 'crew'),
+  count('counts of the safe', { accountId: 'safe', createdBy: 'captain' }),
+  count(
+    'handovers of the safe',
+    { accountId: 'safe', toUserId: 'otherCrew', createdBy: 'captain' },
+    'otherCrew',
+  ),
+  {
+    table: 'charters',
+    record: {
+      id: 'c',
+      vesselId,
+      guest: 'Smith',
+      startDate: '2026-01-05',
+      endDate: '2026-01-12',
+      currency: 'EUR',
+    },
+    edit: { guest: 'Smyth' },
+    // Here everyone aboard may log expenses.
+    ...moneyRecord(...ALL_ABOARD.slice(2)),
+    byCommand: { create: OFFICERS, update: OFFICERS },
+  },
+  { table: 'settlements', record: { id: 'c', vesselId, date: '2026-01-12' }, ...moneyRecord('bookkeeper') },
+  { table: 'closes', record: { id: 'halcyon_2026-01', vesselId, month: '2026-01' }, ...moneyRecord() },
+  { table: 'lastHeard', record: { id: vesselId, vesselId, people: {} }, ...vesselRecord(OFFICERS) },
+  comment('a manager’s questions', { createdBy: 'manager' }, 'crew'),
+  comment('a viewer’s questions', { createdBy: 'yachtOwner' }, 'crew'),
+  comment('questions on a wage', { createdBy: 'accountant', onWage: true }),
   { table: 'history', record: { id: 'h', vesselId, by: 'crew' }, ...moneyRecord() },
   {
     table: 'assignments',
@@ -304,6 +442,7 @@ export const EXPECTED = [
     update: OWNER,
   },
   serversOwn('commands'),
+  serversOwn('closeSettings'),
   serversOwn('codes', 'codes'),
   serversOwn('rateLimits', 'rateLimits'),
   serversOwn('setUps', 'setUps'),

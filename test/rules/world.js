@@ -34,7 +34,10 @@ export const CALLERS = {
   manager: person('manager', 'manager', []),
   captain: person('captain', 'captain', ['halcyon']),
   otherCaptain: person('otherCaptain', 'captain', ['seaLark']),
-  crew: person('crew', 'crew', ['halcyon']),
+  crew: person('crew', 'crew', ['halcyon'], {
+    heldAccounts: { float: 'halcyon' },
+    heldUntil: { float: '2099-12-31', purse: '2026-01-05' },
+  }),
   otherCrew: person('otherCrew', 'crew', ['halcyon']),
   bookkeeper: person('bookkeeper', 'crew', ['halcyon'], { keepsBooks: true }),
   safetyOfficer: person('safetyOfficer', 'crew', ['halcyon'], { keepsSafety: true }),

@@ -9,6 +9,10 @@ import { allows, CALLERS, fileOf, openWorld, RULES, stamped } from './world.js';
 
 const world = await openWorld();
 const now = Date.now();
+const organisation = { id: 'fleet', closed: { halcyon: { month: '2023-12', at: 1 } } };
+await world.put('organisations', organisation);
+await world.put('expenses', { id: 'asked', createdBy: 'captain', loggedBy: 'crew' });
+await world.put('expenses', { id: 'theirs', createdBy: 'otherCrew' });
 const sampleOf = (table) => EXPECTED.find((row) => row.table === table).record;
 
 /** What the rules and the policy say to the owner, as `user`, creating or (with `stored`) editing a record. */
@@ -26,7 +30,7 @@ async function verdicts({ table = 'expenses', user: access, stored, fields }) {
   const document = world.as('crew', table).doc(id);
   return {
     rules: await allows(before ? document.update(stamped(fields)) : document.set(stamped(whole))),
-    policy: !writeRefusal({ user, table, before, after: { ...whole, id }, now }),
+    policy: !writeRefusal({ user, table, before, after: { ...whole, id }, now, organisation }),
   };
 }
 
@@ -55,7 +59,39 @@ const pages = (count, id = 'e') =>
   Array.from({ length: count }, () => `expenses/${id}/${crypto.randomUUID()}.jpg`);
 const oldPages = pages(2, 'old');
 
+const page = (digit, id = 'e') => fileOf('expenses', id).replace('0.jpg', `${digit}.jpg`);
+const STANDINGS = { 'an approved': { approvedBy: 'manager' }, 'a closed': { closedIn: '2026-01' } };
+const transfer = (fields, stored) => ({
+  table: 'transfers',
+  user: captain,
+  stored: stored && { createdBy: 'crew', ...stored },
+  fields: stored ? fields : { createdBy: 'crew', ...fields },
+});
+const answer = (fields) => ({ table: 'comments', fields: { kind: 'answer', createdBy: 'crew', ...fields } });
+
 const ACCEPTED = {
+  'an expense from one’s own float, for a charter': {
+    fields: { accountId: 'float', movedAt: now, charterId: 'c' },
+  },
+  'an expense from an account that was handed on that day': { fields: { accountId: 'purse' } },
+  'a note on an entry that a captain has placed': { stored: { accountId: 'safe' }, fields: { note: 'Ice' } },
+  'a split of which one share is the charter’s': {
+    fields: { charterId: 'c', split: { ...split([60, 40]).split, toCharter: [true, false] } },
+  },
+  'a first payment from an account': alreadyPaid({ accountId: 'bank' }, { paidFrom: ['bank'] }),
+  'a new entry dated in a closed month': { fields: { date: '2023-12-31' } },
+  'a new amount for an entry that arrived late': { stored: { date: '2023-12-31' }, fields: { cents: 5 } },
+  ...Object.fromEntries(
+    Object.entries(STANDINGS).map(([name, stored]) => [
+      `a note and a page on ${name} entry`,
+      { stored: { ...stored, receiptPath: page(1) }, fields: { note: 'Found it', morePages: [page(2)] } },
+    ]),
+  ),
+  'an exchange': transfer({ kind: 'exchange', received: { cents: 108, currency: 'USD' } }),
+  'a new transfer dated in a closed month': transfer({ date: '2023-12-31' }),
+  'a count of nothing': { table: 'counts', fields: { cents: 0 } },
+  'an answer about one’s own entry, with a photo': answer({ filePath: fileOf('comments', 'q') }),
+  'the same from someone who has left': { ...answer(), user: left(now - DAY) },
   'nine more pages': { fields: { morePages: pages(9) } },
   'the removal of every further page': { stored: { morePages: pages(2) }, fields: { morePages: [] } },
   'a correction’s second page as its first, and a new one': {
@@ -108,6 +144,55 @@ const ACCEPTED = {
 };
 
 const REFUSED = {
+  ...Object.fromEntries(
+    Object.entries(STANDINGS).flatMap(([name, stored]) =>
+      Object.entries({
+        cents: 5,
+        categoryId: 'deck',
+        date: '2026-02-01',
+        accountId: 'float',
+        charterId: 'c',
+        deletedAt: now,
+      }).map(([field, value]) => [
+        `a change to ${name} entry’s ${field}`,
+        { stored, fields: { [field]: value } },
+      ]),
+    ),
+  ),
+  ...Object.fromEntries(
+    Object.entries({ ...STANDINGS, 'a paid': claimWith(false) }).map(([name, stored]) => [
+      `replacing a page of ${name} entry`,
+      { stored: { ...stored, receiptPath: page(1) }, fields: { receiptPath: page(2) } },
+    ]),
+  ),
+  'moving an entry into a closed month': { stored: {}, fields: { date: '2023-12-31' } },
+  'approving one’s own entry': { stored: {}, fields: { approvedBy: 'crew' } },
+  'a new entry that says it is closed': { fields: { closedIn: '2023-12' } },
+  'an expense from someone else’s account': { fields: { accountId: 'safe' } },
+  'an expense from an account after it was handed on': { fields: { accountId: 'purse', date: '2026-01-06' } },
+  'an account that is no id': { user: captain, fields: { accountId: 'the safe' } },
+  'a charter that is a number': { fields: { charterId: 7 } },
+  'a split that says too little of whose it is': {
+    fields: { split: { ...split([50, 25, 25]).split, toCharter: [true, false] } },
+  },
+  'an entry shown to a holder without a payment': { user: captain, fields: { paidFrom: ['float'] } },
+  'a first payment listed under another account': alreadyPaid({ accountId: 'bank' }, { paidFrom: ['float'] }),
+  'a transfer by crew': { ...transfer(), user: {} },
+  'a transfer within one account': transfer({ toAccountId: 'safe' }),
+  'a transfer that loses money on the way': transfer({ received: { cents: 99, currency: 'EUR' } }),
+  'money in that comes from an account': transfer({ kind: 'moneyIn' }),
+  'a transfer’s new end': transfer({ toAccountId: 'card' }, {}),
+  'deleting a closed transfer': transfer({ deletedAt: now }, { closedIn: '2026-01' }),
+  'moving a transfer into a closed month': transfer({ date: '2023-12-31' }, {}),
+  'a count of someone else’s account': { table: 'counts', fields: { accountId: 'safe' } },
+  'a handover that confirms itself': { table: 'counts', fields: { toUserId: 'crew', confirmedAt: now } },
+  'deleting a confirmed handover': {
+    table: 'counts',
+    stored: { confirmedAt: 1 },
+    fields: { deletedAt: now },
+  },
+  'a question from crew': answer({ kind: 'question' }),
+  'an answer in someone else’s thread': answer({ userId: 'otherCrew' }),
   ...Object.fromEntries(
     Object.entries({
       cents: 5,
@@ -278,6 +363,10 @@ it('takes the fullest entry, new and edited, in a commit of 500, but not if one 
   await world.put('users', { ...CALLERS.crew, role: 'captain', vesselIds: [], formerVessels });
   const date = '2024-02-29';
   const inDong = charged({ cents: 2e12, currency: 'VND' });
+  const partlyChartered = (cents) => ({
+    split: { ...split(cents).split, toCharter: cents.map((_, index) => index > 0) },
+  });
+  const numbered = (length, id) => Array.from({ length }, (_, index) => page(index + 1, id));
   const fullest = (id) => ({
     vesselId: 'halcyon',
     createdBy: 'crew',
@@ -289,21 +378,25 @@ it('takes the fullest entry, new and edited, in a commit of 500, but not if one 
     currency: 'IDR',
     taxCents: 1,
     ...inDong,
-    ...split(Array(8).fill(1e11)),
+    ...partlyChartered(Array(8).fill(1e11)),
+    accountId: 'safe',
+    movedAt: now,
+    charterId: 'c',
     date,
     dueDate: date,
     supplier: 'Market',
     invoiceNumber: 'A-1',
     note: 'Stores',
     receiptPath: fileOf('expenses', id),
-    morePages: pages(9, id),
-    payments: { [id]: { ...payment, ...inDong, date, reference: 'Transfer' } },
+    morePages: numbered(8, id),
+    payments: { [id]: { ...payment, ...inDong, date, reference: 'Transfer', accountId: 'bank' } },
+    paidFrom: ['bank'],
     updatedAt: now,
   });
   const edit = (id, more) => ({
-    ...split([1e11 - 1, 1e11 + more, ...Array(6).fill(1e11)]),
-    receiptPath: fileOf('expenses', id).replace('jpg', 'pdf'),
-    morePages: pages(9, id),
+    date: '2024-02-28',
+    ...partlyChartered([1e11 - 1, 1e11 + more, ...Array(6).fill(1e11)]),
+    morePages: numbered(9, id),
     edits: { cents: String(now + 1) },
     basedOn: now,
   });
@@ -344,6 +437,7 @@ describe('what sync relies on', () => {
       'a personal record shown to a stranger',
       { table: 'certificates', fields: { vesselIds: ['halcyon', 'seaLark'] } },
     ],
+    ['an answer about someone else’s entry', answer({ expenseId: 'theirs' })],
     ['a stamp in the future', { fields: { updatedAt: now + 30 * MINUTE } }],
     ['a `syncedAt` that is not the server’s', { fields: { syncedAt: new Date(now) } }],
     ['a deletion dated back', { stored: {}, fields: { deletedAt: now - 31 * DAY } }],

@@ -13,6 +13,16 @@ const SEE_SPENDING = [...VIEWERS, ...BOOKS, ...OFFICERS];
 const KEEP_SAFETY = [...SAFETY, ...OFFICERS];
 export const EVERYONE = [...VIEWERS, ...WORKING];
 
+const USERS = {
+  manager: { role: 'manager' },
+  captain: { role: 'captain' },
+  bookkeeper: { role: 'crew', keepsBooks: true },
+  accountant: { role: 'manager', viewOnly: true },
+  yachtOwner: { role: 'captain', viewOnly: true },
+};
+
+const FLOAT = '/cash?account=:floats';
+const CHARTER = '/charter?charter=:runningCharters';
 const OWN_ENTRY = '/finance?entry=:own-expenses';
 const INVOICE = '/finance?entry=:invoices';
 const BY_CREDITOR = '/finance?tab=to-pay&by=creditor';
@@ -34,7 +44,7 @@ export const STOPS = {
   ...Object.fromEntries(
     FINANCE_PAGES.map(({ value, label, openTo }) => [
       label,
-      [openTo ? MANAGER : SEE_SPENDING, `/finance?tab=${value}`],
+      [SEE_SPENDING.filter((kind) => openTo?.(USERS[kind]) ?? true), `/finance?tab=${value}`],
     ]),
   ),
   Transactions: [[...VIEWERS, ...SPENDERS], '/finance'],
@@ -58,6 +68,17 @@ export const STOPS = {
   'To pay': [[...VIEWERS, ...SPENDERS], '/finance?tab=to-pay'],
   'To pay by supplier': [SEE_SPENDING, BY_CREDITOR],
   'Pay several': [OFFICERS, BY_CREDITOR, A_CREDITOR, 'Pay all'],
+  'New account': [OFFICERS, '/finance?tab=cash', 'Add account'],
+  'Move money': [OFFICERS, FLOAT, 'Move money'],
+  Exchange: [OFFICERS, FLOAT, 'Move money', /^Exchange/],
+  'Cash book': [[...VIEWERS, ...OFFICERS, ...CREW], FLOAT],
+  Count: [[...OFFICERS, ...CREW], FLOAT, 'Count', 'Tally by notes'],
+  Transfer: [[...VIEWERS, ...OFFICERS], '/cash?transfer=:transfers'],
+  'New charter': [OFFICERS, '/finance?tab=charters', 'Add charter'],
+  Charter: [SEE_SPENDING, CHARTER],
+  Settle: [OFFICERS, CHARTER, 'Settle…'],
+  'Settled charter': [SEE_SPENDING, '/charter?charter=:settlements'],
+  Query: [[...VIEWERS, ...OFFICERS], '/finance?entry=:othersEntries', 'Query'],
   Rate: [MANAGER, '/finance?tab=rates', /^\w+ \d+.* USD/],
 
   Overview: [KEEP_SAFETY, '/compliance'],

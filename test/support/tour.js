@@ -10,6 +10,8 @@ import { STOPS } from './stops.js';
 const KINDS = {
   invoices: ['expenses', (entry) => entry.kind === 'invoice' && owedAmount(entry) > 0],
   othersEntries: ['expenses', (entry, user) => entry.createdBy !== user.id],
+  floats: ['moneyAccounts', (account) => account.kind === 'cash' && account.holderId],
+  runningCharters: ['charters', (charter) => !charter.settledOn],
   crew: ['users', (person) => isCrew(person) && person.crewCanLogExpenses && person.vesselIds.length > 0],
 };
 

@@ -16,6 +16,7 @@ export const NEW_VALUES = {
   date: ({ seen }) => next(['2027-01-15', '2026-12-31', '2026-11-30'], seen.date),
   dueDate: ({ seen }) => next([undefined, '2027-02-01', '2027-03-01'], seen.dueDate),
   crewUserId: ({ seen }) => next([undefined, 'chef', 'deckhand'], seen.crewUserId),
+  accountId: ({ seen }) => next([undefined, 'float'], seen.accountId),
   supplier: ({ token }) => token,
   note: ({ token }) => token,
   receiptPath: ({ runtime, seen }) => runtime.attach('expenses', seen.id, pickedPhoto()),
@@ -73,6 +74,23 @@ export const DEEDS = {
       values: { categoryId },
       act: () => runtime.command('recategorise', { expenseId: seen.id, categoryId }),
     },
+
+  transfer({ runtime, token: id, index }) {
+    const sent = { cents: 1000 + index, currency: 'EUR' };
+    const ends = { kind: 'advance', fromAccountId: 'safe', toAccountId: 'float' };
+    const values = { vesselId: 'halcyon', ...ends, sent, received: sent, date: PAID.date, movedAt: 1 };
+    return saving({ runtime }, 'transfers', { id }, values);
+  },
+
+  count({ runtime, token: id, index: cents }) {
+    const account = { accountId: 'float', accountName: 'Float', currency: 'EUR' };
+    return saving(
+      { runtime },
+      'counts',
+      { id },
+      { vesselId: 'halcyon', ...account, cents, date: PAID.date, countedAt: 1 },
+    );
+  },
 
   async revise(turn, { field }) {
     const seen = turn.runtime.get('procedures', 'fire');

@@ -26,7 +26,7 @@ export const histories = fc.array(
     step(6, 'edit', { field: fc.constantFrom(...Object.keys(NEW_VALUES)) }),
     step(6, 'edit', { field: fc.constantFrom('cents', 'currency', 'categoryId') }),
     step(3, 'revise', { field: fc.constantFrom('title', 'body', 'attachments') }),
-    ...['pay', 'recategorise'].map((type) => step(2, type)),
+    ...['pay', 'recategorise', 'transfer', 'count'].map((type) => step(2, type)),
     ...['remove', 'voidPayment', 'retry', 'saveAgain', 'putBack'].map((type) => step(1, type)),
     step(1, 'permit', { allowed: fc.boolean() }),
     step(3, 'link', { mode: fc.constantFrom('up', 'up', 'down', 'silent', 'deaf') }),
@@ -76,6 +76,18 @@ export async function play(steps, afterStep) {
     attachments: [],
     updatedAt: 1,
   });
+  const opened = {
+    vesselId: 'halcyon',
+    kind: 'cash',
+    currency: 'EUR',
+    openingCents: 0,
+    openedOn: '2026-01-01',
+  };
+  server.put(
+    'moneyAccounts',
+    ['safe', 'float'].map((id) => ({ id, name: id, ...opened })),
+  );
+  server.put('users', { id: 'chef', heldAccounts: { float: 'halcyon' }, heldUntil: { float: '2099-12-31' } });
   const apps = [];
   for (const username of PEOPLE) apps.push(await boardAs(server, username));
   // A deed that is not `confirmed` was refused, or cut short by a kill and so may or may not have been stored.

@@ -246,7 +246,7 @@ describe('what leaves a user’s scope leaves their device', () => {
     const chef = await boardAs(server, 'chef');
     expect(ids(chef, 'expenses')).toEqual(['fee', 'fuel']);
     server.put('expenses', { id: 'fee', kind: 'wage' });
-    server.put('vessels', { id: 'halcyon', becameWages: { fee: server.get('expenses', 'fee').syncedAt } });
+    server.put('vessels', { id: 'halcyon', departed: { fee: server.get('expenses', 'fee').syncedAt } });
     await pass();
     expect(ids(chef, 'expenses')).toEqual(['fuel']);
   });

@@ -35,11 +35,11 @@ function expectOnlyAmountsThatWereEntered(world) {
 function expectEntriesAndPaymentsOnce(world) {
   const { applied, get } = world.server;
   expect(applied.filter((write) => !write.hasFiles)).toEqual([]);
-  for (const deed of confirmed(world, 'create', 'pay')) {
+  for (const deed of confirmed(world, 'create', 'pay', 'transfer', 'count')) {
     const { type, seen, paymentId } = deed;
     const isIt = ({ id, creates, fields }) =>
       id === seen.id &&
-      (type === 'create'
+      (type !== 'pay'
         ? creates
         : fields[`payments.${paymentId}`]?.cents && !fields[`payments.${paymentId}`].voidedBy);
     const arrivals = applied.filter(isIt).length;
@@ -111,7 +111,7 @@ async function mendFailures({ apps }) {
 
 function expectEqualToServer(server, { runtime }) {
   const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
-  for (const table of ['expenses', 'procedures', 'notifications']) {
+  for (const table of ['expenses', 'transfers', 'counts', 'procedures', 'notifications']) {
     expect(byId(runtime.groups(table).flatMap((group) => group.records))).toEqual(
       byId(server.all(table).filter(readableBy(runtime.user(), table))),
     );

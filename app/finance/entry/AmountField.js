@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CURRENCIES, isMainCurrency, MAIN_CURRENCIES } from '@/domain/currencies';
+import { CURRENCIES } from '@/domain/currencies';
 import { currencyIn, plainAmount } from '@/domain/money';
-import { Chip, Chips, Column, Text, TextField, useField } from '@/src/components';
+import { Column, Text, TextField, useField } from '@/src/components';
 import { usePreference } from '@/src/hooks/local';
 import { fonts, space } from '@/src/theme';
-import { CurrencySheet } from '../CurrencySheet';
+import { CurrencyChips } from '../CurrencyChips';
 import { OutdatedDevices } from '../OutdatedDevices';
 
 const FITS_AT_FULL_SIZE = 11;
@@ -18,8 +17,6 @@ export function AmountField({ autoFocus }) {
   const { value: currency, onChange } = useField('currency');
   const { value: typed } = useField('cents');
   const [lastOther] = useOtherCurrency();
-  const [choosing, setChoosing] = useState(false);
-  const other = isMainCurrency(currency) ? lastOther : currency;
   const choose = (chosen) => void (chosen && onChange(chosen));
   return (
     <Column gap="sm">
@@ -39,23 +36,8 @@ export function AmountField({ autoFocus }) {
           </Text>
         }
       />
-      <Chips
-        label="Currency"
-        options={[...MAIN_CURRENCIES, other].filter(Boolean)}
-        value={currency}
-        onChange={choose}
-      >
-        <Chip label="Other…" onPress={() => setChoosing(true)} />
-      </Chips>
+      <CurrencyChips lastOther={lastOther} />
       <OutdatedDevices currency={currency} />
-      {choosing && (
-        <CurrencySheet
-          except={MAIN_CURRENCIES}
-          value={currency}
-          onChange={choose}
-          onClose={() => setChoosing(false)}
-        />
-      )}
     </Column>
   );
 }

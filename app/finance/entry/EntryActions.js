@@ -1,5 +1,5 @@
 import { RESTORE_DAYS, isRestorable } from '@/domain/finance/deleted';
-import { lockRefusal } from '@/domain/finance/locks';
+import { howToFree, lockRefusal, locksOn } from '@/domain/finance/locks';
 import { mayAddEntry } from '@/domain/finance/own';
 import { copyOf } from '@/domain/finance/repeat';
 import { countedCopy } from '@/domain/records';
@@ -12,7 +12,6 @@ import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
 import { useVesselsFor } from './Correction';
 import { openEntryForm } from './EntryFormHost';
-import { howToVoid } from './FixedFields';
 import { RecategoriseButton } from './RecategoriseButton';
 
 export function RestoreButton({ entry, onDone, ...button }) {
@@ -40,6 +39,7 @@ export function EntryActions({ entry, onGone }) {
     !expenses.refusal({ user, before: entry, after: entry, now });
   const inCharge = runsVessel(user, entry.vesselId) && Boolean(counted);
   const mayDelete = inCharge || (mayEdit && Boolean(counted));
+  const mayCorrect = inCharge && !lockRefusal(entry, ['replacedBy']);
   const mayCopy = mayAddEntry(user) && entry.kind in kindsFor(user);
 
   const correct = () =>
@@ -50,8 +50,11 @@ export function EntryActions({ entry, onGone }) {
     openEntryForm({ vesselId, values: copyOf(entry, user, today), onSaved: onGone });
   }
 
-  const explainPayment = () =>
-    inform({ title: 'This entry has a payment', message: `To delete it, first ${howToVoid(user, entry)}.` });
+  const explainLock = () =>
+    inform({
+      title: `This entry is fixed by ${locksOn(entry)[0].by}`,
+      message: `To delete it, first ${howToFree(entry, user)}.`,
+    });
 
   async function remove() {
     const message = `It leaves every total. A manager can restore it for ${RESTORE_DAYS} days.`;
@@ -67,11 +70,11 @@ export function EntryActions({ entry, onGone }) {
   return (
     <Row wrap gap="xs">
       {mayEdit && <Button grow label="Edit" onPress={() => openEntryForm({ entry })} />}
-      {inCharge && !mayEdit && <Button grow label="Correct or move" onPress={correct} />}
-      {inCharge && mayEdit && (hasElsewhere || Boolean(entry.loggedBy)) && (
+      {mayCorrect && !mayEdit && <Button grow label="Correct or move" onPress={correct} />}
+      {mayCorrect && mayEdit && (hasElsewhere || Boolean(entry.loggedBy)) && (
         <Button grow label={hasElsewhere ? 'Move' : 'Correct'} onPress={correct} />
       )}
-      {inCharge && !entry.split && <RecategoriseButton grow icon={null} entries={[entry]} />}
+      {mayCorrect && !entry.split && <RecategoriseButton grow icon={null} entries={[entry]} />}
       {mayCopy && <IconButton framed icon="copy-outline" label="Copy entry" onPress={copy} />}
       {mayDelete && (
         <IconButton
@@ -79,7 +82,7 @@ export function EntryActions({ entry, onGone }) {
           icon="trash-outline"
           tone="danger"
           label="Delete entry"
-          onPress={lockRefusal(entry, ['deletedAt']) ? explainPayment : remove}
+          onPress={lockRefusal(entry, ['deletedAt']) ? explainLock : remove}
         />
       )}
     </Row>

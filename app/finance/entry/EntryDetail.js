@@ -8,6 +8,8 @@ import { Detail, Loading, NotAvailable, RecordNotices } from '@/src/components';
 import { useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
 import { useNameOf, useReceived, useRecord, useUser } from '@/src/hooks/records';
+import { OfficeButtons, StandingNotices } from '../review/Standing';
+import { Thread } from '../review/Thread';
 import { CorrectionNotice } from './Correction';
 import { EntryActions } from './EntryActions';
 import { EntryFacts } from './EntryFacts';
@@ -16,13 +18,13 @@ import { EntryHistory } from './EntryHistory';
 import { Payments } from './Payments';
 import { Receipt } from './Receipt';
 
-const ROOM_FOR_ALL = 1280;
+const ROOM_FOR_ALL = { width: 1280, height: 720 };
 
-/** In a narrower office, an open entry takes the place of the totals above its list. */
+/** In a smaller office, an open entry takes the place of the totals above its list. */
 export function useRoomForTotals() {
   const [{ entry }] = useParams();
-  const { width } = useWindowDimensions();
-  return !useOffice() || !entry || width >= ROOM_FOR_ALL;
+  const { width, height } = useWindowDimensions();
+  return !useOffice() || !entry || (width >= ROOM_FOR_ALL.width && height >= ROOM_FOR_ALL.height);
 }
 
 export function EntryDetail({ id }) {
@@ -57,11 +59,14 @@ export function EntryDetail({ id }) {
     >
       <RecordNotices table="expenses" id={id} />
       <CorrectionNotice entry={payable} />
+      <StandingNotices entry={payable} />
       <EntryFacts entry={entry} />
+      <Thread entry={payable} />
       {!payable.replacedBy && (
         <>
           {(!isPaidOnEntry(payable) || payable.payments) && <Payments entry={payable} />}
           <Receipt entry={entry} />
+          {(entry.sync !== 'failed' || entry.accepted) && <OfficeButtons entry={payable} />}
         </>
       )}
       {seesWages(user) && seesVessel(user, entry.vesselId) && <EntryHistory entry={entry} />}

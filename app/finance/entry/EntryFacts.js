@@ -1,3 +1,4 @@
+import { payerName } from '@/domain/cash/accounts';
 import { formatDate } from '@/domain/dates';
 import { authorName, pagesOf, payeeOf } from '@/domain/finance/entries';
 import { costOf, linesAsShown } from '@/domain/finance/lines';
@@ -32,9 +33,12 @@ function Shares({ entry }) {
   const nameOf = useNameOf();
   return (
     <Panel title="Split">
-      {linesAsShown(entry, rates).map(({ index, categoryId, cents, converted }) => (
+      {linesAsShown(entry, rates).map(({ index, categoryId, charterId, cents, converted }) => (
         <Row key={index} align="flex-start">
-          <Text grow>{nameOf('categories', categoryId)}</Text>
+          <Text grow>
+            {nameOf('categories', categoryId)}
+            {charterId && ', for the charter'}
+          </Text>
           <Column gap="none" align="flex-end">
             <Text variant="figure">{formatMoney(cents, entry.currency)}</Text>
             {entry.currency !== rates.base && converted !== undefined && (
@@ -83,7 +87,8 @@ export function EntryFacts({ entry }) {
           ['Tax included', money(entry.taxCents)],
           ['Note', payeeOf(entry, nameOf) || entry.note?.length > SHORT_NOTE ? entry.note : undefined],
           ['Logged by', authorName(entry, nameOf)],
-          ['Paid from', entry.ownPocket && 'Own pocket'],
+          [entry.kind === 'refund' ? 'Paid into' : 'Paid from', payerName(entry, nameOf)],
+          ['Charter', entry.charterId && nameOf('charters', entry.charterId)],
           ['Receipt', pagesOf(entry).length === 0 && 'None'],
         ]}
       />

@@ -1,30 +1,23 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { monthOf } from '@/domain/dates';
-import { authorName, authorOf, pagesOf } from '@/domain/finance/entries';
+import { pagesOf } from '@/domain/finance/entries';
 import { isPaidInForm, isSplitInForm, kindHas } from '@/domain/finance/entryForm';
-import { locksOn } from '@/domain/finance/locks';
+import { lockRefusal, locksOn } from '@/domain/finance/locks';
 import { countedCopy } from '@/domain/records';
 import { isOfficer } from '@/domain/roles';
 import { kindsFor, WAGES_CATEGORY } from '@/domain/tables/finance';
-import {
-  ChoiceField,
-  DateField,
-  Field,
-  Row,
-  SelectField,
-  Text,
-  TextField,
-  ToggleField,
-} from '@/src/components';
+import { ChoiceField, DateField, Field, Row, SelectField, Text, TextField } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useCrewPosts } from '@/src/hooks/crew';
-import { useRates } from '@/src/hooks/finance';
 import { useNameOf, useRecord, useUser } from '@/src/hooks/records';
+import { PaymentAccountField } from '../cash/fields';
+import { PaidFromField, useOwnVesselsBooks } from '../cash/PaidFromField';
+import { CharterToggle } from '../charters/CharterField';
 import { AmountOffers, Doubt } from '../receipt/doubts';
 import { ReceiptField } from '../receipt/ReceiptField';
 import { RepeatWagesButton } from '../RepeatWages';
 import { AmountField } from './AmountField';
-import { ChargedField } from './ChargedField';
+import { PaymentCharge } from './ChargedField';
 import { CorrectionFields } from './Correction';
 import { EntryVessel } from './EntryVessel';
 import { FixedFields } from './FixedFields';
@@ -32,7 +25,7 @@ import { MoreDetails } from './MoreDetails';
 import { PaymentFields } from './PaymentFields';
 import { useCategoryRecall, useHabits } from './useHabits';
 import { useTypedCents } from './useTypedCents';
-import { DuplicateWarning, MonthOffer } from './warnings';
+import { ClosedMonthNotice, DuplicateWarning, MonthOffer } from './warnings';
 
 function CrewField({ vesselId, entry }) {
   const nameOf = useNameOf();
@@ -48,23 +41,14 @@ function CrewField({ vesselId, entry }) {
 }
 
 function FirstPaymentFields() {
-  const currency = useWatch({ name: 'currency' });
-  const cents = useTypedCents('paid', currency);
-  const { base } = useRates();
+  const [currency, vesselId, kind] = useWatch({ name: ['currency', 'vesselId', 'kind'] });
   return (
     <>
       <PaymentFields dateName="paidOn" />
-      {currency !== base && <ChargedField name="paidCharged" cents={cents} currency={currency} />}
+      <PaymentAccountField vesselId={vesselId} paysWages={kind === 'wage'} dateName="paidOn" />
+      <PaymentCharge name="paidCharged" cents={useTypedCents('paid', currency)} currency={currency} />
     </>
   );
-}
-
-function OwnPocketField({ entry }) {
-  const nameOf = useNameOf();
-  const user = useUser();
-  const isMine = !entry || authorOf(entry) === user.id;
-  const whose = isMine ? 'my' : `${authorName(entry, nameOf)}’s`;
-  return <ToggleField name="ownPocket" label={`Paid from ${whose} own pocket`} />;
 }
 
 /** The type Wage and the category Crew wages go together, since only the type keeps a wage from the bookkeeper. */
@@ -81,12 +65,11 @@ function useWagePairing(categories) {
   };
 }
 
-export function EntryFields({ entry, correcting, vesselId: inView, monthInView, scanned, onClose }) {
+function OpenFields({ entry, stored, correcting, vesselId: inView, monthInView, scanned, onClose }) {
   const [id, kind, vesselId] = useWatch({ name: ['id', 'kind', 'vesselId'] });
   const isPaid = useWatch({ compute: isPaidInForm });
   const isSplit = useWatch({ compute: isSplitInForm });
-  // As it is now, since a payment may arrive or be voided while the form is open.
-  const stored = useRecord('expenses', entry?.id);
+  useOwnVesselsBooks(entry);
   const isFixed = locksOn(stored).length > 0;
   const user = useUser();
   const today = useToday();
@@ -154,6 +137,7 @@ export function EntryFields({ entry, correcting, vesselId: inView, monthInView, 
         )}
       </Row>
       <Doubt field="date" />
+      {!entry && <ClosedMonthNotice />}
       {monthInView && <MonthOffer month={monthInView} />}
       {!entry && inView && <EntryVessel inView={inView} />}
       {billed && (
@@ -175,8 +159,32 @@ export function EntryFields({ entry, correcting, vesselId: inView, monthInView, 
           onSupplier={recallCategory}
         />
       )}
-      {has('ownPocket') && !isFixed && <OwnPocketField entry={entry} />}
+      {has('charged') && !isFixed && <PaidFromField entry={entry} />}
+      {has('charterId') && <CharterToggle />}
       <MoreDetails categories={categories} isFixed={isFixed} supplier={isQuick && supplier} />
     </>
   );
+}
+
+/** An entry that is approved, or in a closed month, takes only a note and more pages. */
+function NoteAndPages({ entry, stored }) {
+  return (
+    <>
+      <FixedFields entry={countedCopy(stored)} />
+      <TextField name="note" label="Note" />
+      <ReceiptField
+        entry={entry}
+        kept={pagesOf(countedCopy(stored))}
+        billed={kindHas(entry.kind, 'dueDate')}
+        fills={false}
+      />
+    </>
+  );
+}
+
+export function EntryFields(props) {
+  // As it is now, since a payment or an approval may arrive while the form is open.
+  const stored = useRecord('expenses', props.entry?.id);
+  const Fields = lockRefusal(stored, ['categoryId']) ? NoteAndPages : OpenFields;
+  return <Fields stored={stored} {...props} />;
 }

@@ -5,7 +5,8 @@ import { isPerCent, readTax } from '@/domain/finance/typedValues';
 import { formatMoney } from '@/domain/money';
 import { Chips, Disclosure, Field, Row, TextField, useField } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
-import { ChargedField } from './ChargedField';
+import { CharterChoice, useChartersInForm } from '../charters/CharterField';
+import { ChargedField, useAccountCurrency } from './ChargedField';
 import { SplitFields } from './SplitFields';
 import { useTypedCents } from './useTypedCents';
 import { SameInvoiceWarning } from './warnings';
@@ -47,17 +48,24 @@ function TaxField({ cents, currency }) {
 export function MoreDetails({ categories, isFixed, supplier }) {
   const { getValues } = useFormContext();
   const { errors } = useFormState();
-  const [kind, currency] = useWatch({ name: ['kind', 'currency'] });
+  const [kind, currency, ownPocket, charterId] = useWatch({
+    name: ['kind', 'currency', 'ownPocket', 'charterId'],
+  });
+  // From an account in another currency, what was charged is no mere detail.
+  const asksCharge =
+    Boolean(useAccountCurrency(currency)) && kindHas(kind, 'charged') && !ownPocket && !isFixed;
+  const hidesCharter = !useChartersInForm().during.some(({ id }) => id === charterId) && Boolean(charterId);
   const cents = useTypedCents('cents', currency);
   const offered = Object.keys(DETAILS).filter(
-    (name) => kindHas(kind, name) && !(isFixed && name === 'charged'),
+    (name) => kindHas(kind, name) && !((isFixed || asksCharge) && name === 'charged'),
   );
   const inside = supplier ? [...offered, 'supplier'] : offered;
   const [open, setOpen] = useState(() => getValues(inside).some((value) => value.length > 0));
-  if (!open && inside.some((name) => errors[name])) setOpen(true);
+  if (!open && (hidesCharter || inside.some((name) => errors[name]))) setOpen(true);
   return (
     offered.length > 0 && (
       <>
+        {asksCharge && <ChargedField cents={cents} currency={currency} />}
         <Disclosure
           label="More details"
           hint={offered.map((name) => DETAILS[name]).join(', ')}
@@ -65,6 +73,7 @@ export function MoreDetails({ categories, isFixed, supplier }) {
           onChange={setOpen}
         >
           {offered.includes('charged') && <ChargedField cents={cents} currency={currency} />}
+          <CharterChoice />
           <SplitFields categories={categories} />
           <TaxField cents={cents} currency={currency} />
           {supplier}

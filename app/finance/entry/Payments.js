@@ -7,7 +7,7 @@ import { overpaidAmount, owedAmount, paidAmount, paymentsOf } from '@/domain/fin
 import { describeCharge, describeGap } from '@/domain/finance/rates';
 import { describeDifference } from '@/domain/finance/totals';
 import { exchangeDifferences } from '@/domain/finance/value';
-import { formatMoney } from '@/domain/money';
+import { formatMoney, plainAmount } from '@/domain/money';
 import { runsVessel } from '@/domain/roles';
 import {
   Button,
@@ -27,7 +27,8 @@ import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
 import { useFinanceActions, useRates } from '@/src/hooks/finance';
 import { useNameOf, useUser } from '@/src/hooks/records';
-import { ChargedField } from './ChargedField';
+import { PaymentAccountField, usePayingAccounts, usePaymentStart } from '../cash/fields';
+import { PaymentCharge } from './ChargedField';
 import { PaymentFields } from './PaymentFields';
 import { useTypedCents } from './useTypedCents';
 
@@ -40,15 +41,22 @@ function balanceOf(entry) {
   return `${money(paidAmount(entry))} paid · ${owedAmount(entry) ? money(owedAmount(entry)) : 'nothing'} to pay`;
 }
 
-const PaymentCharge = ({ currency }) => (
-  <ChargedField cents={useTypedCents('cents', currency)} currency={currency} />
+const TypedCharge = ({ currency }) => (
+  <PaymentCharge cents={useTypedCents('cents', currency)} currency={currency} />
 );
 
-function aboutPayment(payment, entry, rates) {
-  const { id, cents, date, byName, reference, charged } = payment;
+function aboutPayment(payment, entry, rates, nameOf) {
+  const { id, cents, date, byName, reference, charged, accountId } = payment;
   const difference = exchangeDifferences(entry, rates).find((each) => each.id === id);
   return [
-    [formatDate(date), byName, reference && `Ref. ${reference}`].filter(Boolean).join(' · '),
+    [
+      formatDate(date),
+      byName,
+      accountId && `from ${nameOf('moneyAccounts', accountId)}`,
+      reference && `Ref. ${reference}`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
     charged &&
       `Charged ${formatMoney(charged.cents, charged.currency)} at ${describeCharge({ ...entry, cents }, charged)}`,
     difference?.cents && `${describeDifference(difference.cents, rates.base)} on exchange`,
@@ -58,9 +66,10 @@ function aboutPayment(payment, entry, rates) {
     .join('\n');
 }
 
-function PaymentForm({ entry, today, onClose }) {
+function PaymentForm({ entry, typed, today, onClose }) {
   const rates = useRates();
-  const { currency } = entry;
+  const { currency, vesselId, kind } = entry;
+  const { blank, remember } = usePaymentStart(vesselId, kind === 'wage');
   const { pay } = useFinanceActions();
   return (
     <FormSheet
@@ -68,13 +77,13 @@ function PaymentForm({ entry, today, onClose }) {
       title="Add payment"
       submitLabel="Save payment"
       schema={paymentForm({ locale: deviceLocale(), currency, base: rates.base })}
-      defaultValues={{ cents: '', date: today, reference: '', charged: '', chargedCurrency: '' }}
+      defaultValues={{ ...blank, cents: typed }}
       done={SAVED}
       doubtsOf={(payment) => [
         ...paymentDoubts(payment, entry, today),
         ...chargeDoubts({ ...payment, currency }, rates),
       ]}
-      onSubmit={(payment) => pay([{ entry, ...payment }])}
+      onSubmit={(payment) => pay([{ entry, ...payment }]).then(() => remember(payment))}
       onClose={onClose}
     >
       <TextField
@@ -85,7 +94,8 @@ function PaymentForm({ entry, today, onClose }) {
         autoFocus
       />
       <PaymentFields />
-      {currency !== rates.base && <PaymentCharge currency={currency} />}
+      <PaymentAccountField vesselId={vesselId} paysWages={kind === 'wage'} />
+      <TypedCharge currency={currency} />
     </FormSheet>
   );
 }
@@ -93,11 +103,19 @@ function PaymentForm({ entry, today, onClose }) {
 export function Payments({ entry }) {
   const today = useToday();
   const rates = useRates();
+  const nameOf = useNameOf();
   const mayPay = runsVessel(useUser(), entry.vesselId) && !entry.deletedAt;
   const { pay, voidPayment } = useFinanceActions();
-  const [adding, setAdding] = useState(false);
+  const [typed, setTyped] = useState();
+  const hasAccounts = usePayingAccounts(entry.vesselId, entry.kind === 'wage').length > 0;
   const owed = owedAmount(entry);
   const money = (cents) => formatMoney(cents, entry.currency);
+
+  // Where there are accounts, it has to ask which one pays.
+  const payTheRest = () =>
+    hasAccounts
+      ? setTyped(plainAmount(owed, entry.currency))
+      : pay([{ entry, cents: owed, date: today }]).then(() => showToast(SAVED));
 
   async function strike({ id, cents }) {
     const message = `The ${money(cents)} stays in the list but no longer counts. This cannot be undone.`;
@@ -122,12 +140,13 @@ export function Payments({ entry }) {
                 {money(payment.cents)}
               </Text>
             }
-            subtitle={aboutPayment(payment, entry, rates)}
+            subtitle={aboutPayment(payment, entry, rates, nameOf)}
             lines={8}
             status={payment.voidedBy && <Tag label="Voided" />}
             trailing={
               mayPay &&
-              !payment.voidedBy && (
+              !payment.voidedBy &&
+              !payment.closedIn && (
                 <Button
                   kind="quiet"
                   label="Void"
@@ -141,16 +160,18 @@ export function Payments({ entry }) {
       </Column>
       {mayPay && owed > 0 && (
         <Row wrap>
-          <Button grow label="Add payment" onPress={() => setAdding(true)} />
+          <Button grow label="Add payment" onPress={() => setTyped('')} />
           <Button
             grow
             kind="primary"
             label={entry.ownPocket ? 'Reimburse' : 'Pay the rest'}
-            onPress={() => pay([{ entry, cents: owed, date: today }]).then(() => showToast(SAVED))}
+            onPress={payTheRest}
           />
         </Row>
       )}
-      {adding && <PaymentForm entry={entry} today={today} onClose={() => setAdding(false)} />}
+      {typed !== undefined && (
+        <PaymentForm entry={entry} typed={typed} today={today} onClose={() => setTyped(undefined)} />
+      )}
     </Panel>
   );
 }

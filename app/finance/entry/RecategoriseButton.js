@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { countOf } from '@/domain/describe';
+import { lockRefusal } from '@/domain/finance/locks';
 import { WAGES_CATEGORY } from '@/domain/tables/finance';
 import { Button, OptionSheet, inform, showToast } from '@/src/components';
 import { useFinanceActions } from '@/src/hooks/finance';
@@ -22,12 +23,19 @@ export function RecategoriseButton({ entries, onDone, ...button }) {
         'Open the entry, edit or correct it, and choose the type Wage. That is what keeps it private.';
       return void inform({ title: `${name} is for wages`, message });
     }
-    const whole = entries.filter(({ split }) => !split);
-    const splits = entries.length - whole.length;
+    const open = entries.filter((entry) => !lockRefusal(entry, ['categoryId']));
+    const whole = open.filter(({ split }) => !split);
+    const [fixed, splits] = [entries.length - open.length, open.length - whole.length];
     setBusy(true);
     await recategorise(whole, categoryId).finally(() => setBusy(false));
-    const detail = `${countOf(splits, 'split entry', 'split entries')} left alone. Edit or correct a split by itself.`;
-    showToast(`${entriesOf(whole)} moved to ${name}`, splits > 0 ? { tone: 'caution', detail } : {});
+    const detail = [
+      splits > 0 &&
+        `${countOf(splits, 'split entry', 'split entries')} left alone. Edit or correct a split by itself.`,
+      fixed > 0 && `${countOf(fixed, 'approved entry', 'approved entries')} left alone.`,
+    ]
+      .filter(Boolean)
+      .join(' ');
+    showToast(`${entriesOf(whole)} moved to ${name}`, detail ? { tone: 'caution', detail } : {});
     return onDone?.();
   }
   return (

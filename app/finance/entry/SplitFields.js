@@ -2,10 +2,20 @@ import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { restOfSplit } from '@/domain/finance/entryForm';
 import { formatMoney, plainAmount } from '@/domain/money';
 import { MOST_SHARES, WAGES_CATEGORY } from '@/domain/tables/finance';
-import { Button, Column, IconButton, Panel, Row, SelectField, Text, TextField } from '@/src/components';
+import {
+  Button,
+  Column,
+  IconButton,
+  Panel,
+  Row,
+  SelectField,
+  Text,
+  TextField,
+  ToggleField,
+} from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 
-const EMPTY = { categoryId: '', cents: '' };
+const EMPTY = { categoryId: '', cents: '', toCharter: true };
 
 function LeftToShare({ left, currency }) {
   const amount = formatMoney(Math.abs(left), currency);
@@ -25,7 +35,7 @@ function LeftToShare({ left, currency }) {
 export function SplitFields({ categories }) {
   const { getValues, setValue } = useFormContext();
   const { fields, append, remove, replace } = useFieldArray({ name: 'split' });
-  const [cents, currency, split] = useWatch({ name: ['cents', 'currency', 'split'] });
+  const [cents, currency, split, charterId] = useWatch({ name: ['cents', 'currency', 'split', 'charterId'] });
   const { left, takes } = restOfSplit({ cents, currency, split }, deviceLocale());
 
   function drop(index) {
@@ -41,33 +51,38 @@ export function SplitFields({ categories }) {
   return (
     <Panel title="Split" aside={<LeftToShare left={left} currency={currency} />}>
       {fields.map(({ id }, index) => (
-        <Row key={id} gap="xs" align="flex-start">
-          <SelectField
-            grow
-            unlabelled
-            name={`split.${index}.categoryId`}
-            label={`Category ${index + 1}`}
-            options={categories.filter(({ value }) => value !== WAGES_CATEGORY)}
-          />
-          <Column style={{ width: '36%' }}>
-            <TextField
+        <Column key={id} gap="none">
+          <Row gap="xs" align="flex-start">
+            <SelectField
+              grow
               unlabelled
-              name={`split.${index}.cents`}
-              label={`Share ${index + 1}`}
-              placeholder={plainAmount(index === takes ? left : 0, currency)}
-              inputMode="decimal"
-              autoComplete="off"
-              style={{ textAlign: 'right' }}
+              name={`split.${index}.categoryId`}
+              label={`Category ${index + 1}`}
+              options={categories.filter(({ value }) => value !== WAGES_CATEGORY)}
             />
-          </Column>
-          <IconButton
-            icon="close"
-            label={`Remove share ${index + 1}`}
-            repeatable={false}
-            onPress={() => drop(index)}
-            style={{ marginRight: -10 }}
-          />
-        </Row>
+            <Column style={{ width: '36%' }}>
+              <TextField
+                unlabelled
+                name={`split.${index}.cents`}
+                label={`Share ${index + 1}`}
+                placeholder={plainAmount(index === takes ? left : 0, currency)}
+                inputMode="decimal"
+                autoComplete="off"
+                style={{ textAlign: 'right' }}
+              />
+            </Column>
+            <IconButton
+              icon="close"
+              label={`Remove share ${index + 1}`}
+              repeatable={false}
+              onPress={() => drop(index)}
+              style={{ marginRight: -10 }}
+            />
+          </Row>
+          {charterId ? (
+            <ToggleField name={`split.${index}.toCharter`} label={`Share ${index + 1} is the charter’s`} />
+          ) : null}
+        </Column>
       ))}
       {fields.length < MOST_SHARES && (
         <Button

@@ -8,6 +8,7 @@ import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
 import { useFinanceActions, useRates } from '@/src/hooks/finance';
 import { usePreference } from '@/src/hooks/local';
+import { useUsualPayer } from '../cash/PaidFromField';
 import { useOtherCurrency } from './AmountField';
 import { tooLateFor, useVesselLeft } from './EntryVessel';
 
@@ -22,10 +23,19 @@ export function useEntryForm({ typed, ...first }) {
   const { saveEntry, correctEntry, findEntry } = useFinanceActions();
   const [currency, rememberCurrency] = usePreference('currency', rates.base);
   const [, rememberOther] = useOtherCurrency();
+  const { usualPayer, rememberPayer } = useUsualPayer();
   const [lastSaved, setLastSaved] = useState();
 
   function valuesFor({ entry, id, vesselId, values, read }) {
-    const fields = entry ?? { id, vesselId, kind: 'expense', currency, date: today, ...values };
+    const fields = entry ?? {
+      id,
+      vesselId,
+      kind: 'expense',
+      currency,
+      date: today,
+      ...usualPayer(vesselId),
+      ...values,
+    };
     return { ...entryFormValues(fields), paidOn: today, reading: newReading(entry ? {} : fields, read) };
   }
   const start = { ...valuesFor(first), ...typed };
@@ -49,6 +59,7 @@ export function useEntryForm({ typed, ...first }) {
         rememberCurrency(fields.currency);
         if (!isMainCurrency(fields.currency)) rememberOther(fields.currency);
       }
+      if (!entry && !first.values?.accountId) rememberPayer(fields);
       setLastSaved(fields);
       showSaved(what, 'expenses', saved);
       return saved;

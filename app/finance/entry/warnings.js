@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { countedMonth, isClosed } from '@/domain/closing/months';
 import { datesOfMonth, formatDate, formatMonth, monthOf } from '@/domain/dates';
 import { entryTitle, likelyDuplicate, sameInvoice } from '@/domain/finance/entries';
 import { lastOpenMonth } from '@/domain/finance/periods';
@@ -7,6 +8,7 @@ import { formatMoney } from '@/domain/money';
 import { date as dateField } from '@/domain/tables/fields';
 import { Button, Notice } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
+import { useClosed } from '@/src/hooks/closing';
 import { useEntryGroups } from '@/src/hooks/finance';
 import { useMonths, useNameOf } from '@/src/hooks/records';
 import { useTypedCents } from './useTypedCents';
@@ -42,6 +44,15 @@ export function SameInvoiceWarning() {
       {formatDate(twin.date)}, for {nameOf('vessels', twin.vesselId)}. You can still save.
     </Notice>
   ) : null;
+}
+
+export function ClosedMonthNotice() {
+  const [vesselId, date] = useWatch({ name: ['vesselId', 'date'] });
+  const closed = useClosed(vesselId);
+  if (!DATE.safeParse(date).success || !isClosed(date, closed)) return null;
+  return (
+    <Notice tone="accent">{`${formatMonth(date, 'MMMM')} is closed, so this will count in ${formatMonth(countedMonth({ date }, closed))}.`}</Notice>
+  );
 }
 
 /** A new entry is dated today. Someone who is looking at another `month` may well mean that one. */

@@ -20,12 +20,12 @@ import { useFilling, usePageReading } from './useReading';
  * The pages in an entry's form. Each new one is read, and fills the fields that are empty.
  * `entry` is the one being edited, and `kept` those of its pages that can no longer be removed.
  */
-export function ReceiptField({ entry = {}, kept, kinds, billed, scanned, onSupplier }) {
+export function ReceiptField({ entry = {}, kept, kinds, billed, scanned, fills = true, onSupplier }) {
   const pages = usePagesInForm();
   const { id, paths, textOf, change, replace, turn } = pages;
   const { attachPage } = usePageActions();
   const most = MOST_PAGES - (entry.addedPages?.length ?? 0);
-  const unread = paths.find((path) => !pagesOf(entry).includes(path) && textOf(path) === undefined);
+  const unread = paths.find((path) => fills && !pagesOf(entry).includes(path) && textOf(path) === undefined);
   usePageReading(pages, unread);
   useFilling(pages, { kinds, onSupplier });
 

@@ -5,12 +5,14 @@ import { chargeDoubts, paymentDateDoubts } from '@/domain/finance/doubts';
 import { paymentDetailsForm } from '@/domain/finance/forms';
 import { paymentsInFull } from '@/domain/finance/payments';
 import { currenciesIn, describeTally, owedTally } from '@/domain/finance/totals';
-import { Button, FormSheet, Panel, Row, Text } from '@/src/components';
+import { Button, FormSheet, Notice, Panel, Row, Text } from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
+import { useAccounts } from '@/src/hooks/cash';
 import { useToday } from '@/src/hooks/clock';
 import { useFinanceActions, useRates } from '@/src/hooks/finance';
 import { useNameOf } from '@/src/hooks/records';
-import { ChargedField } from '../entry/ChargedField';
+import { PaymentAccountField, usePaymentStart } from '../cash/fields';
+import { PaymentCharge } from '../entry/ChargedField';
 import { PaymentFields } from '../entry/PaymentFields';
 import { entriesIn } from '../figures';
 
@@ -33,7 +35,11 @@ function PayForm({ entries, onDone, onClose }) {
   const total = owedTally(entries, rates);
   const [currency, ...others] = currenciesIn(total);
   const amount = { cents: total.cents[currency], currency };
-  const mayBeCharged = Boolean(currency) && currency !== rates.base && others.length === 0;
+  const vesselIds = [...new Set(entries.map((entry) => entry.vesselId))];
+  const vesselId = vesselIds.length === 1 ? vesselIds[0] : undefined;
+  const hasAccounts = useAccounts().some((account) => vesselIds.includes(account.vesselId));
+  const paysWages = entries.some(({ kind }) => kind === 'wage');
+  const { blank, remember } = usePaymentStart(vesselId, paysWages);
   return (
     <FormSheet
       title={`Pay ${entriesIn(total)}`}
@@ -41,16 +47,24 @@ function PayForm({ entries, onDone, onClose }) {
       disabled={entries.length === 0 && 'These have been paid meanwhile'}
       done={`${countOf(entries.length, 'payment')} saved`}
       schema={paymentDetailsForm({ locale: deviceLocale(), currency, base: rates.base })}
-      defaultValues={{ date: today, reference: '', charged: '', chargedCurrency: '' }}
+      defaultValues={blank}
       doubtsOf={(details) => [
         ...paymentDateDoubts(details.date, entries, today),
         ...chargeDoubts({ ...amount, ...details }, rates),
       ]}
-      onSubmit={(details) => pay(paymentsInFull(entries, details)).then(onDone)}
+      onSubmit={(details) =>
+        pay(paymentsInFull(entries, details))
+          .then(() => remember(details))
+          .then(onDone)
+      }
       onClose={onClose}
     >
       <PaymentFields />
-      {mayBeCharged && <ChargedField {...amount} />}
+      <PaymentAccountField vesselId={vesselId} paysWages={paysWages} />
+      {!vesselId && hasAccounts && (
+        <Notice>These will come out of no account. To name one, pay each vessel’s entries apart.</Notice>
+      )}
+      {currency && others.length === 0 && <PaymentCharge {...amount} />}
       <Panel title="To be recorded as paid in full">
         {creditors.length > 1 && <Line name="In all" tally={total} variant="strong" />}
         {creditors.map(({ id, name, owed }) => (

@@ -51,6 +51,7 @@ export function EntryList({ within, showVessel, ...list }) {
       subtitle: [
         shareWords(cost),
         showVessel && nameOf('vessels', entry.vesselId),
+        entry.charterId && 'Charter',
         categoriesOf(entry, nameOf, within),
         remarkOn(entry),
       ]

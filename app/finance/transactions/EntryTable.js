@@ -5,7 +5,7 @@ import { costOf } from '@/domain/finance/lines';
 import { paymentLabel } from '@/domain/finance/payments';
 import { formatMoney, MAX_CENTS } from '@/domain/money';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
-import { Icon, SyncMark, Table, Text } from '@/src/components';
+import { Icon, SyncMark, Table, Tag, Text } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
 import { useNameOf } from '@/src/hooks/records';
@@ -37,6 +37,7 @@ function columnsOf({ nameOf, rates, today, within, showVessel, showAuthor, amoun
         {entryTitle(entry, nameOf)}
         {remark(entry) && <Text tone="muted"> · {remark(entry)}</Text>}
       </Text>
+      {entry.charterId && <Tag label="Charter" tone="accent" />}
       {pagesOf(entry).length > 0 && <Icon name="attach" size={16} tone="muted" />}
     </>
   );

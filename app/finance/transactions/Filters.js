@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { inCurrencyOrder, MAIN_CURRENCIES } from '@/domain/currencies';
-import { DEBT_FILTERS, STATE_FILTERS } from '@/domain/finance/filters';
+import { DEBT_FILTERS, NONE, STATE_FILTERS } from '@/domain/finance/filters';
 import { kindsSeenBy } from '@/domain/tables/finance';
 import { Chip, ChipBar, FilterChip, ToggleChip } from '@/src/components';
+import { useAccounts } from '@/src/hooks/cash';
+import { useCharters } from '@/src/hooks/charters';
 import { OWN, useDepartments, useInUse } from '@/src/hooks/finance';
 import { useParams } from '@/src/hooks/navigation';
 import { useNameOf, useUser } from '@/src/hooks/records';
@@ -19,17 +21,21 @@ export const NO_FILTERS = {
   kind: undefined,
   payment: undefined,
   receipt: undefined,
+  account: undefined,
+  charter: undefined,
   creditor: undefined,
   overdue: undefined,
 };
 
 /** The filters in the URL. The vessel filter applies only among all vessels. */
 export function useFilters(vesselInScope) {
-  const [{ vessel: named, category, department, author, currency, kind, payment, receipt }] = useParams();
+  const [
+    { vessel: named, category, department, author, currency, kind, payment, receipt, account, charter },
+  ] = useParams();
   const vessel = vesselInScope ? undefined : named;
   return useMemo(
-    () => ({ vessel, category, department, author, currency, kind, payment, receipt }),
-    [vessel, category, department, author, currency, kind, payment, receipt],
+    () => ({ vessel, category, department, author, currency, kind, payment, receipt, account, charter }),
+    [vessel, category, department, author, currency, kind, payment, receipt, account, charter],
   );
 }
 
@@ -43,6 +49,12 @@ export function Filters({ vessel, own, period, onClear, tools }) {
   const people = [...new Set([...authors.keys(), filters.author].filter(Boolean))]
     .map((id) => ({ value: id, label: nameOf('users', id, authors.get(id)) }))
     .sort((a, b) => a.label.localeCompare(b.label));
+  const accounts = useAccounts(vessel?.id ?? filters.vessel).map((each) => ({
+    value: each.id,
+    label: each.name,
+    detail: nameOf('vessels', each.vesselId),
+  }));
+  const charters = useCharters(vessel?.id).map(({ id, guest }) => ({ value: id, label: guest }));
   const bind = (name) => ({ value: filters[name], onChange: (value) => setParams({ [name]: value }) });
   // A debt does not end with its month, so these filters start from all months.
   const filterPayment = (payment) =>
@@ -78,10 +90,26 @@ export function Filters({ vessel, own, period, onClear, tools }) {
         onChange={filterPayment}
       />
       {!own && <FilterChip label="Logged by" any="Anyone" options={people} {...bind('author')} />}
+      {accounts.length > 0 && !own && (
+        <FilterChip
+          label="Paid from"
+          any="Any account"
+          options={[{ value: NONE, label: 'No account' }, ...accounts]}
+          {...bind('account')}
+        />
+      )}
+      {charters.length > 0 && (
+        <FilterChip
+          label="Charter"
+          any="Charter or not"
+          options={[{ value: NONE, label: 'The vessel’s own' }, ...charters]}
+          {...bind('charter')}
+        />
+      )}
       <ToggleChip
         label="No receipt"
-        value={filters.receipt === 'none'}
-        onChange={(on) => setParams({ receipt: on ? 'none' : undefined })}
+        value={filters.receipt === NONE}
+        onChange={(on) => setParams({ receipt: on ? NONE : undefined })}
       />
     </ChipBar>
   );

@@ -15,8 +15,8 @@ const ROOMY = { minWidth: 280 };
 export function SelectionTools({ selection: { Action, chosen, stop } }) {
   const tooMany = chosen.length > MOST_AT_ONCE && `Select ${MOST_AT_ONCE} or fewer`;
   return (
-    <Row grow style={ROOMY}>
-      <Text variant="strong" grow>
+    <Row grow wrap style={ROOMY}>
+      <Text variant="strong" style={{ flexGrow: 1 }}>
         {chosen.length} selected
       </Text>
       <Button kind="quiet" label="Cancel" onPress={stop} />

@@ -17,7 +17,8 @@ const GOES_BY = [
 
 const keyOf = ({ month, span }) => [month, span].filter(Boolean).join(' ');
 
-function RangeForm({ period, own, onClose }) {
+/** Puts a range of dates in the URL. With `byDate`, it does not offer to go by due dates. */
+export function RangeForm({ period, byDate, onClose }) {
   const [, setParams] = useParams();
   const {
     month,
@@ -39,7 +40,7 @@ function RangeForm({ period, own, onClose }) {
         <DateField name="start" label="From" grow />
         <DateField name="end" label="To" grow />
       </Row>
-      {!own && <ChoiceField name="due" label="Go by" options={GOES_BY} />}
+      {!byDate && <ChoiceField name="due" label="Go by" options={GOES_BY} />}
     </FormSheet>
   );
 }
@@ -70,7 +71,7 @@ export function PeriodChip({ period, own }) {
   return (
     <>
       <FilterChip label="Month" options={[ANY_DATES, ...options]} value={keyOf(period)} onChange={choose} />
-      {asking && <RangeForm period={period} own={own} onClose={() => setAsking(false)} />}
+      {asking && <RangeForm period={period} byDate={own} onClose={() => setAsking(false)} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { filterEntries, linesWithin } from '@/domain/finance/filters';
 import { isOwnExpense, mayAddEntry } from '@/domain/finance/own';
-import { describeTally, isAllInBase, settlementOf } from '@/domain/finance/totals';
+import { describeTally, isAllInBase, settlementOf, vesselsSettlementOf } from '@/domain/finance/totals';
 import { isCrew } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
 import { EmptyState, ListWithDetail, Row, SearchBox, Text, useWhyHidden } from '@/src/components';
@@ -11,10 +11,12 @@ import { useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
 import { useNameOf, useRecordsById, useUser } from '@/src/hooks/records';
 import { space } from '@/src/theme';
+import { PlaceButton } from '../cash/placing';
 import { EntryDetail, useRoomForTotals } from '../entry/EntryDetail';
 import { RecategoriseButton } from '../entry/RecategoriseButton';
 import { OwedElsewhere } from '../ownExpenses';
 import { MissingDebts, MissingMonths } from '../period';
+import { AskForReceiptsButton } from '../review/ReviewActions';
 import { EntryList } from './EntryList';
 import { EntryTable } from './EntryTable';
 import { Filters, NO_FILTERS, useFilters } from './Filters';
@@ -22,6 +24,17 @@ import { ListActions, ListTools } from './ListTools';
 import { ShownTotals } from './ShownTotals';
 import { useEntriesIn } from './useEntriesIn';
 import { useSelection } from './useSelection';
+
+function EntriesActions({ kind, ...selected }) {
+  const [{ receipt }] = useParams();
+  return (
+    <>
+      {receipt && <AskForReceiptsButton {...selected} />}
+      <PlaceButton {...selected} />
+      <RecategoriseButton kind={kind} {...selected} />
+    </>
+  );
+}
 
 function NothingShown({ period, onClear }) {
   const user = useUser();
@@ -78,8 +91,12 @@ export function Transactions({ vessel, own, period, searching }) {
       !isOwnExpense(saved, user) &&
       'Only what you paid yourself is listed here.',
   );
-  const sums = useMemo(() => settlementOf(entries, rates, today, within), [entries, rates, today, within]);
-  const selection = useSelection(entries, !own && RecategoriseButton);
+  const isApart = !own && !filters.charter;
+  const sums = useMemo(
+    () => (isApart ? vesselsSettlementOf : settlementOf)(entries, rates, today, within),
+    [isApart, entries, rates, today, within],
+  );
+  const selection = useSelection(entries, !own && EntriesActions);
 
   const open = useCallback(({ id }) => setParams({ entry: id }), [setParams]);
 
@@ -133,6 +150,9 @@ export function Transactions({ vessel, own, period, searching }) {
                 own={own}
                 filtered={filtered}
               />
+            )}
+            {sums.chartered?.count > 0 && (
+              <Text variant="small">{`Charged to charters, and not in these totals: ${describeTally(sums.chartered)}`}</Text>
             )}
             {!own && <OwedElsewhere />}
             <Filters

@@ -8,7 +8,12 @@ export function useEntriesIn(period, vesselId, debts) {
   const { groups: dated, missing } = useEntryMonths(period.months, vesselId);
   const held = useEntryGroups(vesselId);
   // A bill that is older than the period's months is on the device if it is still unpaid.
-  const groups = period.due ? held : dated;
+  // And an entry that arrived late is in a later month's group than its date's.
+  const groups = useMemo(
+    () =>
+      period.span === 'range' ? held.filter(({ month }) => period.due || month >= period.months[0]) : dated,
+    [period, held, dated],
+  );
   const everyDebt = period.span === 'all' && debts;
   const entries = useMemo(() => {
     const all = newestFirst(everyDebt ? [{ records: everyDebt }] : groups);

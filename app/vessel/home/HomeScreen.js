@@ -1,6 +1,9 @@
 import { ClockPrompt } from '@/app/crew/clocks/ClockPrompt';
+import { Holdings } from '@/app/finance/cash/holdings';
+import { ChartersUnderWay } from '@/app/finance/charters/CharterCard';
 import { openEntryForm } from '@/app/finance/entry/EntryFormHost';
 import { PileButton, PileNotice } from '@/app/finance/pile/ways';
+import { QueriesForMe } from '@/app/finance/review/Queries';
 import { isCaptain, isOfficer, isViewer } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
 import { VESSEL_STATUSES, VESSEL_TYPES } from '@/domain/tables/fleet';
@@ -52,6 +55,14 @@ function StatusLine({ vessel: { id, status, sync, flag, imo, callSign } }) {
   );
 }
 
+const MoneyPanels = ({ vessel }) => (
+  <>
+    <QueriesForMe />
+    <Holdings vessel={vessel} />
+    <ChartersUnderWay vessel={vessel} />
+  </>
+);
+
 const OfficePanels = ({ vessel }) => (
   <Row gap="md" align="flex-start">
     <Column grow>
@@ -60,6 +71,7 @@ const OfficePanels = ({ vessel }) => (
     </Column>
     <Column grow>
       <AlertsPanel vessel={vessel} />
+      <MoneyPanels vessel={vessel} />
       <CrewPanel vessel={vessel} />
     </Column>
   </Row>
@@ -67,7 +79,7 @@ const OfficePanels = ({ vessel }) => (
 
 // Alerts come first, so that nobody has to scroll to see or raise one.
 const PhonePanels = ({ vessel }) =>
-  [AlertsPanel, PositionPanel, WeatherPanel, CrewPanel].map((Panel, index) => (
+  [AlertsPanel, MoneyPanels, PositionPanel, WeatherPanel, CrewPanel].map((Panel, index) => (
     <Panel key={index} vessel={vessel} />
   ));
 

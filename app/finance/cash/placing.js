@@ -1,0 +1,89 @@
+import { useMemo, useState } from 'react';
+import { isUnplaced } from '@/domain/cash/accounts';
+import { formatDate } from '@/domain/dates';
+import { countOf } from '@/domain/describe';
+import { NONE } from '@/domain/finance/filters';
+import { perGroup } from '@/domain/finance/groups';
+import { lockRefusal } from '@/domain/finance/locks';
+import { isPaidOnEntry } from '@/domain/finance/payments';
+import { countedCopy } from '@/domain/records';
+import { runsVessel } from '@/domain/roles';
+import { Button, Notice, OptionSheet, showToast } from '@/src/components';
+import { useCashActions } from '@/src/hooks/cash';
+import { useEntryGroups } from '@/src/hooks/finance';
+import { useUser } from '@/src/hooks/records';
+import { useShowEntries } from '../drillDown';
+import { accountOption, usePayingAccounts } from './fields';
+
+const entriesOf = (count) => countOf(count, 'entry', 'entries');
+
+const unplacedDates = perGroup(({ records }) =>
+  records.flatMap((record) =>
+    countedCopy(record) && isUnplaced(record) && !record.closedIn ? record.date : [],
+  ),
+);
+
+/** Leads to what was paid, since the vessel's first account opened, from no account that is named. */
+export function UnplacedNotice({ vesselId, accounts }) {
+  const groups = useEntryGroups(vesselId);
+  const showEntries = useShowEntries();
+  const [since] = accounts.map(({ openedOn }) => openedOn).sort();
+  const dates = useMemo(
+    () =>
+      groups
+        .flatMap((group) => unplacedDates(group))
+        .filter((date) => date >= since)
+        .sort(),
+    [groups, since],
+  );
+  const show = () => showEntries({ vessel: vesselId, account: NONE, start: dates[0], end: dates.at(-1) });
+  return (
+    runsVessel(useUser(), vesselId) &&
+    dates.length > 0 && (
+      <Notice action={<Button kind="quiet" label="Place them" onPress={show} />}>
+        {`${entriesOf(dates.length)} since ${formatDate(dates[0])} ${dates.length === 1 ? 'names' : 'name'} no account, so no balance includes ${dates.length === 1 ? 'it' : 'them'}.`}
+      </Notice>
+    )
+  );
+}
+
+/** Says of several entries of one vessel which account paid them. */
+export function PlaceButton({ entries, onDone, disabled, ...button }) {
+  const [open, setOpen] = useState(false);
+  const { place } = useCashActions();
+  const accounts = usePayingAccounts(entries[0]?.vesselId);
+
+  async function placeIn(accountId) {
+    const { name, vesselId } = accounts.find(({ id }) => id === accountId);
+    const fitting = entries.filter(
+      (entry) => entry.vesselId === vesselId && isPaidOnEntry(entry) && !lockRefusal(entry, ['accountId']),
+    );
+    await place(fitting, accountId);
+    const left = entries.length - fitting.length;
+    const detail = `${entriesOf(left)} left alone: a bill, a claim, an approved entry or another vessel’s.`;
+    showToast(`${entriesOf(fitting.length)} placed in ${name}`, left > 0 ? { tone: 'caution', detail } : {});
+    onDone();
+  }
+
+  if (accounts.length === 0) return null;
+  return (
+    <>
+      <Button
+        label="Place"
+        icon="cash-outline"
+        disabled={Boolean(disabled)}
+        onPress={() => setOpen(true)}
+        {...button}
+      />
+      {open && (
+        <OptionSheet
+          overline={entriesOf(entries.length)}
+          title="Paid from"
+          options={accounts.map(accountOption)}
+          onChange={placeIn}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

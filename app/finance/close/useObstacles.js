@@ -1,0 +1,101 @@
+import { useMemo } from 'react';
+import { checkCount } from '@/domain/cash/balances';
+import { describeShortfall } from '@/domain/cash/cashBookWords';
+import { countedMonth, isClosed } from '@/domain/closing/months';
+import { toReview } from '@/domain/closing/review';
+import { addMonths, datesOfMonth, formatDate } from '@/domain/dates';
+import { countOf } from '@/domain/describe';
+import { distinctGaps } from '@/domain/finance/rates';
+import { gapsIn } from '@/domain/finance/totals';
+import { useAccounts, useCounts, useLedgers } from '@/src/hooks/cash';
+import { useUnheard } from '@/src/hooks/closing';
+import { useEntryGroups, useRates } from '@/src/hooks/finance';
+import { useOrganisation } from '@/src/hooks/records';
+import { cashBookLink } from '../cash/figures';
+import { useOpenQueries } from '../review/Queries';
+
+// An obstacle is `{ icon, title, subtitle, link }`: something that a manager would rather mend before closing.
+
+function cashObstacle({ account, movements }, counts, lastDay) {
+  if (account.kind !== 'cash' || account.archived || account.openedOn > lastDay) return [];
+  const latest = counts.find(({ accountId }) => accountId === account.id);
+  const obstacle = { icon: 'calculator-outline', link: cashBookLink(account) };
+  if (!(latest?.date >= lastDay)) {
+    const subtitle = latest ? `Last counted on ${formatDate(latest.date)}` : 'It has never been counted';
+    return { ...obstacle, title: `${account.name} not counted`, subtitle };
+  }
+  const { difference } = checkCount(latest, account, movements);
+  const title = `${account.name} was ${describeShortfall(difference, account.currency)}`;
+  return difference
+    ? {
+        ...obstacle,
+        title,
+        subtitle: 'Find it, or write it off',
+        link: `${obstacle.link}&count=${latest.id}`,
+      }
+    : [];
+}
+
+/** What stands in the way of closing a vessel's open months up to `month`. Only the `gaps` in the rates block it. */
+export function useObstacles(vesselId, month) {
+  const rates = useRates();
+  const closedByVessel = useOrganisation().closed;
+  const closed = closedByVessel?.[vesselId];
+  const held = useEntryGroups(vesselId);
+  const groups = useMemo(
+    () => held.filter((group) => group.month <= month && !isClosed(group.month, closed)),
+    [held, month, closed],
+  );
+  const reviews = useMemo(
+    () =>
+      toReview(
+        groups.filter((group) => group.month === month),
+        closedByVessel,
+      ),
+    [groups, month, closedByVessel],
+  );
+  const { ledgers } = useLedgers(useAccounts(vesselId));
+  const counts = useCounts();
+  const unheard = useUnheard(vesselId, Date.parse(addMonths(month, 1)));
+  const queries = useOpenQueries().filter(
+    ({ entry }) => entry.vesselId === vesselId && countedMonth(entry, closed) <= month,
+  );
+  const bare = reviews.filter(({ concerns }) => concerns.includes('noReceipt'));
+  const unapproved = reviews.filter(({ entry }) => !entry.approvedBy);
+  const flagged = unapproved.filter(({ concerns }) => concerns.length > 0);
+
+  return {
+    gaps: distinctGaps([...gapsIn(groups, rates), ...ledgers.flatMap(({ balance }) => balance.gaps)]).filter(
+      (gap) => gap.month <= month,
+    ),
+    earlier: groups.filter(
+      (group) => group.month < month && group.records.some(({ deletedAt }) => !deletedAt),
+    ).length,
+    obstacles: [
+      unapproved.length > 0 && {
+        icon: 'eye-outline',
+        title: `${countOf(unapproved.length, 'entry', 'entries')} not reviewed`,
+        subtitle: `${flagged.length > 0 ? `${flagged.length} worth a look. ` : ''}Closing approves ${unapproved.length === 1 ? 'it' : 'them'}`,
+        link: `/finance?tab=review&month=${month}`,
+      },
+      queries.length > 0 && {
+        icon: 'help-circle-outline',
+        title: `${countOf(queries.length, 'query', 'queries')} open`,
+        link: '/finance?tab=queries',
+      },
+      bare.length > 0 && {
+        icon: 'receipt-outline',
+        title: `${countOf(bare.length, 'receipt')} missing`,
+        subtitle: 'Select them, and ask for receipts',
+        link: `/finance?tab=transactions&month=${month}&receipt=none`,
+      },
+      ...ledgers.flatMap((ledger) => cashObstacle(ledger, counts, datesOfMonth(month).at(-1))),
+      unheard.length > 0 && {
+        icon: 'cloud-offline-outline',
+        title: `${countOf(unheard.length, 'person has', 'people have')} not synced since the month ended`,
+        subtitle: unheard.join(', '),
+        link: '/crew',
+      },
+    ].filter(Boolean),
+  };
+}

@@ -1,0 +1,30 @@
+import { EmptyState, List, ListWithDetail } from '@/src/components';
+import { useParams } from '@/src/hooks/navigation';
+import { EntryDetail } from '../entry/EntryDetail';
+import { QueryRow, useOpenQueries } from './Queries';
+
+export function QueriesPage({ vessel }) {
+  const [{ entry: openId }, setParams] = useParams();
+  const threads = useOpenQueries().filter(({ entry }) => !vessel || entry.vesselId === vessel.id);
+  return (
+    <ListWithDetail detail={openId && <EntryDetail key={openId} id={openId} />}>
+      <List
+        items={threads}
+        renderItem={(thread) => (
+          <QueryRow
+            thread={thread}
+            selected={thread.id === openId}
+            onPress={() => setParams({ entry: thread.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            title="No query is open"
+            text="Answered ones stay on their entries."
+          />
+        }
+      />
+    </ListWithDetail>
+  );
+}

@@ -1,0 +1,4 @@
+// One script for all three, since the bundler would put what they share into the first screen's.
+export { CashBookScreen } from './cash/CashBookScreen';
+export { CharterScreen } from './charters/CharterScreen';
+export { FinanceScreen } from './FinanceScreen';

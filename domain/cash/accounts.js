@@ -1,0 +1,69 @@
+// Who may use which money account.
+import { latestDate } from '../dates.js';
+import { isPaidOnEntry } from '../finance/payments.js';
+import { forbidden, gone, invalid, locked } from '../refusal.js';
+import { isCrew, isViewer, seesVessel } from '../roles.js';
+
+export const ACCOUNT_KINDS = { cash: 'Cash box', card: 'Card', bank: 'Bank account' };
+
+const FOR_GOOD = '2099-12-31';
+
+/** Someone who has handed an account on can still send what they spent from it until that day. */
+export const heldOn = (user, accountId, date) => !isCrew(user) || date <= user.heldUntil?.[accountId];
+
+export const NOT_YOUR_ACCOUNT = forbidden('You did not hold that account on this date.');
+
+/** The server notes on each User what they hold, since the rules and their device's queries go by that. */
+export async function holderWrites(account, [from, to], { get, now }) {
+  if (from === to) return [];
+  const people = await Promise.all([from, to].map((userId) => userId && get('users', userId)));
+  return people.filter(Boolean).map(({ id }) => ({
+    table: 'users',
+    id,
+    fields: {
+      [`heldAccounts.${account.id}`]: id === to ? account.vesselId : null,
+      [`heldUntil.${account.id}`]: id === to ? FOR_GOOD : latestDate(now),
+    },
+  }));
+}
+
+/** A holder sees the balance, from which crew could work out a wage that it has paid. */
+export async function holderRefusal(account, holderId, { get, list }) {
+  const holder = await get('users', holderId);
+  if (!holder?.active || isViewer(holder) || !seesVessel(holder, account.vesselId))
+    return invalid('Choose a holder who serves on this vessel.');
+  const wages = [
+    ['paidFrom', 'array-contains', account.id],
+    ['kind', '==', 'wage'],
+  ];
+  const isPaidFromIt = ({ payments }) =>
+    Object.values(payments).some(({ accountId, voidedBy }) => accountId === account.id && !voidedBy);
+  return (
+    isCrew(holder) &&
+    (await list('expenses', wages)).some(isPaidFromIt) &&
+    locked('Wages have been paid from this account, so crew cannot hold it. Give them a float of their own.')
+  );
+}
+
+/** Why an entry, or a payment of it, cannot name this account. */
+export async function payingRefusal(entry, accountId, get) {
+  const account = await get('moneyAccounts', accountId);
+  if (account?.vesselId !== entry.vesselId) return gone('That account is not one of this vessel’s.');
+  const holder = entry.kind === 'wage' && account.holderId && (await get('users', account.holderId));
+  return holder && isCrew(holder) && forbidden('Wages cannot be paid from an account that crew hold.');
+}
+
+/** An entry that was paid at once, but does not say from what. */
+export const isUnplaced = (entry) => isPaidOnEntry(entry) && !entry.accountId;
+
+/** The ids of the accounts that have paid an entry. */
+export function accountsOf(entry) {
+  const payers = isPaidOnEntry(entry) ? [entry] : Object.values(entry.payments ?? {});
+  return [...new Set(payers.flatMap(({ accountId, voidedBy }) => (!voidedBy && accountId) || []))];
+}
+
+/** Who paid at the till, if the entry says. */
+export const payerName = (entry, nameOf) =>
+  entry.ownPocket
+    ? 'Own pocket'
+    : isPaidOnEntry(entry) && entry.accountId && nameOf('moneyAccounts', entry.accountId);

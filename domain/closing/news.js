@@ -1,0 +1,78 @@
+// Who has to hear of what an owner has written straight to the database.
+import { formatDate, formatMonth } from '../dates.js';
+import { countOf } from '../describe.js';
+import { authorOf } from '../finance/entries.js';
+import { recordLink } from '../links.js';
+import { formatMoney } from '../money.js';
+import { canRead } from '../policy.js';
+import { countedMonth, isLate } from './months.js';
+import { otherManagers } from './review.js';
+
+const DEEDS = {
+  question: (count) => `asks about ${count === 1 ? 'an entry' : `${count} entries`}`,
+  request: (count) => `asks for ${count === 1 ? 'a receipt' : `${count} receipts`}`,
+  answer: (count) => `answered ${count === 1 ? 'a query' : `${count} queries`}`,
+};
+
+/** A comment is for its entry's author, and for whoever else has written in its thread. */
+async function commentNews(comments, { user, get, list }) {
+  const told = new Map();
+  for (const comment of comments) {
+    const thread = await list('comments', [['expenseId', '==', comment.expenseId]]);
+    for (const userId of new Set([comment.userId, ...thread.map(({ createdBy }) => createdBy)])) {
+      const key = `${comment.kind}_${userId}`;
+      if (userId !== user.id && canRead(await get('users', userId), 'comments', comment))
+        told.set(key, { userId, theirs: [...(told.get(key)?.theirs ?? []), comment] });
+    }
+  }
+  return [...told.values()].map(({ userId, theirs: [first, ...others] }) => ({
+    userIds: [userId],
+    key: `comment_${first.id}`,
+    title: `${user.displayName} ${DEEDS[first.kind](others.length + 1)}`,
+    body:
+      first.text ?? (first.kind === 'request' ? 'Open the entry and add a photo of it.' : 'With a photo.'),
+    link: others.length ? '/finance?tab=queries' : recordLink('expenses', first.expenseId),
+  }));
+}
+
+const handoverNews = (counts, { user }) =>
+  counts
+    .filter(({ toUserId }) => toUserId && toUserId !== user.id)
+    .map(({ id, toUserId, accountName, cents, currency }) => ({
+      userIds: [toUserId],
+      key: `handover_${id}`,
+      title: `${user.displayName} is handing ${accountName} over to you`,
+      body: `Check that it holds ${formatMoney(cents, currency)}, and confirm on Home.`,
+      link: '/home',
+    }));
+
+async function lateNews(entries, context) {
+  const { user, get } = context;
+  const { closed = {} } = entries.length ? await get('organisations', user.orgId) : {};
+  const late = entries.filter(
+    (entry) => entry.basedOn === undefined && isLate(entry, closed[entry.vesselId]),
+  );
+  const [first] = late;
+  if (!first || authorOf(first) !== user.id) return [];
+  const month = countedMonth(first, closed[first.vesselId]);
+  const what = late.length === 1 ? `It is dated ${formatDate(first.date)}, and counts` : 'They count';
+  return [
+    {
+      userIds: (await otherManagers(context)).map(({ id }) => id),
+      key: `late_${first.id}`,
+      title: `${countOf(late.length, 'entry', 'entries')} from ${user.displayName} arrived after the month was closed`,
+      body: `${what} in ${formatMonth(month)}.`,
+      link: `/finance?tab=review&month=${month}&entry=${first.id}`,
+    },
+  ];
+}
+
+/** For one commit by `context.user`, with its records by table: `[{ userIds, key, title, body, link }]`. */
+export async function newsOfCommit(written, context) {
+  const live = (table) => (written[table] ?? []).filter(({ deletedAt }) => !deletedAt);
+  return [
+    ...(await commentNews(live('comments'), context)),
+    ...handoverNews(live('counts'), context),
+    ...(await lateNews(live('expenses'), context)),
+  ];
+}

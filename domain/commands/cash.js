@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { holderRefusal, holderWrites, payingRefusal } from '../cash/accounts.js';
+import { monthIsClosed } from '../closing/months.js';
+import { lockRefusal } from '../finance/locks.js';
+import { isPaidOnEntry } from '../finance/payments.js';
+import { notify } from '../notices.js';
+import { forbidden, gone, NOT_AVAILABLE, refuseIf } from '../refusal.js';
+import { officersOnly } from '../tables/access.js';
+import { CONFIRMED } from '../tables/cash.js';
+import { id } from '../tables/fields.js';
+import { editEntry, entryRunBy } from './entries.js';
+import { competingWrite, getLive, plainWrite } from './writes.js';
+
+/** Says which account paid someone's entry. */
+export const placeEntry = {
+  verb: 'Place',
+  input: z.object({ expenseId: id(), accountId: id('Choose an account') }),
+  async run({ expenseId, accountId }, context) {
+    const entry = await entryRunBy(context, expenseId, 'place an entry');
+    if (entry.accountId === accountId) return [];
+    refuseIf(
+      !isPaidOnEntry(entry) && 'This entry is paid by its payments, and each of those names an account.',
+    );
+    refuseIf(lockRefusal(entry, ['accountId']) || (await payingRefusal(entry, accountId, context.get)));
+    return [editEntry(context, entry, { accountId, movedAt: entry.movedAt ?? entry.updatedAt })];
+  },
+};
+
+/** Deletes a transfer or a count that someone else entered. */
+export const deleteCashRecord = {
+  verb: 'Delete',
+  input: z.object({ table: z.enum(['transfers', 'counts']), id: id() }),
+  async run({ table, id: recordId }, context) {
+    const current = await context.get(table, recordId);
+    refuseIf(current ? officersOnly('delete this')({ ...context, after: current }) : NOT_AVAILABLE);
+    if (current.deletedAt) return [];
+    refuseIf(current.closedIn && monthIsClosed(current.closedIn, 'this transfer cannot be deleted'));
+    refuseIf(current.confirmedAt && CONFIRMED);
+    return [competingWrite(context, { table, id: recordId, current }, { deletedAt: context.now })];
+  },
+};
+
+export const confirmHandover = {
+  verb: 'Confirm',
+  input: z.object({ countId: id() }),
+  async run({ countId }, context) {
+    const { user, now, get, edit } = context;
+    const count = await getLive(get, 'counts', countId);
+    refuseIf(count.toUserId !== user.id && forbidden('Only the next holder can confirm a handover.'));
+    if (count.confirmedAt) return [];
+    const confirmation = plainWrite('counts', countId, { confirmedAt: Math.min(edit.stamp, now) });
+    const account = await get('moneyAccounts', count.accountId);
+    // A crew member's device gets the account only once the server has made it theirs.
+    if (!account || account.holderId === user.id) return [confirmation];
+
+    const giver = await get('users', count.createdBy);
+    const mayGive = account.holderId === count.createdBy || giver?.role !== 'crew';
+    const isCurrent = account.vesselId === count.vesselId && account.holderId === count.fromUserId;
+    refuseIf(
+      !(mayGive && isCurrent) &&
+        gone('This account has changed hands since that count. Ask for a new handover.'),
+    );
+    refuseIf(await holderRefusal(account, user.id, context));
+    return [
+      confirmation,
+      plainWrite('moneyAccounts', account.id, { holderId: user.id }),
+      ...(await holderWrites(account, [account.holderId, user.id], context)),
+      ...notify([{ id: count.createdBy }], `handedOver_${countId}`, now, {
+        title: `${user.displayName} now holds ${account.name}`,
+        body: 'They have confirmed your count.',
+        link: '/home',
+      }),
+    ];
+  },
+};

@@ -1,0 +1,55 @@
+import { likelyTime } from '@/domain/cash/movements';
+import { feeIdOf, TRANSFER_KINDS } from '@/domain/cash/transfers';
+import { newId } from '@/src/device/ids';
+
+export const cashActions = (runtime) => ({
+  /** A fee is spending, and so an entry of its own, saved with the transfer or not at all. */
+  saveTransfer({ feeCents, feeCategoryId, ...values }, original) {
+    const { vesselId, kind, date, sent, fromAccountId, movedAt = likelyTime(date, runtime.now()) } = values;
+    const transfer = { ...values, id: original?.id ?? newId(), movedAt };
+    const fee = {
+      id: feeIdOf(transfer.id),
+      vesselId,
+      kind: 'expense',
+      categoryId: feeCategoryId,
+      cents: feeCents,
+      currency: sent.currency,
+      date,
+      movedAt,
+      accountId: fromAccountId,
+      note: `${TRANSFER_KINDS[kind].label} fee`,
+    };
+    return runtime.together(({ save }) => [
+      save('transfers', transfer, original),
+      ...(feeCents ? [save('expenses', fee)] : []),
+    ]);
+  },
+
+  saveCount: (account, values) =>
+    runtime.save('counts', {
+      ...values,
+      vesselId: account.vesselId,
+      accountId: account.id,
+      accountName: account.name,
+      currency: account.currency,
+      countedAt: runtime.now(),
+      fromUserId: values.toUserId && account.holderId,
+    }),
+
+  confirmHandover: ({ id }) => runtime.command('confirmHandover', { countId: id }),
+
+  /** For a transfer or a count. */
+  deleteRecord: (table, { id, createdBy }) =>
+    createdBy === runtime.user().id
+      ? runtime.remove(table, id)
+      : runtime.command('deleteCashRecord', { table, id }),
+
+  place: (entries, accountId) =>
+    runtime.together(({ save, command }) =>
+      entries.map(({ id, createdBy, updatedAt, movedAt = updatedAt }) =>
+        createdBy === runtime.user().id
+          ? save('expenses', { id, accountId, movedAt })
+          : command('placeEntry', { expenseId: id, accountId }),
+      ),
+    ),
+});
