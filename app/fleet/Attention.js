@@ -57,7 +57,7 @@ function useMoneyItems(vessels) {
       unclosed.length > 0 && {
         icon: 'lock-open-outline',
         title: `${formatMonth(lastMonth)} to close`,
-        subtitle: unclosed.map(({ name }) => name).join(', '),
+        subtitle: `For ${unclosed.map(({ name }) => name).join(', ')}`,
         link: `/finance?tab=close&month=${lastMonth}`,
       },
     ];

@@ -1,6 +1,6 @@
 // Who may use which money account.
 import { latestDate } from '../dates.js';
-import { isPaidOnEntry } from '../finance/payments.js';
+import { isPaidOnEntry, paymentsOf } from '../finance/payments.js';
 import { forbidden, gone, invalid, locked } from '../refusal.js';
 import { isCrew, isViewer, seesVessel } from '../roles.js';
 
@@ -53,14 +53,20 @@ export async function payingRefusal(entry, accountId, get) {
   return holder && isCrew(holder) && forbidden('Wages cannot be paid from an account that crew hold.');
 }
 
-/** An entry that was paid at once, but does not say from what. */
-export const isUnplaced = (entry) => isPaidOnEntry(entry) && !entry.accountId;
+/** The entry itself, if it was paid at the till, or else its payments. */
+const timesPaid = (entry) =>
+  isPaidOnEntry(entry) ? [entry] : paymentsOf(entry).filter(({ voidedBy }) => !voidedBy);
+
+/** Those that do not say which account they came from, and still could. */
+export const unplacedIn = (entry) =>
+  timesPaid(entry).filter(({ accountId, closedIn }) => !accountId && !closedIn);
+
+export const isUnplaced = (entry) => unplacedIn(entry).length > 0;
 
 /** The ids of the accounts that have paid an entry. */
-export function accountsOf(entry) {
-  const payers = isPaidOnEntry(entry) ? [entry] : Object.values(entry.payments ?? {});
-  return [...new Set(payers.flatMap(({ accountId, voidedBy }) => (!voidedBy && accountId) || []))];
-}
+export const accountsOf = (entry) => [
+  ...new Set(timesPaid(entry).flatMap(({ accountId }) => accountId ?? [])),
+];
 
 /** Who paid at the till, if the entry says. */
 export const payerName = (entry, nameOf) =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { holderRefusal, holderWrites, payingRefusal } from '../cash/accounts.js';
+import { holderRefusal, holderWrites, payingRefusal, unplacedIn } from '../cash/accounts.js';
 import { monthIsClosed } from '../closing/months.js';
 import { lockRefusal } from '../finance/locks.js';
 import { isPaidOnEntry } from '../finance/payments.js';
@@ -11,17 +11,24 @@ import { id } from '../tables/fields.js';
 import { editEntry, entryRunBy } from './entries.js';
 import { competingWrite, getLive, plainWrite } from './writes.js';
 
-/** Says which account paid someone's entry. */
+function placedPayments(entry, accountId) {
+  const placed = unplacedIn(entry).map((payment) => [`payments.${payment.id}.accountId`, accountId]);
+  const paidFrom = [...new Set([...(entry.paidFrom ?? []), accountId])];
+  return placed.length > 0
+    ? [plainWrite('expenses', entry.id, { ...Object.fromEntries(placed), paidFrom })]
+    : [];
+}
+
+/** Says which account paid someone's entry, or those of its payments that name none. */
 export const placeEntry = {
   verb: 'Place',
   input: z.object({ expenseId: id(), accountId: id('Choose an account') }),
   async run({ expenseId, accountId }, context) {
     const entry = await entryRunBy(context, expenseId, 'place an entry');
+    refuseIf(await payingRefusal(entry, accountId, context.get));
+    if (!isPaidOnEntry(entry)) return placedPayments(entry, accountId);
     if (entry.accountId === accountId) return [];
-    refuseIf(
-      !isPaidOnEntry(entry) && 'This entry is paid by its payments, and each of those names an account.',
-    );
-    refuseIf(lockRefusal(entry, ['accountId']) || (await payingRefusal(entry, accountId, context.get)));
+    refuseIf(lockRefusal(entry, ['accountId']));
     return [editEntry(context, entry, { accountId, movedAt: entry.movedAt ?? entry.updatedAt })];
   },
 };

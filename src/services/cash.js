@@ -1,5 +1,6 @@
 import { likelyTime } from '@/domain/cash/movements';
 import { feeIdOf, TRANSFER_KINDS } from '@/domain/cash/transfers';
+import { isPaidOnEntry } from '@/domain/finance/payments';
 import { newId } from '@/src/device/ids';
 
 export const cashActions = (runtime) => ({
@@ -46,9 +47,9 @@ export const cashActions = (runtime) => ({
 
   place: (entries, accountId) =>
     runtime.together(({ save, command }) =>
-      entries.map(({ id, createdBy, updatedAt, movedAt = updatedAt }) =>
-        createdBy === runtime.user().id
-          ? save('expenses', { id, accountId, movedAt })
+      entries.map(({ id, ...entry }) =>
+        entry.createdBy === runtime.user().id && isPaidOnEntry(entry)
+          ? save('expenses', { id, accountId, movedAt: entry.movedAt ?? entry.updatedAt })
           : command('placeEntry', { expenseId: id, accountId }),
       ),
     ),

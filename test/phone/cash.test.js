@@ -27,13 +27,14 @@ test('a fleet with no account and no charter is asked about neither', async () =
 
 test('entries with no account are placed together, and a receipt found after a count mends its difference', async () => {
   const server = fleetWithSafe(
-    { id: 'own', note: 'Rope', cents: 1000 },
+    { id: 'own', note: 'Rope', cents: 600 },
+    { id: 'bill', note: 'Pump', kind: 'invoice', payments: { first: { cents: 400, date: today } } },
     { id: 'chefs', note: 'Fish', cents: 2000, createdBy: 'chef' },
   );
   await renderApp({ as: 'captain', server, path: '/finance?tab=cash' });
   await press('Place them');
   await press('Select entries');
-  for (const name of [/Rope/, /Fish/]) await press(name, 'checkbox');
+  for (const name of [/Rope/, /Pump/, /Fish/]) await press(name, 'checkbox');
   await press('Place');
   await press(/Safe/, 'radio');
   await press('Back');

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { isUnplaced } from '@/domain/cash/accounts';
+import { isUnplaced, unplacedIn } from '@/domain/cash/accounts';
 import { formatDate } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { NONE } from '@/domain/finance/filters';
@@ -17,10 +17,10 @@ import { accountOption, usePayingAccounts } from './fields';
 
 const entriesOf = (count) => countOf(count, 'entry', 'entries');
 
-const unplacedDates = perGroup(({ records }) =>
-  records.flatMap((record) =>
-    countedCopy(record) && isUnplaced(record) && !record.closedIn ? record.date : [],
-  ),
+const unplacedDates = perGroup(({ records }, since) =>
+  records
+    .map(countedCopy)
+    .flatMap((entry) => (entry && unplacedIn(entry).some(({ date }) => date >= since) ? entry.date : [])),
 );
 
 /** Leads to what was paid, since the vessel's first account opened, from no account that is named. */
@@ -28,14 +28,7 @@ export function UnplacedNotice({ vesselId, accounts }) {
   const groups = useEntryGroups(vesselId);
   const showEntries = useShowEntries();
   const [since] = accounts.map(({ openedOn }) => openedOn).sort();
-  const dates = useMemo(
-    () =>
-      groups
-        .flatMap((group) => unplacedDates(group))
-        .filter((date) => date >= since)
-        .sort(),
-    [groups, since],
-  );
+  const dates = useMemo(() => groups.flatMap((group) => unplacedDates(group, since)).sort(), [groups, since]);
   const show = () => showEntries({ vessel: vesselId, account: NONE, start: dates[0], end: dates.at(-1) });
   return (
     runsVessel(useUser(), vesselId) &&
@@ -56,11 +49,13 @@ export function PlaceButton({ entries, onDone, disabled, ...button }) {
   async function placeIn(accountId) {
     const { name, vesselId } = accounts.find(({ id }) => id === accountId);
     const fitting = entries.filter(
-      (entry) => entry.vesselId === vesselId && isPaidOnEntry(entry) && !lockRefusal(entry, ['accountId']),
+      (entry) =>
+        entry.vesselId === vesselId &&
+        (isPaidOnEntry(entry) ? !lockRefusal(entry, ['accountId']) : isUnplaced(entry)),
     );
     await place(fitting, accountId);
     const left = entries.length - fitting.length;
-    const detail = `${entriesOf(left)} left alone: a bill, a claim, an approved entry or another vessel’s.`;
+    const detail = `${entriesOf(left)} left alone: approved, another vessel’s, or with no payment to place.`;
     showToast(`${entriesOf(fitting.length)} placed in ${name}`, left > 0 ? { tone: 'caution', detail } : {});
     onDone();
   }

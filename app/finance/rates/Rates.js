@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { closeFixing } from '@/domain/closing/fixedRates';
 import { CURRENCIES, inCurrencyOrder, MAIN_CURRENCIES } from '@/domain/currencies';
 import { formatMonth, monthOf, monthsEnding } from '@/domain/dates';
 import { lastOpenMonth } from '@/domain/finance/periods';
@@ -6,10 +7,10 @@ import { RATE_MISSING, describeInverse, describeRate } from '@/domain/finance/ra
 import { gapsIn } from '@/domain/finance/totals';
 import { isManager } from '@/domain/roles';
 import { expenses, fxRates } from '@/domain/tables/finance';
-import { Button, Icon, RecordList, Row, Text, orSyncMark, textColumn } from '@/src/components';
+import { Button, Icon, inform, orSyncMark, RecordList, Row, Text, textColumn } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useEntryGroups, useRates } from '@/src/hooks/finance';
-import { useRecordsById, useUser } from '@/src/hooks/records';
+import { useRecords, useRecordsById, useUser } from '@/src/hooks/records';
 import { CurrencySheet } from '../CurrencySheet';
 import { MissingRates } from './MissingRates';
 import { RateForm } from './RateForm';
@@ -19,19 +20,21 @@ function useRateRows(chosenMonth, gaps) {
   const today = useToday();
   const { base, rateFor } = useRates();
   const records = useRecordsById('fxRates');
+  const closes = useRecords('closes');
   const named = [...[...records.values()].filter((rate) => rate.baseCurrency === base), ...gaps];
   const recent = monthsEnding(lastOpenMonth(today), expenses.monthsKept + 1);
 
   function row(month, currency) {
     const id = fxRates.idOf({ month, currency, baseCurrency: base });
     const toBase = rateFor(month, currency);
+    const isFixed = Boolean(toBase && closeFixing({ month, currency }, closes));
     const unset = gaps.some((gap) => gap.month === month && gap.currency === currency)
       ? { text: `${currency} ${RATE_MISSING}`, tone: 'caution' }
       : { text: `${currency} not set`, tone: 'muted' };
     const words = toBase
       ? { text: describeRate(currency, toBase, base), inverse: describeInverse(currency, toBase, base) }
       : unset;
-    return { id, month, currency, sync: records.get(id)?.sync, ...words };
+    return { id, month, currency, sync: records.get(id)?.sync, isFixed, ...words };
   }
   return [...new Set([chosenMonth, ...recent, ...named.map(({ month }) => month)])]
     .sort()
@@ -54,6 +57,15 @@ const rateText = ({ text, tone }) => (
 
 const PENCIL = <Icon name="create-outline" size={16} tone="muted" />;
 
+const LOCK = <Icon name="lock-closed-outline" size={16} tone="muted" />;
+const markOf = ({ isFixed }) => (isFixed ? LOCK : PENCIL);
+
+const explainFixed = ({ month }) =>
+  inform({
+    title: 'This rate is fixed',
+    message: `${formatMonth(month)} has been closed with it. Reopen that under Month end to change it.`,
+  });
+
 const COLUMNS = [
   textColumn('Month', ({ month }) => month, { render: ({ month }) => formatMonth(month) }),
   textColumn('Currency', ({ currency }) => CURRENCIES[currency].name, { tone: 'secondary' }),
@@ -62,7 +74,7 @@ const COLUMNS = [
 ];
 const WITH_PENCIL = [
   ...COLUMNS,
-  { key: 'set', title: 'Set', width: 72, align: 'right', render: orSyncMark(() => PENCIL) },
+  { key: 'set', title: 'Set', width: 72, align: 'right', render: orSyncMark(markOf) },
 ];
 
 export function Rates({ period }) {
@@ -98,10 +110,10 @@ export function Rates({ period }) {
         rowOf={(row) => ({
           title: rateText(row),
           subtitle: row.inverse && <Text variant="figureSmall">{row.inverse}</Text>,
-          ...(manager && { label: `${formatMonth(row.month)}: ${row.text}`, trailing: PENCIL }),
+          ...(manager && { label: `${formatMonth(row.month)}: ${row.text}`, trailing: markOf(row) }),
         })}
         header={header}
-        onPress={manager ? setSetting : undefined}
+        onPress={manager ? (row) => (row.isFixed ? explainFixed(row) : setSetting(row)) : undefined}
       />
       {adding && (
         <CurrencySheet
