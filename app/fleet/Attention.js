@@ -11,7 +11,7 @@ import { Column, Icon, ListRow, Panel, Text } from '@/src/components';
 import { useNow, useToday } from '@/src/hooks/clock';
 import { useDebts, useEntryGroups } from '@/src/hooks/finance';
 import { useOpenLink } from '@/src/hooks/navigation';
-import { useOrganisation } from '@/src/hooks/records';
+import { useNameOf, useOrganisation } from '@/src/hooks/records';
 import { useVesselRecords, useVesselScope } from '@/src/hooks/vessels';
 
 const QUIET_AFTER = 3 * DAY;
@@ -109,6 +109,7 @@ export function LinkRows({ items }) {
 /** What a manager has to see to, across the `vessels` in service. */
 export function Attention({ vessels }) {
   const now = useNow();
+  const nameOf = useNameOf();
   const critical = useVesselRecords('alerts').filter((alert) => isCritical(alert) && isUnresolved(alert));
   const [money, crew] = [useMoneyItems(vessels), useCrewItems()];
   const items = [
@@ -116,9 +117,7 @@ export function Attention({ vessels }) {
       icon: 'warning-outline',
       iconTone: 'danger',
       title: `${countOf(critical.length, 'critical alert')} open`,
-      subtitle: [
-        ...new Set(critical.map(({ vesselId }) => vessels.find(({ id }) => id === vesselId)?.name)),
-      ].join(', '),
+      subtitle: critical.map(({ vesselId, text }) => `${nameOf('vessels', vesselId)}: ${text}`).join(' · '),
       link: '/compliance?tab=alerts',
     },
     ...money.items,
