@@ -14,10 +14,16 @@ function scopesOf(user, table) {
 /** A temporary password is good only for choosing a new one. */
 export const isAdmitted = (user) => user.active && !user.mustChangePassword;
 
+// Sync asks for these at every turn, and a User is never changed in place.
+const knownScopes = new WeakMap();
+
 /** Every query that the user's device makes. */
 export function scopesFor(user, tables = Object.keys(TABLES)) {
-  const reader = { ...user, active: isAdmitted(user) };
-  return tables.flatMap((table) => scopesOf(reader, table).map((scope) => ({ table, ...scope })));
+  if (!knownScopes.has(user)) knownScopes.set(user, {});
+  const known = knownScopes.get(user);
+  const workOut = (table) =>
+    scopesOf({ ...user, active: isAdmitted(user) }, table).map((scope) => ({ table, ...scope }));
+  return [].concat(...tables.map((table) => (known[table] ??= workOut(table))));
 }
 
 export function readableBy(user, table) {

@@ -103,6 +103,7 @@ describe('an entry’s form', () => {
       invoiceNumber: '',
       split: [],
       taxCents: '',
+      charterId: '',
     });
     expect(fixedFormValues(wage, 'expense')).toEqual({
       ...fixed,

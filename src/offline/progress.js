@@ -5,7 +5,12 @@ import { scopesFor } from '@/domain/policy';
 // table it adds `from`, the month from which on it is whole, with the earlier `months` that are whole too, and
 // `older` once it has the records that are kept however old.
 
-export const scopeKey = ({ table, id, where }) => `${table}:${id ?? where.join(' ')}`;
+const keys = new WeakMap();
+
+export function scopeKey(scope) {
+  if (!keys.has(scope)) keys.set(scope, `${scope.table}:${scope.id ?? scope.where.join(' ')}`);
+  return keys.get(scope);
+}
 
 export const noteProgress = (cache, key, fields) =>
   cache.setProgress({ ...cache.progress(), [key]: { ...cache.progress()[key], ...fields } });

@@ -66,14 +66,17 @@ export function listingsFor({ cache, clock }, asked) {
       const key = scopeKey(scope);
       const progress = cache.progress()[key];
       const past = pastOf(scope, progress, { thisMonth, asked: asked.get(scope.table) ?? [] });
-      return [changesIn(scope, progress, cache), ...past].map((listing) => {
-        const begun = progress?.begun?.[listing.name];
+      return [changesIn(scope, progress, cache), ...past].map(({ name, range, rank, epoch }) => {
+        const begun = progress?.begun?.[name];
         return {
-          ...listing,
+          name,
+          range,
+          rank,
+          epoch,
           scope,
           key,
           progress,
-          begun: begun?.epoch === listing.epoch ? begun : undefined,
+          begun: begun?.epoch === epoch ? begun : undefined,
         };
       });
     })
