@@ -16,7 +16,9 @@ const MONTHS = [
   'december decembre dicembre diciembre dezember',
 ].map((names) => names.split(' '));
 
-const monthNamed = (word) => MONTHS.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
+/** From 1 to 12, or 0 for a word that starts no month's name. */
+export const monthNamed = (word) =>
+  MONTHS.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
 
 const YEAR = String.raw`((?:19|20)\d\d|\d\d(?![:.,]\d))(?!\d(?!\d:\d))`;
 const IN_FIGURES = new RegExp(
