@@ -235,6 +235,9 @@ service cloud.firestore {
       match /closes/{id} {
         allow read: if activeIn(orgId) && forThoseWhoSeeWages();
       }
+      match /remarks/{id} {
+        allow read: if activeIn(orgId) && isManager();
+      }
       match /lastHeard/{id} {
         allow read: if activeIn(orgId) && forOfficers();
       }

@@ -19,6 +19,7 @@ const LABELS = {
   crewUserId: 'Crew member',
   vesselId: 'Vessel',
   receiptPath: 'Receipt',
+  logoPath: 'Logo',
   photoPath: 'Photo',
   filePath: 'File',
   ownPocket: 'From own pocket',

@@ -3,6 +3,7 @@ import './common/region.js';
 
 export * from './accounts/index.js';
 export * from './crew/index.js';
+export * from './exports/index.js';
 export * from './files/index.js';
 export * from './finance/index.js';
 export * from './sync/index.js';

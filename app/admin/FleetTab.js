@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { ExportButton } from '@/app/finance/exports/ExportButton';
 import { MAIN_CURRENCIES } from '@/domain/currencies';
 import { organisations } from '@/domain/tables/fleet';
 import {
   Button,
   ChoiceField,
   Facts,
+  FileField,
   Grid,
   Loading,
   Notice,
@@ -16,6 +18,8 @@ import {
   Text,
   TextField,
 } from '@/src/components';
+import { useToday } from '@/src/hooks/clock';
+import { useExportActions } from '@/src/hooks/exports';
 import { useOrganisation, useUser } from '@/src/hooks/records';
 
 function BaseWarning({ from }) {
@@ -24,7 +28,7 @@ function BaseWarning({ from }) {
   return (
     <Notice>
       Rates and budgets set in {from} will not apply. Totals read “rate missing” until you set rates to {to}.
-      Nothing is erased.
+      Nothing is erased, and closed months keep their worth.
     </Notice>
   );
 }
@@ -33,9 +37,34 @@ function FleetForm({ fleet, onClose }) {
   return (
     <RecordForm table="organisations" noun="settings" title="Fleet settings" record={fleet} onClose={onClose}>
       <TextField name="name" label="Fleet name" autoCapitalize="words" />
+      <FileField
+        name="logoPath"
+        label="Logo"
+        hint="It goes on the owner’s report."
+        table="organisations"
+        recordId={fleet.id}
+        maxSide={600}
+      />
       <ChoiceField name="baseCurrency" label="Base currency" options={MAIN_CURRENCIES} />
       <BaseWarning from={fleet.baseCurrency} />
     </RecordForm>
+  );
+}
+
+function ArchivePanel() {
+  const { make } = useExportActions();
+  const request = { kind: 'fleet', today: useToday() };
+  return (
+    <Panel title="Your data">
+      <Text tone="secondary">
+        One ZIP of all the fleet’s records and files. It holds wages and passport details, so keep it safe.
+      </Text>
+      <ExportButton
+        label="Download everything"
+        title="The fleet’s archive"
+        make={(watcher) => make(request, watcher)}
+      />
+    </Panel>
   );
 }
 
@@ -68,6 +97,7 @@ export function FleetTab() {
             <Button icon="create-outline" label="Edit settings" onPress={() => setEditing(fleet)} />
           )}
         </Panel>
+        {!refusal && <ArchivePanel />}
       </Grid>
       {editing && <FleetForm fleet={editing} onClose={() => setEditing(undefined)} />}
     </PageBody>

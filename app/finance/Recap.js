@@ -3,33 +3,21 @@ import { countedMonth } from '@/domain/closing/months';
 import { RECAP_COLUMNS, recapOf } from '@/domain/finance/recap';
 import { describeTally, owedTally } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';
+import { seesWages } from '@/domain/roles';
 import { kindsSeenBy } from '@/domain/tables/finance';
 import { Button, Column, EmptyState, Grid, Notice, PageBody, Row, StatTile, Text } from '@/src/components';
-import { shareFile } from '@/src/device/share';
 import { useToday } from '@/src/hooks/clock';
-import { useDebts, useEntryMonths, useFinanceActions, useRates } from '@/src/hooks/finance';
+import { useExportActions } from '@/src/hooks/exports';
+import { useDebts, useEntryMonths, useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
 import { useOrganisation, useUser } from '@/src/hooks/records';
-import { useSyncState } from '@/src/hooks/sync';
 import { useShowDebts } from './drillDown';
+import { ExportButton } from './exports/ExportButton';
+import { ReportButton } from './exports/ReportButton';
 import { noteFor } from './figures';
 import { MissingMonths, PeriodStepper } from './period';
 import { MissingRates } from './rates/MissingRates';
 import { RecapSection } from './RecapSection';
-
-function ExportButton({ request }) {
-  const { online } = useSyncState();
-  const { exportRecap } = useFinanceActions();
-  const save = async () => shareFile({ mimeType: 'application/pdf', ...(await exportRecap(request)) });
-  return (
-    <Button
-      label="Export PDF"
-      icon={online ? 'download-outline' : 'cloud-offline-outline'}
-      disabled={!online && 'Connect to export'}
-      onPress={save}
-    />
-  );
-}
 
 /** A recap's "unpaid" is its own month's, which must not pass for all that is owed. */
 function OtherDebts({ vessel, month }) {
@@ -61,6 +49,7 @@ export function Recap({ vessel, period: { month, months, label } }) {
   const rates = useRates();
   const { groups, missing } = useEntryMonths(months, vessel?.id);
   const user = useUser();
+  const { recap } = useExportActions();
   const { whole, sections, besides, gaps, ratesUsed } = useMemo(
     () =>
       recapOf(
@@ -86,7 +75,14 @@ export function Recap({ vessel, period: { month, months, label } }) {
     <PageBody>
       <Row between wrap>
         {office ? ratesLine : <PeriodStepper />}
-        <ExportButton request={{ month, today, ...(vessel && { vesselId: vessel.id }) }} />
+        <Row wrap>
+          {vessel && seesWages(user) && <ReportButton vessel={vessel} month={month} />}
+          <ExportButton
+            label="Export PDF"
+            title="Recap"
+            make={(watcher) => recap({ month, today, vesselId: vessel?.id }, watcher)}
+          />
+        </Row>
       </Row>
       <MissingMonths months={missing} />
       <MissingRates gaps={gaps} />

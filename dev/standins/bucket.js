@@ -1,5 +1,6 @@
-import { mkdir, readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { appendFile, mkdir, mkdtemp, readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { PORTS } from '../addresses.js';
 import { contentTypeFor } from '../contentTypes.js';
@@ -37,7 +38,25 @@ async function listing(folder, { pathname, searchParams }) {
   };
 }
 
-async function download(file, range) {
+/** A multipart upload. Its parts wait in a folder of their own. */
+async function upload(file, request, query) {
+  if (query.has('uploads')) {
+    const folder = await mkdtemp(join(tmpdir(), 'upload-'));
+    return {
+      body: `<InitiateMultipartUploadResult><UploadId>${basename(folder)}</UploadId></InitiateMultipartUploadResult>`,
+    };
+  }
+  const folder = join(tmpdir(), basename(query.get('uploadId')));
+  const [body, number] = [await buffer(request), Number(query.get('partNumber'))];
+  if (request.method === 'PUT')
+    return writeFile(join(folder, String(number)), body).then(() => ({ headers: { etag: `"${number}"` } }));
+  for (const [, tag] of String(body).matchAll(/<ETag>"(\d+)"</g))
+    await appendFile(file, await readFile(join(folder, tag)));
+  await rm(folder, { recursive: true });
+  return { body: '<CompleteMultipartUploadResult/>' };
+}
+
+async function download(file, range, disposition) {
   const whole = await readFile(file).catch(() => undefined);
   if (!whole) return failure(404, 'NoSuchKey');
   const [, from = 0, last] = /^bytes=(\d+)-(\d+)?$/.exec(range) ?? [];
@@ -47,6 +66,7 @@ async function download(file, range) {
     'content-type': contentTypeFor(file),
     'content-length': body.length,
     'last-modified': (await stat(file)).mtime.toUTCString(),
+    ...(disposition && { 'content-disposition': disposition }),
     ...(range && { 'content-range': `bytes ${from}-${Number(from) + body.length - 1}/${whole.length}` }),
   };
   return { status: range ? 206 : 200, headers, body };
@@ -61,6 +81,8 @@ export async function startBucket({ bind, folder }) {
 
     if (url.searchParams.has('list-type')) return listing(folder, url);
     const file = join(folder, encodeURIComponent(url.pathname));
+    if (['uploads', 'uploadId'].some((name) => url.searchParams.has(name)))
+      return upload(file, request, url.searchParams);
     if (request.method === 'PUT') {
       await writeFile(file, await buffer(request));
       // Not in the protocol: it lets a test store an old file.
@@ -72,6 +94,6 @@ export async function startBucket({ bind, folder }) {
       await rm(file, { force: true });
       return { status: 204 };
     }
-    return download(file, request.headers.range);
+    return download(file, request.headers.range, url.searchParams.get('response-content-disposition'));
   });
 }

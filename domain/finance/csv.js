@@ -2,7 +2,7 @@ import { accountsOf } from '../cash/accounts.js';
 import { monthOf } from '../dates.js';
 import { spreadsheetFor } from '../spreadsheet.js';
 import { EXPENSE_KINDS } from '../tables/finance.js';
-import { authorName, pagesOf, payeeOf } from './entries.js';
+import { authorName, pagesOf, payeeOf, receiptFileNames } from './entries.js';
 import { lineShare, linesOf } from './lines.js';
 import { listOfPayments, overpaidAmount, paymentLabel } from './payments.js';
 import { RATE_MISSING, formatRate, rateBetween } from './rates.js';
@@ -62,6 +62,8 @@ export function entriesCsv(records, { rates, nameOf, categories, within, locale,
         .map((id) => nameOf('moneyAccounts', id))
         .join(', '),
     Charter: (_, line) => line.charterId && nameOf('charters', line.charterId),
+    'Receipt files': (entry) => receiptFileNames(entry).join('; '),
+    Reference: (entry, line) => `${entry.id}/${line.index + 1}`,
   };
   const cells = Object.values(columns);
   const data = records

@@ -36,6 +36,23 @@ export const receiptName = ({ date, supplier, cents, currency }) =>
     .filter(Boolean)
     .join(' ') || 'Receipt';
 
+/** Nine letters and digits that stand for an entry where its id would be too long. */
+export const shortId = ({ id }) =>
+  [...id]
+    .reduce((hash, letter) => (hash * 131 + letter.charCodeAt(0)) % 35_184_372_088_777, 0)
+    .toString(36)
+    .toUpperCase()
+    .padStart(9, '0');
+
+/** What its pages are called in an archive, and in the CSV beside them. */
+export const receiptFileNames = (entry) =>
+  pagesOf(entry).map((path, index) =>
+    `${receiptName(entry)} ${shortId(entry)}${index ? ` page ${index + 1}` : ''}${path.slice(-4)}`.replace(
+      /[\\/:*?"<>|;\p{Cc}]/gu,
+      '-',
+    ),
+  );
+
 export const isLive = (entry) => !entry.deletedAt;
 
 /** The groups' entries, latest date first, and within a day the last saved first. */

@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { closeId } from '../closing/months.js';
+import { formatMonth } from '../dates.js';
 import { forbidden } from '../refusal.js';
-import { seesVessel, seesWages, seesWholeFleet } from '../roles.js';
-import { narrowed, own, ownVessels, ownVesselsIf, vesselsRun, wholeFleet } from './access.js';
-import { checkOn, choice, file, id, optional, text, time } from './fields.js';
+import { isManager, seesVessel, seesWages, seesWholeFleet } from '../roles.js';
+import { managersOnly, narrowed, own, ownVessels, ownVesselsIf, vesselsRun, wholeFleet } from './access.js';
+import { checkOn, choice, file, id, month, optional, text, time } from './fields.js';
 
 export const COMMENT_KINDS = { question: 'Question', request: 'Receipt needed', answer: 'Answer' };
 
@@ -51,6 +53,16 @@ export const comments = {
  * and notes `reopened`. The organisation's `closed` has each vessel's last, for those who may not read the figures.
  */
 export const closes = { reads: ownVesselsIf(seesWages) };
+
+/** What a manager says of a vessel's month, on the first page of its report. Others read it there. */
+export const remarks = {
+  schema: z.object({ vesselId: id(), month: month(), text: optional(text(2000)) }),
+  fixed: ['vesselId', 'month'],
+  idOf: (each) => closeId(each.vesselId, each.month),
+  reads: ownVesselsIf(isManager),
+  refusal: managersOnly('write a report’s remarks'),
+  title: (each) => `Remarks · ${formatMonth(each.month)}`,
+};
 
 /** When each of a vessel's people last reached the server, under her id: `{ vesselId, people: { [userId]: time } }`. */
 export const lastHeard = { reads: vesselsRun };

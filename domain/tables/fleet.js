@@ -6,7 +6,7 @@ import { hasEnded } from '../reach.js';
 import { forbidden, locked } from '../refusal.js';
 import { isManager, runsVessel } from '../roles.js';
 import { managersOnly, onVessel, ownVesselsById, wholeFleet } from './access.js';
-import { baseCurrency, choice, optional, text } from './fields.js';
+import { baseCurrency, choice, file, optional, text } from './fields.js';
 
 export const VESSEL_TYPES = { motor_yacht: 'Motor yacht', ship: 'Ship' };
 export const VESSEL_STATUSES = {
@@ -19,7 +19,12 @@ export const VESSEL_STATUSES = {
 
 // A close adds to `closed`: { [vesselId]: { month, at } }.
 export const organisations = {
-  schema: z.object({ name: text(80, 'Enter the fleet’s name'), baseCurrency: baseCurrency() }),
+  schema: z.object({
+    name: text(80, 'Enter the fleet’s name'),
+    baseCurrency: baseCurrency(),
+    logoPath: optional(file()),
+  }),
+  files: ['logoPath'],
   createdByServer: true,
   reads: (user) => [{ id: user.orgId }],
   refusal: managersOnly('change the fleet’s settings'),

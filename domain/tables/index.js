@@ -1,6 +1,6 @@
 import { counts, moneyAccounts, transfers } from './cash.js';
 import { charters, settlements } from './charters.js';
-import { closes, comments, lastHeard } from './closing.js';
+import { closes, comments, lastHeard, remarks } from './closing.js';
 import { certificates, restDays, vesselCertificates, visaTrips } from './crew.js';
 import { documents } from './documents.js';
 import { budgets, expenses, fxRates, history } from './finance.js';
@@ -49,6 +49,7 @@ export const TABLES = {
   settlements,
   comments,
   closes,
+  remarks,
   lastHeard,
   budgets,
   history,

@@ -4,11 +4,12 @@ import { successionOf } from '../../domain/records.js';
 import { filesOf, TABLES } from '../../domain/tables/index.js';
 import { forEachFleet } from '../common/forEachFleet.js';
 import { recordsOf } from '../common/store.js';
+import { EXPORT_LIFE, EXPORTS } from '../exports/jobs.js';
 import { BUCKET_SECRETS, deleteFile, listFiles } from './bucket.js';
 import { PIECES } from './pieces.js';
 
 async function isNeeded(orgId, path, now) {
-  if (path.startsWith(PIECES)) return false;
+  if (path.startsWith(PIECES) || path.startsWith(EXPORTS)) return false;
   const { table, recordId } = parseFilePath(path) ?? {};
   // What this version did not put there is not its to remove.
   if (!TABLES[table]?.files) return true;
@@ -29,14 +30,16 @@ async function tidyFleet(orgId) {
   const now = Date.now();
   for await (const files of listFiles(orgId)) {
     // A file goes up before its record, which may still be waiting on a device at sea.
-    const old = files.filter(({ storedAt }) => now - storedAt > UNUSED_FILE_LIFE);
+    const old = files.filter(
+      ({ path, storedAt }) => now - storedAt > (path.startsWith(EXPORTS) ? EXPORT_LIFE : UNUSED_FILE_LIFE),
+    );
     await Promise.all(
       old.map(async ({ path }) => (await isNeeded(orgId, path, now)) || deleteFile(orgId, path)),
     );
   }
 }
 
-/** Removes the files that no record, history line, lost edit or waiting change can need, and abandoned pieces. */
+/** Removes the files that no record, history line, lost edit or waiting change can need, old pieces and exports. */
 export const removeUnusedFiles = onSchedule(
   {
     schedule: '0 3 * * 0',

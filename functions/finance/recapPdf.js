@@ -1,5 +1,3 @@
-import pdfmake from 'pdfmake';
-import fonts from 'pdfmake/fonts/Roboto.js';
 import { formatDate } from '../../domain/dates.js';
 import { countOf } from '../../domain/describe.js';
 import { payeeOf } from '../../domain/finance/entries.js';
@@ -9,23 +7,8 @@ import { RATE_MISSING } from '../../domain/finance/rates.js';
 import { breakdownsOf, RECAP_COLUMNS } from '../../domain/finance/recap.js';
 import { chargeOn } from '../../domain/finance/value.js';
 import { formatFigure, formatMoney } from '../../domain/money.js';
+import { makePdf, right, RULED } from '../pdf/document.js';
 
-// PDF's built-in fonts lose Ł, Greek and Cyrillic.
-pdfmake.setFonts(fonts);
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => Object.values(fonts.Roboto).includes(path));
-
-const RULED = {
-  hLineWidth: (row) => (row === 0 ? 0 : 0.5),
-  hLineColor: (row) => (row === 1 ? 'black' : '#BBBBBB'),
-  vLineWidth: () => 0,
-  paddingLeft: (column) => (column === 0 ? 0 : 6),
-  paddingRight: () => 0,
-  paddingTop: () => 3,
-  paddingBottom: () => 3,
-};
-
-const right = (text, bold) => ({ text, bold, alignment: 'right' });
 const head = (text, alignment) => ({ text, alignment, bold: true });
 
 function summary({ sections, whole }) {
@@ -131,40 +114,31 @@ export function recapPdf(recap, context) {
   const { title, vessels, today, rates } = context;
   const { byVessel, byCategory } = breakdownsOf(recap, context);
   const names = vessels.map(({ name }) => name).sort();
-  return pdfmake
-    .createPdf({
-      info: { title, creator: 'Middlewatch' },
-      pageSize: 'A4',
-      pageMargins: [40, 40, 40, 48],
-      defaultStyle: { fontSize: 8 },
-      footer: (page, pages) => ({
-        margin: [40, 16, 40, 0],
-        columns: [title, { ...right(`Page ${page} of ${pages}`), width: 80 }],
-      }),
-      content: [
-        { text: title, fontSize: 18, bold: true },
-        {
-          text: `${names.join(', ')} · ${countOf(recap.whole.entries.length, 'entry', 'entries')} · as at ${formatDate(today)}`,
-          fontSize: 9.5,
-          marginTop: 4,
-        },
-        summary(recap),
-        ...recap.besides.map(({ label, words, tally }) => ({
-          text: `${label}: ${words}${tally.gaps.length > 0 ? `, ${RATE_MISSING}` : ''}`,
-          fontSize: 9.5,
-          marginBottom: 2,
-        })),
-        { text: `Rates used: ${recap.ratesUsed.join(' · ') || 'none needed'}`, fontSize: 9.5 },
-        {
-          text: `Each entry is converted and rounded once${recap.hasCharges ? ', or counts as what was charged' : ''}. One whose rate is missing is left out of the converted sums.`,
-          marginTop: 2,
-        },
-        ...(byVessel.length > 1 ? [breakdown('By vessel', byVessel, rates.base)] : []),
-        ...(byCategory.length > 0 ? [breakdown('By category', byCategory, rates.base)] : []),
-        ...recap.sections
-          .filter((section) => section.entries.length > 0)
-          .map((section) => listing(section, context)),
-      ],
-    })
-    .getBuffer();
+  return makePdf({
+    title,
+    content: [
+      { text: title, fontSize: 18, bold: true },
+      {
+        text: `${names.join(', ')} · ${countOf(recap.whole.entries.length, 'entry', 'entries')} · as at ${formatDate(today)}`,
+        fontSize: 9.5,
+        marginTop: 4,
+      },
+      summary(recap),
+      ...recap.besides.map(({ label, words, tally }) => ({
+        text: `${label}: ${words}${tally.gaps.length > 0 ? `, ${RATE_MISSING}` : ''}`,
+        fontSize: 9.5,
+        marginBottom: 2,
+      })),
+      { text: `Rates used: ${recap.ratesUsed.join(' · ') || 'none needed'}`, fontSize: 9.5 },
+      {
+        text: `Each entry is converted and rounded once${recap.hasCharges ? ', or counts as what was charged' : ''}. One whose rate is missing is left out of the converted sums.`,
+        marginTop: 2,
+      },
+      ...(byVessel.length > 1 ? [breakdown('By vessel', byVessel, rates.base)] : []),
+      ...(byCategory.length > 0 ? [breakdown('By category', byCategory, rates.base)] : []),
+      ...recap.sections
+        .filter((section) => section.entries.length > 0)
+        .map((section) => listing(section, context)),
+    ],
+  });
 }

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 
 /** Hands a file to the system. Its content is one of `text`, `base64` or the `uri` of a local file. */
@@ -9,3 +10,6 @@ export async function shareFile({ name, mimeType, text, base64, uri }) {
   else file.write(text ?? base64, { encoding: base64 ? 'base64' : 'utf8' });
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
+
+/** The system's browser saves a file of any size straight to the disk. */
+export const downloadFrom = openURL;

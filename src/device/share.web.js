@@ -11,3 +11,8 @@ export async function shareFile({ name, mimeType, ...content }) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);
 }
+
+/** Saves a file of any size straight to the disk. A frame asks for it, so that the app stays if the link has expired. */
+export function downloadFrom(src) {
+  document.body.append(Object.assign(document.createElement('iframe'), { src, hidden: true }));
+}

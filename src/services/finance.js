@@ -95,10 +95,4 @@ export const financeActions = (runtime) => ({
     runtime.together(({ save, remove }) =>
       all.map((budget) => (budget.cents ? save('budgets', budget) : remove('budgets', budgets.idOf(budget)))),
     ),
-
-  /** Unsent changes go first, so that the PDF matches the screen. Gives `{ name, base64 }`. */
-  async exportRecap(request) {
-    await runtime.flush('expenses');
-    return runtime.call('exportRecap', request);
-  },
 });

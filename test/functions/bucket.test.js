@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { NoAnswer } from '../../domain/faults.js';
 import { filePath } from '../../domain/files.js';
-import { deleteFile, listFiles } from '../../functions/files/bucket.js';
+import { deleteFile, downloadUrl, listFiles, writeInParts } from '../../functions/files/bucket.js';
 import { createMediaStore } from '../../src/services/mediaStore.js';
 import { createMeter } from '../../src/sync/meter.js';
 import { createFleet } from '../support/fleet.js';
@@ -102,4 +102,15 @@ test('a file that is removed leaves the listing, and is then said to be missing'
   await device.remove(file.path).then(file.record);
   expect(await inBucket()).not.toContain(file.path);
   await expect(download(file)).rejects.toThrow('missing from the fleet’s storage');
+});
+
+test('an export goes up in parts, and comes down under its name', async () => {
+  const chunks = Array.from({ length: 9 }, () => randomBytes(1_000_000));
+  const size = await writeInParts(fleet.orgId, 'exports/trial', chunks, 'application/zip');
+  const response = await fetch(await downloadUrl(fleet.orgId, 'exports/trial', 'L’Été (2).zip'));
+  const bytes = Buffer.from(await response.arrayBuffer());
+  expect([size, bytes.equals(Buffer.concat(chunks))]).toEqual([9_000_000, true]);
+  expect(decodeURIComponent(response.headers.get('content-disposition'))).toMatch(
+    /^attachment;.*L’Été \(2\)\.zip$/,
+  );
 });

@@ -19,6 +19,7 @@ const WHOLE_FLEET = [...OFFICERS, 'otherCaptain', ...ALL_ABOARD.slice(2), ...VIE
 
 let fleet;
 let callers;
+let managersExport;
 
 beforeAll(async () => {
   fleet = await createFleet({ also: ['bookkeeper', 'safetyOfficer', ...VIEWERS] });
@@ -72,6 +73,8 @@ const upload = async (caller, path) =>
 const readEntries = async (caller, where) =>
   (await call(caller, 'receive', { reads: [{ table: 'expenses', where }] })).results[0];
 const download = (caller, path) => call(caller, 'signDownload', { path });
+const startExport = (caller, request) =>
+  call(caller, 'startExport', onHalcyon({ month: '2026-01', today: fleet.today, ...request }));
 const createUser = (caller, role) =>
   call(
     caller,
@@ -128,6 +131,27 @@ const FUNCTIONS = [
     'reopenMonth',
     ['manager'],
     (caller) => call(caller, 'reopenMonth', onHalcyon({ month: '2020-01', reason: 'A slip' })),
+  ],
+  [
+    'startExport for a report',
+    [...OFFICERS, ...VIEWERS, 'outsider'],
+    (caller) => startExport(caller, { kind: 'report', currency: 'EUR', withReceipts: false }),
+  ],
+  [
+    'startExport for receipts',
+    [...OFFICERS, 'bookkeeper', ...VIEWERS, 'outsider'],
+    (caller) => startExport(caller, { kind: 'receipts', locale: 'en' }),
+  ],
+  [
+    'startExport for the whole fleet',
+    ['manager', 'outsider'],
+    (caller) => startExport(caller, { kind: 'fleet' }),
+  ],
+  [
+    'followExport',
+    ['manager'],
+    async (caller) =>
+      call(caller, 'followExport', await (managersExport ??= startExport(fleet.manager, { kind: 'fleet' }))),
   ],
   ['refreshWeather', [...ALL_ABOARD, ...VIEWERS], (caller) => call(caller, 'refreshWeather', onHalcyon())],
   ['createUser for crew', OFFICERS, (caller) => createUser(caller, 'crew')],

@@ -79,6 +79,7 @@ export const STOPS = {
   Settle: [OFFICERS, CHARTER, 'Settle…'],
   'Settled charter': [SEE_SPENDING, '/charter?charter=:settlements'],
   Query: [[...VIEWERS, ...OFFICERS], '/finance?entry=:othersEntries', 'Query'],
+  'Owner’s report': [[...VIEWERS, ...OFFICERS], '/finance?tab=close', /^Owner’s report/],
   Rate: [MANAGER, '/finance?tab=rates', /^\w+ \d+.* USD/],
 
   Overview: [KEEP_SAFETY, '/compliance'],

@@ -23,6 +23,7 @@ import { useOffice } from '@/src/hooks/layout';
 import { useRecord, useUser } from '@/src/hooks/records';
 import { useOnline } from '@/src/hooks/sync';
 import { useVessels } from '@/src/hooks/vessels';
+import { ReportButton } from '../exports/ReportButton';
 import { ConvertedSum } from '../figures';
 import { MissingMonths, PeriodStepper } from '../period';
 import { OpenMonth } from './OpenMonth';
@@ -105,6 +106,7 @@ function VesselMonth({ vessel, month, spent, hasEnded }) {
         ]}
       />
       {manager && !isShut && hasEnded && <OpenMonth key={month} vessel={vessel} month={month} />}
+      <ReportButton vessel={vessel} month={month} />
       {manager && closed?.month === month && <ReopenButton vessel={vessel} month={month} />}
     </Panel>
   );

@@ -7,7 +7,9 @@ import { shareFile } from '@/src/device/share';
 import { useToday } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
 import { useOffice } from '@/src/hooks/layout';
+import { useParams } from '@/src/hooks/navigation';
 import { useNameOf, useRecordsById, useUser } from '@/src/hooks/records';
+import { MoreExports } from '../exports/MoreExports';
 
 const MOST_AT_ONCE = 500;
 const ROOMY = { minWidth: 280 };
@@ -26,19 +28,22 @@ export function SelectionTools({ selection: { Action, chosen, stop } }) {
 }
 
 /** What can be done with the entries in view, or with their lines `within` a filter. */
-export function ListActions({ entries, within, selection, vessel, own, subject }) {
+export function ListActions({ entries, within, selection, vessel, own, period, subject }) {
   const today = useToday();
   const office = useOffice();
   const rates = useRates();
   const nameOf = useNameOf();
   const categories = useRecordsById('categories');
+  const [{ vessel: filtered }] = useParams();
   const withoutWages = !seesWages(useUser()) && !own;
 
+  const name = `${own ? 'My expenses' : (vessel?.name ?? 'Fleet')} ${period?.label ?? subject}${withoutWages ? ', without wages' : ''}`;
+  const context = { rates, nameOf, categories, within, today };
   const exportCsv = () =>
     shareFile({
-      name: `${own ? 'My expenses' : (vessel?.name ?? 'Fleet')} ${subject}${withoutWages ? ', without wages' : ''}.csv`,
+      name: `${name}.csv`,
       mimeType: 'text/csv',
-      text: entriesCsv(entries, { rates, nameOf, categories, within, today, locale: deviceLocale() }),
+      text: entriesCsv(entries, { ...context, locale: deviceLocale() }),
     });
   const ExportButton = office ? Button : IconButton;
   return (
@@ -47,6 +52,15 @@ export function ListActions({ entries, within, selection, vessel, own, subject }
         <IconButton icon="checkbox-outline" label="Select entries" onPress={selection.start} />
       )}
       <ExportButton icon="download-outline" label="Export CSV" onPress={exportCsv} />
+      {office && !own && (
+        <MoreExports
+          name={name}
+          entries={entries}
+          context={context}
+          vesselId={vessel?.id ?? filtered}
+          period={period}
+        />
+      )}
     </>
   );
 }

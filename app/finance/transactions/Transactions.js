@@ -120,7 +120,7 @@ export function Transactions({ vessel, own, period, searching }) {
       {describeTally(sums.total)}
     </Text>
   );
-  const actions = entries.length > 0 && { entries, within, selection, vessel, own, subject: period.label };
+  const actions = entries.length > 0 && { entries, within, selection, vessel, own, period };
   const Entries = office ? EntryTable : EntryList;
   return (
     <ListWithDetail detail={openId && <EntryDetail key={openId} id={openId} />}>

@@ -1,0 +1,2 @@
+export { followExport, startExport } from './jobs.js';
+export { runExport } from './runExport.js';
