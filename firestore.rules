@@ -238,6 +238,12 @@ service cloud.firestore {
       match /remarks/{id} {
         allow read: if activeIn(orgId) && isManager();
       }
+      match /imports/{id} {
+        allow read: if activeIn(orgId) && seesWholeFleet();
+      }
+      match /statementLines/{id} {
+        allow read: if activeIn(orgId) && (seesWholeFleet() || request.auth.uid in resource.data.sentTo);
+      }
       match /lastHeard/{id} {
         allow read: if activeIn(orgId) && forOfficers();
       }
@@ -368,10 +374,13 @@ service cloud.firestore {
         function pagesOf(entry) {
           return entry.get('morePages', []).concat([entry.get('receiptPath', ''), '']);
         }
-        // An approval or a close fixes all but the note, and a payment the money. None lets a page go.
+        // An approval or a close fixes all but the note, and a payment or match the money. None lets a page go.
         function keepsWhatIsFixed(changed, stored, entry) {
           return 'approvedBy' in entry || 'closedIn' in entry
             ? changed.hasOnly('note receiptPath morePages updatedAt basedOn edits syncedAt'.split(' '))
+              && pagesOf(entry).hasAll(pagesOf(stored))
+            : 'lineId' in entry
+            ? !changed.hasAny('cents currency charged kind ownPocket deletedAt accountId'.split(' '))
               && pagesOf(entry).hasAll(pagesOf(stored))
             : !('payments' in entry)
               || (!changed.hasAny('cents currency charged kind ownPocket deletedAt'.split(' '))
@@ -431,6 +440,8 @@ service cloud.firestore {
             && (!('note' in moved) || isText(moved.note, 500))
             && (!('deletedAt' in moved) || isAboutNow(moved.deletedAt))
             && !('closedIn' in moved)
+            && (!moved.keys().hasAny(['sentLineId', 'receivedLineId'])
+              || !moved.diff(stored).affectedKeys().hasAny(['sent', 'received', 'deletedAt']))
             && (stored == null || moved.date == stored.date || isOpenDate(moved, orgId))
             && maySend(user, moved);
         }

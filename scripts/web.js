@@ -50,6 +50,7 @@ export async function writeServiceWorker(folder) {
       'vendor/pdf/cmaps/**',
       'vendor/heif/**',
       '**/UTIF-*.js',
+      '**/ImportPage-*.js',
       'vendor/webp/webp_enc.wasm',
       'metadata.json',
     ],
@@ -57,7 +58,7 @@ export async function writeServiceWorker(folder) {
       // Asking again might cost a ship megabytes, so a new version of one of these needs a new folder.
       // An address with a query is the app's test of the link's speed, which no cache may answer.
       {
-        urlPattern: /\/(vendor\/|UTIF-)[^?]*$/,
+        urlPattern: /\/(vendor\/|UTIF-|ImportPage-)[^?]*$/,
         handler: 'CacheFirst',
         options: { cacheName: 'vendor' },
       },

@@ -4,7 +4,7 @@ import { formatMonth } from '@/domain/dates';
 import { mayAddEntry } from '@/domain/finance/own';
 import { isInPeriod } from '@/domain/finance/periods';
 import { seesWages } from '@/domain/roles';
-import { IconButton, NoVessels, Page, Text, useWhyHidden } from '@/src/components';
+import { IconButton, NoVessels, onDemand, Page, Text, useWhyHidden } from '@/src/components';
 import { useGutter, useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
 import { useOrganisation, useUser } from '@/src/hooks/records';
@@ -45,6 +45,7 @@ const CONTENTS = {
   queries: QueriesPage,
   close: Close,
   rates: Rates,
+  import: onDemand(async () => (await import('./import/ImportPage')).ImportPage),
   deleted: RecentlyDeleted,
 };
 const MOST_TABS = 4;
@@ -83,7 +84,7 @@ export function FinanceScreen({ vessel }) {
   const isStepped = steps && !['all', 'range'].includes(period.span);
   const backToFigures = useBackToFigures();
   const { strip, isNamed } = useTabStrip();
-  const mayAdd = mayAddEntry(user) && (hasVessels || own);
+  const mayAdd = mayAddEntry(user) && (hasVessels || own) && page !== 'import';
 
   // An entry dated in another month would otherwise seem to vanish.
   const monthFor = (entry) => countedMonth(entry, closed?.[entry.vesselId]);

@@ -1,5 +1,5 @@
 import { mayAddEntry } from '@/domain/finance/own';
-import { seesSpending } from '@/domain/roles';
+import { seesSpending, seesWholeFleet } from '@/domain/roles';
 import { mayLogExpenses } from '@/domain/tables/finance';
 import { onDemand } from '@/src/components';
 import { EntryFormHost } from './entry/EntryFormHost';
@@ -31,6 +31,14 @@ export const routes = [
     title: 'Cash book',
     icon: 'cash',
     component: onDemand(async () => (await import('./screens')).CashBookScreen),
+    ...UNDER_FINANCE,
+  },
+  {
+    name: 'reconcile',
+    title: 'Reconcile',
+    icon: 'git-compare',
+    component: onDemand(async () => (await import('./screens')).ReconcileScreen),
+    openTo: seesWholeFleet,
     ...UNDER_FINANCE,
   },
   {

@@ -17,6 +17,7 @@ import { addCash, addQuery } from './cash.js';
 import { textPdf } from './pdf.js';
 import { chargeFor, purchaseBy } from './purchases.js';
 import { JUNIOR_WAGE, LOCAL_MONEY, MONTHLY_WAGES, PURSES, RATES } from './spending.js';
+import { addStatement } from './statement.js';
 
 const WITH_RECEIPTS = 120;
 
@@ -136,6 +137,7 @@ export function addFinance(sample) {
     addEntry(sample, purchaseBy(random.pick(ships), addDays(today, -random.int(0, days)), random));
   }
   addCash(sample, ships[0]);
+  addStatement(sample);
   addReceipts(sample);
   addQuery(sample, ships[0]);
   addBudgets(sample, months);

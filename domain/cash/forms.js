@@ -12,7 +12,7 @@ export const readCounted = (text, locale, currency) =>
   isZero(text) ? { cents: 0 } : readAmount(text, locale, currency);
 
 /** A card or an overdrawn account may open below nothing. */
-function readBalance(text, locale, currency) {
+export function readBalance(text, locale, currency) {
   const { cents, error } = readCounted(text.replace(MINUS, '').trim() || '0', locale, currency);
   return { error, cents: MINUS.test(text) ? 0 - cents : cents };
 }

@@ -16,6 +16,7 @@ import { countedCopy } from '../records.js';
  * @property {number} movedAt  Its time, which puts it before or after a count on the same day.
  * @property {number} [cents]  In the account's currency, and negative for money out. Without it, there is a `gap`.
  * @property {boolean} [estimated]  It was converted at the month's rate, for want of what was charged.
+ * @property {string} [lineId]  The line of a statement that it is matched to.
  */
 
 const NONE = [];
@@ -33,7 +34,7 @@ function movement(account, paid, sign, rates, about) {
     return NONE;
   const { cents, ...doubts } = amountIn(account.currency, paid, rates);
   const { syncedAt, sync } = about.entry ?? about.transfer;
-  const { date, movedAt = 0, closedIn } = paid;
+  const { date, movedAt = 0, closedIn, lineId } = paid;
   return [
     {
       ...about,
@@ -43,6 +44,7 @@ function movement(account, paid, sign, rates, about) {
       date,
       movedAt,
       closedIn,
+      lineId,
       syncedAt,
       sync,
     },
@@ -56,8 +58,8 @@ function transferMovements(transfer, accounts, rates) {
       transfer,
     });
   return [
-    ...end(transfer.fromAccountId, transfer.sent, -1),
-    ...end(transfer.toAccountId, transfer.received, 1),
+    ...end(transfer.fromAccountId, { ...transfer.sent, lineId: transfer.sentLineId }, -1),
+    ...end(transfer.toAccountId, { ...transfer.received, lineId: transfer.receivedLineId }, 1),
   ];
 }
 

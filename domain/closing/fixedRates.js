@@ -14,9 +14,11 @@ export const closeFixing = ({ month, currency }, closes) =>
       (isMainCurrency(currency) ? month <= close.month : close.ratesUsed.includes(`${month} ${currency}`)),
   );
 
-/** A rate that is missing can still be set, once. */
-export async function fixedRateRefusal({ before, get, list }) {
-  const close = before && !before.deletedAt && closeFixing(before, await list('closes', []));
+/** A rate that is missing can still be set, once. Not under another base, where it would displace the worked-out one. */
+export async function fixedRateRefusal({ user, before, after, get, list }) {
+  const { baseCurrency } = (await get('organisations', user.orgId)) ?? {};
+  const fillsGap = (!before || before.deletedAt) && after.baseCurrency === baseCurrency;
+  const close = !fillsGap && closeFixing(after, await list('closes', []));
   const vessel = close && (await get('vessels', close.vesselId));
   return (
     close &&

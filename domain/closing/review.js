@@ -30,7 +30,10 @@ const twinKey = ({ date, cents, currency, kind, crewUserId }) =>
 const reviewsIn = perGroup(({ records }, closed) => {
   const entries = records
     .map((record) => (record.sync === 'failed' ? record.accepted : record))
-    .filter((entry) => entry && !entry.replacedBy && !(entry.deletedAt && closedMonthOf(entry, closed)));
+    .filter(
+      (entry) =>
+        entry && !entry.replacedBy && !entry.undone && !(entry.deletedAt && closedMonthOf(entry, closed)),
+    );
   const alike = new Map();
   for (const entry of entries)
     if (!entry.deletedAt) alike.set(twinKey(entry), (alike.get(twinKey(entry)) ?? 0) + 1);

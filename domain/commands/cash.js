@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { holderRefusal, holderWrites, payingRefusal, unplacedIn } from '../cash/accounts.js';
 import { monthIsClosed } from '../closing/months.js';
-import { lockRefusal } from '../finance/locks.js';
+import { lockRefusal, transferLock } from '../finance/locks.js';
 import { isPaidOnEntry } from '../finance/payments.js';
 import { notify } from '../notices.js';
 import { forbidden, gone, NOT_AVAILABLE, refuseIf } from '../refusal.js';
@@ -42,7 +42,7 @@ export const deleteCashRecord = {
     refuseIf(current ? officersOnly('delete this')({ ...context, after: current }) : NOT_AVAILABLE);
     if (current.deletedAt) return [];
     refuseIf(current.closedIn && monthIsClosed(current.closedIn, 'this transfer cannot be deleted'));
-    refuseIf(current.confirmedAt && CONFIRMED);
+    refuseIf(transferLock(current) || (current.confirmedAt && CONFIRMED));
     return [competingWrite(context, { table, id: recordId, current }, { deletedAt: context.now })];
   },
 };

@@ -20,7 +20,7 @@ export const CORRECTABLE = Object.keys(expenses.schema.shape).filter(
   (field) => field !== expenses.owner && !expenses.files.includes(field),
 );
 /** What commands have added to an entry. */
-const CARRIED_OVER = ['payments', 'paymentsVoided', 'paidFrom', 'addedPages'];
+const CARRIED_OVER = ['payments', 'paymentsVoided', 'paidFrom', 'addedPages', 'lineId'];
 
 const mayCorrect = officersOnly('correct or move an entry');
 

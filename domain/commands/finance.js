@@ -4,7 +4,7 @@ import { monthIsClosed } from '../closing/months.js';
 import { parseFilePath } from '../files.js';
 import { isRestorable, RESTORE_DAYS } from '../finance/deleted.js';
 import { pagesOf } from '../finance/entries.js';
-import { lockRefusal } from '../finance/locks.js';
+import { lockRefusal, matchRefusal } from '../finance/locks.js';
 import { isPaidOnEntry } from '../finance/payments.js';
 import { changedFields } from '../records.js';
 import { forbidden, NOT_AVAILABLE, refuseIf } from '../refusal.js';
@@ -65,8 +65,9 @@ export const voidPayment = {
     const { payments = {}, ...entry } = await entryRunBy(context, expenseId, 'void a payment');
     refuseIf(!Object.hasOwn(payments, paymentId) && 'That payment is not on this entry.');
     if (payments[paymentId].voidedBy) return [];
-    const { closedIn } = payments[paymentId];
+    const { closedIn, lineId } = payments[paymentId];
     refuseIf(closedIn && monthIsClosed(closedIn, 'this payment cannot be voided'));
+    refuseIf(lineId && matchRefusal('This payment', 'it cannot be voided'));
     const fields = {
       [`payments.${paymentId}`]: { ...payments[paymentId], voidedBy: context.user.id },
       paymentsVoided: Object.values(payments).filter(({ voidedBy }) => voidedBy).length + 1,
@@ -132,6 +133,9 @@ export const restoreExpense = {
     refuseIf(!entry && NOT_AVAILABLE);
     if (!entry.deletedAt) return [];
     refuseIf(entry.replacedBy && 'A correction has replaced this entry, so it cannot be restored.');
+    refuseIf(
+      entry.undone && 'This entry went when its import or match was undone, so it cannot be restored.',
+    );
     refuseIf(!isRestorable(entry, context.now) && `An entry can be restored for ${RESTORE_DAYS} days only.`);
     const restoring = editEntry(context, entry, { deletedAt: null });
     // What was approved was its deletion.

@@ -6,10 +6,13 @@ import { recordClockChange, removeClockChange } from './clocks.js';
 import { correctExpense } from './corrections.js';
 import { addPage, deleteExpense, pay, recategorise, restoreExpense, voidPayment } from './finance.js';
 import { approveHours, reopenHours } from './hours.js';
+import { noteImport, undoImport } from './imports.js';
 import { reportLostEdits, tellLosers } from './lostEdits.js';
+import { matchLine, unmatchLine } from './matches.js';
 import { movePerson } from './people.js';
 import { approveEntry, withdrawApproval } from './review.js';
 import { save } from './save.js';
+import { askForReceipt, importLines } from './statements.js';
 import { acknowledgeAlert, closeAlert, reportPosition, setDocumentAccess } from './vessel.js';
 
 export const COMMANDS = {
@@ -29,6 +32,12 @@ export const COMMANDS = {
   undoSettlement,
   approveEntry,
   withdrawApproval,
+  noteImport,
+  undoImport,
+  importLines,
+  matchLine,
+  unmatchLine,
+  askForReceipt,
   movePerson,
   approveHours,
   reopenHours,

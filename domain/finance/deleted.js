@@ -5,4 +5,5 @@ export const RESTORE_DAYS = 30;
 export const daysLeftToRestore = (entry, now) =>
   RESTORE_DAYS - Math.floor(Math.max(0, now - entry.deletedAt) / DAY);
 
-export const isRestorable = (entry, now) => !entry.replacedBy && daysLeftToRestore(entry, now) >= 0;
+export const isRestorable = (entry, now) =>
+  !entry.replacedBy && !entry.undone && daysLeftToRestore(entry, now) >= 0;

@@ -16,7 +16,7 @@ export function changesBetween(before, after) {
   const changes = [...Object.keys(expenses.schema.shape), 'addedPages', 'replacedBy', ...byHand]
     .filter((field) => ![expenses.owner, 'movedAt'].includes(field) && !dequal(before[field], after[field]))
     .map((field) => change(field, before[field], after[field]));
-  if (!before.deletedAt !== !after.deletedAt && !after.replacedBy)
+  if (!before.deletedAt !== !after.deletedAt && !after.replacedBy && !after.undone)
     changes.push(change('deletedAt', before.deletedAt, after.deletedAt));
 
   const countedCents = (payment) => (payment && !payment.voidedBy ? payment.cents : undefined);

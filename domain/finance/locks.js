@@ -15,6 +15,14 @@ export const FIXED_BY_APPROVAL = [
   ...['date', 'dueDate', 'supplier', 'invoiceNumber', 'replacedBy'],
 ];
 
+export const matchRefusal = (what, consequence) =>
+  locked(`${what} is matched to a statement, so ${consequence} until a manager undoes the match.`);
+
+/** Why a transfer's amounts cannot change, nor the transfer be deleted, if one of its ends is matched. */
+export const transferLock = ({ sentLineId, receivedLineId }) =>
+  (sentLineId || receivedLineId) &&
+  matchRefusal('This transfer', 'it cannot be deleted, nor its amounts changed,');
+
 // The strongest first. `by` names the lock, and `remedy` is what frees it. firestore.rules states these again.
 const LOCKS = [
   (entry) =>
@@ -33,6 +41,17 @@ const LOCKS = [
       needsManager: true,
       reason: locked(
         'This entry is approved, so it takes only a note and more pages until a manager withdraws that.',
+      ),
+    },
+  (entry) =>
+    entry.lineId && {
+      by: 'its match',
+      fields: [...MONEY, 'accountId', 'vesselId'],
+      remedy: 'undo its match with the statement',
+      needsManager: true,
+      reason: matchRefusal(
+        'This entry',
+        'it cannot be deleted, nor its amount, currency, type or payer changed,',
       ),
     },
   (entry) =>

@@ -35,6 +35,7 @@ export const FINANCE_PAGES = [
     listed: (user, holds) => isManager(user) || holds('closes'),
   },
   { value: 'rates', label: 'Rates', ofFleet: true },
+  { value: 'import', label: 'Import', openTo: isManager },
   { value: 'deleted', label: 'Recently deleted', openTo: isManager },
 ];
 

@@ -5,6 +5,7 @@ import { countOf } from '../describe.js';
 import { parseDecimal } from '../figures.js';
 import { sumOf } from '../money.js';
 import { nameKey } from '../search.js';
+import { categoryNamed } from './categoryNamed.js';
 import { cellOf, cellText, readCell } from './yearPlan.js';
 
 export const isBlockOfCells = (text) => /[\t\n]/.test(text);
@@ -22,14 +23,6 @@ function readPasted(text, context) {
   // A twelfth of a year's figure comes with all its decimals.
   const long = /[.,]\d{4,}$/.test(text) && parseDecimal(text);
   return readCell(long ? long.toFixed(2) : text, context);
-}
-
-function categoryNamed(text, categories) {
-  const key = nameKey(text.replace(/ [-–·:] /, ' '));
-  const isNamed = ({ name, code = '' }) =>
-    [name, `${code} ${name}`].some((each) => [key, nameKey(text)].includes(nameKey(each)));
-  const coded = categories.filter(({ code }) => code && nameKey(code) === key);
-  return categories.find(isNamed) ?? (coded.length === 1 ? coded[0] : undefined);
 }
 
 /** A row without month headings, as its `labels` and the texts of its `amounts`. A code looks like an amount. */

@@ -14,7 +14,7 @@ export const holding = (...lists) => new RegExp(`(^| )(${anyOf(...lists)})( |$)`
 export const exactly = (...lists) => new RegExp(`^(${anyOf(...lists)})$`);
 
 export const DATE = holding(
-  'dates? day when timestamp created posted jour data giorno fecha dia *datum tag buchung buchungstag wertstellung dag',
+  'dates? day when datetime timestamp created posted jour data giorno fecha dia *datum tag buchung buchungstag wertstellung dag',
   '*dato *dag datuma *paiva tarih* дата',
 );
 export const AMOUNT = holding(
@@ -30,7 +30,7 @@ export const CREDIT = holding(
   'abonos? ingresos? haben gutschrift* *eingang einnahmen? bij bijschrijving* inkomsten kredit inn insattning приход',
 );
 export const BALANCE = holding(
-  'balance bal solde *saldo* disponible kontostand *egyenleg zustatek bakiye остаток',
+  '*balance bal solde *saldo* disponible kontostand *egyenleg zustatek bakiye остаток',
 );
 export const CURRENCY = holding(
   'currency ccy curr? devise monnaie monn divisa valuta moneda *wahrung *waehrung whg munt* moeda waluta mena devizanem валюта',
@@ -51,7 +51,7 @@ export const PARTY = holding(
   'beguenstigter zahlungspflichtige* lieferant handler naam leverancier tegenpartij begunstigde',
 );
 export const NOTE = holding(
-  'desc description* details? narrative narration particulars memo notes? remarks? comments? item reason libelle* objet motif communication',
+  'desc description* details? narrative narration particulars memo notes? remarks? comments? item title label reason libelle* objet motif communication',
   'commentaires? descrizione causale dettagli* descripcion concepto detalles? notas? observaciones *zweck *text beschreibung bemerkung*',
   'notiz* omschrijving* mededeling* toelichting opmerking* descricao historico *tekst opis* tytul',
 );

@@ -3,6 +3,7 @@ import { ACCOUNT_KINDS, heldOn, holderRefusal, holderWrites, NOT_YOUR_ACCOUNT } 
 import { TRANSFER_KINDS } from '../cash/transfers.js';
 import { closedDateRefusal, monthIsClosed } from '../closing/months.js';
 import { CURRENCIES } from '../currencies.js';
+import { transferLock } from '../finance/locks.js';
 import { excessOf, formatMoney } from '../money.js';
 import { forbidden, locked, NOT_YOUR_VESSEL } from '../refusal.js';
 import { isOfficer, keepsBooks, maySendRecord, seesWages } from '../roles.js';
@@ -60,6 +61,7 @@ function endsFault({ kind, fromAccountId, toAccountId, charterId }) {
 }
 
 // One end may be outside: the charterer of `charterId`, or else the yacht's owner. A close adds `closedIn`.
+// A match adds the `sentLineId` or `receivedLineId` of a statement's line.
 export const transfers = {
   schema: z
     .object({
@@ -104,7 +106,8 @@ export const transfers = {
     if (!isOfficer(user)) return forbidden('Only a captain or manager can move money.');
     if (!maySendRecord(user, after, now)) return NOT_YOUR_VESSEL;
     if (before?.closedIn) return monthIsClosed(before.closedIn, 'this transfer cannot change');
-    return before && closedDateRefusal(write);
+    const movesMoney = write.changed?.some((field) => ['sent', 'received', 'deletedAt'].includes(field));
+    return before && ((movesMoney && transferLock(before)) || closedDateRefusal(write));
   },
   title: ({ kind, sent }) => `${TRANSFER_KINDS[kind].label} · ${formatMoney(sent.cents, sent.currency)}`,
 };

@@ -12,6 +12,7 @@ import { lockRefusal, lostPageRefusal } from '../finance/locks.js';
 import { isPaidOnEntry, owedAmount } from '../finance/payments.js';
 import { keptRate } from '../finance/rates.js';
 import { excessOf, formatMoney, sumOf } from '../money.js';
+import { FROM_LINE } from '../reconciling/ids.js';
 import { valuesOf, without } from '../records.js';
 import { forbidden, gone, invalid, NOT_YOUR_VESSEL, schemaRefusal } from '../refusal.js';
 import {
@@ -54,6 +55,8 @@ const ALL_BUT_WAGES = without(Object.keys(EXPENSE_KINDS), ['wage']);
 export const WAGES_CATEGORY = 'crew-wages';
 /** How the id of a wage starts that was drafted from the month before. */
 export const REPEATED_WAGE = 'wage_';
+/** How the id of an entry starts that came from a file. */
+export const IMPORTED = 'import_';
 // The rules cannot loop, so they spell out each share.
 export const MOST_SHARES = 8;
 export const MOST_PAGES = 10;
@@ -178,6 +181,8 @@ export const mayAddPage = (user, entry) =>
 // They also count `paymentsVoided`, since the rules cannot, and list the `addedPages` of the receipt.
 // A correction names the entry that it `replaces` and who that was `loggedBy`, with their `loggedByName`.
 // The old entry is deleted, and names what it was `replacedBy`.
+// A match adds the `lineId` of a statement's line, to the entry or to a payment. An entry that is deleted by undoing
+// its import or match is `undone`, and leaves no trace in any list.
 export const expenses = {
   schema: z
     .object({
@@ -245,6 +250,8 @@ export const expenses = {
     if (before.createdBy === after.createdBy) return undefined;
     const deed =
       (before.id.startsWith(REPEATED_WAGE) && 'entered this wage') ||
+      (before.id.startsWith(FROM_LINE) && 'logged this line of the statement') ||
+      (before.id.startsWith(IMPORTED) && 'imported this entry') ||
       (before.id.startsWith(WRITE_OFF) && 'written this off');
     return deed && invalid(`Someone else has ${deed} meanwhile, so yours is not needed.`);
   },

@@ -5,6 +5,7 @@ import { certificates, restDays, vesselCertificates, visaTrips } from './crew.js
 import { documents } from './documents.js';
 import { budgets, expenses, fxRates, history } from './finance.js';
 import { categories, organisations, vessels, weather } from './fleet.js';
+import { imports, statementLines } from './imports.js';
 import { accessLog, assignments, notifications, personalDetails, rosters, users } from './people.js';
 import { presence } from './presence.js';
 import { pulses } from './pulses.js';
@@ -51,6 +52,8 @@ export const TABLES = {
   closes,
   remarks,
   lastHeard,
+  imports,
+  statementLines,
   budgets,
   history,
   assignments,

@@ -26,6 +26,7 @@ export { FrontPage, Wordmark } from './FrontPage';
 export { Icon } from './Icon';
 export { Input } from './Input';
 export { Column, Divider, Grid, Row } from './layout';
+export { FirstFew } from './lists/FirstFew';
 export { List } from './lists/List';
 export { ListRow, SectionTitle } from './lists/ListRow';
 export { Detail, ListWithDetail } from './lists/ListWithDetail';

@@ -1,13 +1,17 @@
 import { likelyTime } from '@/domain/cash/movements';
 import { feeIdOf, TRANSFER_KINDS } from '@/domain/cash/transfers';
 import { isPaidOnEntry } from '@/domain/finance/payments';
+import { recordFrom } from '@/domain/reconciling/ids';
 import { newId } from '@/src/device/ids';
+import { matchToItsLine } from './reconciling';
 
 export const cashActions = (runtime) => ({
-  /** A fee is spending, and so an entry of its own, saved with the transfer or not at all. */
-  saveTransfer({ feeCents, feeCategoryId, ...values }, original) {
+  /** A fee is spending, and so an entry of its own, saved with the transfer or not at all. `line` is a statement's that it is made from. */
+  async saveTransfer({ feeCents, feeCategoryId, line, ...values }, original) {
     const { vesselId, kind, date, sent, fromAccountId, movedAt = likelyTime(date, runtime.now()) } = values;
-    const transfer = { ...values, id: original?.id ?? newId(), movedAt };
+    const { id = newId() } =
+      original ?? (line ? recordFrom(line, (each) => runtime.get('transfers', each)) : {});
+    const transfer = { ...values, id, movedAt };
     const fee = {
       id: feeIdOf(transfer.id),
       vesselId,
@@ -20,10 +24,11 @@ export const cashActions = (runtime) => ({
       accountId: fromAccountId,
       note: `${TRANSFER_KINDS[kind].label} fee`,
     };
-    return runtime.together(({ save }) => [
+    await runtime.together(({ save }) => [
       save('transfers', transfer, original),
       ...(feeCents ? [save('expenses', fee)] : []),
     ]);
+    if (line) await matchToItsLine(runtime, 'transfers', id);
   },
 
   saveCount: (account, values) =>

@@ -6,6 +6,7 @@ import { fixedValuesOf } from '@/domain/finance/locks';
 import { changedFields, valuesOf } from '@/domain/records';
 import { budgets, fxRates } from '@/domain/tables/finance';
 import { newId } from '@/src/device/ids';
+import { matchToItsLine } from './reconciling';
 
 /** An entry that comes to name an account says when the money moved: for an old entry, by when it was logged. */
 function timed(entry, original, now) {
@@ -15,13 +16,13 @@ function timed(entry, original, now) {
 
 export const financeActions = (runtime) => ({
   /** What was `paid` already is part of a new entry, so that the two arrive, or fail, as one. */
-  saveEntry({ paid, paidOn = localDate(runtime.now()), paidCharged, reference, ...entry }, original) {
+  async saveEntry({ paid, paidOn = localDate(runtime.now()), paidCharged, reference, ...entry }, original) {
     const payment = changedFields(
       {},
       { cents: paid, date: paidOn, charged: paidCharged, reference, accountId: entry.accountId },
     );
     const payments = paid && !original ? { [entry.id]: payment } : undefined;
-    return runtime.save(
+    const id = await runtime.save(
       'expenses',
       {
         ...timed(entry, original, runtime.now()),
@@ -31,6 +32,8 @@ export const financeActions = (runtime) => ({
       },
       original,
     );
+    if (!original) await matchToItsLine(runtime, 'expenses', id);
+    return id;
   },
 
   addEntries: (entries) => runtime.together(({ save }) => entries.map((entry) => save('expenses', entry))),

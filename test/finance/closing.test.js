@@ -6,6 +6,7 @@ import { toReview } from '../../domain/closing/review.js';
 import { approvedValuesOf } from '../../domain/commands/review.js';
 import { rateBook } from '../../domain/finance/rates.js';
 import { spendingOf } from '../../domain/finance/totals.js';
+import { lineIdOf } from '../../domain/reconciling/ids.js';
 import { inScope } from '../../domain/tables/access.js';
 import { createMemoryFleet } from '../fakes/memoryFleet.js';
 import { expense, runInFakeTime } from '../sync/harness.js';
@@ -144,7 +145,36 @@ const anyChange = fc.record({
   base: anyBase,
   currency: fc.oneof(anyBase, fc.constant('XCD')),
 });
+
+/** Imports a line, and matches it to an entry or its latest payment, as what was charged or with a rest. */
+async function matchAnew({ server, command }, { id, date, cents }) {
+  const line = { number: 1, date, cents: -cents, description: id };
+  const statement = { accountId: 'bank', from: date, to: date };
+  await command('importLines', { id: `i${cents}`, importId: id, fileName: id, statement, lines: [line] });
+  const { payments = {}, currency = 'EUR', ...paid } = server.get('expenses', id) ?? { cents };
+  const paymentId = Object.keys(payments).at(-1);
+  const seen = { cents: (payments[paymentId] ?? paid).cents, currency };
+  const movement = {
+    table: 'expenses',
+    id,
+    paymentId,
+    seen,
+    cents: currency === 'EUR' ? -seen.cents : -cents,
+  };
+  return command('matchLine', {
+    lineId: lineIdOf({ ...line, accountId: 'bank' }),
+    movements: [movement],
+    restId: `r${cents}`,
+  });
+}
+const oneOf = (records, number) => records[number % records.length]?.id;
+
 const CHANGES = [
+  matchAnew,
+  matchAnew,
+  ({ server, command }, { cents }) =>
+    command('unmatchLine', { lineId: oneOf(server.all('statementLines'), cents) }),
+  ({ server, command }, { cents }) => command('undoImport', { id: oneOf(server.all('imports'), cents) }),
   ({ write }, { date, cents, currency }) =>
     write('expenses', entry('late', date, { cents, currency, accountId: 'bank' })),
   ({ write }, { id, date }) => write('expenses', { id, date }),
@@ -209,6 +239,28 @@ test('no sequence of allowed changes alters a closed month’s figures, in any o
 });
 
 describe('a close', () => {
+  test('keeps what a match or an import brought, when those are undone after it', async () => {
+    const books = openBooks();
+    const { server, command, close, figures } = books;
+    server.put('expenses', entry('import_1', '2026-12-02', { createdBy: 'manager' }));
+    await command('noteImport', {
+      id: 'year',
+      importId: 'year',
+      fileName: 'year',
+      table: 'expenses',
+      items: [{ id: 'import_1' }],
+    });
+    for (const [index, id] of ['till', 'bill', 'january'].entries())
+      expect(await matchAnew(books, { id, date: '2026-12-21', cents: 45_000 + index })).toBeUndefined();
+    await close().then(() => close());
+    const atTheClose = await figures('2026-12');
+    for (const { id } of server.all('imports')) expect(await command('undoImport', { id })).toBeUndefined();
+    expect([await figures('2026-12'), server.all('expenses').filter(({ lineId }) => lineId)]).toEqual([
+      atTheClose,
+      [],
+    ]);
+  });
+
   test('stores the month’s figures, approves its entries, and does nothing the second time', async () => {
     const { server, close, figures } = await closedBooks();
     expect(await figures('2026-12')).toMatchObject({

@@ -262,6 +262,20 @@ const charter = async (fields) => ({
   charterId: (await fleet.put('charters', onHalcyon({ guest: 'Smith', ...fields }))).id,
 });
 
+const chunk = (fields) => ({ id: randomUUID(), importId: 'i', fileName: 'year.csv', ...fields });
+async function onLine(fields) {
+  const { id: accountId } = await fleet.put('moneyAccounts', { ...(await safe()), holderId: fleet.crew.id });
+  const line = onHalcyon({
+    accountId,
+    date: fleet.today,
+    cents: -25_000,
+    currency: 'EUR',
+    description: 'FUEL',
+    ...fields,
+  });
+  return { lineId: (await fleet.put('statementLines', line)).id, accountId };
+}
+
 const COMMAND_INPUTS = {
   save: [
     SAFETY,
@@ -294,6 +308,25 @@ const COMMAND_INPUTS = {
   undoSettlement: [OFFICERS, () => charter({ settledOn: fleet.today })],
   approveEntry: [['manager'], () => onExpense({ seen: approvedValuesOf(fleet.expense()) })()],
   withdrawApproval: [['manager'], onExpense({}, { approvedBy: 'someone' })],
+  // An outsider notes it in their own fleet.
+  noteImport: [['manager', 'outsider'], () => chunk({ table: 'expenses', items: [] })],
+  undoImport: [['manager'], () => fleet.put('imports', chunk({ table: 'expenses', items: [] }))],
+  importLines: [
+    ['manager'],
+    async () =>
+      chunk({ statement: { accountId: (await safe()).id, from: fleet.today, to: fleet.today }, lines: [] }),
+  ],
+  // Of the two who were sent the line, only the one who made the entry from it.
+  matchLine: [
+    ['manager', 'crew'],
+    async () => {
+      const { lineId, accountId } = await onLine({ sentTo: [fleet.crew.id, fleet.captain.id] });
+      const { id, cents, currency } = await crewExpense({ id: `line_${lineId}_1`, accountId });
+      return { lineId, movements: [{ table: 'expenses', id, seen: { cents, currency }, cents: -cents }] };
+    },
+  ],
+  unmatchLine: [['manager'], () => onLine({ matched: [], sentTo: [fleet.crew.id] })],
+  askForReceipt: [['manager'], () => onLine()],
   approveHours: [SAFETY, async () => ({ userId: fleet.crew.id, days: [await restDay()] })],
   reopenHours: [
     SAFETY,

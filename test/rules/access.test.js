@@ -122,6 +122,7 @@ it.each([
   ['transfers', []],
   ['counts', []],
   ['closes', []],
+  ['statementLines', []],
   ['comments', []],
   ['history', []],
   ['budgets', []],

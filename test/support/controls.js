@@ -60,3 +60,12 @@ export const goTo = (page, address) =>
 
 /** What the page last sent to the printer. */
 export const printed = (page) => page.locator('#printed');
+
+/** Gives the import page a file with this content. */
+export async function chooseFile(page, name, content) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a file').click(),
+  ]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}

@@ -22,6 +22,7 @@ const USERS = {
 };
 
 const FLOAT = '/cash?account=:floats';
+const CARD = '/reconcile?account=:cards';
 const CHARTER = '/charter?charter=:runningCharters';
 const OWN_ENTRY = '/finance?entry=:own-expenses';
 const INVOICE = '/finance?entry=:invoices';
@@ -81,6 +82,9 @@ export const STOPS = {
   Query: [[...VIEWERS, ...OFFICERS], '/finance?entry=:othersEntries', 'Query'],
   'Owner’s report': [[...VIEWERS, ...OFFICERS], '/finance?tab=close', /^Owner’s report/],
   Rate: [MANAGER, '/finance?tab=rates', /^\w+ \d+.* USD/],
+  'Import a statement': [MANAGER, '/finance?tab=import&what=statement', 'Choose an account'],
+  Reconcile: [['accountant', ...MANAGER], CARD],
+  'Statement line': [MANAGER, CARD, /^POISSONNERIE/],
 
   Overview: [KEEP_SAFETY, '/compliance'],
   Alerts: [WORKING, '/compliance?tab=alerts'],

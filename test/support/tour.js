@@ -11,6 +11,7 @@ const KINDS = {
   invoices: ['expenses', (entry) => entry.kind === 'invoice' && owedAmount(entry) > 0],
   othersEntries: ['expenses', (entry, user) => entry.createdBy !== user.id],
   floats: ['moneyAccounts', (account) => account.kind === 'cash' && account.holderId],
+  cards: ['moneyAccounts', (account) => account.kind === 'card'],
   runningCharters: ['charters', (charter) => !charter.settledOn],
   crew: ['users', (person) => isCrew(person) && person.crewCanLogExpenses && person.vesselIds.length > 0],
 };

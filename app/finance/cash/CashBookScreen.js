@@ -7,8 +7,9 @@ import { rangeForm } from '@/domain/finance/forms';
 import { rangeOf } from '@/domain/finance/periods';
 import { formatMoney } from '@/domain/money';
 import { cashBookPage } from '@/domain/print/cashBook';
-import { reachesVessel, runsVessel, seesWages } from '@/domain/roles';
+import { reachesVessel, runsVessel, seesWages, seesWholeFleet } from '@/domain/roles';
 import {
+  Button,
   Chip,
   IconButton,
   ListWithDetail,
@@ -29,6 +30,7 @@ import { useMonths, useNameOf, useReceived, useRecord, useUser } from '@/src/hoo
 import { EntryDetail } from '../entry/EntryDetail';
 import { MissingMonths } from '../period';
 import { MissingRates } from '../rates/MissingRates';
+import { reconcileLink } from '../reconcile/words';
 import { RangeForm } from '../transactions/PeriodChip';
 import { AccountForm } from './AccountForm';
 import { CashBookRows } from './CashBookRows';
@@ -54,6 +56,7 @@ function CashBook({ account, onBack }) {
   const user = useUser();
   const office = useOffice();
   const nameOf = useNameOf();
+  const openLink = useOpenLink();
   const [{ entry, transfer, count }, setParams] = useParams();
   const [sheet, setSheet] = useState();
   const ledger = useLedger(account);
@@ -106,6 +109,13 @@ function CashBook({ account, onBack }) {
           onPress={() => setSheet('dates')}
         />
         <Row grow />
+        {seesWholeFleet(user) && account.kind !== 'cash' && (
+          <Button
+            label="Reconcile"
+            icon="git-compare-outline"
+            onPress={() => openLink(reconcileLink(account))}
+          />
+        )}
         {inCharge && !account.archived && <MoveMoneyButton vesselId={vesselId} account={account} />}
       </Row>
       <MissingMonths months={missing} />

@@ -1,5 +1,6 @@
 import { endsOf, feeIdOf, TRANSFER_KINDS } from '@/domain/cash/transfers';
 import { formatDate, formatMonth } from '@/domain/dates';
+import { transferLock } from '@/domain/finance/locks';
 import { describeCharge } from '@/domain/finance/rates';
 import { formatMoney } from '@/domain/money';
 import { runsVessel } from '@/domain/roles';
@@ -30,13 +31,15 @@ export function TransferDetail({ id }) {
   const buttons = mayDelete && (
     <Row style={{ justifyContent: 'flex-end' }}>
       {mayEdit && <Button grow label="Edit" onPress={() => setParams({ edit: '1' })} />}
-      <DeleteButton
-        table="transfers"
-        record={transfer}
-        noun="transfer"
-        message={`It leaves the balances at both its ends.${hasFee ? ' Its fee is an entry, and stays until you delete that.' : ''}`}
-        onDone={close}
-      />
+      {!transferLock(transfer) && (
+        <DeleteButton
+          table="transfers"
+          record={transfer}
+          noun="transfer"
+          message={`It leaves the balances at both its ends.${hasFee ? ' Its fee is an entry, and stays until you delete that.' : ''}`}
+          onDone={close}
+        />
+      )}
     </Row>
   );
   return (
@@ -56,6 +59,7 @@ export function TransferDetail({ id }) {
           ['Date', formatDate(transfer.date, 'ddd D MMM YYYY')],
           ['Note', transfer.note],
           ['Entered by', nameOf('users', transfer.createdBy)],
+          ['Statement', transferLock(transfer) && 'Matched, so its amounts are fixed'],
           ['Closed with', closedIn && formatMonth(closedIn)],
         ]}
       />

@@ -97,12 +97,19 @@ function Amounts({ hasFee }) {
   );
 }
 
-/** Edits `transfer`, whose ends are fixed, or makes one of a `kind`. */
+function valuesFrom({ accountId, cents, currency, date, description }) {
+  const amount = plainAmount(Math.abs(cents), currency);
+  const end = cents < 0 ? { fromAccountId: accountId } : { toAccountId: accountId, received: amount };
+  return { ...end, sent: amount, date, note: description };
+}
+
+/** Edits `transfer`, whose ends are fixed, or makes one of a `kind`, perhaps from a statement's `line`. */
 export function TransferForm({
   transfer,
   kind = transfer.kind,
   vesselId = transfer.vesselId,
   account,
+  line,
   charterId = '',
   onClose,
 }) {
@@ -119,7 +126,7 @@ export function TransferForm({
   const typed = ({ cents, currency }) => plainAmount(cents, currency);
   const start = transfer
     ? { ...transfer, sent: typed(transfer.sent), received: typed(transfer.received) }
-    : side && { [`${side}AccountId`]: account.id };
+    : (line && valuesFrom(line)) || (side && { [`${side}AccountId`]: account.id });
 
   const doubtsOf = ({ sent, received, date }) => [
     ...entryDoubts({ date }, { today, known: transfer }),
@@ -134,7 +141,7 @@ export function TransferForm({
       schema={transferForm({ kind, accounts: useAccountsById(), locale: deviceLocale() })}
       defaultValues={{ ...BLANKS, charterId, date: today, ...start }}
       doubtsOf={doubtsOf}
-      onSubmit={(values) => saveTransfer({ ...values, vesselId }, transfer)}
+      onSubmit={(values) => saveTransfer({ ...values, vesselId, line }, transfer)}
       onClose={onClose}
     >
       {!transfer &&

@@ -9,6 +9,7 @@ import { useOpenLink } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
 import { ACCOUNT_ICONS, cashBookLink, remarkOn } from './figures';
 import { HandoverNotice } from './HandoverNotice';
+import { ReceiptsNeeded } from './ReceiptsNeeded';
 
 /** The ledgers of the accounts that a person holds on one vessel, or on any. */
 export function useHoldings(userId, vesselId) {
@@ -18,13 +19,14 @@ export function useHoldings(userId, vesselId) {
   );
 }
 
-/** For Home: what the user holds, and any handover that waits for them. */
+/** For Home: what the user holds, and any handover or statement line that waits for them. */
 export function Holdings({ vessel }) {
   const openLink = useOpenLink();
   const { ledgers, complete } = useHoldings(useUser().id, vessel.id);
   const handovers = useCounts().filter((count) => count.toUserId && !count.confirmedAt);
   return (
     <>
+      <ReceiptsNeeded />
       {handovers.map((count) => (
         <HandoverNotice key={count.id} count={count} />
       ))}

@@ -12,6 +12,7 @@ import { useUnheard } from '@/src/hooks/closing';
 import { useEntryGroups, useRates } from '@/src/hooks/finance';
 import { useOrganisation } from '@/src/hooks/records';
 import { cashBookLink } from '../cash/figures';
+import { useUnreconciled } from '../reconcile/obstacles';
 import { useOpenQueries } from '../review/Queries';
 
 // An obstacle is `{ icon, title, subtitle, link }`: something that a manager would rather mend before closing.
@@ -56,6 +57,8 @@ export function useObstacles(vesselId, month) {
   );
   const { ledgers } = useLedgers(useAccounts(vesselId));
   const counts = useCounts();
+  const lastDay = datesOfMonth(month).at(-1);
+  const unreconciled = useUnreconciled(ledgers, lastDay);
   const unheard = useUnheard(vesselId, Date.parse(addMonths(month, 1)));
   const queries = useOpenQueries().filter(
     ({ entry }) => entry.vesselId === vesselId && countedMonth(entry, closed) <= month,
@@ -89,7 +92,8 @@ export function useObstacles(vesselId, month) {
         subtitle: 'Select them, and ask for receipts',
         link: `/finance?tab=transactions&month=${month}&receipt=none`,
       },
-      ...ledgers.flatMap((ledger) => cashObstacle(ledger, counts, datesOfMonth(month).at(-1))),
+      ...ledgers.flatMap((ledger) => cashObstacle(ledger, counts, lastDay)),
+      ...unreconciled,
       unheard.length > 0 && {
         icon: 'cloud-offline-outline',
         title: `${countOf(unheard.length, 'person has', 'people have')} not synced since the month ended`,

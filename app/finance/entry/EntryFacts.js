@@ -5,6 +5,7 @@ import { costOf, linesAsShown } from '@/domain/finance/lines';
 import { describeCharge, describeRate } from '@/domain/finance/rates';
 import { chargeOn, rateNeededBy, signed } from '@/domain/finance/value';
 import { formatMoney } from '@/domain/money';
+import { dateOfLine } from '@/domain/reconciling/ids';
 import { Column, Facts, Panel, Row, SyncMark, Tag, Text } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { useRates } from '@/src/hooks/finance';
@@ -88,6 +89,7 @@ export function EntryFacts({ entry }) {
           ['Note', payeeOf(entry, nameOf) || entry.note?.length > SHORT_NOTE ? entry.note : undefined],
           ['Logged by', authorName(entry, nameOf)],
           [entry.kind === 'refund' ? 'Paid into' : 'Paid from', payerName(entry, nameOf)],
+          ['Statement', entry.lineId && `Matched to a line of ${formatDate(dateOfLine(entry.lineId))}`],
           ['Charter', entry.charterId && nameOf('charters', entry.charterId)],
           ['Receipt', pagesOf(entry).length === 0 && 'None'],
         ]}

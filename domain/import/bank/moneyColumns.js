@@ -1,6 +1,6 @@
 // A guess is `{ amount }` or `{ debit, credit }`, perhaps with a `fee` and a `balance`. Each is a column with its `values`.
 import { isBlank, partsOf, plainCents } from '../amounts.js';
-import { currencyMeant, signInHeading } from '../currency.js';
+import { currencyMeant, isCurrency, signInHeading } from '../currency.js';
 import {
   AMOUNT,
   BALANCE,
@@ -56,7 +56,8 @@ function namedGuesses(money, currency) {
         rank: 4 + rankOf(debit) - Math.abs(debit.index - credit.index) / 100,
       })),
   );
-  const isAmount = ({ words }) => AMOUNT.test(words) || (DEBIT.test(words) && CREDIT.test(words));
+  const isAmount = ({ words }) =>
+    AMOUNT.test(words) || isCurrency(words) || (DEBIT.test(words) && CREDIT.test(words));
   const fee = plain.find((each) => FEE.test(each.words) && !isEmpty(each));
   const singles = plain
     .filter((each) => each.filled > 0 && !FEE.test(each.words) && isAmount(each))
@@ -76,6 +77,8 @@ function namedGuesses(money, currency) {
 
 /** One column that every row fills, or two that share the rows between them. */
 function unnamedGuesses(money) {
+  // Nothing would say whether a fee is in the amount.
+  if (money.some(({ words }) => FEE.test(words) && !DEBIT.test(words))) return [];
   const unnamed = money.filter(({ words }) => !BALANCE.test(words));
   const isFull = (...columns) =>
     countIf([...columns[0].values.keys()], (place) =>

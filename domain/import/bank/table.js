@@ -1,7 +1,7 @@
 import { amountReader, isBlank } from '../amounts.js';
 import { currencyMeant, isCurrency, signInHeading } from '../currency.js';
 import { dateReader } from '../dates.js';
-import { CURRENCY, wordsOf } from '../headings.js';
+import { CURRENCY, IDENTIFIER, wordsOf } from '../headings.js';
 import { ask, quoted } from '../questions.js';
 import { findTable, isCutAtComma } from '../table.js';
 import { checkBalances, runningBalance } from './balances.js';
@@ -18,7 +18,9 @@ const hasLines = ({ columns }) =>
 
 /** Each row's `{ row, date, cents, side, fee, balance, currency, description }`, with the sign that the file gives it. */
 function linesOf(rows, { table, columns, readAmount, options }) {
-  const otherDates = table.columns.filter(({ isOfDates }) => isOfDates).map(({ index }) => index);
+  const otherDates = table.columns
+    .filter(({ isOfDates, words }) => isOfDates && !IDENTIFIER.test(words))
+    .map(({ index }) => index);
   const readDate = dateReader(rows, [columns.date, ...otherDates], options.dateOrder);
   function amountsIn(index) {
     return rows.map((row) => {
@@ -50,7 +52,7 @@ function linesOf(rows, { table, columns, readAmount, options }) {
         (isChosen(columns.amount) ? sideIn(cell('direction'), wordsOf(cell('direction'))) : undefined),
       fee: fees[place].cents * feeSign,
       balance: balance && (balance.side ? balance.side * Math.abs(balance.cents) : balance.cents),
-      currency: currencyMeant(cell('currency') || sign || stated, options.currency),
+      currency: currencyMeant(cell('currency') || sign || stated, options.currency) ?? cell('currency'),
       description: descriptionOf(columns.description.map((index) => row.cells[index])),
     };
   });

@@ -21,7 +21,7 @@ export const UNBOOKED = holding(
   'nicht-gebucht* abgelehnt storniert fehlgeschlagen afwachting behandeling gereserveerd geweigerd geannuleerd mislukt pendente reserver[ae]t reservert',
 );
 export const BOOKED = holding(
-  'booked posted completed? cleared reconciled settled executed termine* comptabilise* execute* completat[ao] contabilizzat[ao] eseguit[ao]',
+  'booked posted completed? cleared reconciled settled executed processed issued confirmed success* paid termine* comptabilise* execute* completat[ao] contabilizzat[ao] eseguit[ao]',
   'completad[ao] contabilizad[ao] gebucht* abgeschlossen ausgefuhrt geboekt voltooid verwerkt',
 );
 
@@ -30,7 +30,7 @@ const balanceNamed = (...lists) =>
 
 export const OPENING = balanceNamed(
   '(opening|beginning|starting|previous|initial)-balance (balance-)?brought-forward balance-(b-f|forward) solde-(initial|precedent) ancien-solde',
-  'saldo-(contabile-)?(iniziale|inicial|anterior|precedente) anfangssaldo startsaldo alter-(kontostand|saldo) beginsaldo',
+  'saldo-(contabile-)?(iniziale|inicial|anterior|precedente) anfangssaldo saldovortrag startsaldo alter-(kontostand|saldo) beginsaldo',
 );
 export const CLOSING = balanceNamed(
   '(closing|ending|final|new)-balance (balance-)?carried-forward balance-c-f solde(-final)? nouveau-solde saldo(-contabile)?(-finale?)?',

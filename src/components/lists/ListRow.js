@@ -19,11 +19,12 @@ export function ListRow({
   trailing,
   selected,
   lines = hasLargeText() ? 2 : 1,
+  style,
   ...props
 }) {
   const Frame = props.onPress ? Touchable : View;
   return (
-    <Frame style={[styles.row, selected && styles.selected]} {...props}>
+    <Frame style={[styles.row, selected && styles.selected, style]} {...props}>
       {leading}
       {icon && (
         <View style={styles.icon}>
