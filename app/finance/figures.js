@@ -2,6 +2,7 @@ import { countOf } from '@/domain/describe';
 import { budgetUse, describeComparison } from '@/domain/finance/budgets';
 import { paymentLabel } from '@/domain/finance/payments';
 import { RATE_MISSING } from '@/domain/finance/rates';
+import { describeTally } from '@/domain/finance/totals';
 import { formatMoney } from '@/domain/money';
 import { Column, ProgressBar, Row, Tag, Text } from '@/src/components';
 import { TOUCH, colours, space } from '@/src/theme';
@@ -34,6 +35,11 @@ export function ConvertedSum({ tally, currency, align = 'flex-end' }) {
     </Column>
   );
 }
+
+export const CharteredNote = ({ tally }) =>
+  tally?.count > 0 && (
+    <Text variant="small">{`Charged to charters, and not in these totals: ${describeTally(tally)}`}</Text>
+  );
 
 /** Says so if a cost is only a share of its entry. */
 export const shareWords = ({ entry, cents }) =>

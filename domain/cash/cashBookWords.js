@@ -47,5 +47,5 @@ function entryWords({ entry, payment, cents, estimated, gap }, nameOf) {
 export function describeRow(row, nameOf) {
   const wordsOf = (row.count && countWords) || (row.transfer ? transferWords : entryWords);
   const [title, ...details] = wordsOf(row, nameOf);
-  return { title, details: details.filter(Boolean).join(' · ').replace(' The owner', ' the owner') };
+  return { title, details: details.filter(Boolean).join(' · ') };
 }

@@ -37,8 +37,8 @@ export function currenciesOf({ fromAccountId, toAccountId }, accounts) {
 /** The names `[from, to]`. */
 export const endsOf = ({ fromAccountId, toAccountId, charterId }, nameOf) =>
   [fromAccountId, toAccountId].map((accountId) => {
-    if (accountId) return nameOf('moneyAccounts', accountId);
-    return charterId ? nameOf('charters', charterId) : 'The owner';
+    if (accountId) return nameOf('moneyAccounts', accountId, 'another account');
+    return charterId ? nameOf('charters', charterId) : 'the owner';
   });
 
 /** Gives a transfer's fields, with the `feeCents` and `feeCategoryId` of a fee. `accounts` is a Map by id. */

@@ -111,13 +111,14 @@ function totalsBy(lines, field) {
 
 /** The totals of some rows. `missing` are the currencies for want of whose rates some are left out. */
 export function totalsOf({ money, lines }) {
-  const [received, spent] = [worthOfAll(money), worthOfAll(lines)];
-  const paidIn = worthOfAll(money.filter(({ cents }) => cents > 0));
+  const [received, spent] = [worthOfAll(money.filter(({ cents }) => cents > 0)), worthOfAll(lines)];
+  const left = worthOfAll(money) - spent;
   return {
     received,
     spent,
-    left: received - spent,
-    isLow: spent > 0 && received - spent < paidIn * LOW,
+    returned: received - spent - left,
+    left,
+    isLow: spent > 0 && left < received * LOW,
     byCategory: totalsBy(lines, 'category').sort(([, a], [, b]) => b - a),
     byDay: totalsBy(lines, 'date'),
     missing: [...new Set([...money, ...lines].flatMap((each) => (each.gap ? each.gap.from : [])))],

@@ -73,7 +73,7 @@ function budgetsIn(budgets, rates) {
 }
 
 /** What the fleet may change later, and so what a close keeps a copy of. */
-export function settingsFor({ organisation, categories, budgets, charters }, month) {
+function settingsFor({ organisation, categories, budgets, charters }, month) {
   const base = organisation.baseCurrency;
   const { months } = periodOf(month, 'year');
   return {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { payingRefusal } from '../cash/accounts.js';
+import { closedDateRefusal } from '../closing/months.js';
 import { formatDate } from '../dates.js';
 import { authorOf } from '../finance/entries.js';
 import { changesBetween, describeChanges } from '../finance/history.js';
@@ -111,7 +112,10 @@ export const correctExpense = {
     refuseIf(changes.length === 0 && 'Nothing has been changed.');
     refuseIf(mayCorrect({ user, after: entry }) || lockRefusal(old, [...changed, 'replacedBy']));
     await getLive(get, 'vessels', entry.vesselId);
-    refuseIf(await strayRefusal(old, entry, get));
+    const organisation = await get('organisations', user.orgId);
+    refuseIf(
+      closedDateRefusal({ after: entry, changed, organisation }) || (await strayRefusal(old, entry, get)),
+    );
 
     const { vesselId, date } = entry;
     const line = {

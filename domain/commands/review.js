@@ -9,7 +9,7 @@ import { fieldValues, id } from '../tables/fields.js';
 import { REPLACED } from '../tables/finance.js';
 import { getLive, plainWrite } from './writes.js';
 
-export const OWN_CLAIM = forbidden('This is owed to you, so another manager has to approve it.');
+const OWN_CLAIM = forbidden('This is owed to you, so another manager has to approve it.');
 
 /** What an approval vouches for. */
 export const approvedValuesOf = (entry) =>

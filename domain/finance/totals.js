@@ -48,7 +48,7 @@ export function addTally(tally, other) {
 
 export const sumOfTallies = (tallies) => tallies.filter(Boolean).reduce(addTally, emptyTally());
 
-export function tallyAt(tallies, key) {
+function tallyAt(tallies, key) {
   if (!tallies.has(key)) tallies.set(key, emptyTally());
   return tallies.get(key);
 }

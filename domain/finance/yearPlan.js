@@ -9,7 +9,7 @@ export const cellOf = ({ categoryId, month }) => `${categoryId} ${month}`;
 export const cellText = (cents) => (cents > 0 ? plainAmount(cents).replace(/\.00$/, '') : '');
 
 /** How spreadsheets write nothing: "", "-", "0.00" or "€ -". */
-export const meansNothing = (text) => /^[\s0.,\-–—€$£]*$/.test(text);
+const meansNothing = (text) => /^[\s0.,\-–—€$£]*$/.test(text);
 
 export const readCell = (text, { locale, base }) =>
   meansNothing(text) ? { cents: 0 } : readAmount(text, locale, base);

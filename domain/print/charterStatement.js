@@ -11,7 +11,7 @@ export const outcomeLabel = (left) => (left < 0 ? 'To be paid by the guest' : 'T
  * `receipts` are `[{ number, line, pictures }]`, where each picture is a data URI.
  */
 export function charterStatementPage({ charter, vesselName, rows, since, receipts, today }) {
-  const { received, spent, left, byCategory } = totalsOf(rows);
+  const { received, spent, returned, left, byCategory } = totalsOf(rows);
   const money = (cents) => (cents === undefined ? RATE_MISSING : formatMoney(cents, charter.currency));
   const total = (label, cents, span) =>
     markup`<tr><th colspan="${span}">${label}</th><th class="figure">${money(cents)}</th></tr>`;
@@ -44,11 +44,12 @@ export function charterStatementPage({ charter, vesselName, rows, since, receipt
         : `as at ${formatDate(today)}, not settled`,
     ].join(' · '),
     facts: [
-      [rows.money.some(({ cents }) => cents < 0) ? 'Received, less returned' : 'Received', money(received)],
+      ['Received', money(received)],
       ['Spent', money(spent)],
+      ...(returned ? [['Returned', money(returned)]] : []),
       left === 0 ? ['Left', money(0)] : [outcomeLabel(left), money(Math.abs(left))],
     ],
-    body: markup`${listing('Money received', rows.money, total('In all', received, 5))}
+    body: markup`${listing('Money received', rows.money, total(returned ? 'Received, less returned' : 'In all', received - returned, 5))}
       ${listing('Spending, at cost', rows.lines, total('Spent in all', spent, 5), true)}
       <h2>By category</h2><table class="ruled"><tbody>
       ${byCategory.map(([name, cents]) => markup`<tr><td>${name}</td><td class="figure">${money(cents)}</td></tr>`)}

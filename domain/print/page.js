@@ -17,7 +17,7 @@ export const markup = (parts, ...values) =>
 
 const STYLE = markup`
   @page { size: A4 landscape; margin: 10mm;
-    @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 7pt sans-serif } }
+    @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 7pt sans-serif; color: #000 } }
   * { -webkit-print-color-adjust: exact; print-color-adjust: exact }
   body { margin: 0; font: 8pt/1.2 sans-serif; color: #000; background: #fff }
   h1 { margin: 0; font-size: 14pt } h2 { margin: 6pt 0 2pt; font-size: 9pt; break-after: avoid } p { margin: 2pt 0 }

@@ -44,7 +44,7 @@ const request = z.discriminatedUnion('kind', [
 
 const IS_FOR = { report: seesWages, receipts: seesSpending, fleet: isManager };
 
-export const exportRefusal = (user, { kind, vesselId }) =>
+const exportRefusal = (user, { kind, vesselId }) =>
   (!IS_FOR[kind](user) && 'Your role does not allow this export.') ||
   (vesselId && !seesVessel(user, vesselId) && NOT_YOUR_VESSEL);
 

@@ -3,8 +3,8 @@ import { invalid } from '../../domain/refusal.js';
 import { privateDoc, runTransaction } from '../common/admin.js';
 
 // A year of a large yacht's receipts, or its whole library of manuals.
-export const DAILY_FILES = 2000;
-export const DAILY_BYTES = 2e9;
+const DAILY_FILES = 2000;
+const DAILY_BYTES = 2e9;
 
 export const ALLOWANCE_SPENT = invalid('You have sent as many files as one day allows. Retry this tomorrow.');
 

@@ -84,9 +84,9 @@ export function FilterChip({ label, any, options, value, onChange }) {
   );
 }
 
-/** A line of filters: it wraps in the office, and on a phone scrolls from one edge to the other or to what is `after` it. */
-export function ChipBar({ after, children }) {
-  if (useOffice()) return <Row wrap>{children}</Row>;
+/** A line of filters: in the office it wraps, unless it `scrolls` as on a phone: from edge to edge, or to what is `after` it. */
+export function ChipBar({ after, scrolls, children }) {
+  if (useOffice() && !scrolls) return <Row wrap>{children}</Row>;
   return (
     <Row gap="none" style={[styles.bar, after && styles.shortBar]}>
       <ScrollView

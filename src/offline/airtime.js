@@ -6,7 +6,7 @@ const ASKED_FOR = `${PREFERENCE}filesAskedFor`;
 const USED = 'dataUsed';
 
 /** More than any shrunk photo. */
-export const LARGE_FILE = 200_000;
+const LARGE_FILE = 200_000;
 export const isLarge = ({ size }) => size > LARGE_FILE;
 
 export const isSavingAirtime = (locals) => Boolean(locals.get(SAVING));

@@ -288,6 +288,16 @@ describe('a close', () => {
     expect(server.all('closes')).toEqual([]);
   });
 
+  test('refuses a correction that leads out of the month, or into it', async () => {
+    const { command } = await closedBooks();
+    const redate = (expenseId, date) =>
+      command('correctExpense', { expenseId, correctionId: 'new', fields: { date } });
+    expect(await redate('till', '2027-01-05')).toMatch(/^December 2026 is closed, so this entry/);
+    expect(await redate('january', '2026-12-05')).toMatch(
+      /^December 2026 is closed, so nothing can be moved/,
+    );
+  });
+
   test('takes a late entry into the next month, and back into its own once that is reopened', async () => {
     const { server, write, figures, reopen } = await closedBooks();
     await write('expenses', entry('late', '2026-12-30', { accountId: 'bank' }));

@@ -46,10 +46,9 @@ function Tiles({ charter, statement }) {
     <>
       {!office && <Row>{left}</Row>}
       <Row gap="md">
-        {tile(
-          statement.rows.money.some(({ cents }) => cents < 0) ? 'Received, net' : 'Received',
-          totals.received,
-        )}
+        {tile('Received', totals.received, {
+          note: totals.returned > 0 && `${formatMoney(totals.returned, charter.currency)} returned`,
+        })}
         {tile('Spent', totals.spent)}
         {office && left}
       </Row>

@@ -10,6 +10,7 @@ import { useOffice } from '@/src/hooks/layout';
 import { useNameOf } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
 import { useShowEntries } from '../drillDown';
+import { CharteredNote } from '../figures';
 import { MissingMonths, PeriodStepper, SpanChips } from '../period';
 import { MissingRates } from '../rates/MissingRates';
 import { Breakdown, otherCurrenciesIn } from './Breakdown';
@@ -41,7 +42,7 @@ export function Dashboard({ vessel, period }) {
   const nameOf = useNameOf();
   const departments = useDepartments();
   const showEntries = useShowEntries();
-  const { total, byVessel, byCategory, missing } = useSpending(period.months, vessel?.id);
+  const { total, byVessel, byCategory, chartered, missing } = useSpending(period.months, vessel?.id);
   const budgets = useAgainstBudget(period.months, vessel?.id);
   // The tables below are half of what there is to draw, so they follow the top of the page by a frame.
   const topIsDrawn = useDeferredValue(true, false);
@@ -79,6 +80,7 @@ export function Dashboard({ vessel, period }) {
       <MissingMonths months={missing} />
       <MissingRates gaps={total.gaps} />
       <CurrencyTiles total={total} period={period} onOpen={showEntries} />
+      <CharteredNote tally={chartered} />
       <Grid min={540} most={fitsBesideChart ? 2 : 1}>
         <MonthChart
           vessel={vessel}

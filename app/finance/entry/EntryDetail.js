@@ -5,7 +5,7 @@ import { isPaidOnEntry } from '@/domain/finance/payments';
 import { seesVessel, seesWages } from '@/domain/roles';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
 import { Detail, Loading, NotAvailable, RecordNotices } from '@/src/components';
-import { useOffice } from '@/src/hooks/layout';
+import { useLowOffice, useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
 import { useNameOf, useReceived, useRecord, useUser } from '@/src/hooks/records';
 import { OfficeButtons, StandingNotices } from '../review/Standing';
@@ -18,13 +18,14 @@ import { EntryHistory } from './EntryHistory';
 import { Payments } from './Payments';
 import { Receipt } from './Receipt';
 
-const ROOM_FOR_ALL = { width: 1280, height: 720 };
+const WIDTH_FOR_ALL = 1280;
 
 /** In a smaller office, an open entry takes the place of the totals above its list. */
 export function useRoomForTotals() {
   const [{ entry }] = useParams();
-  const { width, height } = useWindowDimensions();
-  return !useOffice() || !entry || (width >= ROOM_FOR_ALL.width && height >= ROOM_FOR_ALL.height);
+  const { width } = useWindowDimensions();
+  const low = useLowOffice();
+  return !useOffice() || !entry || (width >= WIDTH_FOR_ALL && !low);
 }
 
 export function EntryDetail({ id }) {

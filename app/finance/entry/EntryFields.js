@@ -110,6 +110,7 @@ function OpenFields({ entry, stored, correcting, vesselId: inView, monthInView, 
           <AmountOffers />
         </>
       )}
+      {has('charterId') && <CharterToggle />}
       <DuplicateWarning />
       {!entry && !inView && <EntryVessel />}
       {!isQuick && supplier}
@@ -160,7 +161,6 @@ function OpenFields({ entry, stored, correcting, vesselId: inView, monthInView, 
         />
       )}
       {has('charged') && !isFixed && <PaidFromField entry={entry} />}
-      {has('charterId') && <CharterToggle />}
       <MoreDetails categories={categories} isFixed={isFixed} supplier={isQuick && supplier} />
     </>
   );

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { payerName } from '@/domain/cash/accounts';
 import { formatMoney } from '@/domain/money';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
 import { Button, FormSheet, Text, useDraft, useSubmit } from '@/src/components';
@@ -39,7 +40,12 @@ export function EntryForm({ id, values, read, fromDraft, onSaved, onClose, ...co
   });
   const { typed, ...occasion } = draft.resumed ?? context;
   const { entry, correcting, scanned } = occasion;
-  const [kind, chosenVesselId] = useWatch({ control: form.control, name: ['kind', 'vesselId'] });
+  const [kind, chosenVesselId, accountId, ownPocket] = useWatch({
+    control: form.control,
+    name: ['kind', 'vesselId', 'accountId', 'ownPocket'],
+  });
+  // It is remembered, and on a small phone its field is out of view.
+  const payer = payerName({ kind, accountId, ownPocket: kind === 'expense' && ownPocket }, nameOf);
   const type = EXPENSE_KINDS[kind].toLowerCase();
   const noun = correcting ? 'correction' : type;
 
@@ -65,7 +71,7 @@ export function EntryForm({ id, values, read, fromDraft, onSaved, onClose, ...co
     <FormSheet
       form={form}
       wide={scanned}
-      overline={chosenVesselId && nameOf('vessels', chosenVesselId)}
+      overline={[chosenVesselId && nameOf('vessels', chosenVesselId), payer].filter(Boolean).join(' · ')}
       title={correcting ? `Correct or move ${type}` : `${entry ? 'Edit' : 'New'} ${type}`}
       submitLabel={`Save ${noun}`}
       unsaved={Boolean(fromDraft || scanned)}

@@ -5,6 +5,7 @@ import { COMMENT_KINDS, mayQuery } from '@/domain/tables/closing';
 import { Attachment, Button, Column, Panel, RecordNotices, Row, SyncMark, Tag, Text } from '@/src/components';
 import { useClosingActions, useThreads } from '@/src/hooks/closing';
 import { useNameOf, useUser } from '@/src/hooks/records';
+import { openEntryForm } from '../entry/EntryFormHost';
 import { CommentForm } from './CommentForm';
 
 export const wordsOf = ({ text, kind }) =>
@@ -20,6 +21,7 @@ export function Thread({ entry }) {
   if (!comments) return null;
   const isMine = authorOf(entry) === user.id;
   const askedByMe = query?.createdBy === user.id;
+  const wantsReceipt = query?.kind === 'request' && entry.createdBy === user.id;
   return (
     <Panel
       title="Queries"
@@ -42,6 +44,14 @@ export function Thread({ entry }) {
           <RecordNotices table="comments" id={each.id} />
         </Column>
       ))}
+      {wantsReceipt && (
+        <Button
+          kind="primary"
+          label="Add the receipt"
+          icon="camera-outline"
+          onPress={() => openEntryForm({ entry })}
+        />
+      )}
       {askedByMe && (
         <Button
           label="Withdraw the query"
@@ -50,7 +60,7 @@ export function Thread({ entry }) {
       )}
       {!askedByMe && (isMine || (query && mayQuery(user, entry.vesselId))) && (
         <Button
-          kind={query ? 'primary' : 'secondary'}
+          kind={query && !wantsReceipt ? 'primary' : 'secondary'}
           label="Answer"
           icon="chatbubble-outline"
           onPress={() => setAnswering(true)}

@@ -39,7 +39,7 @@ export function useFilters(vesselInScope) {
   );
 }
 
-export function Filters({ vessel, own, period, onClear, tools }) {
+export function Filters({ vessel, own, period, onClear, tools, scrolls }) {
   const [{ span }, setParams] = useParams();
   const filters = useFilters(vessel);
   const vessels = useVessels().map(({ id, name }) => ({ value: id, label: name }));
@@ -60,7 +60,7 @@ export function Filters({ vessel, own, period, onClear, tools }) {
   const filterPayment = (payment) =>
     setParams({ payment, span: DEBT_FILTERS.includes(payment) ? (span ?? 'all') : span });
   return (
-    <ChipBar after={tools}>
+    <ChipBar after={tools} scrolls={scrolls}>
       {onClear && <Chip label="Clear" icon="close" onPress={onClear} />}
       <PeriodChip period={period} own={own} />
       {!vessel && !own && (

@@ -72,7 +72,7 @@ export function ListTools({ total, children, ...actions }) {
   return (
     <Row grow gap={office ? 'sm' : 'none'} style={ROOMY}>
       <Text variant="figureSmall" grow>
-        {describeTally(total)}
+        {total && describeTally(total)}
       </Text>
       <ListActions {...actions} />
       {children}

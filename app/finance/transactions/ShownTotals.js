@@ -2,7 +2,7 @@ import { budgetUse, describeComparison } from '@/domain/finance/budgets';
 import { formatMoney } from '@/domain/money';
 import { Row, StatTile } from '@/src/components';
 import { useAgainstBudget, useRates } from '@/src/hooks/finance';
-import { useOffice } from '@/src/hooks/layout';
+import { useLowOffice, useOffice } from '@/src/hooks/layout';
 import { useShowDebts } from '../drillDown';
 import { entriesIn, noteFor } from '../figures';
 import { DebtTile } from '../toPay/DebtTile';
@@ -26,6 +26,7 @@ export function ShownTotals({
 }) {
   const { base } = useRates();
   const office = useOffice();
+  const compact = useLowOffice() || !office;
   const showDebts = useShowDebts();
   const budget = useAgainstBudget(period.months, vessel?.id).total;
   const spentNote =
@@ -36,20 +37,21 @@ export function ShownTotals({
   return (
     <Row gap={office ? 'md' : 'sm'}>
       <StatTile
-        compact={!office}
+        compact={compact}
         label="Spent"
         value={formatMoney(total.converted, base)}
         {...noteFor(total, ...spentNote)}
       />
       {office && (
         <StatTile
+          compact={compact}
           label="Paid"
           value={formatMoney(paid.converted, base)}
           {...noteFor(paid, entriesIn(paid))}
         />
       )}
       <DebtTile
-        compact={!office}
+        compact={compact}
         tally={unpaid}
         own={own}
         complete={complete}

@@ -7,13 +7,14 @@ import { mayLogExpenses } from '@/domain/tables/finance';
 import { EmptyState, ListWithDetail, Row, SearchBox, Text, useWhyHidden } from '@/src/components';
 import { useToday } from '@/src/hooks/clock';
 import { OWN, useDebts, useDepartments, useRates } from '@/src/hooks/finance';
-import { useOffice } from '@/src/hooks/layout';
+import { useLowOffice, useOffice } from '@/src/hooks/layout';
 import { useParams } from '@/src/hooks/navigation';
 import { useNameOf, useRecordsById, useUser } from '@/src/hooks/records';
 import { space } from '@/src/theme';
 import { PlaceButton } from '../cash/placing';
 import { EntryDetail, useRoomForTotals } from '../entry/EntryDetail';
 import { RecategoriseButton } from '../entry/RecategoriseButton';
+import { CharteredNote } from '../figures';
 import { OwedElsewhere } from '../ownExpenses';
 import { MissingDebts, MissingMonths } from '../period';
 import { AskForReceiptsButton } from '../review/ReviewActions';
@@ -58,6 +59,7 @@ function NothingShown({ period, onClear }) {
 export function Transactions({ vessel, own, period, searching }) {
   const user = useUser();
   const office = useOffice();
+  const low = useLowOffice();
   const today = useToday();
   const rates = useRates();
   const nameOf = useNameOf();
@@ -151,23 +153,22 @@ export function Transactions({ vessel, own, period, searching }) {
                 filtered={filtered}
               />
             )}
-            {sums.chartered?.count > 0 && (
-              <Text variant="small">{`Charged to charters, and not in these totals: ${describeTally(sums.chartered)}`}</Text>
-            )}
+            {roomForTotals && <CharteredNote tally={sums.chartered} />}
             {!own && <OwedElsewhere />}
             <Filters
               vessel={vessel}
               own={own}
               period={period}
               onClear={filtered && clear}
-              tools={actions && <ListActions {...actions} />}
+              tools={!office && actions && <ListActions {...actions} />}
+              scrolls={low || !roomForTotals}
             />
             <MissingMonths months={missing} />
             {awaitsDebts && <MissingDebts />}
             {office ? (
               <Row gap="md" wrap>
                 {search}
-                {actions && <ListTools total={sums.total} {...actions} />}
+                {actions && <ListTools total={!openId && sums.total} {...actions} />}
               </Row>
             ) : (
               filtered && byCurrency
