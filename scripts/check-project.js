@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { applicationDefault } from 'firebase-admin/app';
 import { checkProject } from './check/index.js';
 import { projectFrom } from './check/project.js';
+import { explain } from './check/requests.js';
 
 const loadSettings = (file) => existsSync(file) && process.loadEnvFile(file);
 
@@ -17,6 +18,6 @@ try {
   const options = { mailTo: values.mail, only: values.only?.split(','), print: console.log };
   process.exitCode = (await checkProject(project, options)) ? 0 : 1;
 } catch (error) {
-  console.error(error.message);
+  console.error(explain(error));
   process.exitCode = 1;
 }
