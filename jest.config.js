@@ -9,6 +9,8 @@ const UNTRANSPILED = [
   'standard-navigation',
   '@gorhom',
   '@shopify/flash-list',
+  '@exodus/bytes',
+  '@noble/hashes',
   'p-limit',
   'yocto-queue',
   'd3-',

@@ -5,10 +5,10 @@ import { rateBook } from '../../domain/finance/rates.js';
 import { sumOf } from '../../domain/money.js';
 import { lineIdOf } from '../../domain/reconciling/ids.js';
 
-const DAYS = 10;
+const DAYS = 25;
 const BANKS_RATE = 1.018;
 
-/** The card's first days as its bank has them. Two purchases were never logged, and the last entry is not booked yet. */
+/** The card's first four weeks as its bank has them. Two purchases were never logged, and the last entry is not booked yet. */
 export function addStatement({ add, records, now }) {
   const accounts = accountsById(records.moneyAccounts);
   const { id: accountId, vesselId, currency, openedOn: from, openingCents } = accounts.get('card');
@@ -24,7 +24,7 @@ export function addStatement({ add, records, now }) {
       description: entry ? (entry.supplier ?? `Card payment ${4100 + index}`).toUpperCase() : 'CARD LOAD',
     }));
   const unlogged = [
-    { date: addDays(from, 4), cents: -8640, description: 'POISSONNERIE DU PORT' },
+    { date: addDays(from, 4), cents: -7215, description: 'POISSONNERIE DU PORT' },
     { date: addDays(from, DAYS), cents: -1500, description: 'MONTHLY CARD FEE' },
   ];
   const lines = [...booked, ...unlogged].map((line) =>

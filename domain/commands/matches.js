@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { z } from 'zod';
+import { payingRefusal } from '../cash/accounts.js';
 import { lockRefusal, locksOn } from '../finance/locks.js';
 import { isPaidOnEntry } from '../finance/payments.js';
 import { signed } from '../finance/value.js';
@@ -50,7 +51,7 @@ function filledIn(movement, moved, line) {
   refuseIf(paid.lineId && TAKEN);
   refuseIf(
     paid.accountId !== line.accountId &&
-      (payment || paid.accountId ? CHANGED : lockRefusal(entry, ['accountId'])),
+      (paid.accountId || paid.closedIn ? CHANGED : !payment && lockRefusal(entry, ['accountId'])),
   );
   refuseIf(excessOf(Math.abs(moved), line.currency));
   const charged = takesCharge(movement, line.currency)
@@ -73,11 +74,18 @@ async function matchOf({ seen, cents: moved, ...named }, line, { get }) {
   refuseIf(transfer?.[mark] && TAKEN);
 
   const set = transfer ? {} : filledIn(movement, moved, line);
+  refuseIf(set.accountId && (await payingRefusal(record, set.accountId, get)));
+  const listed = payment &&
+    set.accountId && { paidFrom: [...new Set([...(record.paidFrom ?? []), set.accountId])] };
   const was = applyFields({}, valuesOf(payment ?? record, Object.keys(set)));
   return {
     ...movement,
     note: { ...named, ...(Object.keys(set).length > 0 && { set, was }) },
-    write: plainWrite(named.table, record.id, { [mark]: line.id, ...onPayment(named.paymentId, set) }),
+    write: plainWrite(named.table, record.id, {
+      [mark]: line.id,
+      ...listed,
+      ...onPayment(named.paymentId, set),
+    }),
   };
 }
 

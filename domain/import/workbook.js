@@ -43,7 +43,7 @@ const columnNumber = (letters) => [...letters].reduce((sum, each) => sum * 26 + 
 /** The library fills every cell up to the furthest one, so a small file could take all the memory. */
 function checkExtent(sheet) {
   for (const [, tag, column, row, rest] of strFromU8(sheet).matchAll(
-    /<(?:\w+:)?(c|row)\s[^<>]*?\br=["']([A-Z]*)([^"'<>]*)([^<>]*)>/g,
+    /<(?:\w+:)?(c|row)\s[^<>]{0,300}?\br=["']([A-Z]{0,20})([^"'<>]{0,40})["']([^<>]{0,300})>/g,
   )) {
     const isFilled = tag === 'c' && !rest.endsWith('/');
     refuseIf(!(Number(row) <= (isFilled ? MOST_ROWS + MOST_TITLES : 2 ** 20)) && TOO_LONG);

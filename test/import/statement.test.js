@@ -77,6 +77,13 @@ test('checks its reading against the balances', async () => {
   expect(await read(stated)).toMatchObject({ lines: [{ cents: -400 }], check: { agrees: true } });
 });
 
+test('takes no amount for a balance because it happens to step like one', async () => {
+  const content =
+    'Date,Amount,Currency,Original amount\n2026-03-02,-9.20,USD,10.00\n2026-03-03,-5.00,EUR,5.00';
+  const { lines, closing } = await read(content, { currency: 'EUR' });
+  expect([lines.length, closing]).toEqual([2, undefined]);
+});
+
 describe('asks rather than guesses', () => {
   test.each([
     ['dateOrder', 'Date,Amount\n01/02/2026,-5', 'mdy', '2026-01-02 -500'],

@@ -1,7 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { bytesAt } from '@/src/device/bytes';
+import { pickDocuments } from '@/src/device/documents';
 import { fleetWith, gone, today } from './financeHelpers.js';
 import { press } from './gestures.js';
 import { renderApp } from './renderApp.js';
+
+jest.mock('@/src/device/bytes');
+jest.mock('@/src/device/documents');
+// A phone has no Buffer. Seeing one, the decoder would take Expo's TextDecoder for Node's.
+jest.mock('@exodus/bytes/encoding-browser.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const decoder = jest.requireActual('@exodus/bytes/encoding-browser.js');
+  globalThis.Buffer = Buffer;
+  return decoder;
+});
 
 const [vesselId, accountId] = ['halcyon', 'card'];
 
@@ -31,7 +44,16 @@ function fleetWithLine(fields, ...entries) {
   server.put('users', { id: 'chef', heldAccounts: { card: vesselId }, heldUntil: { card: '2099-12-31' } }, 1);
   server.put(
     'imports',
-    { id: 'i', table: 'statementLines', at: 1, items: [], statement: { accountId, from: today, to: today } },
+    {
+      id: 'i',
+      importId: 'i',
+      fileName: 'first.csv',
+      count: 1,
+      table: 'statementLines',
+      at: 1,
+      items: [],
+      statement: { accountId, from: today, to: today },
+    },
     1,
   );
   server.put('statementLines', line, 1);
@@ -52,18 +74,41 @@ test('a holder follows “Receipt needed” to a form that is filled in, and sav
   );
 });
 
-test('a manager matches one line to two entries, one of which named no account, and undoes that', async () => {
-  const { server, line } = fleetWithLine(
-    {},
-    { id: 'bass', note: 'Bass', cents: 8000, accountId },
-    { id: 'ice', note: 'Ice', cents: 640 },
-  );
+test('a manager matches one line to an entry and a payment that named no account, and undoes that', async () => {
+  const ice = { id: 'ice', kind: 'invoice', supplier: 'Ice', payments: { p: { cents: 640, date: today } } };
+  const { server, line } = fleetWithLine({}, { id: 'bass', note: 'Bass', cents: 8000 }, ice);
+  const marks = () =>
+    [server.get('expenses', 'bass'), server.get('expenses', 'ice').payments.p].flatMap((paid) => [
+      paid.accountId,
+      paid.lineId,
+    ]);
   await renderApp({ as: 'manager', server, path: '/reconcile?account=card' });
   await press(/^POISSONNERIE/);
   for (const name of [/Bass/, /Ice/]) await press(name, 'checkbox');
   await press('Match');
-  await waitFor(() => expect(server.get('expenses', 'ice')).toMatchObject({ accountId, lineId: line.id }));
+  await waitFor(() => expect(marks()).toEqual([accountId, line.id, accountId, line.id]));
   await press('Matched');
   await press('Undo the match of POISSONNERIE');
-  await waitFor(() => expect(server.get('expenses', 'ice').accountId).toBeUndefined());
+  await waitFor(() => expect(marks().filter(Boolean)).toEqual([]));
+});
+
+test('a manager chooses a statement’s columns by hand, and makes a transfer of its line', async () => {
+  const { server } = fleetWithLine();
+  pickDocuments.mockResolvedValue([{ name: 'card.csv', size: 1 }]);
+  bytesAt.mockResolvedValue(Buffer.from(`${today};Funds;7,00;500,00`));
+  await renderApp({ as: 'manager', server, path: '/finance?tab=import&what=statement&into=card' });
+  await press('Choose a file');
+  await press('Amount: None');
+  await press(/^Column 4/, 'radio');
+  await press('Money in');
+  await press('Import 1 line');
+  await press(/^Funds/);
+  await press('Make a transfer');
+  await press(/^Money in/, 'radio');
+  await press('Save money in');
+  await waitFor(() =>
+    expect(server.all('transfers')).toMatchObject([
+      { received: { cents: 50_000 }, receivedLineId: `card_${today}_50000_1` },
+    ]),
+  );
 });

@@ -77,7 +77,7 @@ function PastImport({ chunks }) {
         icon="document-outline"
         title={fileName}
         subtitle={about.filter(Boolean).join(' · ')}
-        lines={2}
+        lines={4}
         status={waiting + failed === 0 && (isUndone ? 'Undone' : 'On the server')}
         trailing={
           left.length > 0 && (

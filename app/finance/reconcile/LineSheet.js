@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TRANSFER_KINDS } from '@/domain/cash/transfers';
-import { daysBetween, formatDate } from '@/domain/dates';
+import { addDays, daysBetween, formatDate } from '@/domain/dates';
 import { creditorName } from '@/domain/finance/debts';
 import { owedAmount } from '@/domain/finance/payments';
 import { amountIn } from '@/domain/finance/value';
@@ -30,13 +30,15 @@ import { lineTitle, movementRow, outcomeOf, signedMoney } from './words';
 /** The unpaid bills that the line would settle. Logging it as a new expense would count such a cost twice. */
 function Bills({ line, onPay }) {
   const [nameOf, rates] = [useNameOf(), useRates()];
+  // A bill may bear the day on which it was logged.
+  const latest = addDays(line.date, 7);
   const bills = useDebts(line.vesselId).debts.filter((entry) => {
     const { cents, estimated } = amountIn(
       line.currency,
       { cents: owedAmount(entry), currency: entry.currency, date: line.date },
       rates,
     );
-    return Math.abs(-line.cents / cents - 1) <= (estimated ? RATE_SPREAD : 0);
+    return entry.date <= latest && Math.abs(-line.cents / cents - 1) <= (estimated ? RATE_SPREAD : 0);
   });
   const draw = (entry) => (
     <ListRow
@@ -123,7 +125,7 @@ export function LineSheet({ line, suggestions, free, account, onTransfer, onClos
       <Row wrap gap="xs">
         <Button label="Make an entry" onPress={log} />
         <FilterChip label="Make a transfer" options={transferKinds} onChange={onTransfer} />
-        {line.cents < 0 && account.holderId && line.askedOf !== account.holderId && (
+        {line.cents < 0 && !(line.askedOf && line.askedOf === account.holderId) && (
           <Button
             label="Receipt needed"
             onPress={() =>

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
+import { unplacedIn } from '@/domain/cash/accounts';
 import { movementsOf } from '@/domain/cash/movements';
 import { addDays } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
@@ -15,17 +16,25 @@ import { useEntryGroups, useRates } from '@/src/hooks/finance';
 import { useHasKeptLines, useReconcilingActions, useStatementLines } from '@/src/hooks/reconciling';
 import { useNameOf, useUser } from '@/src/hooks/records';
 
-/** What the vessel's entries that name no account would do to this one. A match places them. */
+/** The entry as if this account had paid whatever of it names none, and nothing else of it. */
+function asIfPlaced(entry, accountId) {
+  const unplaced = unplacedIn(entry);
+  if (isPaidOnEntry(entry))
+    return unplaced.length > 0 && !lockRefusal(entry, ['accountId']) ? { ...entry, accountId } : [];
+  const payments = Object.fromEntries(unplaced.map((payment) => [payment.id, { ...payment, accountId }]));
+  return { ...entry, payments, paidFrom: [accountId] };
+}
+
+/** What the vessel's entries and payments that name no account would do to this one. A match places them. */
 function useUnplaced(account, from) {
   const [groups, accounts, rates] = [useEntryGroups(account.vesselId), useAccountsById(), useRates()];
   return useMemo(() => {
     const since = addDays(from, -14);
-    const mayBeIts = (entry) =>
-      entry?.date >= since && !entry.accountId && isPaidOnEntry(entry) && !lockRefusal(entry, ['accountId']);
     return groups
-      .flatMap(({ records }) => records.map(countedCopy).filter(mayBeIts))
-      .flatMap((entry) => movementsOf({ ...entry, accountId: account.id }, accounts, rates))
-      .map((movement) => ({ ...movement, isUnplaced: true }));
+      .flatMap(({ records }) => records.map(countedCopy).filter(Boolean))
+      .flatMap((entry) => asIfPlaced(entry, account.id))
+      .flatMap((entry) => movementsOf(entry, accounts, rates))
+      .flatMap((movement) => (movement.date >= since ? { ...movement, isUnplaced: true } : []));
   }, [groups, accounts, rates, account.id, from]);
 }
 

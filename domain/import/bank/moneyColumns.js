@@ -140,11 +140,14 @@ export function findMoneyColumns(columns, rows, currency) {
   const money = moneyLike(numeric);
   const named = namedGuesses(numeric, currency).slice(0, 30);
   const namedBalances = numeric.filter(({ words, filled }) => filled > 0 && BALANCE.test(words));
+  const unnamed = money.filter(
+    ({ words }) => ![AMOUNT, FOREIGN, FEE, TAX].some((other) => other.test(words)),
+  );
 
   const [best, ...others] = (named.length > 0 ? named : unnamedGuesses(money))
     .map(({ guess, rank }) => {
       const sizes = sizesOf(guess);
-      const [found] = (namedBalances.length > 0 ? namedBalances : money)
+      const [found] = (namedBalances.length > 0 ? namedBalances : unnamed)
         .filter((column) => !Object.values(guess).includes(column))
         .map((balance) => ({ balance, links: linksOf(sizes, balance) }))
         .filter(({ links }) => namedBalances.length > 0 || (links > 0 && links * 2 >= rows.length - 1))
