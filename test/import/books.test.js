@@ -108,6 +108,13 @@ describe('entries', () => {
     expect((await read(readEntries, `Date,Category,Amount\n${row}`)).ask).toBe(option);
   });
 
+  test('bring back the category that undoing them archived', async () => {
+    const pilots = { id: 'import_1', name: 'Pilots', archived: true };
+    const file = await openFile(Buffer.from('Date,Category,Amount\n2026-01-02,Pilots,€5'));
+    const { newCategories } = readEntries(file, onHalcyon, { ...fleet, categories: [pilots] });
+    expect([...newCategories.values()]).toEqual([{ ...pilots, archived: false }]);
+  });
+
   test('in a closed month, or like one that is logged, are remarked on', async () => {
     const entries = savedBy(await read(readEntries, ENTRIES[0]));
     expect(

@@ -8,7 +8,7 @@ import { ask, untilAsked } from '../questions.js';
 import { findTable } from '../table.js';
 import { countIf, mostly } from '../tally.js';
 import { CODE } from './entryColumns.js';
-import { columnsByHeading, headingAmong, idFor, readRows } from './rows.js';
+import { columnsByHeading, headingAmong, newCategoryId, readRows } from './rows.js';
 
 const isOfCodes = ({ sample }) => mostly(sample, (cell) => /^\S*\d\S*$/.test(cell));
 
@@ -84,10 +84,9 @@ export const readCategories = (file, options) =>
 /** The `saves` as `{ values, set, was }`, and how many are `known`. A category of the same name takes the file's code and department. */
 export function planCategories(drafts, existing) {
   const byName = new Map(existing.map((category) => [nameKey(category.name), category]));
-  const freeId = (id) => (existing.some((category) => category.id === id) ? freeId(idFor(id)) : id);
   const saves = drafts.flatMap(({ values: { name, ...filed } }) => {
     const known = byName.get(nameKey(name));
-    if (!known) return { values: { ...filed, name, id: freeId(idFor(nameKey(name))) }, set: { name } };
+    if (!known) return { values: { ...filed, name, id: newCategoryId(name, existing) }, set: { name } };
     const set = changedFields(known, filed);
     const was = applyFields({}, valuesOf(known, Object.keys(set)));
     return Object.keys(set).length > 0

@@ -2,9 +2,10 @@
 import { categoryNamed } from '../../finance/categoryNamed.js';
 import { refuseIf, schemaRefusal } from '../../refusal.js';
 import { nameKey } from '../../search.js';
+import { IMPORTED } from '../../tables/finance.js';
 import { categories } from '../../tables/fleet.js';
 import { quoted } from '../questions.js';
-import { idFor } from './rows.js';
+import { newCategoryId } from './rows.js';
 
 /** In place of an id, for a name that the fleet lacks: make a category of it, or do without. */
 export const [AS_NEW, AS_NONE] = ['as new', 'as none'];
@@ -58,12 +59,15 @@ export function nameFinder(fleet, chosen = {}) {
   /** Undefined for a name that the user has not answered for. */
   function find(table, name, vesselId) {
     const { key, record } = lookUp(table, name, vesselId);
+    // Undoing an import archived it, so importing again brings it back.
+    if (record?.archived && record.id.startsWith(IMPORTED))
+      newCategories.set(record.id, { id: record.id, name: record.name, archived: false });
     if (record) return record.id;
     if (!unknown.has(key)) unknown.set(key, { key, table, name, vesselId, rows: 0, chosen: chosen[key] });
     unknown.get(key).rows += 1;
     if (chosen[key] !== AS_NEW) return chosen[key];
     const category = (unknown.get(key).category ??= {
-      id: idFor(nameKey(name)),
+      id: newCategoryId(name, fleet.categories),
       name: name.replace(/\s+/g, ' '),
     });
     refuseIf(

@@ -1,12 +1,19 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { Refusal } from '../../refusal.js';
+import { nameKey } from '../../search.js';
 import { IMPORTED } from '../../tables/finance.js';
 import { wordsOf } from '../headings.js';
 
 /** The same for the same content, whoever imports it and however the file was saved. */
 export const idFor = (...content) =>
   IMPORTED + bytesToHex(sha256(utf8ToBytes(content.join('\n')))).slice(0, 20);
+
+/** Two devices give one name the same id, unless a category that has since been renamed has it. */
+export function newCategoryId(name, existing) {
+  const id = idFor(nameKey(name));
+  return existing.some((category) => category.id === id) ? newCategoryId(id, existing) : id;
+}
 
 /** Gives what `read(row)` makes of each row as `good`, and each row that it refuses as `bad: [{ number, reason }]`. */
 export function readRows(rows, read) {
