@@ -28,6 +28,7 @@ export async function openTrialFleet({ projectId, apiKey, authUrl, functionsUrl,
   const app = initializeApp({ projectId }, orgId);
   const db = getFirestore(app);
   const collection = (table) => db.collection(tablePath(orgId, table));
+  const exportJob = db.collection('exports').doc(orgId);
   const leave = () => Promise.all([askAuth('delete', { idToken }), deleteApp(app)]);
 
   /** Stores whole records, each given as `[table, record]`, in one commit. */
@@ -62,13 +63,14 @@ export async function openTrialFleet({ projectId, apiKey, authUrl, functionsUrl,
       createdBy: id,
     },
     store,
+    exportJob,
     remove: (table, recordId) => collection(table).doc(recordId).delete(),
     idsIn: async (table) => (await collection(table).select().get()).docs.map((found) => found.id),
     call: async (name, data, headers) =>
       (await askJson(`${functionsUrl}/${name}`, { body: { data }, token: idToken, headers })).result,
     async close() {
       const people = await collection('users').where('orgId', '==', orgId).get();
-      await Promise.all(people.docs.map(({ ref }) => ref.delete()));
+      await Promise.all([exportJob, ...people.docs.map(({ ref }) => ref)].map((ref) => ref.delete()));
       await db.recursiveDelete(collection('organisations').doc(orgId));
       await leave();
     },

@@ -2,8 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { addDays } from '../../domain/dates.js';
 import { wrongIf } from './requests.js';
 
-/** For each trigger: the commits that set it off, the table in which it answers, and how that record's id starts. */
-function trialsFor({ manager: { id: userId, vesselIds }, expense }) {
+/** For each trigger: how to `start` it, and how to tell that it `hasRun`. */
+function trialsFor({ manager: { id: userId, vesselIds }, expense, store, idsIn, exportJob }) {
+  const leaves = (table, start) => async () => (await idsIn(table)).some((id) => id.startsWith(start));
+  const edit = (cents) => store(['expenses', { ...expense, id: 'edited', cents }]);
   const { vesselId, date } = expense;
   const expiring = { type: 'Trial', issuedOn: date, expiresOn: addDays(date, 5), remindDays: 30 };
   const alert = {
@@ -15,27 +17,28 @@ function trialsFor({ manager: { id: userId, vesselIds }, expense }) {
     text: 'Trial',
   };
   return {
-    announceAlert: { commits: [[['alerts', alert]]], sign: ['notifications', 'alert_trial'] },
+    announceAlert: { start: () => store(['alerts', alert]), hasRun: leaves('notifications', 'alert_trial') },
     pulseAfterCommit: {
-      commits: [
-        [
+      start: () =>
+        store(
           ['visaTrips', { id: 'trial', userId, vesselIds }],
           ['devices', { id: `${userId}_trial`, userId }],
-        ],
-      ],
-      sign: ['pulses', 'visaTrips'],
+        ),
+      hasRun: leaves('pulses', 'visaTrips'),
     },
-    recordHistory: {
-      commits: [100, 200].map((cents) => [['expenses', { ...expense, id: 'edited', cents }]]),
-      sign: ['history', 'edited'],
-    },
+    recordHistory: { start: () => edit(100).then(() => edit(200)), hasRun: leaves('history', 'edited') },
     remindOnCertificateSave: {
-      commits: [[['certificates', { ...expiring, id: 'personal', userId, vesselIds }]]],
-      sign: ['notifications', 'personal'],
+      start: () => store(['certificates', { ...expiring, id: 'personal', userId, vesselIds }]),
+      hasRun: leaves('notifications', 'personal'),
     },
     remindOnVesselCertificateSave: {
-      commits: [[['vesselCertificates', { ...expiring, id: 'ships', vesselId }]]],
-      sign: ['notifications', 'ships'],
+      start: () => store(['vesselCertificates', { ...expiring, id: 'ships', vesselId }]),
+      hasRun: leaves('notifications', 'ships'),
+    },
+    // A job that is already cancelled makes no file. The trigger leaves just the sentence of its failure.
+    runExport: {
+      start: () => exportJob.set({ userId, asked: '{}', failure: { code: 'gone', message: 'Trial' } }),
+      hasRun: async () => (await exportJob.get()).get('failure') === 'Trial',
     },
   };
 }
@@ -44,12 +47,11 @@ export async function checkTriggers({ fleet, patience = 90_000 }) {
   const waiting = new Map(Object.entries(trialsFor(fleet)));
   const names = () => [...waiting.keys()].join(', ');
   const worked = `${names()} have run.`;
-  for (const { commits } of waiting.values()) for (const records of commits) await fleet.store(...records);
+  for (const { start } of waiting.values()) await start();
 
   for (const deadline = Date.now() + patience; waiting.size && Date.now() < deadline;) {
     await sleep(500);
-    for (const [name, { sign }] of waiting)
-      if ((await fleet.idsIn(sign[0])).some((id) => id.startsWith(sign[1]))) waiting.delete(name);
+    for (const [name, { hasRun }] of waiting) if (await hasRun()) waiting.delete(name);
   }
   wrongIf(
     waiting.size &&
