@@ -32,7 +32,12 @@ export async function fixedRateRefusal({ user, before, after, get, list }) {
 export async function ratesForNewBase({ before, after, list, now }) {
   if (before.baseCurrency === after.baseCurrency || !before.closed) return [];
   const [fxRates, closes] = await Promise.all([list('fxRates', []), list('closes', [])]);
-  const known = new Set(fxRates.filter(({ deletedAt }) => !deletedAt).map(({ id }) => id));
+  // A rate from an earlier spell under this base is not what a close under another base used.
+  const isStale = (rate) => {
+    const since = closes.filter((close) => close.at >= rate.updatedAt && closeFixing(rate, [close]));
+    return since.length > 0 && since.every((close) => close.base !== rate.baseCurrency);
+  };
+  const known = new Set(fxRates.filter((rate) => !rate.deletedAt && !isStale(rate)).map(({ id }) => id));
   return crossRates(fxRates, before.baseCurrency, after.baseCurrency)
     .filter((rate) => closeFixing(rate, closes) && !known.has(rateId(rate)))
     .map((rate) => ({

@@ -1,7 +1,8 @@
 // The smaller forms of Finance. An entry's is in entryForm.js.
 import { z } from 'zod';
 import { checkOn, date, month, optional, time } from '../tables/fields.js';
-import { fxRates, payment } from '../tables/finance.js';
+import { payment } from '../tables/finance.js';
+import { fxRates } from '../tables/planning.js';
 import { rangeFault } from './periods.js';
 import { parseInverse, parseRate } from './rates.js';
 import { chargeCurrency, dependingOn, typedAmount, typedCharge } from './typedValues.js';

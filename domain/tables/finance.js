@@ -3,14 +3,12 @@ import { z } from 'zod';
 import { heldOn, NOT_YOUR_ACCOUNT } from '../cash/accounts.js';
 import { WRITE_OFF } from '../cash/balances.js';
 import { movesOpenBalance } from '../cash/movements.js';
-import { fixedRateRefusal, rateId } from '../closing/fixedRates.js';
 import { closedDateRefusal, isLate } from '../closing/months.js';
 import { CURRENCIES } from '../currencies.js';
-import { DAY, formatMonth } from '../dates.js';
+import { DAY } from '../dates.js';
 import { isRestorable } from '../finance/deleted.js';
 import { lockRefusal, lostPageRefusal } from '../finance/locks.js';
 import { isPaidOnEntry, owedAmount } from '../finance/payments.js';
-import { keptRate } from '../finance/rates.js';
 import { excessOf, formatMoney, sumOf } from '../money.js';
 import { FROM_LINE } from '../reconciling/ids.js';
 import { valuesOf, without } from '../records.js';
@@ -26,9 +24,8 @@ import {
   seesWages,
   seesWholeFleet,
 } from '../roles.js';
-import { managersOnly, narrowed, own, ownVessels, ownVesselsIf, touchingHeld, wholeFleet } from './access.js';
+import { narrowed, own, ownVessels, ownVesselsIf, touchingHeld, wholeFleet } from './access.js';
 import {
-  baseCurrency,
   cents,
   checkOn,
   choice,
@@ -36,7 +33,6 @@ import {
   date,
   file,
   id,
-  month,
   optional,
   text,
   time,
@@ -79,7 +75,7 @@ export const kindsSeenBy = (user) =>
 const isMisdated = ({ date, updatedAt }) => updatedAt - Date.parse(date) > 4 * 365 * DAY;
 
 const NO_WAGE = ['kind', 'in', ALL_BUT_WAGES];
-const NOT_UNDER_WAGES = ['categoryId', '!=', WAGES_CATEGORY];
+export const NOT_UNDER_WAGES = ['categoryId', '!=', WAGES_CATEGORY];
 
 function entryScopes(user) {
   if (seesWholeFleet(user)) return wholeFleet();
@@ -277,44 +273,3 @@ export const expenses = {
 
 /** Each line carries its expense's `vesselId` and `date`, so that it travels with that month. */
 export const history = { monthsKept: expenses.monthsKept, reads: ownVesselsIf(seesWages) };
-
-export const fxRates = {
-  schema: z
-    .object({
-      month: month(),
-      currency: currency(),
-      baseCurrency: baseCurrency(),
-      toBase: z
-        .number('Enter a rate')
-        .min(0.00000001, 'Rate must be at least 0.00000001')
-        .max(1000, 'Rate must be at most 1,000')
-        .refine((rate) => keptRate(rate) === rate, 'Use at most six significant digits'),
-    })
-    .refine((rate) => rate.currency !== rate.baseCurrency, 'The base currency needs no rate'),
-  fixed: ['month', 'currency', 'baseCurrency'],
-  idOf: rateId,
-  deletable: true,
-  reads: wholeFleet,
-  refusal: managersOnly('set exchange rates'),
-  check: fixedRateRefusal,
-  title: (rate) => `Rate · ${rate.currency}, ${formatMonth(rate.month)}`,
-};
-
-export const budgets = {
-  schema: z
-    .object({
-      vesselId: id('Choose a vessel'),
-      month: month(),
-      categoryId: id('Choose a category'),
-      baseCurrency: baseCurrency(),
-      cents: cents(),
-    })
-    .check(withinLimit),
-  fixed: ['vesselId', 'month', 'categoryId', 'baseCurrency'],
-  idOf: (budget) => `${budget.vesselId}_${budget.month}_${budget.categoryId}_${budget.baseCurrency}`,
-  deletable: true,
-  reads: (user) => (keepsBooks(user) ? narrowed(ownVessels(user), NOT_UNDER_WAGES) : history.reads(user)),
-  refusal: managersOnly('set budgets'),
-  title: (budget, { nameOf }) =>
-    `Budget · ${nameOf('categories', budget.categoryId)}, ${formatMonth(budget.month)}`,
-};

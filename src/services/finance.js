@@ -4,7 +4,7 @@ import { wholeParts } from '@/domain/conflicts';
 import { localDate } from '@/domain/dates';
 import { fixedValuesOf } from '@/domain/finance/locks';
 import { changedFields, valuesOf } from '@/domain/records';
-import { budgets, fxRates } from '@/domain/tables/finance';
+import { budgets, fxRates } from '@/domain/tables/planning';
 import { newId } from '@/src/device/ids';
 import { matchToItsLine } from './reconciling';
 

@@ -239,6 +239,17 @@ test('no sequence of allowed changes alters a closed month’s figures, in any o
 });
 
 describe('a close', () => {
+  test('keeps its worth under a base that the fleet had before, with other rates', async () => {
+    const { server, close, save, figures } = openBooks();
+    const old = { ...rate('2026-12', 'GBP', 2), id: '2026-12_GBP_USD', baseCurrency: 'USD', updatedAt: 1 };
+    server.put('fxRates', old);
+    await close();
+    const reported = (await figures('2026-12', 'USD')).spending.total.converted;
+    await save('organisations', 'fleet', { baseCurrency: 'USD' });
+    expect(server.get('fxRates', old.id).toBase).toBe(1.28261);
+    expect((await figures('2026-12', 'USD')).spending.total.converted).toBe(reported);
+  });
+
   test('keeps what a match or an import brought, when those are undone after it', async () => {
     const books = openBooks();
     const { server, command, close, figures } = books;

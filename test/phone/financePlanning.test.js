@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addMonths, monthOf } from '@/domain/dates';
-import { budgets } from '@/domain/tables/finance';
+import { budgets } from '@/domain/tables/planning';
 import { find, fleetWith, gone, shows, today } from './financeHelpers.js';
 import { press, type } from './gestures.js';
 import { renderApp } from './renderApp.js';

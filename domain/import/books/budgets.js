@@ -4,7 +4,7 @@ import { countedCopy } from '../../records.js';
 import { refuseIf } from '../../refusal.js';
 import { monthNamed } from '../../scan/dates.js';
 import { nameKey } from '../../search.js';
-import { budgets } from '../../tables/finance.js';
+import { budgets } from '../../tables/planning.js';
 import { amountReader, isBlank } from '../amounts.js';
 import { currencyMeant, signInHeading } from '../currency.js';
 import { dateReader, isDate } from '../dates.js';
