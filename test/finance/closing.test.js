@@ -243,9 +243,9 @@ describe('a close', () => {
     const { server, close, save, figures } = openBooks();
     const old = { ...rate('2026-12', 'GBP', 2), id: '2026-12_GBP_USD', baseCurrency: 'USD', updatedAt: 1 };
     server.put('fxRates', old);
-    await close();
+    for (const month of ['2026-11', '2026-12']) await close({ vesselId, month });
     const reported = (await figures('2026-12', 'USD')).spending.total.converted;
-    await save('organisations', 'fleet', { baseCurrency: 'USD' });
+    expect(await save('organisations', 'fleet', { baseCurrency: 'USD' })).toBeUndefined();
     expect(server.get('fxRates', old.id).toBase).toBe(1.28261);
     expect((await figures('2026-12', 'USD')).spending.total.converted).toBe(reported);
   });
