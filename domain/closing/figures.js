@@ -4,7 +4,7 @@ import { movementsOf } from '../cash/movements.js';
 import { againstBudget } from '../finance/budgets.js';
 import { owedAmount } from '../finance/payments.js';
 import { periodOf } from '../finance/periods.js';
-import { distinctGaps, ratesIn } from '../finance/rates.js';
+import { describeGaps, distinctGaps, ratesIn } from '../finance/rates.js';
 import { exchangeTally, owedTally, spendingOf, taxTally } from '../finance/totals.js';
 import { convertCents } from '../money.js';
 import { NOT_AVAILABLE, refuseIf } from '../refusal.js';
@@ -102,7 +102,7 @@ export function monthFigures(
 ) {
   const { vessel, closed } = books;
   const used = new Set();
-  const book = ratesIn(currency, books.fxRates, settings.base);
+  const book = ratesIn(currency, books.fxRates, settings.base, books.organisation.baseCurrency);
   const rates = { ...book, rateFor: (...key) => used.add(key.join(' ')) && book.rateFor(...key) };
   const close = books.closes.find((each) => each.month === month);
 
@@ -156,4 +156,14 @@ export function monthFigures(
     gaps: distinctGaps(lacking.flatMap(({ gaps }) => gaps)),
     ratesUsed: [...used].sort(),
   };
+}
+
+/** Why a month's `figures` cannot be given in the currency that was asked for, if so. */
+export function currencyRefusal({ gaps, rates, settings: { base } }, { baseCurrency }) {
+  const currency = rates.base === baseCurrency ? base : rates.base;
+  const lacking = gaps
+    .filter(({ month }) => !rates.rateFor(month, base))
+    .map(({ month }) => ({ month, currency }));
+  const remedy = [base, rates.base].includes(baseCurrency) ? 'Have it set under Rates, or choose' : 'Choose';
+  return lacking.length > 0 && `${describeGaps(distinctGaps(lacking))}. ${remedy} ${base}.`;
 }

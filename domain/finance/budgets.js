@@ -48,6 +48,9 @@ export function againstBudget(budgets, groups, rates) {
   return { total: sumOfComparisons([...byMonth.values()]), byVessel, byCategory, byMonth };
 }
 
+/** What remains of a comparison's budgets. It is negative if they are overspent. */
+export const leftOf = ({ cents, spent }) => cents - spent.converted;
+
 /** The two amounts that a budget's percentage compares. */
 export const describeComparison = ({ cents, spent }, currency) =>
   `${formatMoney(spent.converted, currency)} of ${formatMoney(cents, currency)}`;

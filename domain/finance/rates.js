@@ -51,9 +51,15 @@ export function crossRates(fxRates, from, to) {
     }));
 }
 
-/** A rate book for showing, in another of the main currencies, figures that are kept in `base`. */
-export const ratesIn = (currency, fxRates, base) =>
-  rateBook(currency === base ? fxRates : crossRates(fxRates, base, currency), currency);
+/**
+ * A rate book for showing, in another of the main currencies, figures that are kept in `base`. If that currency has
+ * since become the fleet's `presentBase`, a missing rate can be set only under it, so those fill the gaps.
+ */
+export function ratesIn(currency, fxRates, base, presentBase) {
+  if (currency === base) return rateBook(fxRates, base);
+  const setSince = currency === presentBase ? fxRates : [];
+  return rateBook([...setSince, ...crossRates(fxRates, base, currency)], currency);
+}
 
 /** The rate at which `from` cents came to `to` cents. */
 export const rateBetween = (from, to) => rounded(to / from);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { monthFigures, readBooks } from '../../domain/closing/figures.js';
+import { currencyRefusal, monthFigures, readBooks } from '../../domain/closing/figures.js';
 import { asCounted } from '../../domain/closing/months.js';
 import { toReview } from '../../domain/closing/review.js';
 import { approvedValuesOf } from '../../domain/commands/review.js';
@@ -113,15 +113,17 @@ function openBooks() {
     },
     close: (request = DECEMBER) => server.functions.closeMonth(request, 'manager'),
     reopen: (month) => server.functions.reopenMonth({ vesselId, month, reason: 'A missed bill' }, 'manager'),
-    async figures(month, currency) {
+    async wholeFigures(month, currency) {
       const settings =
         server.get('organisations', 'fleet').closed?.halcyon?.month >= month
           ? server.get('closeSettings', `halcyon_${month}`)
           : undefined;
-      const { vessel, close, rates, entries, debts, ratesUsed, ...figures } = monthFigures(
-        await readBooks(context, vesselId),
+      return monthFigures(await readBooks(context, vesselId), month, { settings, currency });
+    },
+    async figures(month, currency) {
+      const { vessel, close, rates, entries, debts, ratesUsed, ...figures } = await books.wholeFigures(
         month,
-        { settings, currency },
+        currency,
       );
       return { ...figures, entries: entries.map(({ id }) => id), debts: debts.map(({ id }) => id) };
     },
@@ -289,6 +291,29 @@ describe('a close', () => {
     ).toEqual(['november', 'till', 'bill']);
     const stored = server.all('closes');
     expect([await close(), server.all('closes')]).toEqual([{ closed: '2026-12' }, stored]);
+  });
+
+  test('can be reported in a later base that it had no rate for, once that is set', async () => {
+    const { server, close, save, wholeFigures } = openBooks();
+    server.put('expenses', { id: 'november', currency: 'EUR' });
+    server.put('fxRates', { id: '2026-11_USD_EUR', deletedAt: 1 });
+    await close();
+    await save('organisations', 'fleet', { baseCurrency: 'USD' });
+    const refusal = async () =>
+      currencyRefusal(await wholeFigures('2026-11', 'USD'), { baseCurrency: 'USD' });
+    expect(await refusal()).toBe(
+      'EUR rate missing for November 2026. Have it set under Rates, or choose EUR.',
+    );
+    await save('fxRates', '2026-11_EUR_USD', {
+      month: '2026-11',
+      currency: 'EUR',
+      baseCurrency: 'USD',
+      toBase: 1.1,
+    });
+    expect([await refusal(), (await wholeFigures('2026-11', 'USD')).spending.total.converted]).toEqual([
+      false,
+      27_500,
+    ]);
   });
 
   test('is stopped by a missing rate, and by a month that has not ended', async () => {

@@ -62,6 +62,7 @@ it('reports a month with its remarks, names in any script and numbered receipts,
   expect(first).toMatch(
     /Test Fleet Halcyon.*Not closed.*€4,570\.00.*Fuel 1,570\.00 1,500\.00 −70\.00.*Yard €1,250\.00.*A quiet month\./,
   );
+  expect(first).toMatch(/€70\.00 over budget €3,000\.00 had no budget.*Total 4,570\.00 1,500\.00 −70\.00/);
   for (const name of NAMES) expect(entries.replaceAll(' ', '')).toContain(name);
   expect(receipts).toMatch(/No\. 1 .*Quay\/ ?Fuel: <b> No\. 2 .*Hull paint Due now/);
   expect(last).toMatch(/No\. 4 .*This file is missing/);

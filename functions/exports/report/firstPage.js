@@ -1,5 +1,6 @@
 import { formatDate, formatMonth, utcDate } from '../../../domain/dates.js';
 import { countOf } from '../../../domain/describe.js';
+import { leftOf } from '../../../domain/finance/budgets.js';
 import { byCreditor } from '../../../domain/finance/debts.js';
 import { monthsOfYear } from '../../../domain/finance/periods.js';
 import { describeGaps } from '../../../domain/finance/rates.js';
@@ -35,10 +36,12 @@ function heading({ vessel, month, isClosed, close }, { fleetName, logo, today })
 
 function headlines({ month, spending, budget, year, yearBudget, unpaid, rates }) {
   const money = (cents) => formatMoney(cents, rates.base);
-  const against = ({ converted, count }, { cents }) =>
-    cents
-      ? `${money(Math.abs(cents - converted))} ${converted > cents ? 'over' : 'under'} budget`
-      : countOf(count, 'entry', 'entries');
+  function against({ count }, comparison) {
+    if (!comparison.cents) return countOf(count, 'entry', 'entries');
+    const [left, { unbudgeted }] = [leftOf(comparison), comparison];
+    const verdict = `${money(Math.abs(left))} ${left < 0 ? 'over' : 'under'} budget`;
+    return unbudgeted.count > 0 ? `${verdict}\n${money(unbudgeted.converted)} had no budget` : verdict;
+  }
   const tile = (name, { converted }, note) => ({
     fillColor: INK.wash,
     margin: [6, 6, 6, 6],

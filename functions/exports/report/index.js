@@ -1,8 +1,7 @@
-import { monthFigures, readBooks } from '../../../domain/closing/figures.js';
+import { currencyRefusal, monthFigures, readBooks } from '../../../domain/closing/figures.js';
 import { closeId } from '../../../domain/closing/months.js';
 import { formatMonth } from '../../../domain/dates.js';
 import { pagesOf } from '../../../domain/finance/entries.js';
-import { describeGaps, distinctGaps, rateBook } from '../../../domain/finance/rates.js';
 import { namesFrom } from '../../../domain/names.js';
 import { refuseIf } from '../../../domain/refusal.js';
 import { recordsOf } from '../../common/store.js';
@@ -36,14 +35,7 @@ export async function ownersReport({ vesselId, month, currency, withReceipts, to
   ]);
   const settings = books.closes.some((close) => close.month === month) ? kept : undefined;
   const figures = monthFigures(books, month, { settings, currency });
-  const { rateFor } = rateBook(books.fxRates, figures.settings.base);
-  const lacking = distinctGaps(figures.gaps.map((gap) => ({ month: gap.month, currency }))).filter(
-    (gap) => !rateFor(gap.month, currency),
-  );
-  refuseIf(
-    lacking.length > 0 &&
-      `${describeGaps(lacking)}. Have it set under Rates, or choose ${figures.settings.base}.`,
-  );
+  refuseIf(currencyRefusal(figures, books.organisation));
 
   const { organisation, vessel } = books;
   const nameOf = namesFrom({ ...figures.settings, vessels: [vessel], users, assignments: [] });
