@@ -25,7 +25,7 @@ export function exportActions(runtime) {
         : Promise.reject(error);
     while (!signal.aborted) {
       const { file, progress } = await runtime.call('followExport', { id }, { signal }).catch(patiently);
-      if (file) return file;
+      if (file) return { ...file, renew: async () => (await runtime.call('followExport', { id })).file };
       onProgress(progress);
       await new Promise((resolve) => setTimeout(resolve, ASKS_EVERY));
     }
@@ -40,7 +40,7 @@ export function exportActions(runtime) {
       return runtime.call('exportRecap', request, { signal: watcher.signal });
     },
 
-    /** Has the server write a report or an archive to the bucket. Gives `{ name, size, url }`. */
+    /** Has the server write a report or an archive to the bucket. Gives `{ name, size, url }`, and `renew` for a new link. */
     async make(request, watcher) {
       await sendChanges(watcher);
       if (watcher.signal.aborted) return undefined;

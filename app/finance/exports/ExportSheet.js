@@ -43,14 +43,15 @@ export function ExportSheet({ title, make, onClose }) {
       kind="primary"
       icon="download-outline"
       label={`Download ${formatBytes(file.size)}`}
-      onPress={() => handOver(file)}
+      // A link lasts only 15 minutes, and the user may have waited for a better connection.
+      onPress={() => file.renew().then(handOver)}
     />
   ) : (
     <Button label="Cancel" onPress={onClose} />
   );
   return (
     <Sheet title={title} footer={footer} onClose={onClose}>
-      {file && <Text>{`“${file.name}” is ready. Its link lasts 15 minutes.`}</Text>}
+      {file && <Text>{`“${file.name}” is ready.`}</Text>}
       {failure && <ErrorState title="Nothing was exported" text={failure} onRetry={retry} />}
       {!file && !failure && <Loading label={total ? `${stage}: ${done} of ${total}` : stage} />}
       {total > 0 && <ProgressBar label={stage} value={done / total} />}
