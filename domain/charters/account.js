@@ -1,15 +1,18 @@
 // What a charterer has paid in advance, what was spent from that, and what is left.
 import { z } from 'zod';
-import { pagesOf } from '../finance/entries.js';
+import { afterCorrections, pagesOf } from '../finance/entries.js';
 import { lineShare, linesOf } from '../finance/lines.js';
+import { RATE_MISSING } from '../finance/rates.js';
 import { amountIn, chargeOn } from '../finance/value.js';
-import { sumOf } from '../money.js';
+import { formatMoney, sumOf } from '../money.js';
 import { countedCopy } from '../records.js';
 import { currency, date, id, text } from '../tables/fields.js';
 
 /** Below this share of what was received, the allowance is running low. */
 const LOW = 0.2;
 const MOST_ROWS = 1500;
+/** Stores are bought before a charter, and bills come after it. */
+export const DAYS_AROUND = 90;
 
 /** One row of a statement: `cents` of `currency` as it was paid, and its `worth` in the charter's currency. */
 const row = z.object({
@@ -38,20 +41,26 @@ const worthOfAll = (rows) => sumOf(rows.map(({ worth = 0 }) => worth));
 
 export function moneyRow(charter, transfer, rates) {
   const [sign, amount] = transfer.toAccountId ? [1, transfer.received] : [-1, transfer.sent];
-  const { cents, gap } = amountIn(charter.currency, { ...amount, date: transfer.date }, rates, charter.rates);
+  const { cents, ...doubts } = amountIn(
+    charter.currency,
+    { ...amount, date: transfer.date },
+    rates,
+    charter.rates,
+  );
   return {
     id: transfer.id,
     date: transfer.date,
     title: [sign > 0 ? 'Received' : 'Returned', transfer.note].filter(Boolean).join(': ').slice(0, 120),
     cents: sign * amount.cents,
     currency: amount.currency,
-    ...(gap ? { gap } : { worth: sign * cents }),
+    ...doubts,
+    ...(!doubts.gap && { worth: sign * cents }),
   };
 }
 
 function lineRow(charter, line, { rates, nameOf }) {
   const { entry } = line;
-  const { cents, gap } = amountIn(
+  const { cents, ...doubts } = amountIn(
     charter.currency,
     { ...entry, charged: undefined, ...chargeOn(entry) },
     rates,
@@ -64,7 +73,8 @@ function lineRow(charter, line, { rates, nameOf }) {
     category: nameOf('categories', line.categoryId),
     cents: line.cents,
     currency: entry.currency,
-    ...(gap ? { gap } : { worth: lineShare(line, cents) }),
+    ...doubts,
+    ...(!doubts.gap && { worth: lineShare(line, cents) }),
   };
 }
 
@@ -85,13 +95,18 @@ export function rowsOf(charter, { entries, transfers, ...context }) {
   };
 }
 
-/** The rows that were not in the settled ones, and those that have gone since, reversed. */
+/**
+ * The rows that were not in the settled ones, and those that have gone since, reversed. A new rate changes no row, but
+ * what a card turns out to have been charged does.
+ */
 export function changesSince(settled, present, findEntry) {
-  const idOf = (rowId) => (findEntry(rowId)?.replacedBy ? idOf(findEntry(rowId).replacedBy) : rowId);
-  const keyOf = (each) => [idOf(each.id), each.cents, each.currency].join();
+  const keyOf = (each) =>
+    [afterCorrections(each.id, findEntry)?.id ?? each.id, each.cents, each.currency].join();
+  const isSame = (now, then) =>
+    keyOf(now) === keyOf(then) && (now.estimated || now.gap || now.worth === then.worth);
   const gone = [...settled];
   const added = present.filter((each) => {
-    const index = gone.findIndex((other) => keyOf(other) === keyOf(each));
+    const index = gone.findIndex((other) => isSame(each, other));
     return index < 0 || !gone.splice(index, 1);
   });
   const reversed = (each) => ({
@@ -125,10 +140,24 @@ export function totalsOf({ money, lines }) {
   };
 }
 
+/** The rows of a statement that came `later` than its settlement, and what is `left` with those, if all have a rate. */
+export function afterSettlement({ rows, since }) {
+  const { money = [], lines = [] } = since || {};
+  const { left, missing } = totalsOf({ money: [...rows.money, ...money], lines: [...rows.lines, ...lines] });
+  return { later: [...money, ...lines], left: missing.length > 0 ? undefined : left };
+}
+
+/** Who owes whom what is `left`, as `[label, amount]`. */
+export function describeOutcome(left, code) {
+  const label =
+    (left < 0 && 'To be paid by the guest') || (left > 0 && 'To be returned to the guest') || 'Left';
+  return [label, left === undefined ? RATE_MISSING : formatMoney(Math.abs(left), code)];
+}
+
 /** Each entry's pages, once, under the number of its first line: `[{ number, line, paths }]`. */
 export const receiptsOf = (lines, findEntry) =>
   lines.flatMap((line, index) =>
     lines.findIndex((other) => other.id === line.id) === index
-      ? { number: index + 1, line, paths: findEntry(line.id) ? pagesOf(findEntry(line.id)) : [] }
+      ? { number: index + 1, line, paths: pagesOf(afterCorrections(line.id, findEntry) ?? {}) }
       : [],
   );

@@ -13,6 +13,12 @@ export const authorName = (entry, nameOf) => nameOf('users', authorOf(entry), en
 export const pagesOf = ({ receiptPath, morePages = [], addedPages = [] }) =>
   [...new Set([receiptPath, ...morePages, ...addedPages])].filter(Boolean);
 
+/** The entry with this id, or the correction that counts in its place. `find(id)` gives an entry. */
+export function afterCorrections(id, find) {
+  const entry = find(id);
+  return entry?.replacedBy && find(entry.replacedBy) ? afterCorrections(entry.replacedBy, find) : entry;
+}
+
 /** Who was paid. `nameOf(table, id)` names the records that an entry points at. */
 export const payeeOf = (entry, nameOf) =>
   entry.crewUserId ? nameOf('users', entry.crewUserId) : entry.supplier;

@@ -1,10 +1,8 @@
-import { totalsOf } from '../charters/account.js';
+import { afterSettlement, describeOutcome, totalsOf } from '../charters/account.js';
 import { formatDate, formatDateRange } from '../dates.js';
 import { RATE_MISSING } from '../finance/rates.js';
 import { formatMoney } from '../money.js';
 import { markup, printedPage } from './page.js';
-
-export const outcomeLabel = (left) => (left < 0 ? 'To be paid by the guest' : 'To be returned to the guest');
 
 /**
  * `rows` are `{ money, lines }`, and `since` the same for what changed after settlement.
@@ -13,8 +11,8 @@ export const outcomeLabel = (left) => (left < 0 ? 'To be paid by the guest' : 'T
 export function charterStatementPage({ charter, vesselName, rows, since, receipts, today }) {
   const { received, spent, returned, left, byCategory } = totalsOf(rows);
   const money = (cents) => (cents === undefined ? RATE_MISSING : formatMoney(cents, charter.currency));
-  const total = (label, cents, span) =>
-    markup`<tr><th colspan="${span}">${label}</th><th class="figure">${money(cents)}</th></tr>`;
+  const total = (label, amount) =>
+    markup`<tr><th colspan="5">${label}</th><th class="figure">${amount}</th></tr>`;
   const rowOf = (numbered) => (row, index) =>
     markup`<tr><td>${numbered ? index + 1 : ''}</td><td>${formatDate(row.date)}</td><td>${row.title}</td>
       <td>${row.category}</td><td class="figure">${formatMoney(row.cents, row.currency)}</td>
@@ -24,8 +22,7 @@ export function charterStatementPage({ charter, vesselName, rows, since, receipt
       <th width="70">Date</th><th>What</th><th width="170">${list.some(({ category }) => category) ? 'Category' : ''}</th>
       <th width="120" class="figure">As paid</th><th width="110" class="figure">In ${charter.currency}</th></tr></thead>
       <tbody>${list.map(rowOf(numbered))}${foot}</tbody></table>`;
-  const later = since ? [...since.money, ...since.lines] : [];
-  const leftNow = since && left + totalsOf(since).left;
+  const { later, left: leftNow } = afterSettlement({ rows, since });
   const figures = receipts.flatMap(({ number, line, pictures }) =>
     pictures.map(
       (picture) =>
@@ -47,14 +44,14 @@ export function charterStatementPage({ charter, vesselName, rows, since, receipt
       ['Received', money(received)],
       ['Spent', money(spent)],
       ...(returned ? [['Returned', money(returned)]] : []),
-      left === 0 ? ['Left', money(0)] : [outcomeLabel(left), money(Math.abs(left))],
+      describeOutcome(left, charter.currency),
     ],
-    body: markup`${listing('Money received', rows.money, total(returned ? 'Received, less returned' : 'In all', received - returned, 5))}
-      ${listing('Spending, at cost', rows.lines, total('Spent in all', spent, 5), true)}
+    body: markup`${listing('Money received', rows.money, total(returned ? 'Received, less returned' : 'In all', money(received - returned)))}
+      ${listing('Spending, at cost', rows.lines, total('Spent in all', money(spent)), true)}
       <h2>By category</h2><table class="ruled"><tbody>
       ${byCategory.map(([name, cents]) => markup`<tr><td>${name}</td><td class="figure">${money(cents)}</td></tr>`)}
       </tbody></table>
-      ${later.length > 0 ? listing('After settlement', later, total(outcomeLabel(leftNow), Math.abs(leftNow), 5)) : ''}`,
+      ${later.length > 0 ? listing('After settlement', later, total(...describeOutcome(leftNow, charter.currency))) : ''}`,
     signatures: ['Date and signature of the captain', 'Date and signature of the charterer'],
     annex: figures.length > 0 ? markup`<section class="receipts"><h2>Receipts</h2>${figures}</section>` : '',
   });

@@ -105,6 +105,30 @@ test('a charter is given its missing rate, settled and printed with no link', as
   );
 });
 
+test('Home tells of what a card turns out to have been charged for a settled charter, but not of a new rate', async () => {
+  const inDollars = { cents: 10_000, currency: 'USD', charterId: 'smith' };
+  const server = fleetWith(
+    { id: 'fuel', ...inDollars, charged: { cents: 9450, currency: 'EUR' } },
+    { id: 'ice', ...inDollars },
+  );
+  const dates = { startDate: today, endDate: today, settledOn: today };
+  const row = { date: today, title: 'Fuel', category: 'Fuel', cents: 10_000, currency: 'USD', worth: 9200 };
+  server.put(
+    'fxRates',
+    { id: 'usd', month: today.slice(0, 7), currency: 'USD', baseCurrency: 'EUR', toBase: 0.99 },
+    1,
+  );
+  server.put('charters', { id: 'smith', vesselId, guest: 'Smith', currency: 'EUR', ...dates }, 1);
+  const lines = ['fuel', 'ice'].map((id) => ({ ...row, id }));
+  server.put('settlements', { id: 'smith', vesselId, date: today, money: [], lines }, 1);
+  await renderApp({ as: 'captain', server, path: '/home' });
+  await screen.findByText(
+    'The charter of Smith has changed since it was settled. To be paid by the guest: €186.50.',
+  );
+  await press('Open the charter of Smith');
+  await find(/Taken back: Fuel/);
+});
+
 test('an approved entry’s form takes only a note and pages, and its author answers a query from Home', async () => {
   const server = fleetWith({
     id: 'taxi',

@@ -9,6 +9,7 @@ import { useCharters, useStatement } from '@/src/hooks/charters';
 import { useToday } from '@/src/hooks/clock';
 import { useOpenLink } from '@/src/hooks/navigation';
 import { useNameOf, useUser } from '@/src/hooks/records';
+import { StillToSettle } from './StillToSettle';
 
 /** Why a charter's figures may not be its last word. */
 export const doubtOn = ({ complete, totals }) =>
@@ -44,11 +45,19 @@ export function CharterCard({ charter, showVessel }) {
   );
 }
 
-/** For Home: the charters that have begun and are not settled. */
+/** For Home: the charters that have begun and are not settled, or that have changed since. */
 export function ChartersUnderWay({ vessel }) {
   const today = useToday();
-  const seesMoney = seesSpending(useUser());
-  return useCharters(vessel.id)
-    .filter((charter) => seesMoney && isRunning(charter) && charter.startDate <= today)
-    .map((charter) => <CharterCard key={charter.id} charter={charter} />);
+  const charters = useCharters(vessel.id);
+  if (!seesSpending(useUser())) return null;
+  return (
+    <>
+      <StillToSettle charters={charters} onlyIfChanged />
+      {charters
+        .filter((charter) => isRunning(charter) && charter.startDate <= today)
+        .map((charter) => (
+          <CharterCard key={charter.id} charter={charter} />
+        ))}
+    </>
+  );
 }

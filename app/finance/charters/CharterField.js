@@ -1,12 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { coversDay } from '@/domain/charters/account';
+import { coversDay, DAYS_AROUND } from '@/domain/charters/account';
 import { daysBetween } from '@/domain/dates';
 import { countedCopy } from '@/domain/records';
 import { ChoiceField, Toggle, useField } from '@/src/components';
 import { useCharters } from '@/src/hooks/charters';
-
-// Stores are bought before a charter, and bills come after it.
-const DAYS_AROUND = 90;
 
 /** The charters that the entry in the form could be charged to: those `during` its date, and all that are `near` it. */
 export function useChartersInForm() {

@@ -9,6 +9,7 @@ import { useOpenLink } from '@/src/hooks/navigation';
 import { useNameOf, useUser } from '@/src/hooks/records';
 import { CharterCard } from './CharterCard';
 import { CharterForm } from './CharterForm';
+import { StillToSettle } from './StillToSettle';
 
 export function Charters({ vessel }) {
   const officer = isOfficer(useUser());
@@ -38,6 +39,7 @@ export function Charters({ vessel }) {
           <Button {...add} />
         </Row>
       )}
+      <StillToSettle charters={charters} />
       <Grid min={320} most={3}>
         {charters.filter(isRunning).map((charter) => (
           <CharterCard key={charter.id} charter={charter} showVessel={!vessel} />

@@ -1,7 +1,6 @@
-import { totalsOf } from '@/domain/charters/account';
+import { afterSettlement, describeOutcome } from '@/domain/charters/account';
 import { formatDate } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
-import { outcomeLabel } from '@/domain/print/charterStatement';
 import { Column, Grid, ListRow, Panel, ProgressBar, Row, Text } from '@/src/components';
 import { useParams } from '@/src/hooks/navigation';
 import { RateMissing } from '../figures';
@@ -50,18 +49,16 @@ function Rows({ title, aside, rows, currency, numbered, empty, tone }) {
   );
 }
 
-export function StatementPanels({ currency, statement: { rows, totals, since } }) {
-  const later = since ? [...since.money, ...since.lines] : [];
-  const leftNow = since ? totals.left + totalsOf(since).left : 0;
+export function StatementPanels({ currency, statement }) {
+  const { rows, totals } = statement;
+  const { later, left } = afterSettlement(statement);
   return (
     <>
       {later.length > 0 && (
         <Rows
           title="After settlement"
           tone="caution"
-          aside={
-            <Text variant="small">{`${outcomeLabel(leftNow)}: ${formatMoney(Math.abs(leftNow), currency)}`}</Text>
-          }
+          aside={<Text variant="small">{describeOutcome(left, currency).join(': ')}</Text>}
           rows={later}
           currency={currency}
         />

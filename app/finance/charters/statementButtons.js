@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { receiptsOf } from '@/domain/charters/account';
+import { describeOutcome, receiptsOf } from '@/domain/charters/account';
 import { DAY, HOUR } from '@/domain/dates';
 import { dependingOn, typedAmount } from '@/domain/finance/typedValues';
-import { formatMoney, plainAmount } from '@/domain/money';
-import { charterStatementPage, outcomeLabel } from '@/domain/print/charterStatement';
+import { plainAmount } from '@/domain/money';
+import { charterStatementPage } from '@/domain/print/charterStatement';
 import { isOfficer } from '@/domain/roles';
 import {
   Button,
@@ -98,6 +98,7 @@ function SettleForm({ charter, statement, onClose }) {
   const [{ rows, totals }] = useState(statement);
   const { left } = totals;
   const { currency } = charter;
+  const [outcome, amount] = describeOutcome(left, currency);
   const date = useToday();
   const { settle } = useCharterActions();
   const silent = useSilentShipmates(charter);
@@ -125,7 +126,7 @@ function SettleForm({ charter, statement, onClose }) {
       onClose={onClose}
     >
       <Row>
-        <StatTile label={outcomeLabel(left)} value={formatMoney(Math.abs(left), currency)} />
+        <StatTile label={outcome} value={amount} />
       </Row>
       {silent && <Notice>{silent}</Notice>}
       {left !== 0 && (
