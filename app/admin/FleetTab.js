@@ -4,6 +4,7 @@ import { ExportButton } from '@/app/finance/exports/ExportButton';
 import { MAIN_CURRENCIES } from '@/domain/currencies';
 import { organisations } from '@/domain/tables/fleet';
 import {
+  Attachment,
   Button,
   ChoiceField,
   Facts,
@@ -91,6 +92,7 @@ export function FleetTab() {
               ['Base currency', fleet.baseCurrency],
             ]}
           />
+          {fleet.logoPath && <Attachment path={fleet.logoPath} title="The fleet’s logo" />}
           {refusal ? (
             <Text variant="small">{refusal.message}</Text>
           ) : (

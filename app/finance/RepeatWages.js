@@ -11,14 +11,15 @@ import { Button, Column, FormSheet, Row, Text, TextField, ToggleField, useZodFor
 import { deviceLocale } from '@/src/device/locale';
 import { useToday } from '@/src/hooks/clock';
 import { useCrewPosts } from '@/src/hooks/crew';
-import { useEntryMonths, useFinanceActions } from '@/src/hooks/finance';
-import { useNameOf, useRecordsById, useUser } from '@/src/hooks/records';
+import { useFinanceActions } from '@/src/hooks/finance';
+import { useMonths, useNameOf, useRecordsById, useUser } from '@/src/hooks/records';
 
 function useWagesToRepeat(month, vesselId) {
   const today = useToday();
   const people = useRecordsById('users');
   const posts = useCrewPosts(vesselId);
-  const { groups, missing } = useEntryMonths([addMonths(month, -1), month], vesselId);
+  // By date: a wage that arrived after its month was closed is still that month's wage.
+  const { groups, missing } = useMonths('expenses', [addMonths(month, -1), month], vesselId);
   return useMemo(() => {
     if (missing.length > 0 || month > lastOpenMonth(today)) return [];
     const active = posts.filter(({ userId }) => people.get(userId)?.active !== false);

@@ -32,10 +32,13 @@ function useMoneyItems(vessels) {
     );
     function reviewItem(month) {
       const reviews = toReview(
-        open.filter((group) => group.month === month),
+        groups.filter((group) => group.month === month),
         closed,
       );
-      const { length } = reviews.filter(({ entry, concerns }) => !entry.approvedBy && concerns.length > 0);
+      // A close leaves unapproved what is owed to whoever made it.
+      const { length } = reviews.filter(
+        ({ entry, concerns }) => !entry.approvedBy && (concerns.length > 0 || entry.closedIn),
+      );
       return (
         length > 0 && {
           icon: 'eye-outline',

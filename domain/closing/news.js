@@ -5,7 +5,10 @@ import { authorOf } from '../finance/entries.js';
 import { recordLink } from '../links.js';
 import { formatMoney } from '../money.js';
 import { canRead } from '../policy.js';
+import { isCaptain } from '../roles.js';
+import { servingOn } from '../tables/access.js';
 import { countedMonth, isLate } from './months.js';
+import { canAnswer } from './queries.js';
 import { otherManagers } from './review.js';
 
 const DEEDS = {
@@ -14,15 +17,27 @@ const DEEDS = {
   answer: (count) => `answered ${count === 1 ? 'a query' : `${count} queries`}`,
 };
 
-/** A comment is for its entry's author, and for whoever else has written in its thread. */
-async function commentNews(comments, { user, get, list }) {
+/** A comment is for its entry's author, or the captains if the author has gone, and whoever else has written in its thread. */
+async function audienceOf(comment, { get, list }) {
+  const [entry, author, thread] = await Promise.all([
+    get('expenses', comment.expenseId),
+    get('users', comment.userId),
+    list('comments', [['expenseId', '==', comment.expenseId]]),
+  ]);
+  const hasGone = entry && author && !canAnswer(author, entry);
+  const asked = hasGone ? (await list('users', [servingOn(comment.vesselId)])).filter(isCaptain) : [author];
+  const writers = await Promise.all(thread.map(({ createdBy }) => get('users', createdBy)));
+  const readers = [...asked, ...writers].filter((person) => person && canRead(person, 'comments', comment));
+  return new Set(readers.map(({ id }) => id));
+}
+
+async function commentNews(comments, context) {
+  const { user } = context;
   const told = new Map();
   for (const comment of comments) {
-    const thread = await list('comments', [['expenseId', '==', comment.expenseId]]);
-    for (const userId of new Set([comment.userId, ...thread.map(({ createdBy }) => createdBy)])) {
+    for (const userId of await audienceOf(comment, context)) {
       const key = `${comment.kind}_${userId}`;
-      if (userId !== user.id && canRead(await get('users', userId), 'comments', comment))
-        told.set(key, { userId, theirs: [...(told.get(key)?.theirs ?? []), comment] });
+      if (userId !== user.id) told.set(key, { userId, theirs: [...(told.get(key)?.theirs ?? []), comment] });
     }
   }
   return [...told.values()].map(({ userId, theirs: [first, ...others] }) => ({

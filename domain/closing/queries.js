@@ -1,11 +1,9 @@
 // A query is a question on an entry, or a request for its receipt, that still waits for an answer.
-import { pagesOf } from '../finance/entries.js';
+import { afterCorrections, pagesOf } from '../finance/entries.js';
+import { canRead } from '../policy.js';
 
-/** The entry that a comment is about now, after any corrections. `find(id)` gives an entry. */
-function presentEntry(id, find) {
-  const entry = find(id);
-  return entry?.replacedBy && find(entry.replacedBy) ? presentEntry(entry.replacedBy, find) : entry;
-}
+/** Someone who has left may no longer have an account, or the entry. */
+export const canAnswer = (person, entry) => canRead(person, 'expenses', entry);
 
 function openQueryIn(comments, entry) {
   if (entry?.deletedAt) return undefined;
@@ -20,7 +18,7 @@ function openQueryIn(comments, entry) {
 export function threadsOf(comments, find) {
   const threads = new Map();
   for (const comment of [...comments].sort((a, b) => a.createdAt - b.createdAt)) {
-    const entry = presentEntry(comment.expenseId, find);
+    const entry = afterCorrections(comment.expenseId, find);
     const id = entry?.id ?? comment.expenseId;
     if (!threads.has(id)) threads.set(id, { id, entry, comments: [] });
     threads.get(id).comments.push(comment);

@@ -2,7 +2,7 @@
 import { utcDate } from '../dates.js';
 import { coversDate, hasEnded } from '../reach.js';
 import { isCrew, isViewer, maySendRecord, seesSpending, seesVessel, seesWholeFleet } from '../roles.js';
-import { mayLogExpenses } from '../tables/finance.js';
+import { expenses, mayLogExpenses } from '../tables/finance.js';
 import { authorOf } from './entries.js';
 import { perGroup } from './groups.js';
 
@@ -39,3 +39,7 @@ export function vesselLeftOn({ kind, date }, { user, posts, now }) {
     only: !aboard.some((post) => seesVessel(user, post.vesselId)),
   };
 }
+
+/** Not once its owner has lost the permission, or has long left the vessel. */
+export const mayEditEntry = (user, entry, now) =>
+  entry.createdBy === user.id && !expenses.refusal({ user, before: entry, after: entry, now });

@@ -37,6 +37,20 @@ function cashObstacle({ account, movements }, counts, lastDay) {
     : [];
 }
 
+/** It leads to the month of the gravest. */
+function reviewObstacle(reviews, closed, words) {
+  const waiting = reviews.filter(({ entry }) => !entry.approvedBy);
+  const flagged = waiting.filter(({ concerns }) => concerns.length > 0).length;
+  return (
+    waiting.length > 0 && {
+      icon: 'eye-outline',
+      title: `${countOf(waiting.length, 'entry', 'entries')} ${words}`,
+      subtitle: `${flagged > 0 ? `${flagged} worth a look. ` : ''}Closing approves ${waiting.length === 1 ? 'it' : 'them'}`,
+      link: `/finance?tab=review&month=${countedMonth(waiting[0].entry, closed)}`,
+    }
+  );
+}
+
 /** What stands in the way of closing a vessel's open months up to `month`. Only the `gaps` in the rates block it. */
 export function useObstacles(vesselId, month) {
   const rates = useRates();
@@ -47,11 +61,13 @@ export function useObstacles(vesselId, month) {
     () => held.filter((group) => group.month <= month && !isClosed(group.month, closed)),
     [held, month, closed],
   );
-  const reviews = useMemo(
+  const [earlierReviews, reviews] = useMemo(
     () =>
-      toReview(
-        groups.filter((group) => group.month === month),
-        closedByVessel,
+      [false, true].map((isItsOwn) =>
+        toReview(
+          groups.filter((group) => (group.month === month) === isItsOwn),
+          closedByVessel,
+        ),
       ),
     [groups, month, closedByVessel],
   );
@@ -64,8 +80,6 @@ export function useObstacles(vesselId, month) {
     ({ entry }) => entry.vesselId === vesselId && countedMonth(entry, closed) <= month,
   );
   const bare = reviews.filter(({ concerns }) => concerns.includes('noReceipt'));
-  const unapproved = reviews.filter(({ entry }) => !entry.approvedBy);
-  const flagged = unapproved.filter(({ concerns }) => concerns.length > 0);
 
   return {
     gaps: distinctGaps([...gapsIn(groups, rates), ...ledgers.flatMap(({ balance }) => balance.gaps)]).filter(
@@ -75,12 +89,8 @@ export function useObstacles(vesselId, month) {
       (group) => group.month < month && group.records.some(({ deletedAt }) => !deletedAt),
     ).length,
     obstacles: [
-      unapproved.length > 0 && {
-        icon: 'eye-outline',
-        title: `${countOf(unapproved.length, 'entry', 'entries')} not reviewed`,
-        subtitle: `${flagged.length > 0 ? `${flagged.length} worth a look. ` : ''}Closing approves ${unapproved.length === 1 ? 'it' : 'them'}`,
-        link: `/finance?tab=review&month=${month}`,
-      },
+      reviewObstacle(reviews, closed, 'not reviewed'),
+      reviewObstacle(earlierReviews, closed, 'of earlier months not reviewed'),
       queries.length > 0 && {
         icon: 'help-circle-outline',
         title: `${countOf(queries.length, 'query', 'queries')} open`,

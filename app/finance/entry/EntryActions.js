@@ -1,10 +1,10 @@
 import { RESTORE_DAYS, isRestorable } from '@/domain/finance/deleted';
 import { howToFree, lockRefusal, locksOn } from '@/domain/finance/locks';
-import { mayAddEntry } from '@/domain/finance/own';
+import { mayAddEntry, mayEditEntry } from '@/domain/finance/own';
 import { copyOf } from '@/domain/finance/repeat';
 import { countedCopy } from '@/domain/records';
 import { isManager, reachesVessel, runsVessel } from '@/domain/roles';
-import { expenses, kindsFor } from '@/domain/tables/finance';
+import { kindsFor } from '@/domain/tables/finance';
 import { Button, IconButton, Row, confirm, inform, showToast } from '@/src/components';
 import { useNow, useToday } from '@/src/hooks/clock';
 import { useFinanceActions } from '@/src/hooks/finance';
@@ -33,10 +33,7 @@ export function EntryActions({ entry, onGone }) {
   const hasElsewhere = useVesselsFor(entry).length > 1;
   // A new entry that failed never reached the fleet, so nobody could restore it. Its notice offers Discard.
   const counted = countedCopy(entry);
-  const mayEdit =
-    entry.createdBy === user.id &&
-    Boolean(counted || !entry.replaces) &&
-    !expenses.refusal({ user, before: entry, after: entry, now });
+  const mayEdit = mayEditEntry(user, entry, now) && Boolean(counted || !entry.replaces);
   const inCharge = runsVessel(user, entry.vesselId) && Boolean(counted);
   const mayDelete = inCharge || (mayEdit && Boolean(counted));
   const mayCorrect = inCharge && !lockRefusal(entry, ['replacedBy']);

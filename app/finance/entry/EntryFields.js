@@ -44,7 +44,7 @@ function FirstPaymentFields() {
   const [currency, vesselId, kind] = useWatch({ name: ['currency', 'vesselId', 'kind'] });
   return (
     <>
-      <PaymentFields dateName="paidOn" />
+      <PaymentFields vesselId={vesselId} dateName="paidOn" />
       <PaymentAccountField vesselId={vesselId} paysWages={kind === 'wage'} dateName="paidOn" />
       <PaymentCharge name="paidCharged" cents={useTypedCents('paid', currency)} currency={currency} />
     </>
@@ -138,7 +138,7 @@ function OpenFields({ entry, stored, correcting, vesselId: inView, monthInView, 
         )}
       </Row>
       <Doubt field="date" />
-      {!entry && <ClosedMonthNotice />}
+      {!entry && <ClosedMonthNotice vesselId={vesselId} />}
       {monthInView && <MonthOffer month={monthInView} />}
       {!entry && inView && <EntryVessel inView={inView} />}
       {billed && (

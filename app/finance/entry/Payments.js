@@ -93,7 +93,7 @@ function PaymentForm({ entry, typed, today, onClose }) {
         inputMode="decimal"
         autoFocus
       />
-      <PaymentFields />
+      <PaymentFields vesselId={vesselId} />
       <PaymentAccountField vesselId={vesselId} paysWages={kind === 'wage'} />
       <TypedCharge currency={currency} />
     </FormSheet>

@@ -46,12 +46,12 @@ export function SameInvoiceWarning() {
   ) : null;
 }
 
-export function ClosedMonthNotice() {
-  const [vesselId, date] = useWatch({ name: ['vesselId', 'date'] });
+export function ClosedMonthNotice({ vesselId, dateName = 'date', what = 'this' }) {
+  const date = useWatch({ name: dateName });
   const closed = useClosed(vesselId);
   if (!DATE.safeParse(date).success || !isClosed(date, closed)) return null;
   return (
-    <Notice tone="accent">{`${formatMonth(date, 'MMMM')} is closed, so this will count in ${formatMonth(countedMonth({ date }, closed))}.`}</Notice>
+    <Notice tone="accent">{`${formatMonth(date, 'MMMM')} is closed, so ${what} will count in ${formatMonth(countedMonth({ date }, closed))}.`}</Notice>
   );
 }
 

@@ -1,14 +1,27 @@
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { closeFixing } from '@/domain/closing/fixedRates';
 import { CURRENCIES } from '@/domain/currencies';
 import { formatMonth } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { rateDoubts } from '@/domain/finance/doubts';
 import { ratesForm, typedRate } from '@/domain/finance/forms';
 import { describeRate, formatRate, inverseOf, rateExample, suggestRate } from '@/domain/finance/rates';
-import { Button, Column, FormSheet, Panel, Row, Text, TextField, confirm, showToast } from '@/src/components';
+import {
+  Button,
+  Column,
+  confirm,
+  FormSheet,
+  Notice,
+  Panel,
+  Row,
+  showToast,
+  Text,
+  TextField,
+} from '@/src/components';
 import { deviceLocale } from '@/src/device/locale';
 import { useEntryGroups, useFinanceActions, useRates } from '@/src/hooks/finance';
+import { useRecords } from '@/src/hooks/records';
 import { OutdatedDevices } from '../OutdatedDevices';
 
 const bothWays = (toBase) => ({
@@ -23,6 +36,7 @@ const sourceOf = ({ month }) => (month ? `${formatMonth(month, 'MMMM')}’s` : '
 function RateFields({ name, month, currency, suggestion, autoFocus }) {
   const { base } = useRates();
   const { setValue } = useFormContext();
+  const isFinal = Boolean(closeFixing({ month, currency }, useRecords('closes')));
   const toBase = typedRate(useWatch({ name }), deviceLocale());
   function fill(values) {
     for (const [field, value] of Object.entries(values))
@@ -60,6 +74,7 @@ function RateFields({ name, month, currency, suggestion, autoFocus }) {
           toBase === suggestion.toBase &&
           ` The rate is ${sourceOf(suggestion)}${suggestion.charges ? `, from ${countOf(suggestion.charges, 'charge')}` : ''}.`}
       </Text>
+      {isFinal && <Notice>A vessel has closed this month, so the rate is fixed once you save it.</Notice>}
       {suggestion && toBase !== suggestion.toBase && (
         <Button
           label={`Use ${sourceOf(suggestion)}: ${describeRate(currency, suggestion.toBase, base)}`}

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { entryTitle } from '@/domain/finance/entries';
+import { canAnswer } from '@/domain/closing/queries';
+import { authorOf, entryTitle } from '@/domain/finance/entries';
 import { comments } from '@/domain/tables/closing';
 import { checkOn } from '@/domain/tables/fields';
-import { FileField, FormSheet, TextField } from '@/src/components';
+import { FileField, FormSheet, Notice, TextField } from '@/src/components';
 import { newId } from '@/src/device/ids';
 import { useClosingActions } from '@/src/hooks/closing';
-import { useNameOf } from '@/src/hooks/records';
+import { useNameOf, useRecord } from '@/src/hooks/records';
 
 const { text, filePath } = comments.schema.shape;
 const WRITTEN = z
@@ -22,6 +23,7 @@ export function CommentForm({ entry, kind, onClose }) {
   const [id] = useState(newId);
   const { comment } = useClosingActions();
   const { label, ...words } = WORDS[kind];
+  const author = useRecord('users', authorOf(entry));
   return (
     <FormSheet
       overline={entryTitle(entry, useNameOf())}
@@ -31,6 +33,9 @@ export function CommentForm({ entry, kind, onClose }) {
       onSubmit={(values) => comment([entry], { ...values, id, kind })}
       onClose={onClose}
     >
+      {kind === 'question' && author && !canAnswer(author, entry) && (
+        <Notice>{`${author.displayName} has left, so this goes to the vessel’s captains.`}</Notice>
+      )}
       <TextField name="text" label={label} autoComplete="off" autoFocus />
       <FileField
         name="filePath"

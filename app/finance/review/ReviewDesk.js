@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CONCERNS } from '@/domain/closing/review';
+import { isRestorable } from '@/domain/finance/deleted';
 import { entryTitle, pagesOf } from '@/domain/finance/entries';
 import { isPaidOnEntry } from '@/domain/finance/payments';
 import { EXPENSE_KINDS } from '@/domain/tables/finance';
@@ -18,6 +19,7 @@ import {
 } from '@/src/components';
 import { useKeys } from '@/src/device/keys';
 import { explainError } from '@/src/diagnostics';
+import { useNow } from '@/src/hooks/clock';
 import { useClosingActions } from '@/src/hooks/closing';
 import { useFile } from '@/src/hooks/files';
 import { useNameOf, useUser } from '@/src/hooks/records';
@@ -42,6 +44,7 @@ function FetchAhead({ entry }) {
 /** One entry with its receipt large beside it. `coming` are the next ones, and `onStep(by)` moves along the list. */
 export function ReviewDesk({ review: { entry, concerns }, coming, onStep, onOpen, onSelect }) {
   const user = useUser();
+  const now = useNow();
   const nameOf = useNameOf();
   const { approve } = useClosingActions();
   const mayApprove = useMayApprove()(entry);
@@ -103,7 +106,7 @@ export function ReviewDesk({ review: { entry, concerns }, coming, onStep, onOpen
             />
           )}
           {entry.deletedAt ? (
-            <RestoreButton grow entry={entry} />
+            isRestorable(entry, now) && <RestoreButton grow entry={entry} />
           ) : (
             <Button grow label="Query" onPress={ask} />
           )}

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { formatTime } from '@/domain/dates';
 import { authorOf } from '@/domain/finance/entries';
+import { mayEditEntry } from '@/domain/finance/own';
 import { COMMENT_KINDS, mayQuery } from '@/domain/tables/closing';
 import { Attachment, Button, Column, Panel, RecordNotices, Row, SyncMark, Tag, Text } from '@/src/components';
+import { useNow } from '@/src/hooks/clock';
 import { useClosingActions, useThreads } from '@/src/hooks/closing';
 import { useNameOf, useUser } from '@/src/hooks/records';
 import { openEntryForm } from '../entry/EntryFormHost';
@@ -14,6 +16,7 @@ export const wordsOf = ({ text, kind }) =>
 /** The questions and answers on an entry, if it has any. */
 export function Thread({ entry }) {
   const user = useUser();
+  const now = useNow();
   const nameOf = useNameOf();
   const { comment } = useClosingActions();
   const { comments, query } = useThreads().get(entry.id) ?? {};
@@ -21,7 +24,7 @@ export function Thread({ entry }) {
   if (!comments) return null;
   const isMine = authorOf(entry) === user.id;
   const askedByMe = query?.createdBy === user.id;
-  const wantsReceipt = query?.kind === 'request' && entry.createdBy === user.id;
+  const wantsReceipt = query?.kind === 'request' && mayEditEntry(user, entry, now);
   return (
     <Panel
       title="Queries"

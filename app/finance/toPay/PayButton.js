@@ -59,7 +59,7 @@ function PayForm({ entries, onDone, onClose }) {
       }
       onClose={onClose}
     >
-      <PaymentFields />
+      <PaymentFields vesselId={vesselId} />
       <PaymentAccountField vesselId={vesselId} paysWages={paysWages} />
       {!vesselId && hasAccounts && (
         <Notice>These will come out of no account. To name one, pay each vessel’s entries apart.</Notice>
