@@ -26,6 +26,10 @@ export const countedMonth = (record, closed) =>
 
 export const isLate = (record, closed) => countedMonth(record, closed) !== monthOf(record.date);
 
+/** For a `date` in a closed month. */
+export const describeLateness = (date, closed, what) =>
+  `${formatMonth(date, 'MMMM')} is closed, so ${what} will count in ${formatMonth(countedMonth({ date }, closed))}.`;
+
 export const monthIsClosed = (month, consequence) =>
   locked(`${formatMonth(month)} is closed, so ${consequence} until a manager reopens it.`);
 

@@ -3,7 +3,7 @@ import { authorOf, pagesOf } from '../finance/entries.js';
 import { perGroup } from '../finance/groups.js';
 import { paymentsOf } from '../finance/payments.js';
 import { isManager } from '../roles.js';
-import { closedMonthOf, isLate } from './months.js';
+import { isClosed, isLate } from './months.js';
 
 /** The gravest first. */
 export const CONCERNS = {
@@ -32,7 +32,10 @@ const reviewsIn = perGroup(({ records }, closed) => {
     .map((record) => (record.sync === 'failed' ? record.accepted : record))
     .filter(
       (entry) =>
-        entry && !entry.replacedBy && !entry.undone && !(entry.deletedAt && closedMonthOf(entry, closed)),
+        entry &&
+        !entry.replacedBy &&
+        !entry.undone &&
+        !(isClosed(entry.date, closed) && entry.deletedAt < closed.at),
     );
   const alike = new Map();
   for (const entry of entries)

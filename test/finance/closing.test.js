@@ -395,8 +395,9 @@ test('a review puts first what deserves a look, with its reasons', () => {
   const december = [
     kept('closed', { date: '2026-12-30', closedIn: '2026-12' }),
     kept('repeat', { date: '2026-12-30' }),
+    kept('deleted just before the close', { date: '2026-12-30', deletedAt: 8, syncedAt: 8 }),
   ];
-  const closed = { halcyon: { month: '2026-12' } };
+  const closed = { halcyon: { month: '2026-12', at: 9 } };
   const groups = asCounted(
     [
       { ...DECEMBER, records: december },

@@ -1,3 +1,4 @@
+import { describeLateness, isClosed } from '@/domain/closing/months';
 import { RESTORE_DAYS, isRestorable } from '@/domain/finance/deleted';
 import { howToFree, lockRefusal, locksOn } from '@/domain/finance/locks';
 import { mayAddEntry, mayEditEntry } from '@/domain/finance/own';
@@ -7,6 +8,7 @@ import { isManager, reachesVessel, runsVessel } from '@/domain/roles';
 import { kindsFor } from '@/domain/tables/finance';
 import { Button, IconButton, Row, confirm, inform, showToast } from '@/src/components';
 import { useNow, useToday } from '@/src/hooks/clock';
+import { useClosed } from '@/src/hooks/closing';
 import { useFinanceActions } from '@/src/hooks/finance';
 import { useParams } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
@@ -16,9 +18,13 @@ import { RecategoriseButton } from './RecategoriseButton';
 
 export function RestoreButton({ entry, onDone, ...button }) {
   const { restoreEntry } = useFinanceActions();
+  const closed = useClosed(entry.vesselId);
   async function restore() {
     await restoreEntry(entry);
-    showToast('Entry restored');
+    showToast(
+      'Entry restored',
+      isClosed(entry.date, closed) ? { detail: describeLateness(entry.date, closed, 'it') } : {},
+    );
     onDone?.();
   }
   return <Button label="Restore" icon="arrow-undo-outline" onPress={restore} {...button} />;

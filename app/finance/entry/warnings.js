@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { countedMonth, isClosed } from '@/domain/closing/months';
+import { describeLateness, isClosed } from '@/domain/closing/months';
 import { datesOfMonth, formatDate, formatMonth, monthOf } from '@/domain/dates';
 import { entryTitle, likelyDuplicate, sameInvoice } from '@/domain/finance/entries';
 import { lastOpenMonth } from '@/domain/finance/periods';
@@ -50,9 +50,7 @@ export function ClosedMonthNotice({ vesselId, dateName = 'date', what = 'this' }
   const date = useWatch({ name: dateName });
   const closed = useClosed(vesselId);
   if (!DATE.safeParse(date).success || !isClosed(date, closed)) return null;
-  return (
-    <Notice tone="accent">{`${formatMonth(date, 'MMMM')} is closed, so ${what} will count in ${formatMonth(countedMonth({ date }, closed))}.`}</Notice>
-  );
+  return <Notice tone="accent">{describeLateness(date, closed, what)}</Notice>;
 }
 
 /** A new entry is dated today. Someone who is looking at another `month` may well mean that one. */
