@@ -8,7 +8,7 @@ import { LinkRows } from './Attention';
 const has = (table) => (runtime) => runtime.groups(table).some(({ records }) => records.length > 0);
 
 const STEPS = [
-  { title: 'Add your first vessel', link: '/admin?tab=vessels', isDone: has('vessels') },
+  { title: 'Add a vessel', link: '/admin?tab=vessels', isDone: has('vessels') },
   {
     title: 'Add her captain',
     subtitle: 'A captain can add the crew',
