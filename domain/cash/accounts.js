@@ -13,11 +13,18 @@ export const heldOn = (user, accountId, date) => !isCrew(user) || date <= user.h
 
 export const NOT_YOUR_ACCOUNT = forbidden('You did not hold that account on this date.');
 
-/** The server notes on each User what they hold, since the rules and their device's queries go by that. */
-export async function holderWrites(account, [from, to], { get, now }) {
+/** Whether a count is a handover that its next holder has still to confirm. */
+export const awaitsConfirmation = ({ toUserId, confirmedAt, lapsed }) =>
+  Boolean(toUserId) && !confirmedAt && !lapsed;
+
+/**
+ * The server notes on each User what they hold, since the rules and their device's queries go by that.
+ * Every handover from the last holder lapses, but for the one with the `countId` that has brought this about.
+ */
+export async function holderWrites(account, [from, to], { get, list, now }, countId) {
   if (from === to) return [];
   const people = await Promise.all([from, to].map((userId) => userId && get('users', userId)));
-  return people.filter(Boolean).map(({ id }) => ({
+  const notes = people.filter(Boolean).map(({ id }) => ({
     table: 'users',
     id,
     fields: {
@@ -25,6 +32,10 @@ export async function holderWrites(account, [from, to], { get, now }) {
       [`heldUntil.${account.id}`]: id === to ? FOR_GOOD : latestDate(now),
     },
   }));
+  const lapses = (await list('counts', [['accountId', '==', account.id]]))
+    .filter((count) => count.id !== countId && count.fromUserId === from && awaitsConfirmation(count))
+    .map(({ id }) => ({ table: 'counts', id, fields: { lapsed: true } }));
+  return [...notes, ...lapses];
 }
 
 /** A holder sees the balance, from which crew could work out a wage that it has paid. */

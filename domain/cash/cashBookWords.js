@@ -10,9 +10,10 @@ export const describeShortfall = (difference, currency) =>
     : 'No difference';
 
 function countWords({ count, balance }, nameOf) {
-  const { cents, currency, toUserId, confirmedAt, createdBy } = count;
+  const { cents, currency, toUserId, confirmedAt, lapsed, createdBy } = count;
   const handover =
-    toUserId && `Handover to ${nameOf('users', toUserId)}${confirmedAt ? '' : ', not confirmed yet'}`;
+    toUserId &&
+    `Handover to ${nameOf('users', toUserId)}${confirmedAt ? '' : `, not confirmed${lapsed ? '' : ' yet'}`}`;
   return [
     `Counted ${formatMoney(cents, currency)}`,
     describeShortfall(cents - balance, currency),
@@ -47,5 +48,5 @@ function entryWords({ entry, payment, cents, estimated, gap }, nameOf) {
 export function describeRow(row, nameOf) {
   const wordsOf = (row.count && countWords) || (row.transfer ? transferWords : entryWords);
   const [title, ...details] = wordsOf(row, nameOf);
-  return { title, details: details.filter(Boolean).join(' · ') };
+  return { title, details: details.filter((words) => words && words !== title).join(' · ') };
 }

@@ -62,7 +62,8 @@ export const confirmHandover = {
 
     const giver = await get('users', count.createdBy);
     const mayGive = account.holderId === count.createdBy || giver?.role !== 'crew';
-    const isCurrent = account.vesselId === count.vesselId && account.holderId === count.fromUserId;
+    const isCurrent =
+      account.vesselId === count.vesselId && account.holderId === count.fromUserId && !count.lapsed;
     refuseIf(
       !(mayGive && isCurrent) &&
         gone('This account has changed hands since that count. Ask for a new handover.'),
@@ -71,7 +72,7 @@ export const confirmHandover = {
     return [
       confirmation,
       plainWrite('moneyAccounts', account.id, { holderId: user.id }),
-      ...(await holderWrites(account, [account.holderId, user.id], context)),
+      ...(await holderWrites(account, [account.holderId, user.id], context, countId)),
       ...notify([{ id: count.createdBy }], `handedOver_${countId}`, now, {
         title: `${user.displayName} now holds ${account.name}`,
         body: 'They have confirmed your count.',

@@ -114,7 +114,7 @@ export const transfers = {
 
 export const CONFIRMED = locked('This handover has been confirmed, so it stays.');
 
-// A handover names `toUserId`, and the holder that it is from, if any. A command adds `confirmedAt`.
+// A handover names `toUserId`, and the holder that it is from, if any. A command adds `confirmedAt`, or `lapsed`.
 // It has the `accountName` and `currency`, since the next holder cannot read the account yet.
 const count = z
   .object({

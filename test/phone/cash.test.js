@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
-import { addDays } from '@/domain/dates';
+import { addDays, addMonths, monthOf } from '@/domain/dates';
 import { find, fleetWith, shows, today } from './financeHelpers.js';
 import { press, type } from './gestures.js';
 import { renderApp } from './renderApp.js';
@@ -60,6 +60,35 @@ test('entries with no account are placed together, and a receipt found after a c
   expect(await find('Safe', 'radio')).toBeChecked();
 });
 
+test('whoever takes over a cash box that is short is told so, and a handover entered twice is confirmed once', async () => {
+  const server = fleetWithSafe();
+  const found = { accountId: 'safe', accountName: 'Safe', cents: 45_000, currency: 'EUR', date: today };
+  const handover = { ...found, vesselId, countedAt: 1, toUserId: 'chef', createdBy: 'captain' };
+  server.put(
+    'counts',
+    ['first', 'again'].map((id) => ({ ...handover, id })),
+    1,
+  );
+  await renderApp({ as: 'chef', server, path: '/home' });
+  await userEvent.press((await screen.findAllByRole('button', { name: 'Confirm' }))[0]);
+  await press('Yes, I hold it now');
+  await shows(/You hold €500\.00/, /€50\.00 short at the last count/);
+  expect(screen.queryByText(/hands you Safe/)).toBeNull();
+});
+
+test('month end leads to what names no account, before a close fixes the balances without it', async () => {
+  const date = `${addMonths(monthOf(today), -1)}-15`;
+  const server = fleetWithSafe(
+    { id: 'rope', note: 'Rope', date },
+    { id: 'wax', note: 'Wax', date, accountId: 'safe' },
+  );
+  server.put('moneyAccounts', { id: 'safe', openedOn: date }, 1);
+  await renderApp({ as: 'manager', server, path: '/finance?tab=close' });
+  await press(/1 entry names no account/);
+  await find(/Rope/);
+  expect(screen.queryByText('Wax')).toBeNull();
+});
+
 test('a charter is given its missing rate, settled and printed with no link', async () => {
   const server = fleetWithSafe({
     id: 'berth',
@@ -115,7 +144,7 @@ test('Home tells of what a card turns out to have been charged for a settled cha
   const row = { date: today, title: 'Fuel', category: 'Fuel', cents: 10_000, currency: 'USD', worth: 9200 };
   server.put(
     'fxRates',
-    { id: 'usd', month: today.slice(0, 7), currency: 'USD', baseCurrency: 'EUR', toBase: 0.99 },
+    { id: 'usd', month: monthOf(today), currency: 'USD', baseCurrency: 'EUR', toBase: 0.99 },
     1,
   );
   server.put('charters', { id: 'smith', vesselId, guest: 'Smith', currency: 'EUR', ...dates }, 1);

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { awaitsConfirmation } from '../../domain/cash/accounts.js';
 import { accountsById, balanceOf, writeOffFor } from '../../domain/cash/balances.js';
 import { movementsIn } from '../../domain/cash/movements.js';
 import { changesSince, rowsOf } from '../../domain/charters/account.js';
@@ -132,6 +133,9 @@ describe('a holder', () => {
       'deckhand',
       'Up to date',
     ]);
+    // The other handover has lapsed, and stays so when the account is the chef's again.
+    await captain.runtime.save('moneyAccounts', { id: 'float', holderId: 'chef' });
+    expect(captain.runtime.all('counts').filter(awaitsConfirmation)).toEqual([]);
     await expect(captain.runtime.command('confirmHandover', { countId: 'second' })).rejects.toThrow(
       'changed hands',
     );

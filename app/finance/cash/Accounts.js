@@ -21,6 +21,7 @@ import { useNameOf, useUser } from '@/src/hooks/records';
 import { useVessels } from '@/src/hooks/vessels';
 import { AccountForm } from './AccountForm';
 import { ACCOUNT_ICONS, cashBookLink, remarkOn } from './figures';
+import { LastDifference } from './LastDifference';
 import { MoveMoneyButton } from './MoveMoneyButton';
 import { UnplacedNotice } from './placing';
 
@@ -48,6 +49,7 @@ function AccountCard({ ledger, complete }) {
         {formatMoney(balance.cents, account.currency)}
       </Text>
       <Text variant="small">{about.filter(Boolean).join(' · ')}</Text>
+      <LastDifference ledger={ledger} complete={complete} />
       {note && (
         <Text variant="small" tone={noteTone}>
           {note}

@@ -24,7 +24,7 @@ export function CountDetail({ id, ledger }) {
   const close = () => setParams({ count: undefined });
   if (count?.accountId !== ledger.id) return <MissingDetail table="counts" title="Count" onClose={close} />;
 
-  const { vesselId, toUserId, confirmedAt } = count;
+  const { vesselId, toUserId, confirmedAt, lapsed } = count;
   const outcome = checkCount(count, ledger.account, ledger.movements);
   const inCharge = runsVessel(user, vesselId);
   // An earlier count's difference is part of every later one's.
@@ -79,7 +79,13 @@ export function CountDetail({ id, ledger }) {
           ['Counted by', nameOf('users', count.createdBy)],
           ['Note', count.note],
           ['Handed over to', toUserId && nameOf('users', toUserId)],
-          ['Confirmed', toUserId && (confirmedAt ? formatTime(confirmedAt) : 'Not yet')],
+          [
+            'Confirmed',
+            toUserId &&
+              (confirmedAt
+                ? formatTime(confirmedAt)
+                : (lapsed && 'No, the account has changed hands since') || 'Not yet'),
+          ],
         ]}
       />
       <HandoverNotice count={count} />

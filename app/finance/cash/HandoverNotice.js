@@ -1,3 +1,4 @@
+import { awaitsConfirmation } from '@/domain/cash/accounts';
 import { formatMoney } from '@/domain/money';
 import { Button, confirm, Notice, showToast } from '@/src/components';
 import { useCashActions } from '@/src/hooks/cash';
@@ -18,7 +19,7 @@ export function HandoverNotice({ count }) {
     if (agreed) await confirmHandover(count).then(() => showToast('Handover confirmed'));
   }
 
-  if (count.toUserId !== useUser().id || count.confirmedAt) return null;
+  if (count.toUserId !== useUser().id || !awaitsConfirmation(count)) return null;
   return (
     <Notice tone="accent" action={<Button kind="quiet" label="Confirm" onPress={ask} />}>
       {`${giver} hands you ${count.accountName}, counted at ${amount}.`}

@@ -14,6 +14,7 @@ import { useRates } from '@/src/hooks/finance';
 import { useNameOf } from '@/src/hooks/records';
 import { useCategoryOptions } from '../categories';
 import { useTypedCents } from '../entry/useTypedCents';
+import { ClosedMonthNotice } from '../entry/warnings';
 import { accountOption, TimingFields, usePayingAccounts } from './fields';
 
 const FIGURES = { inputMode: 'decimal', autoComplete: 'off', grow: true };
@@ -149,6 +150,7 @@ export function TransferForm({
           <EndField key={end} side={end} kind={kind} vesselId={vesselId} charterId={charterId} />
         ))}
       <Amounts hasFee={!transfer && mayHaveFee(kind)} />
+      {!transfer && <ClosedMonthNotice vesselId={vesselId} />}
     </FormSheet>
   );
 }

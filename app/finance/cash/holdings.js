@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { awaitsConfirmation } from '@/domain/cash/accounts';
 import { inCurrencyOrder } from '@/domain/currencies';
 import { DAY, formatAge } from '@/domain/dates';
 import { formatMoney, sumOf } from '@/domain/money';
@@ -9,6 +10,7 @@ import { useOpenLink } from '@/src/hooks/navigation';
 import { useUser } from '@/src/hooks/records';
 import { ACCOUNT_ICONS, cashBookLink, remarkOn } from './figures';
 import { HandoverNotice } from './HandoverNotice';
+import { LastDifference } from './LastDifference';
 import { ReceiptsNeeded } from './ReceiptsNeeded';
 
 /** The ledgers of the accounts that a person holds on one vessel, or on any. */
@@ -23,7 +25,7 @@ export function useHoldings(userId, vesselId) {
 export function Holdings({ vessel }) {
   const openLink = useOpenLink();
   const { ledgers, complete } = useHoldings(useUser().id, vessel.id);
-  const handovers = useCounts().filter((count) => count.toUserId && !count.confirmedAt);
+  const handovers = useCounts().filter(awaitsConfirmation);
   return (
     <>
       <ReceiptsNeeded />
@@ -43,6 +45,7 @@ export function Holdings({ vessel }) {
                   tone={tone}
                 >{`You hold ${formatMoney(balance.cents, account.currency)}`}</Text>
                 <Text variant="small">{[account.name, note].filter(Boolean).join(' · ')}</Text>
+                <LastDifference ledger={ledger} complete={complete} />
               </Column>
               <Icon name="chevron-forward" size={16} />
             </Row>

@@ -23,12 +23,18 @@ const unplacedDates = perGroup(({ records }, since) =>
     .flatMap((entry) => (entry && unplacedIn(entry).some(({ date }) => date >= since) ? entry.date : [])),
 );
 
-/** Leads to what was paid, since the vessel's first account opened, from no account that is named. */
-export function UnplacedNotice({ vesselId, accounts }) {
-  const groups = useEntryGroups(vesselId);
-  const showEntries = useShowEntries();
+/** The dates, in order, of what was paid from no account that is named, since the first of the `accounts` opened. */
+export function useUnplacedDates(groups, accounts) {
   const [since] = accounts.map(({ openedOn }) => openedOn).sort();
-  const dates = useMemo(() => groups.flatMap((group) => unplacedDates(group, since)).sort(), [groups, since]);
+  return useMemo(
+    () => (since ? groups.flatMap((group) => unplacedDates(group, since)).sort() : []),
+    [groups, since],
+  );
+}
+
+export function UnplacedNotice({ vesselId, accounts }) {
+  const dates = useUnplacedDates(useEntryGroups(vesselId), accounts);
+  const showEntries = useShowEntries();
   const show = () => showEntries({ vessel: vesselId, account: NONE, start: dates[0], end: dates.at(-1) });
   return (
     runsVessel(useUser(), vesselId) &&

@@ -5,6 +5,7 @@ import { countedMonth, isClosed } from '@/domain/closing/months';
 import { toReview } from '@/domain/closing/review';
 import { addMonths, datesOfMonth, formatDate } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
+import { NONE } from '@/domain/finance/filters';
 import { distinctGaps } from '@/domain/finance/rates';
 import { gapsIn } from '@/domain/finance/totals';
 import { useAccounts, useCounts, useLedgers } from '@/src/hooks/cash';
@@ -12,6 +13,7 @@ import { useUnheard } from '@/src/hooks/closing';
 import { useEntryGroups, useRates } from '@/src/hooks/finance';
 import { useOrganisation } from '@/src/hooks/records';
 import { cashBookLink } from '../cash/figures';
+import { useUnplacedDates } from '../cash/placing';
 import { useUnreconciled } from '../reconcile/obstacles';
 import { useOpenQueries } from '../review/Queries';
 
@@ -71,7 +73,9 @@ export function useObstacles(vesselId, month) {
       ),
     [groups, month, closedByVessel],
   );
-  const { ledgers } = useLedgers(useAccounts(vesselId));
+  const accounts = useAccounts(vesselId);
+  const { ledgers } = useLedgers(accounts);
+  const unplaced = useUnplacedDates(groups, accounts);
   const counts = useCounts();
   const lastDay = datesOfMonth(month).at(-1);
   const unreconciled = useUnreconciled(ledgers, lastDay);
@@ -89,6 +93,13 @@ export function useObstacles(vesselId, month) {
       (group) => group.month < month && group.records.some(({ deletedAt }) => !deletedAt),
     ).length,
     obstacles: [
+      // First, since an approval fixes an entry's account.
+      unplaced.length > 0 && {
+        icon: 'cash-outline',
+        title: `${countOf(unplaced.length, 'entry names', 'entries name')} no account`,
+        subtitle: `Place ${unplaced.length === 1 ? 'it' : 'them'} before you approve or close`,
+        link: `/finance?tab=transactions&account=${NONE}&start=${unplaced[0]}&end=${unplaced.at(-1)}`,
+      },
       reviewObstacle(reviews, closed, 'not reviewed'),
       reviewObstacle(earlierReviews, closed, 'of earlier months not reviewed'),
       queries.length > 0 && {
