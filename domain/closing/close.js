@@ -1,7 +1,7 @@
 // Closing and reopening need every record of the vessel, so only the server plans them.
 import { z } from 'zod';
 import { plainWrite } from '../commands/writes.js';
-import { formatMonth, latestDate, monthOf } from '../dates.js';
+import { formatMonth, latestDate, monthOf, monthsEnding } from '../dates.js';
 import { paymentsOf } from '../finance/payments.js';
 import { distinctGaps } from '../finance/rates.js';
 import { spendingOf } from '../finance/totals.js';
@@ -18,12 +18,16 @@ export const reopenInput = closeInput.extend(reopenForm.shape);
 
 const standingPayments = (entry) => paymentsOf(entry).filter(({ voidedBy }) => !voidedBy);
 
-/** The first month up to `last` in which something counts that is not closed yet. Empty months need no close. */
+/**
+ * The first month up to `last` in which something counts that is not closed yet. An empty month of the last year gets
+ * a close too, which keeps its report as it was. Older ones do not, since one slip in a year would make hundreds.
+ */
 function nextToClose({ expenses, transfers, closed }, last) {
+  const next = monthsEnding(last, 12).find((month) => month > closed?.month) ?? last;
   return [...expenses, ...expenses.flatMap(standingPayments), ...transfers]
     .filter(({ closedIn }) => !closedIn)
     .map((record) => countedMonth(record, closed))
-    .reduce((first, month) => (month < first ? month : first), last);
+    .reduce((first, month) => (month < first ? month : first), next);
 }
 
 /** Sets `closedIn` on each transfer, entry and payment that `isPicked`. Such an entry gets `moreFor(entry)` too. */

@@ -316,6 +316,22 @@ describe('a close', () => {
     ]);
   });
 
+  test('keeps the figures of an empty month on its way, which stays closed when the next is reopened', async () => {
+    const { server, close, reopen, save, figures } = openBooks();
+    server.put('expenses', entry('september', '2026-09-05'));
+    for (const closed of ['2026-09', '2026-10', '2026-11']) expect(await close()).toEqual({ closed });
+    const atTheClose = await figures('2026-10');
+    await save('budgets', 'halcyon_2026-10_fuel_EUR', {
+      vesselId,
+      month: '2026-10',
+      categoryId: 'fuel',
+      baseCurrency: 'EUR',
+      cents: 900,
+    });
+    await reopen('2026-11');
+    expect(await figures('2026-10')).toEqual(atTheClose);
+  });
+
   test('is stopped by a missing rate, and by a month that has not ended', async () => {
     const { server, close } = openBooks();
     server.put('expenses', entry('lira', '2026-12-05', { currency: 'TRY' }));
