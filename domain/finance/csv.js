@@ -64,6 +64,7 @@ export function entriesCsv(records, { rates, nameOf, categories, within, locale,
     Charter: (_, line) => line.charterId && nameOf('charters', line.charterId),
     'Receipt files': (entry) => receiptFileNames(entry).join('; '),
     Reference: (entry, line) => `${entry.id}/${line.index + 1}`,
+    Replaces: (entry) => entry.replaces,
   };
   const cells = Object.values(columns);
   const data = records

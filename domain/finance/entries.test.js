@@ -204,6 +204,11 @@ describe('the CSV', () => {
     ]);
   });
 
+  it('says which entry a correction replaces', () => {
+    const csv = entriesCsv([entry('new', { replaces: 'old' })], { rates, nameOf, categories, today });
+    expect(Papa.parse(csv, { header: true }).data).toMatchObject([{ Reference: 'new/1', Replaces: 'old' }]);
+  });
+
   it('uses semicolons and decimal commas where Excel expects them', () => {
     expect(entriesCsv(entries, { rates, nameOf, categories, locale: 'fr-FR' })).toContain(
       ';USD;-250,00;0,92;-230,00;',
