@@ -1,35 +1,12 @@
 import { inflateRawSync } from 'node:zlib';
-import { textPdf } from '../../dev/sample/pdf.js';
 import { recordLink } from '../../domain/links.js';
 import { HEAD_START, PACKED_TYPE } from '../../domain/packing.js';
 import { MAX_CENTS } from '../../domain/money.js';
-import { cellsOf } from '../../domain/rest.js';
 import { expect, expectAccessible, expectUpToDate, test } from '../support/browser.js';
 import { spillsOn } from '../support/spills.js';
 import { STOPS } from '../support/stops.js';
 import { tour } from '../support/tour.js';
-
-const LONG = 'Wolfeschlegelsteinhausenbergerdorff-Montgomery <b>y Borbón';
-
-/** One record of each kind, all with the same `id` and a very long name, belonging to this person and their vessel. */
-async function furnish(fleet, { id: userId, vesselIds }, id) {
-  const [vesselId, date] = [vesselIds[0], fleet.today];
-  const filePath = await fleet.putFile('documents', id, textPdf('Plan', []), 'pdf');
-  const records = {
-    expenses: fleet.expense({ vesselId, note: LONG, createdBy: userId }),
-    alerts: { vesselId, level: 'warning', text: LONG, raisedBy: userId, raisedAt: Date.now() },
-    riskAssessments: { vesselId, task: LONG, hazards: LONG, likelihood: 2, severity: 2, reviewDate: date },
-    procedures: { vesselId, title: LONG, body: LONG, attachments: [] },
-    documents: { vesselId, title: LONG, folder: 'Plans', filePath, visibility: 'all', allowedUserIds: [] },
-    certificates: { userId, vesselIds, type: LONG, number: '1', issuedOn: date, remindDays: 30 },
-    visaTrips: { userId, vesselIds, country: LONG, visaType: 'C1/D', entryDate: date, exitDate: date },
-  };
-  await Promise.all([
-    ...Object.entries(records).map(([table, fields]) => fleet.put(table, { id, ...fields })),
-    fleet.put('restDays', { userId, vesselIds, vesselId, date, cells: cellsOf([1, 23]) }),
-  ]);
-  return Object.keys(records).map((table) => recordLink(table, id));
-}
+import { furnish, furnishBooks, LONG } from './furnish.js';
 
 const MENUS = {
   manager: ['Fleet', 'Finance', 'Compliance', 'Crew', 'Documents', 'Admin', 'Feed', 'Account'],
@@ -48,7 +25,7 @@ const MENUS = {
   ],
 };
 const TAB_COUNTS = {
-  manager: { Transactions: 8, Alerts: 4, Calendar: 3, People: 5 },
+  manager: { Transactions: 13, Alerts: 4, Calendar: 3, People: 5 },
   captain: { Transactions: 5, Alerts: 4, Calendar: 4, People: 2 },
   crew: { Transactions: 0, Alerts: 3, Calendar: 0 },
 };
@@ -62,6 +39,7 @@ for (const [role, menu] of Object.entries(MENUS)) {
   test(`the ${role}’s screens and sheets pass axe and hold long names`, async ({ fleet, openAs }) => {
     const user = fleet[role];
     await furnish(fleet, fleet.crew, 'listed');
+    await furnishBooks(fleet);
     await fleet.putAll('expenses', [
       fleet.expense({ createdBy: user.id, cents: MAX_CENTS }),
       fleet.expense({ kind: 'invoice', supplier: LONG }),
