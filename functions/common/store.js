@@ -7,7 +7,7 @@ import { db, runTransaction } from './admin.js';
 
 export const collectionOf = (orgId, table) => db.collection(tablePath(orgId, table));
 
-export const queryOf = (orgId, table, where) =>
+const queryOf = (orgId, table, where) =>
   where.reduce((narrowed, filter) => narrowed.where(...filter), collectionOf(orgId, table));
 
 export function toRecord(snapshot) {

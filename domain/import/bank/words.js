@@ -1,7 +1,7 @@
 // What a statement's cells say, as `wordsOf` gives them.
 import { exactly, holding } from '../headings.js';
 
-export const OUT = exactly(
+const OUT = exactly(
   'd db dr dbit deb debit debited out outgoing withdrawal purchase expense depense sortie dare addebito uscita debe debito cargo gasto',
   's soll belastung ausgang ausgabe af debet uit',
 );
