@@ -1,9 +1,14 @@
+import { useWindowDimensions } from 'react-native';
 import { Button, useScanner } from '@/src/components';
 import { newId } from '@/src/device/ids';
 import { givePdfPassword } from '@/src/hooks/files';
 import { usePageActions } from '@/src/hooks/receipts';
 
+// On a narrower phone the whole label would leave the page's title no room.
+const USUAL_PHONE = 380;
+
 export function ScanButton({ onScanned }) {
+  const isNarrow = useWindowDimensions().width < USUAL_PHONE;
   const { attachPage } = usePageActions();
   const scanner = useScanner({
     title: 'Reading the invoice',
@@ -22,7 +27,12 @@ export function ScanButton({ onScanned }) {
   });
   return (
     <>
-      <Button label="Scan invoice" icon="scan-outline" onPress={scanner.open} />
+      <Button
+        label={isNarrow ? 'Scan' : 'Scan invoice'}
+        aria-label="Scan invoice"
+        icon="scan-outline"
+        onPress={scanner.open}
+      />
       {scanner.sheet}
     </>
   );

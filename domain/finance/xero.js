@@ -13,6 +13,12 @@ const HEADINGS =
   );
 const MOST_ROWS = 500;
 
+// Rows with one number become one bill, whoever their suppliers are. Xero may have the bill that a correction replaces.
+const billNumber = ({ id, invoiceNumber, replaces }) =>
+  [invoiceNumber, `MW-${shortId({ id })}`, replaces && `replaces MW-${shortId({ id: replaces })}`]
+    .filter(Boolean)
+    .join(' ');
+
 function rowOf(line, { nameOf, categories, monthFirst }) {
   const { entry, categoryId, charterId } = line;
   // The file has no column for a rate, so what the bank charged goes in place of the receipt's amount.
@@ -22,8 +28,7 @@ function rowOf(line, { nameOf, categories, monthFirst }) {
   const day = (date) => formatDate(date, monthFirst ? 'MM/DD/YYYY' : 'DD/MM/YYYY');
   const cells = {
     '*ContactName': creditorName(entry, nameOf),
-    // Rows with one number become one bill, whoever their suppliers are.
-    '*InvoiceNumber': [entry.invoiceNumber, `MW-${shortId(entry)}`].filter(Boolean).join(' '),
+    '*InvoiceNumber': billNumber(entry),
     '*InvoiceDate': day(entry.date),
     '*DueDate': day(entry.dueDate ?? entry.date),
     Description: [entry.ownPocket && entry.supplier, entry.note ?? nameOf('categories', categoryId)]

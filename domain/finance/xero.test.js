@@ -56,3 +56,9 @@ test('each entry has a number of its own, and no file has over 500 rows or half 
   expect(files.map(({ length }) => length)).toEqual([499, 100]);
   expect(new Set(files.flat().map((row) => row['*InvoiceNumber'])).size).toBe(300);
 });
+
+test('a correction’s number names the bill that it replaces', () => {
+  const [rows] = billsIn([entry('a'), entry('b', { replaces: 'a' })]);
+  const [first, second] = rows.map((row) => row['*InvoiceNumber']);
+  expect(second).toMatch(new RegExp(`^MW-\\w+ replaces ${first}$`));
+});

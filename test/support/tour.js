@@ -44,7 +44,7 @@ async function closeSheets(page) {
 
 /**
  * Opens each of `stops` that this `kind` of user has, and calls `inspect(name)` there.
- * In a `bare` fleet, one that needs a missing record or button is passed over.
+ * In a `bare` fleet, one that needs a missing record, or a missing or disabled button, is passed over.
  */
 export async function tour(page, user, inspect, { kind, stops = Object.keys(STOPS), bare = false }) {
   async function visit(name) {
@@ -54,8 +54,9 @@ export async function tour(page, user, inspect, { kind, stops = Object.keys(STOP
     await goTo(page, address);
     await expect(page).toHaveURL(address);
     for (const label of presses) {
-      if (bare && !(await control(page, label).isVisible())) return;
-      await control(page, label).click();
+      const target = control(page, label);
+      if (bare && !((await target.isVisible()) && (await target.isEnabled()))) return;
+      await target.click();
     }
     if (presses.length) await expect(page.getByRole('dialog').last()).toBeVisible();
     await inspect(name);

@@ -4,6 +4,7 @@ import { authorName, authorOf } from '@/domain/finance/entries';
 import { isCrew } from '@/domain/roles';
 import { ChipBar, Chips, Field, ToggleField } from '@/src/components';
 import { useAccounts } from '@/src/hooks/cash';
+import { useOffice } from '@/src/hooks/layout';
 import { useNameOf, useUser } from '@/src/hooks/records';
 import { accountOption, NO_ACCOUNT, TimingFields, useLastAccount, usePayingAccounts } from './fields';
 
@@ -55,6 +56,7 @@ export function PaidFromField({ entry }) {
     name: ['kind', 'vesselId', 'accountId', 'ownPocket'],
   });
   const nameOf = useNameOf();
+  const office = useOffice();
   const user = useUser();
   const offered = usePayingAccounts(vesselId).map(accountOption);
   const isUnlisted = accountId && !offered.some(({ value }) => value === accountId);
@@ -81,13 +83,12 @@ export function PaidFromField({ entry }) {
   const options = [...accounts, ...(hasPocket ? [own] : []), NO_ACCOUNT].sort(
     (a, b) => (b.value === first) - (a.value === first),
   );
+  const chips = (
+    <Chips label={label} options={options} value={chosen} onChange={(choice) => choose(choice)} />
+  );
   return (
     <>
-      <Field label={label}>
-        <ChipBar>
-          <Chips label={label} options={options} value={chosen} onChange={(choice) => choose(choice)} />
-        </ChipBar>
-      </Field>
+      <Field label={label}>{office ? chips : <ChipBar>{chips}</ChipBar>}</Field>
       <TimingFields accountIds={[accountId]} />
     </>
   );

@@ -12,7 +12,7 @@ function Bars({ title, totals, currency }) {
       {totals.map(([name, cents]) => (
         <Column key={name} gap="xs">
           <Row between>
-            <Text shrink>{name}</Text>
+            <Text grow>{name}</Text>
             <Text variant="figure">{formatMoney(cents, currency)}</Text>
           </Row>
           <ProgressBar label={name} value={cents / largest} />

@@ -70,7 +70,7 @@ export function ReportButton({ vessel, month }) {
       label={TITLE}
       aria-label={`${TITLE} for ${vessel.name}`}
       icon="document-text-outline"
-      disabled={!useOnline()}
+      disabled={!useOnline() && 'Connect to make the report'}
     >
       {(close) => <Report vessel={vessel} month={month} onClose={close} />}
     </ExportButton>
