@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { HOUR } from '@/domain/dates';
+import { NotSignedIn } from '@/domain/faults';
 import { Refusal, refuseIf } from '@/domain/refusal';
 import { normaliseFleetCode, signInAddress } from '@/domain/usernames';
 import { APP_VERSION } from '@/domain/versions';
@@ -140,8 +141,9 @@ export function createSession({ device, backend, mediaStoreFor, fleetCode }) {
       async signIn({ fleetCode: typedCode, username, password }) {
         const orgId =
           running()?.user().orgId ?? (await findOrganisation(typedCode || state.getState().fleetCode));
-        await backend.auth.signIn(signInAddress(username, orgId), password);
-        await enter();
+        const attempt = () => backend.auth.signIn(signInAddress(username, orgId), password).then(enter);
+        // Tabs share Auth's stored user. One whose session has just ended can overwrite this sign-in, once.
+        await attempt().catch((error) => (error instanceof NotSignedIn ? attempt() : Promise.reject(error)));
       },
       async signInWithToken(token) {
         await backend.auth.signInWithToken(token);

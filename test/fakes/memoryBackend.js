@@ -56,7 +56,7 @@ export function createMemoryBackend({ server, link, auth }) {
     return reply;
   }
 
-  function call(name, data = {}, options, isOpen = true) {
+  function call(name, data = {}, options, isOpen = name !== 'checkIn') {
     const session = { ...auth };
     function serve(sent) {
       if (!server.functions[name]) throw new NoAnswer();

@@ -178,6 +178,18 @@ describe('the end of a session', () => {
     expect([captain.session().needsPassword, captain.badge()]).toEqual([false, 'Up to date']);
   });
 
+  test('in another tab does not spoil a new sign-in, though it puts Auth’s old user back', async () => {
+    server.put('users', { id: 'captain', signInsFrom: 1 });
+    captain.link.set('up');
+    const { auth } = captain.device;
+    const { signIn } = auth;
+    auth.signIn = (...credentials) =>
+      (auth.signIn = signIn)(...credentials).then(() => (auth.signedInAt = 0));
+    await captain.signIn('captain');
+    await pass(MINUTE);
+    expect([captain.session().needsPassword, captain.badge()]).toEqual([false, 'Up to date']);
+  });
+
   test('is finished at the next start if the app is killed half-way', async () => {
     captain.device.fuse = 2;
     captain.signOut();
