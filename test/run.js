@@ -9,6 +9,12 @@ import { QUIET_TOOLS } from '../dev/backend/settings.js';
 import { exportWeb } from '../scripts/web.js';
 import { launchOptions } from './support/chromium.js';
 
+// On two cores, Node's and Java's collectors would otherwise take much of the time.
+const LESS_COLLECTING = {
+  NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
+  JAVA_TOOL_OPTIONS: `-XX:+UseSerialGC ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
+};
+
 const jestCounts = (report) => [report.numPassedTests, report.numFailedTests];
 
 const VITEST = {
@@ -51,6 +57,7 @@ async function runScript(name, runner) {
 async function main() {
   requirePrograms();
   launchOptions();
+  Object.assign(process.env, LESS_COLLECTING);
   await mkdir('test-results', { recursive: true });
 
   // Most steps keep one core busy, so two run at a time, the longest first. Browsers get the machine to themselves.

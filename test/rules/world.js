@@ -82,14 +82,16 @@ export async function openWorld() {
   const databases = { signedOut: environment.unauthenticatedContext().firestore() };
   const database = (caller) =>
     (databases[caller] ??= environment.authenticatedContext(caller, tokenOf(caller)).firestore());
-  const pastRules = (path, id, job) =>
-    environment.withSecurityRulesDisabled((context) => job(context.firestore().collection(path).doc(id)));
+  // The library closes such a connection when its callback ends, and opening one for each write is slow.
+  const unruled = await new Promise((provide) => {
+    environment.withSecurityRulesDisabled((context) => new Promise(() => provide(context.firestore())));
+  });
 
   const world = {
     database,
     as: (caller, table, path = pathOf(table)) => database(caller).collection(path),
-    put: (table, { id, ...fields }, path = pathOf(table)) => pastRules(path, id, (doc) => doc.set(fields)),
-    remove: (table, id, path = pathOf(table)) => pastRules(path, id, (doc) => doc.delete()),
+    put: (table, { id, ...fields }, path = pathOf(table)) => unruled.collection(path).doc(id).set(fields),
+    remove: (table, id, path = pathOf(table)) => unruled.collection(path).doc(id).delete(),
   };
   for (const user of Object.values(CALLERS).filter(Boolean)) await world.put('users', user);
   return world;
