@@ -1,5 +1,6 @@
 import { useContext, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useSelectOnFocus } from '@/src/device/selecting';
 import { useOffice } from '@/src/hooks/layout';
 import { TOUCH, colours, fonts, outlined, space } from '@/src/theme';
 import { InBottomPanel, PanelTextInput } from './overlay/BottomPanel';
@@ -15,8 +16,20 @@ export const inputFrame = {
 };
 
 /** A framed text box, with room for something `before` and `after` the text. */
-export function Input({ label, before, after, invalid, style, frameStyle, onFocus, onBlur, ...props }) {
+export function Input({
+  label,
+  before,
+  after,
+  invalid,
+  style,
+  frameStyle,
+  selectTextOnFocus,
+  onFocus,
+  onBlur,
+  ...props
+}) {
   const [focused, setFocused] = useState(false);
+  const selecting = useSelectOnFocus(selectTextOnFocus, focused);
   const Box = useContext(InBottomPanel) ? PanelTextInput : TextInput;
   // Below 16 px, a phone's browser zooms the page when the box takes focus.
   const fontSize = useOffice() ? 14 : 16;
@@ -45,6 +58,7 @@ export function Input({ label, before, after, invalid, style, frameStyle, onFocu
           !after && styles.padded,
           style,
         ]}
+        {...selecting}
         {...props}
       />
       {after}

@@ -70,7 +70,9 @@ test('rows pasted from a spreadsheet fill the year’s plan, and Enter goes down
   await page.keyboard.type('400\n');
   await expect(textbox(page, 'Communications, March')).toBeFocused();
   await page.keyboard.type('50');
-  await expect(page.getByRole('group', { name: 'Total' })).toContainText('3,480');
+  await textbox(page, 'Berthing, December').click();
+  await page.keyboard.type('2500');
+  await expect(page.getByRole('group', { name: 'Total' })).toContainText('3,980');
   await button(page, 'Save budgets').click();
   await expect
     .poll(async () =>
@@ -81,7 +83,7 @@ test('rows pasted from a spreadsheet fill the year’s plan, and Enter goes down
     .toEqual([
       'berthing 03 40000',
       'berthing 11 100000',
-      'berthing 12 200000',
+      'berthing 12 250000',
       'communications 03 5000',
       'communications 11 3000',
     ]);
