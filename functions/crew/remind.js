@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import { dueReminder, expiryInWords } from '../../domain/crew/certificates.js';
 import { formatDate, utcDate } from '../../domain/dates.js';
 import { recordLink } from '../../domain/links.js';
@@ -5,6 +6,8 @@ import { canRead } from '../../domain/policy.js';
 import { hasEnded } from '../../domain/reach.js';
 import { sendPush } from '../common/push.js';
 import { recordsOf } from '../common/store.js';
+
+const AT_ONCE = 10;
 
 /** A leaver's captain can still read their certificates, but needs no reminder. */
 async function withoutVesselsLeft(held, { list }, today) {
@@ -22,9 +25,9 @@ export async function remind(orgId, table, certificates) {
 
   const { get, list } = recordsOf(orgId);
   const officers = await list('users', [['role', 'in', ['manager', 'captain']]]);
-  for (const held of due) {
+  async function remindOf(held) {
     const holder = await (held.userId ? get('users', held.userId) : get('vessels', held.vesselId));
-    if (!holder || holder.active === false || holder.archived) continue;
+    if (!holder || holder.active === false || holder.archived) return;
     const current = await withoutVesselsLeft(held, { list }, today);
     const readers = officers.filter((officer) => canRead(officer, table, current)).map(({ id }) => id);
     await sendPush(orgId, held.userId ? [held.userId, ...readers] : readers, {
@@ -35,4 +38,5 @@ export async function remind(orgId, table, certificates) {
       link: recordLink(table, held.id),
     });
   }
+  await pMap(due, remindOf, { concurrency: AT_ONCE });
 }

@@ -1,4 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 import { contentTypeOf, UNUSED_FILE_LIFE } from '../../domain/files.js';
 import { gapsBetween } from '../../domain/pieces.js';
 import { privateDoc } from '../common/admin.js';
@@ -11,10 +12,7 @@ const AT_ONCE = 20;
 
 const nameOf = (piece) => piece.join('-');
 
-async function forEach(pieces, work) {
-  for (let start = 0; start < pieces.length; start += AT_ONCE)
-    await Promise.all(pieces.slice(start, start + AT_ONCE).map(work));
-}
+const forEach = (pieces, work) => pMap(pieces, work, { concurrency: AT_ONCE });
 
 /** What the server has of a file that the caller sends in pieces. */
 export async function openUpload({ path, size }, { user: { id: userId, orgId }, now }) {
