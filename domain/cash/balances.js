@@ -2,17 +2,13 @@ import { closedMonthOf } from '../closing/months.js';
 import { distinctGaps } from '../finance/rates.js';
 import { sumOf } from '../money.js';
 import { countedCopy } from '../records.js';
-
-const indexes = new WeakMap();
+import { remembered } from '../remembered.js';
 
 /** The accounts as the server has them, or will have. It keeps its identity, since movements are remembered by it. */
-export function accountsById(accounts) {
-  if (!indexes.has(accounts)) {
-    const counted = accounts.map(countedCopy).filter(Boolean);
-    indexes.set(accounts, new Map(counted.map((account) => [account.id, account])));
-  }
-  return indexes.get(accounts);
-}
+export const accountsById = remembered((accounts) => {
+  const counted = accounts.map(countedCopy).filter(Boolean);
+  return new Map(counted.map((account) => [account.id, account]));
+});
 
 const totalOf = (movements) => sumOf(movements.map(({ cents = 0 }) => cents));
 

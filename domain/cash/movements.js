@@ -1,8 +1,8 @@
 import { DAY, localDate } from '../dates.js';
-import { perGroup } from '../finance/groups.js';
 import { isPaidOnEntry, paymentsOf } from '../finance/payments.js';
 import { amountIn, signed } from '../finance/value.js';
 import { countedCopy } from '../records.js';
+import { remembered } from '../remembered.js';
 
 /**
  * What one record did to one money account. Every balance and cash book adds these and nothing else.
@@ -87,7 +87,7 @@ export function movementsOf(record, accounts, rates) {
     );
 }
 
-const byAccount = perGroup(({ records }, accounts, rates) => {
+const byAccount = remembered(({ records }, accounts, rates) => {
   const found = new Map();
   for (const each of records.flatMap((record) => movementsOf(record, accounts, rates))) {
     if (!found.has(each.accountId)) found.set(each.accountId, []);

@@ -2,8 +2,8 @@
 // `closed` is `{ month, at }`: the last month that a vessel has closed, and when. It is undefined until her first close.
 import { z } from 'zod';
 import { addMonths, formatMonth, MINUTE, monthOf } from '../dates.js';
-import { perGroup } from '../finance/groups.js';
 import { locked } from '../refusal.js';
+import { remembered } from '../remembered.js';
 import { text } from '../tables/fields.js';
 
 /** A commit can land this long after the `syncedAt` that it was given. */
@@ -39,13 +39,13 @@ export const closedDateRefusal = ({ after, changed = [], organisation }) =>
   isClosed(after.date, organisation?.closed?.[after.vesselId]) &&
   monthIsClosed(after.date, 'nothing can be moved into it');
 
-const parted = perGroup((group, closed) => {
+const parted = remembered((group, closed) => {
   const late = group.records.filter((record) => isLate(record.accepted ?? record, closed));
   const records = late.length > 0 && group.records.filter((record) => !late.includes(record));
   return { late, onTime: records ? { ...group, records } : group };
 });
 
-const joined = perGroup((group, count, ...late) => ({ ...group, records: [...group.records, ...late] }));
+const joined = remembered((group, count, ...late) => ({ ...group, records: [...group.records, ...late] }));
 
 /** Groups of entries by date, as groups by the month that they count in. `closedByVessel` is the organisation's. */
 export function asCounted(groups, closedByVessel) {

@@ -1,7 +1,7 @@
 // What a manager looks at before a month is closed.
 import { authorOf, pagesOf } from '../finance/entries.js';
-import { perGroup } from '../finance/groups.js';
 import { paymentsOf } from '../finance/payments.js';
+import { remembered } from '../remembered.js';
 import { isManager } from '../roles.js';
 import { isClosed, isLate } from './months.js';
 
@@ -27,7 +27,7 @@ const twinKey = ({ date, cents, currency, kind, crewUserId }) =>
   [date, cents, currency, kind === 'refund', crewUserId].join();
 
 /** A group's entries as `[{ id, entry, concerns }]`, with those that were deleted while their month was open. */
-const reviewsIn = perGroup(({ records }, closed) => {
+const reviewsIn = remembered(({ records }, closed) => {
   const entries = records
     .map((record) => (record.sync === 'failed' ? record.accepted : record))
     .filter(

@@ -1,14 +1,14 @@
 // A debt is an entry with something still to pay.
 import { addDays } from '../dates.js';
 import { countedCopy } from '../records.js';
+import { remembered } from '../remembered.js';
 import { nameKey } from '../search.js';
 import { authorName, authorOf, payeeOf } from './entries.js';
-import { perGroup } from './groups.js';
 import { isOverdue, owedAmount } from './payments.js';
 import { addTally, emptyTally, owedTally } from './totals.js';
 
 /** A change that failed alters no debt, so such an entry is given as the server has it, with its mark. */
-const debtsIn = perGroup((group, claimsOnly) =>
+const debtsIn = remembered((group, claimsOnly) =>
   group.records
     .filter((record) => {
       const entry = countedCopy(record);
@@ -19,7 +19,7 @@ const debtsIn = perGroup((group, claimsOnly) =>
     ),
 );
 
-const talliesIn = perGroup((group, rates, today, claimsOnly) => {
+const talliesIn = remembered((group, rates, today, claimsOnly) => {
   const debts = debtsIn(group, claimsOnly);
   const overdue = debts.filter((debt) => isOverdue(debt, today));
   return { unpaid: owedTally(debts, rates), overdue: owedTally(overdue, rates) };

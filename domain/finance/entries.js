@@ -1,6 +1,6 @@
 import { plainAmount } from '../money.js';
+import { remembered } from '../remembered.js';
 import { nameKey } from '../search.js';
-import { perGroup } from './groups.js';
 import { sharesOf } from './split.js';
 
 /** Who logged an entry, and who paid if it was from their own pocket. A correction leaves that as it was. */
@@ -91,7 +91,7 @@ const numberKey = (number) => nameKey(number).replace(/[\s#./_-]/g, '');
 
 const invoiceKey = ({ supplier, invoiceNumber }) => `${nameKey(supplier)}/${numberKey(invoiceNumber)}`;
 
-const invoicesIn = perGroup(({ records }) =>
+const invoicesIn = remembered(({ records }) =>
   records
     .filter((entry) => entry.supplier && entry.invoiceNumber)
     .map((entry) => ({ key: invoiceKey(entry), entry })),

@@ -1,9 +1,9 @@
 // What earlier entries say about the next one.
 import { inCurrencyOrder } from '../currencies.js';
+import { remembered } from '../remembered.js';
 import { nameKey } from '../search.js';
 import { USUAL_CATEGORIES } from '../usualCategories.js';
 import { authorOf, isLive } from './entries.js';
-import { perGroup } from './groups.js';
 
 function mostUsed(entries, valuesIn) {
   const uses = new Map();
@@ -29,7 +29,7 @@ export const placeAmong = (used) => (categoryId) =>
     ? used.indexOf(categoryId)
     : used.length + 1 + USUAL_CATEGORIES.findIndex(({ id }) => id === categoryId);
 
-const inUse = perGroup(({ records }) => {
+const inUse = remembered(({ records }) => {
   const [currencies, authors] = [new Set(), new Map()];
   for (const entry of records.filter(isLive)) {
     currencies.add(entry.currency);
@@ -46,7 +46,7 @@ export const inUseIn = (groups) => ({
 
 const latestFirst = (a, b) => b.date.localeCompare(a.date) || b.updatedAt - a.updatedAt;
 
-const latestBySupplier = perGroup(({ records }) => {
+const latestBySupplier = remembered(({ records }) => {
   const named = records.filter((entry) => entry.supplier && isLive(entry));
   return new Map(
     named

@@ -1,10 +1,10 @@
 // A person's own expenses, which follow them from vessel to vessel.
 import { utcDate } from '../dates.js';
 import { coversDate, hasEnded } from '../reach.js';
+import { remembered } from '../remembered.js';
 import { isCrew, isViewer, maySendRecord, seesSpending, seesVessel, seesWholeFleet } from '../roles.js';
 import { expenses, mayLogExpenses } from '../tables/finance.js';
 import { authorOf } from './entries.js';
-import { perGroup } from './groups.js';
 
 const RECEIPTS = ['expense', 'refund'];
 
@@ -20,7 +20,7 @@ export const mayAddEntry = (user) =>
 /** All that a crew member logged. What a captain logs is the vessel's, unless they paid it themselves. */
 export const isOwnExpense = (entry, user) => authorOf(entry) === user.id && (isCrew(user) || entry.ownPocket);
 
-export const ownPartOf = perGroup((group, user) => {
+export const ownPartOf = remembered((group, user) => {
   const records = group.records.filter((entry) => isOwnExpense(entry, user));
   return records.length === group.records.length ? group : { ...group, records };
 });

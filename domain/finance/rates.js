@@ -3,7 +3,7 @@ import { formatMonth, monthOf } from '../dates.js';
 import { decimalMarkOf, parseDecimal, parseNumber } from '../figures.js';
 import { convertCents, formatMoney, sumOf } from '../money.js';
 import { countedCopy } from '../records.js';
-import { perGroup } from './groups.js';
+import { remembered } from '../remembered.js';
 import { hasChargedPayment, paymentsOf } from './payments.js';
 import { chargeOn } from './value.js';
 
@@ -120,7 +120,7 @@ export const latestGapsFirst = (gaps) =>
   [...gaps].sort((a, b) => b.month.localeCompare(a.month) || a.currency.localeCompare(b.currency));
 
 /** Each charge on a group's entries and their payments, as its `month` and its `cents` by currency. */
-const chargesIn = perGroup(({ records }) =>
+const chargesIn = remembered(({ records }) =>
   records
     .map(countedCopy)
     .filter((entry) => entry && (entry.charged || hasChargedPayment(entry)))

@@ -1,8 +1,8 @@
 // How what is read from a receipt reaches the entry's form.
 import { CURRENCIES } from '../currencies.js';
 import { parseAmount, plainAmount } from '../money.js';
+import { remembered } from '../remembered.js';
 import { isLive } from './entries.js';
-import { perGroup } from './groups.js';
 
 /**
  * What a form holds of its receipt, beside the fields, so that a draft keeps it too.
@@ -24,7 +24,7 @@ export const newReading = ({ kind, currency, date }, pages = []) => ({
 /** The fields that hold these pages of the owner's. */
 export const asPageFields = ([receiptPath = '', ...morePages]) => ({ receiptPath, morePages });
 
-const suppliersOfGroup = perGroup(({ records }) => [
+const suppliersOfGroup = remembered(({ records }) => [
   ...new Set(records.filter(isLive).flatMap(({ supplier }) => supplier ?? [])),
 ]);
 

@@ -10,9 +10,9 @@ import {
 } from '../dates.js';
 import { coversDate } from '../reach.js';
 import { applyFields, countedCopy, valuesOf } from '../records.js';
+import { remembered } from '../remembered.js';
 import { REPEATED_WAGE } from '../tables/finance.js';
 import { authorOf } from './entries.js';
-import { perGroup } from './groups.js';
 
 // What was charged, the invoice number, the receipt and the payments are those of one occasion.
 const COPIED = [
@@ -51,7 +51,9 @@ function noteAMonthOn({ note, date }) {
   );
 }
 
-const wagesIn = perGroup(({ records }) => records.map(countedCopy).filter((entry) => entry?.kind === 'wage'));
+const wagesIn = remembered(({ records }) =>
+  records.map(countedCopy).filter((entry) => entry?.kind === 'wage'),
+);
 
 /**
  * The wages of the month before `month`, of those who are still assigned: `[{ wage, hasWage, leavesOn }]`.

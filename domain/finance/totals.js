@@ -1,6 +1,6 @@
 import { inCurrencyOrder } from '../currencies.js';
 import { formatMoney, sumOf } from '../money.js';
-import { perGroup } from './groups.js';
+import { remembered } from '../remembered.js';
 import { costsOf, isVessels, joinLines, lineShare, linesOf } from './lines.js';
 import { hasChargedPayment, isOverdue } from './payments.js';
 import { exchangeDifferences, rateNeededBy, worthOf } from './value.js';
@@ -126,7 +126,7 @@ export function vesselsSettlementOf(records, rates, today, within) {
  * What a group cost its vessel: a `total`, which counts entries, and tallies `byCategory`, which count lines.
  * What it cost her guests is apart, `byCharter`.
  */
-export const talliesOf = perGroup((group, rates) => {
+export const talliesOf = remembered((group, rates) => {
   const [total, byCategory, byCharter] = [emptyTally(), new Map(), new Map()];
   const add = (tally, line) => line && addLine(tally, line.entry, line.cents, line.converted);
   for (const record of group.records) {
@@ -162,7 +162,7 @@ export function spendingOf(groups, rates) {
   };
 }
 
-const exchangeOf = perGroup(({ records }, rates) => exchangeTally(records, rates));
+const exchangeOf = remembered(({ records }, rates) => exchangeTally(records, rates));
 
 /** Every rate that the groups lack, for their spending or their exchange differences. */
 export const gapsIn = (groups, rates) =>

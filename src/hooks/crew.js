@@ -6,6 +6,7 @@ import { monthsNotApproved, recentMonths, restComplianceByPerson } from '@/domai
 import { countedDays } from '@/domain/crew/restMonth';
 import { addMonths, monthOf, monthsEnding } from '@/domain/dates';
 import { knownVessels } from '@/domain/names';
+import { remembered } from '@/domain/remembered';
 import { isManager, isViewer, seesVessel } from '@/domain/roles';
 import { certificateActions } from '@/src/services/certificates';
 import { hoursActions } from '@/src/services/hours';
@@ -76,23 +77,21 @@ export function useCurrentPeople(vesselId) {
 
 const NEVER = '9999';
 
+// Each card of the Fleet screen asks for this list.
+const listCertificates = remembered((personal, ofVessels, nameOf) =>
+  [
+    ...personal.map((held) => ({ ...held, table: 'certificates', holder: nameOf('users', held.userId) })),
+    ...ofVessels.map((held) => ({
+      ...held,
+      table: 'vesselCertificates',
+      holder: nameOf('vessels', held.vesselId),
+    })),
+  ].sort((a, b) => ((a.expiresOn ?? NEVER) + a.id < (b.expiresOn ?? NEVER) + b.id ? -1 : 1)),
+);
+
 /** Every certificate on the device, soonest expiry first, each with its `table` and `holder`. */
-export function useCertificates() {
-  const [personal, ofVessels] = [useRecords('certificates'), useRecords('vesselCertificates')];
-  const nameOf = useNameOf();
-  return useMemo(
-    () =>
-      [
-        ...personal.map((held) => ({ ...held, table: 'certificates', holder: nameOf('users', held.userId) })),
-        ...ofVessels.map((held) => ({
-          ...held,
-          table: 'vesselCertificates',
-          holder: nameOf('vessels', held.vesselId),
-        })),
-      ].sort((a, b) => ((a.expiresOn ?? NEVER) + a.id < (b.expiresOn ?? NEVER) + b.id ? -1 : 1)),
-    [personal, ofVessels, nameOf],
-  );
-}
+export const useCertificates = () =>
+  listCertificates(useRecords('certificates'), useRecords('vesselCertificates'), useNameOf());
 
 /** Those of a vessel and her current people, or of all that are not archived. Those of `alsoOf` are always given. */
 export function useCurrentCertificates(vesselId, alsoOf) {

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { countedCopy } from '@/domain/records';
+import { remembered } from '@/domain/remembered';
 import { useFromRuntime, useRuntime } from './session';
 
 export const useUser = () => useFromRuntime((runtime) => runtime.user());
@@ -10,13 +11,9 @@ export const useRecord = (table, id) => useFromRuntime((runtime) => runtime.get(
 
 export const useRecords = (table) => useFromRuntime((runtime) => runtime.all(table));
 
-const indexes = new WeakMap();
+const byId = remembered((records) => new Map(records.map((record) => [record.id, record])));
 
-export function useRecordsById(table) {
-  const records = useRecords(table);
-  if (!indexes.has(records)) indexes.set(records, new Map(records.map((record) => [record.id, record])));
-  return indexes.get(records);
-}
+export const useRecordsById = (table) => byId(useRecords(table));
 
 /** Undefined on a new device until it has arrived. */
 export function useOrganisation() {

@@ -3,10 +3,10 @@ import { isUnplaced, unplacedIn } from '@/domain/cash/accounts';
 import { formatDate } from '@/domain/dates';
 import { countOf } from '@/domain/describe';
 import { NONE } from '@/domain/finance/filters';
-import { perGroup } from '@/domain/finance/groups';
 import { lockRefusal } from '@/domain/finance/locks';
 import { isPaidOnEntry } from '@/domain/finance/payments';
 import { countedCopy } from '@/domain/records';
+import { remembered } from '@/domain/remembered';
 import { runsVessel } from '@/domain/roles';
 import { Button, Notice, OptionSheet, showToast } from '@/src/components';
 import { useCashActions } from '@/src/hooks/cash';
@@ -17,7 +17,7 @@ import { accountOption, usePayingAccounts } from './fields';
 
 const entriesOf = (count) => countOf(count, 'entry', 'entries');
 
-const unplacedDates = perGroup(({ records }, since) =>
+const unplacedDates = remembered(({ records }, since) =>
   records
     .map(countedCopy)
     .flatMap((entry) => (entry && unplacedIn(entry).some(({ date }) => date >= since) ? entry.date : [])),
