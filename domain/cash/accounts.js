@@ -17,6 +17,18 @@ export const NOT_YOUR_ACCOUNT = forbidden('You did not hold that account on this
 export const awaitsConfirmation = ({ toUserId, confirmedAt, lapsed }) =>
   Boolean(toUserId) && !confirmedAt && !lapsed;
 
+/** Whether a handover has arrived after its account changed hands, as one made at sea can. It then lapses. */
+export async function isOvertaken(count, { get, list }) {
+  if (!awaitsConfirmation(count)) return false;
+  const account = await get('moneyAccounts', count.accountId);
+  if (!account || [count.fromUserId, count.toUserId].includes(account.holderId)) return false;
+  // The giver's own confirmation may be just behind it in their queue.
+  const others = await list('counts', [['accountId', '==', account.id]]);
+  return !others.some(
+    (other) => other.toUserId === count.fromUserId && awaitsConfirmation(other) && !other.deletedAt,
+  );
+}
+
 /**
  * The server notes on each User what they hold, since the rules and their device's queries go by that.
  * Every handover from the last holder lapses, but for the one with the `countId` that has brought this about.

@@ -1,4 +1,5 @@
 // Who has to hear of what an owner has written straight to the database.
+import { awaitsConfirmation, isOvertaken } from '../cash/accounts.js';
 import { formatDate, formatMonth } from '../dates.js';
 import { countOf } from '../describe.js';
 import { authorOf } from '../finance/entries.js';
@@ -50,16 +51,25 @@ async function commentNews(comments, context) {
   }));
 }
 
-const handoverNews = (counts, { user }) =>
-  counts
-    .filter(({ toUserId }) => toUserId && toUserId !== user.id)
-    .map(({ id, toUserId, accountName, cents, currency }) => ({
-      userIds: [toUserId],
-      key: `handover_${id}`,
-      title: `${user.displayName} is handing ${accountName} over to you`,
-      body: `Check that it holds ${formatMoney(cents, currency)}, and confirm on Home.`,
-      link: '/home',
-    }));
+async function handoverNews(count, context) {
+  const { id, toUserId, accountName, cents, currency } = count;
+  const { user } = context;
+  const news = (userId, title, body) => [
+    { userIds: [userId], key: `handover_${id}`, title, body, link: '/home' },
+  ];
+  if (await isOvertaken(count, context))
+    return news(
+      user.id,
+      `Your handover of ${accountName} has lapsed`,
+      'The account had changed hands before your count arrived. The count is kept.',
+    );
+  if (!awaitsConfirmation(count) || toUserId === user.id) return [];
+  return news(
+    toUserId,
+    `${user.displayName} is handing ${accountName} over to you`,
+    `Check that it holds ${formatMoney(cents, currency)}, and confirm on Home.`,
+  );
+}
 
 async function lateNews(entries, context) {
   const { user, get } = context;
@@ -87,7 +97,7 @@ export async function newsOfCommit(written, context) {
   const live = (table) => (written[table] ?? []).filter(({ deletedAt }) => !deletedAt);
   return [
     ...(await commentNews(live('comments'), context)),
-    ...handoverNews(live('counts'), context),
+    ...(await Promise.all(live('counts').map((count) => handoverNews(count, context)))).flat(),
     ...(await lateNews(live('expenses'), context)),
   ];
 }

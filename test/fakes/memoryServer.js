@@ -1,4 +1,5 @@
 import { dequal } from 'dequal/lite';
+import { isOvertaken } from '../../domain/cash/accounts.js';
 import { planClose, planReopening } from '../../domain/closing/close.js';
 import { newsOfCommit } from '../../domain/closing/news.js';
 import { runCommand } from '../../domain/commands/index.js';
@@ -153,6 +154,9 @@ export function createMemoryServer() {
     for (const { userIds, key, ...message } of await newsOfCommit(written, contextOf(userId))) {
       const people = userIds.map((id) => ({ id }));
       store(notify(people, key, Date.now(), message).map((write) => [write.table, resultOf(write)]));
+    }
+    for (const count of written.counts ?? []) {
+      if (await isOvertaken(count, contextOf(userId))) store([['counts', { ...count, lapsed: true }]]);
     }
   }
 

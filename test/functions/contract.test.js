@@ -245,6 +245,37 @@ describe.each([
     await hears('dropped').finally(listen([scopeOf(1)]));
   });
 
+  test('lets a handover lapse that arrives after its account changed hands, and tells only the giver', async () => {
+    const { captain, bookkeeper, manager, vessels } = fleet;
+    const cash = { vesselId: vessels[0], currency: 'EUR' };
+    const count = { ...cash, cents: 100, date: '2026-01-05', countedAt: earlier, updatedAt: earlier };
+    const handover = (id, from, to) => ({
+      ...count,
+      accountId: id,
+      accountName: id,
+      fromUserId: from.id,
+      createdBy: from.id,
+      toUserId: to.id,
+    });
+    const holders = { held: captain, coming: manager, taken: manager };
+    for (const [id, holder] of Object.entries(holders))
+      await fleet.put('moneyAccounts', { ...cash, id, holderId: holder.id });
+    await fleet.put('counts', { id: 'unconfirmed', ...handover('coming', manager, captain) });
+    const ids = Object.keys(holders);
+    await commit(
+      ids.map((id) => ({ table: 'counts', id, fields: handover(id, captain, bookkeeper), creates: true })),
+    );
+
+    const lapsed = () => Promise.all(ids.map(async (id) => Boolean((await read('counts', id)).lapsed)));
+    await expect.poll(lapsed).toEqual([false, false, true]);
+    expect(await read('notifications', `handover_taken_${captain.id}`)).toMatchObject({
+      title: 'Your handover of taken has lapsed',
+    });
+    remote = await fleet.as(bookkeeper);
+    const told = await Promise.all(ids.map((id) => read('notifications', `handover_${id}_${bookkeeper.id}`)));
+    expect(told.map(Boolean)).toEqual([true, true, false]);
+  });
+
   test('joins a file from pieces that overlap and come in any order, and then does not want it again', async () => {
     const file = { path: filePath('expenses', 'b', randomUUID(), 'pdf'), size: 9_000 };
     const send = (from, to) =>
