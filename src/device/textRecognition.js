@@ -4,6 +4,7 @@ import { jpegCopy } from './shrink';
 
 // A phone's recogniser is part of the app.
 export const hasRecogniser = async () => true;
+export const canKeepRecogniser = hasRecogniser;
 export const fetchRecogniserIfFast = hasRecogniser;
 
 async function linesIn(uri, turns) {

@@ -28,6 +28,9 @@ export async function hasRecogniser() {
   return Boolean(shared.worker) || kept.every(Boolean);
 }
 
+/** Waits for the service worker, without which the files would be fetched and not kept. */
+export const canKeepRecogniser = async () => Boolean(await navigator.serviceWorker?.ready);
+
 const download = async (address, options) => (await fetch(address, options)).blob();
 
 async function fetchFiles() {

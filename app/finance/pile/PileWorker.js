@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
+import { canKeepRecogniser } from '@/src/device/textRecognition';
 import { noteError } from '@/src/diagnostics';
 import { useToday } from '@/src/hooks/clock';
 import { usePreference } from '@/src/hooks/local';
 import { usePageActions, usePile, usePileActions } from '@/src/hooks/receipts';
 import { useFromRuntime } from '@/src/hooks/session';
 
-// The service worker, which keeps what is fetched, needs a moment on a first visit.
+// Sync may only be pausing.
 const SETTLED_MS = 3000;
 // Bytes a millisecond.
 const FAST_SYNC = 100;
@@ -33,7 +34,9 @@ function useRecogniserFetchedAhead(isQuiet) {
   const today = useToday();
   const [slowOn, noteSlow] = usePreference('linkTooSlowOn');
   const seemsFast = useFromRuntime((runtime) => runtime.status().rates?.down > FAST_SYNC);
-  const isWorthTrying = isQuiet && (seemsFast || slowOn !== today);
+  const [canKeep, setCanKeep] = useState(false);
+  useEffect(() => void canKeepRecogniser().then(setCanKeep), []);
+  const isWorthTrying = canKeep && isQuiet && (seemsFast || slowOn !== today);
   useEffect(() => {
     if (!isWorthTrying) return undefined;
     const bring = () => bringRecogniser().then((isHere) => isHere || noteSlow(today), noteError);
