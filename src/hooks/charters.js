@@ -5,7 +5,6 @@ import { charterActions } from '@/src/services/charters';
 import { useActions } from './actions';
 import { useEntryGroups, useFinanceActions, useRates } from './finance';
 import { useMonths, useNameOf, useReceived, useRecord, useRecords } from './records';
-import { useVesselRecords } from './vessels';
 
 // Stores are bought before a charter, and bills come after it.
 const MONTHS_AROUND = 3;
@@ -14,7 +13,14 @@ export const useCharterActions = () => useActions(charterActions);
 
 const latestFirst = (a, b) => !b.archived - !a.archived || b.startDate.localeCompare(a.startDate);
 
-export const useCharters = (vesselId) => useVesselRecords('charters', vesselId, latestFirst);
+/** One vessel's charters, or all. Those of an archived vessel are among them, like the rest of her money. */
+export function useCharters(vesselId) {
+  const charters = useRecords('charters');
+  return useMemo(
+    () => charters.filter((charter) => !vesselId || charter.vesselId === vesselId).sort(latestFirst),
+    [charters, vesselId],
+  );
+}
 
 /**
  * A charter's statement: its `rows` and their `totals`, and once it is settled what has changed `since`.

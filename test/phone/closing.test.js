@@ -62,3 +62,31 @@ test('a captain who has moved finds a request about his old claim, and is offere
   await find('Answer');
   expect(screen.queryByText('Add the receipt')).toBeNull();
 });
+
+test('a correction that the close has overtaken does not claim to count, and cannot be paid', async () => {
+  const server = fleetWith({ id: 'fish', date: `${last}-05`, ownPocket: true, createdBy: 'chef' });
+  const { connect } = await renderApp({ as: 'captain', server, path: '/finance?entry=fish' });
+  await connect('down');
+  await press('Correct or move');
+  await type('Amount', '25');
+  await press('Save correction');
+  await screen.findByText(/^Corrected by/);
+  await server.functions.closeMonth({ vesselId, month: last }, 'manager');
+  await connect('up');
+  await screen.findByText(/until a manager reopens it/);
+  expect(screen.queryByText(/so it counts in|^Reimburse$/)).toBeNull();
+});
+
+test('an archived vessel’s charter is still listed, and her last captain is told where his entries are', async () => {
+  const server = fleetWith({ id: 'fuel' });
+  const dates = { startDate: today, endDate: today };
+  server.put('charters', { id: 'smith', vesselId, guest: 'Mr Smith', currency: 'EUR', ...dates });
+  server.put('users', { id: 'captain', vesselIds: [] });
+  server.put('vessels', { id: vesselId, archived: true });
+  await renderApp({ as: 'manager', server, path: '/finance?tab=charters' });
+  await find(/Mr Smith/);
+  screen.unmount();
+
+  await renderApp({ as: 'captain', server, path: '/finance' });
+  await screen.findByText(/goes into her books/);
+});

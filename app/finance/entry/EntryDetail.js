@@ -51,6 +51,7 @@ export function EntryDetail({ id }) {
   }
   // A change that failed alters nothing of what is owed.
   const payable = entry.accepted ?? entry;
+  const isInBooks = entry.sync !== 'failed' || Boolean(entry.accepted);
   return (
     <Detail
       overline={`${EXPENSE_KINDS[entry.kind]} · ${nameOf('vessels', entry.vesselId)}`}
@@ -60,14 +61,14 @@ export function EntryDetail({ id }) {
     >
       <RecordNotices table="expenses" id={id} />
       <CorrectionNotice entry={payable} />
-      <StandingNotices entry={payable} />
+      {isInBooks && <StandingNotices entry={payable} />}
       <EntryFacts entry={entry} />
       <Thread entry={payable} />
       {!payable.replacedBy && (
         <>
           {(!isPaidOnEntry(payable) || payable.payments) && <Payments entry={payable} />}
           <Receipt entry={entry} />
-          {(entry.sync !== 'failed' || entry.accepted) && <OfficeButtons entry={payable} />}
+          {isInBooks && <OfficeButtons entry={payable} />}
         </>
       )}
       {seesWages(user) && seesVessel(user, entry.vesselId) && <EntryHistory entry={entry} />}

@@ -54,7 +54,7 @@ function Shares({ entry }) {
 
 function StateTag({ entry }) {
   const today = useToday();
-  if (!entry.deletedAt) return <PaymentTag entry={entry} today={today} />;
+  if (!entry.deletedAt) return <PaymentTag entry={entry.accepted ?? entry} today={today} />;
   return entry.replacedBy ? <Tag label="Replaced" /> : <Tag label="Deleted" tone="danger" />;
 }
 

@@ -8,6 +8,7 @@ import { describeCharge, describeGap } from '@/domain/finance/rates';
 import { describeDifference } from '@/domain/finance/totals';
 import { exchangeDifferences } from '@/domain/finance/value';
 import { formatMoney, plainAmount } from '@/domain/money';
+import { countedCopy } from '@/domain/records';
 import { runsVessel } from '@/domain/roles';
 import {
   Button,
@@ -104,7 +105,7 @@ export function Payments({ entry }) {
   const today = useToday();
   const rates = useRates();
   const nameOf = useNameOf();
-  const mayPay = runsVessel(useUser(), entry.vesselId) && !entry.deletedAt;
+  const mayPay = runsVessel(useUser(), entry.vesselId) && Boolean(countedCopy(entry));
   const { pay, voidPayment } = useFinanceActions();
   const [typed, setTyped] = useState();
   const hasAccounts = usePayingAccounts(entry.vesselId, entry.kind === 'wage').length > 0;

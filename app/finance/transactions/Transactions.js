@@ -37,7 +37,7 @@ function EntriesActions({ kind, ...selected }) {
   );
 }
 
-function NothingShown({ period, onClear }) {
+function NothingShown({ period, own, onClear }) {
   const user = useUser();
   if (onClear) {
     return (
@@ -46,6 +46,15 @@ function NothingShown({ period, onClear }) {
         title="Nothing matches"
         text="Try a longer period, or fewer filters."
         action={{ label: 'Clear filters', kind: 'secondary', onPress: onClear }}
+      />
+    );
+  }
+  if (own && !isCrew(user)) {
+    return (
+      <EmptyState
+        icon="receipt-outline"
+        title={`Nothing from your own pocket for ${period.label}`}
+        text="Whatever else you log for a vessel goes into her books, and stays with her."
       />
     );
   }
@@ -136,7 +145,7 @@ export function Transactions({ vessel, own, period, searching }) {
         onOpen={open}
         empty={
           awaitsDebts || (missing.length > 0 && !filtered) ? null : (
-            <NothingShown period={period} onClear={filtered && clear} />
+            <NothingShown period={period} own={own} onClear={filtered && clear} />
           )
         }
         footer={!filtered && byCurrency}
