@@ -15,6 +15,7 @@ export default defineConfig({
           name: 'unit',
           include: ['**/*.test.js'],
           exclude: [...configDefaults.exclude, ...ON_THE_BACK_END, ...BUNDLES, 'test/phone/**'],
+          isolate: false,
           testTimeout: 30_000,
         },
       },

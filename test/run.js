@@ -6,13 +6,13 @@ import pLimit from 'p-limit';
 import { ensureBackend } from '../dev/backend/index.js';
 import { requirePrograms } from '../dev/backend/preflight.js';
 import { QUIET_TOOLS } from '../dev/backend/settings.js';
-import { exportWeb } from '../scripts/web.js';
+import { ensureApp } from './support/browserSetup.js';
 import { launchOptions } from './support/chromium.js';
 
-// On two cores, Node's and Java's collectors would otherwise take much of the time.
-const LESS_COLLECTING = {
+// On two cores, collecting garbage and Java's optimising compiler would otherwise take much of the time.
+const LESS_UPKEEP = {
   NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
-  JAVA_TOOL_OPTIONS: `-XX:+UseSerialGC ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
+  JAVA_TOOL_OPTIONS: `-XX:+UseSerialGC -XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
 };
 
 const jestCounts = (report) => [report.numPassedTests, report.numFailedTests];
@@ -57,24 +57,24 @@ async function runScript(name, runner) {
 async function main() {
   requirePrograms();
   launchOptions();
-  Object.assign(process.env, LESS_COLLECTING);
+  Object.assign(process.env, LESS_UPKEEP);
   await mkdir('test-results', { recursive: true });
 
-  // Most steps keep one core busy, so two run at a time, the longest first. Browsers get the machine to themselves.
-  const inLane = pLimit(2);
+  // A step keeps up to one core busy, so three run at a time, the longest first. Browsers get the machine to themselves.
+  const inLane = pLimit(3);
   const backend = ensureBackend();
+  let app;
   const steps = [
-    () => runScript('test:bundles', VITEST),
     () => backend.then(() => runScript('test:server', VITEST)),
-    // Fills the bundler's cache for the browser tests.
-    () => exportWeb({ project: 'dev', outputDir: 'dist-browser' }).then(() => []),
     () => runScript('test:phone', JEST),
-    () => runScript('lint'),
+    () => runScript('test:bundles', VITEST),
     () => runScript('test:unit', VITEST),
+    () => (app = ensureApp()).then(() => []),
+    () => runScript('lint'),
   ];
   const results = (await Promise.all(steps.map((step) => inLane(step)))).flat();
   results.push(await runScript('test:e2e', PLAYWRIGHT));
-  await backend.then((stop) => stop());
+  for (const stop of await Promise.all([app, backend])) await stop();
 
   console.table(results);
   const total = (field) => results.reduce((sum, result) => sum + result[field], 0);

@@ -77,7 +77,7 @@ test('a month that captain, chef and deckhand enter offline gives the same figur
   );
   await fleet.change('users', fleet.otherCrew.id, { crewCanLogExpenses: true });
   const [captain, chef, deckhand, office] = await Promise.all([
-    openAs(fleet.captain, { path: '/finance?tab=cash' }),
+    openAs(fleet.captain, { path: '/finance?tab=cash', keepsApp: true }),
     openAs(fleet.crew, { path: '/finance' }),
     openAs(fleet.otherCrew, { path: '/home' }),
     openAs(fleet.manager, { width: 'office' }),

@@ -15,7 +15,7 @@ test('acceptance 5: a day with 8 h of rest turns red and the monthly PDF lists i
   fleet,
   openAs,
 }) => {
-  const page = await openAs(fleet.crew, { path: '/hours' });
+  const page = await openAs(fleet.crew, { path: '/hours', keepsApp: true });
   await page.context().setOffline(true);
   await button(page, 'Record today').click();
   await dragFinger(cell(page, '06:00'), cell(page, '21:00'));
@@ -175,7 +175,11 @@ test('acceptance 9: a trip cannot end before it starts, while an overlap only wa
 });
 
 test('a captain fills in a profile and prints the crew list with no link', async ({ fleet, openAs }) => {
-  const page = await openAs(fleet.captain, { width: 'office', path: `/crew?person=${fleet.crew.id}` });
+  const page = await openAs(fleet.captain, {
+    width: 'office',
+    path: `/crew?person=${fleet.crew.id}`,
+    keepsApp: true,
+  });
   await page.context().setOffline(true);
   await button(page, 'Edit details').click();
   await fill(page, {

@@ -20,10 +20,9 @@ test('acceptance 2: an expense logged offline survives a reload, and reaches the
   openAs,
 }) => {
   const [phone, office] = await Promise.all([
-    openAs(fleet.captain, { path: '/finance' }),
+    openAs(fleet.captain, { path: '/finance', keepsApp: true }),
     openAs(fleet.manager, { width: 'office', path: '/finance' }),
   ]);
-  await phone.waitForFunction(() => navigator.serviceWorker.controller);
   await phone.context().setOffline(true);
 
   await button(phone, 'Add expense').click();

@@ -22,9 +22,8 @@ test('the web build is installable, opens offline, and takes a new version with 
   openAs,
   site: { folder, baseURL },
 }) => {
-  const page = await openAs(fleet.captain, { baseURL });
+  const page = await openAs(fleet.captain, { baseURL, keepsApp: true });
   const device = page.context();
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
   const { installabilityErrors } = await (
     await device.newCDPSession(page)
   ).send('Page.getInstallabilityErrors');

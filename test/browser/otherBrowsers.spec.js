@@ -16,8 +16,7 @@ test('Safari saves after dropping its storage’s connections, and leads crew to
   fleet,
   openAs,
 }) => {
-  const page = await openAs(fleet.crew, { before: withSafarisStorage });
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const page = await openAs(fleet.crew, { before: withSafarisStorage, keepsApp: true });
   await page.context().setOffline(true);
   await button(page, 'Log expense').click();
   await fill(page, { Amount: '86.40' });
@@ -84,10 +83,10 @@ test('the web’s own notifier raises a critical alert once for two tabs, and a 
   openAs,
 }) => {
   const page = await openAs(fleet.manager, {
+    keepsApp: true,
     permissions: ['notifications'],
     before: withAndroidsNotifications,
   });
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
   const otherTab = await page.context().newPage();
   await otherTab.goto('/');
   await expectUpToDate(otherTab);

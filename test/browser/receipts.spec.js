@@ -34,7 +34,7 @@ test('a browser that has never scanned reads a pile with no link, and through a 
   openAs,
 }) => {
   await fleet.put('expenses', fleet.expense({ id: 'earlier', supplier: 'Gull Stores' }));
-  const page = await openAs(fleet.captain, { width: 'office', path: '/finance' });
+  const page = await openAs(fleet.captain, { width: 'office', path: '/finance', keepsApp: true });
   const slip = (total) => ['GULL STORES', `Date ${fleet.today}`, `Total ${total} EUR`, `Visa ${total} EUR`];
   const sideways = await photoOf(page, slip('12.40'), { sideways: true });
   await expect

@@ -186,12 +186,11 @@ test('two tabs send each entry once, stay current, and carry on when one is froz
 });
 
 test('a photo is shrunk to WebP with no link even in Safari, goes in pieces through a drop, and is saved as a JPEG', async ({
-  bridge,
   link,
   fleet,
   openAs,
 }) => {
-  await bridge.waitForFunction(() => navigator.serviceWorker.controller);
+  const bridge = await openAs(fleet.captain, { path: '/finance', proxy: link.proxy, keepsApp: true });
   await bridge.context().setOffline(true);
   // Asked for WebP, Safari's canvas gives a PNG.
   await bridge.evaluate(() => {

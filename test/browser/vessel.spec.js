@@ -41,9 +41,12 @@ test('acceptance 7: a document for one crew member is hidden from another, and l
     status: 'PERMISSION_DENIED',
   });
 
-  const anna = await openAs(fleet.crew, { width: 'office', path: `/documents?document=${id}` });
+  const anna = await openAs(fleet.crew, {
+    width: 'office',
+    path: `/documents?document=${id}`,
+    keepsApp: true,
+  });
   await expect(anna.locator('canvas')).toBeVisible();
-  await anna.evaluate(() => navigator.serviceWorker.ready);
   await anna.context().setOffline(true);
   await anna.reload();
   await expect(anna.locator('canvas')).toBeVisible();
@@ -105,7 +108,7 @@ test('a procedure’s attachment is fetched ahead once a login page is out of th
   fleet,
   openAs,
 }) => {
-  const page = await openAs(fleet.crew, { path: '/compliance?tab=procedures' });
+  const page = await openAs(fleet.crew, { path: '/compliance?tab=procedures', keepsApp: true });
   const bucket = `${addressOf('bucket')}/**`;
   const headers = { 'access-control-allow-origin': '*' };
   await page.context().route(bucket, (route) => route.fulfill({ headers, body: '<h1>Marina Wi-Fi</h1>' }));
@@ -124,7 +127,6 @@ test('a procedure’s attachment is fetched ahead once a login page is out of th
   await expect(page.getByText('Syncing · 1 file')).toBeVisible();
 
   await page.context().unroute(bucket);
-  await page.evaluate(() => navigator.serviceWorker.ready);
   await page.reload();
   await expectUpToDate(page);
   await page.context().setOffline(true);

@@ -6,7 +6,6 @@ import { FLEETS } from './fleets.js';
 import { picture } from './picture.js';
 
 async function workOffline(page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
   await page.goto('/home');
   await button(page, 'Log expense').click();
@@ -25,7 +24,7 @@ for (const width of Object.keys(WIDTHS)) {
     for (const kind of state === 'offline' ? SPENDERS : EVERYONE) {
       test(`${width} ${state} ${kind}`, async ({ openAs }) => {
         const user = (await makeFleet())[kind];
-        const page = await openAs(user, { width });
+        const page = await openAs(user, { width, keepsApp: state === 'offline' });
         await (state === 'offline' ? workOffline(page) : expectUpToDate(page));
         const bare = ['empty', 'unassigned', 'offline'].includes(state);
         await tour(page, user, (name) => picture(page, `${width}-${state}-${kind}`, name), { kind, bare });

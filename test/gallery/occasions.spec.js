@@ -15,7 +15,6 @@ for (const width of Object.keys(WIDTHS)) {
     const page = await openAs((await FLEETS.long()).captain, {
       width,
       path: '/finance',
-      serviceWorkers: 'block',
     });
     await page.route('**/vendor/ocr/worker.min.js', async (route) => {
       await showing(page, 'Reading the invoice');

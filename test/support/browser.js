@@ -66,19 +66,23 @@ export const test = base.extend({
   fleet: async ({}, provide) => provide(await createFleet()),
 
   /**
-   * `open({ width, path, before, ...contextOptions })` gives a page on a new device, signed out.
-   * `before` runs in each of its pages before the app does.
+   * `open({ width, path, before, keepsApp, ...contextOptions })` gives a page on a new device, signed out.
+   * `before` runs in each of its pages before the app does. Only a device that `keepsApp` gets the service worker,
+   * which takes seconds to install.
    */
   async open({ browser }, provide) {
     const [contexts, faults] = [[], []];
-    await provide(async ({ width = 'phone', path = '/', before, ...options } = {}) => {
-      const context = await browser.newContext({ ...WIDTHS[width], ...options });
+    await provide(async ({ width = 'phone', path = '/', before, keepsApp, ...options } = {}) => {
+      const serviceWorkers = keepsApp ? 'allow' : 'block';
+      const context = await browser.newContext({ ...WIDTHS[width], serviceWorkers, ...options });
       contexts.push(context);
       watch(context, faults);
       await context.addInitScript(grantLastingStorage);
       if (before) await context.addInitScript(before);
       const page = await context.newPage();
       await page.goto(path);
+      if (keepsApp)
+        await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
