@@ -1,7 +1,9 @@
+import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 import { DAY, formatDate, formatWindow, MINUTE, utcDate } from '../dates.js';
 import { coversDate } from '../reach.js';
 import { countedCopy } from '../records.js';
+import { remembered } from '../remembered.js';
 import { CELLS, EVERY_CELL } from '../rest.js';
 import { date } from '../tables/fields.js';
 
@@ -88,15 +90,16 @@ function workOutClocks(vessel) {
   return clocks;
 }
 
-const knownClocks = new WeakMap();
-
 /**
  * A Map of each date that a vessel's clock changes touch to its clock, `{ changes, times, order }`. The day was lived
  * `times` times, through the cells in `order`, which leaves out a skipped cell and holds a repeated one twice.
  */
-export function clocksOfVessel(vessel) {
-  if (!knownClocks.has(vessel)) knownClocks.set(vessel, workOutClocks(vessel));
-  return knownClocks.get(vessel);
+export const clocksOfVessel = remembered(workOutClocks);
+
+/** The dates whose hours count differently once a vessel's changes are no longer those `before`. */
+export function datesAltered(before, after) {
+  const [was, is] = [clocksOfVessel(before), clocksOfVessel(after)];
+  return [...new Set([...was.keys(), ...is.keys()])].filter((day) => !dequal(was.get(day), is.get(day)));
 }
 
 /** The clocks by which one person lived: of the vessel where a day was recorded, or else where they were assigned. */

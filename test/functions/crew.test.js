@@ -138,3 +138,23 @@ test('a clock change that two people record counts once, and one made by mistake
   for (const minutes of [0, 20, 780])
     expect(await command(fleet.captain, 'recordClockChange', { ...hour, minutes })).toHaveProperty('refused');
 });
+
+test('a clock change cannot alter a day that is approved, even the day before its date', async () => {
+  const fleet = await createFleet();
+  const {
+    captain,
+    crew,
+    halcyon: { id: vesselId },
+  } = fleet;
+  const day = { ...ownedBy(crew), vesselId, date: '2026-02-28', cells: cellsOf([8, 17]) };
+  await fleet.put('restDays', { ...day, approvedBy: captain.id });
+  const record = (time) =>
+    command(captain, 'recordClockChange', { vesselId, date: '2026-03-01', time, minutes: -60 });
+
+  expect(await record('02:00')).not.toHaveProperty('refused');
+  expect((await record('00:00')).refused).toBe(
+    'Hours for 28 Feb 2026 are approved. First reopen that month for Anna Bow.',
+  );
+  await command(captain, 'reopenHours', { userId: crew.id, month: '2026-02' });
+  expect(await record('00:00')).not.toHaveProperty('refused');
+});
