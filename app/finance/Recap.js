@@ -75,7 +75,7 @@ export function Recap({ vessel, period: { month, months, label } }) {
     <PageBody>
       <Row between wrap>
         {office ? ratesLine : <PeriodStepper />}
-        <Row wrap>
+        <Row wrap style={{ flexShrink: 1 }}>
           {vessel && seesWages(user) && <ReportButton vessel={vessel} month={month} />}
           <ExportButton
             label="Export PDF"
