@@ -41,5 +41,7 @@ export default {
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/react-native-[a-z]+/plugin/',
   ],
+  // Looking a global up in Jest's sandbox is slow.
+  sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
   testTimeout: 60_000,
 };

@@ -24,6 +24,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ON_THE_BACK_END,
+          isolate: false,
           globalSetup: 'test/support/serverSetup.js',
           testTimeout: 60_000,
           hookTimeout: 60_000,

@@ -31,6 +31,7 @@ export function launchOptions() {
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   const args = [
     '--disable-gpu',
+    '--in-process-gpu',
     '--disable-quic',
     `--disable-features=${DISABLED_FEATURES}`,
     NO_OUTSIDE_HOSTS,
