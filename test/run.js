@@ -54,6 +54,12 @@ async function runScript(name, runner) {
   };
 }
 
+/** On a back end that the browser tests do not share, since the emulator slows with every record it has held. */
+async function testServer() {
+  const stop = await ensureBackend();
+  return runScript('test:server', VITEST).finally(stop);
+}
+
 async function main() {
   requirePrograms();
   launchOptions();
@@ -62,19 +68,18 @@ async function main() {
 
   // A step keeps up to one core busy, so three run at a time, the longest first. Browsers get the machine to themselves.
   const inLane = pLimit(3);
-  const backend = ensureBackend();
-  let app;
+  const stops = [];
   const steps = [
-    () => backend.then(() => runScript('test:server', VITEST)),
+    () => testServer().finally(async () => stops.push(await ensureBackend())),
     () => runScript('test:phone', JEST),
     () => runScript('test:bundles', VITEST),
     () => runScript('test:unit', VITEST),
-    () => (app = ensureApp()).then(() => []),
+    async () => void stops.push(await ensureApp()),
     () => runScript('lint'),
   ];
-  const results = (await Promise.all(steps.map((step) => inLane(step)))).flat();
+  const results = (await Promise.all(steps.map((step) => inLane(step)))).filter(Boolean);
   results.push(await runScript('test:e2e', PLAYWRIGHT));
-  for (const stop of await Promise.all([app, backend])) await stop();
+  for (const stop of stops) await stop();
 
   console.table(results);
   const total = (field) => results.reduce((sum, result) => sum + result[field], 0);
