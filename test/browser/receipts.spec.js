@@ -91,7 +91,10 @@ test('a browser that has never scanned reads a pile with no link, and through a 
 });
 
 test('an office’s ordinary files are read, or kept', async ({ fleet, openAs }) => {
-  const page = await openAs(fleet.captain, { width: 'office', path: '/finance' });
+  const page = await openAs(fleet.captain, { width: 'office', path: '/finance', keepsApp: true });
+  // On a busy machine the app may take the link for slow, and would then ask before it fetched these.
+  for (const file of ['worker.min.js', 'tesseract-core-simd-lstm.wasm.js', 'eng.traineddata.gz'])
+    await page.evaluate(async (name) => void (await (await fetch(`/vendor/ocr/${name}`)).blob()), file);
   await button(page, 'Add expense').first().click();
   for (const name of ['receipt.heic', 'scan.tiff', 'password.pdf']) {
     await chooseFile(button(page, 'Add receipt photo'), fixture(name));
