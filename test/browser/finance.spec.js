@@ -4,7 +4,7 @@ import { addMonths, formatDate, monthOf } from '../../domain/dates.js';
 import { expect, expectAccessible, expectUpToDate, test } from '../support/browser.js';
 import { button, enterByKeyboard } from '../support/controls.js';
 import { pagesOf } from '../support/pdfText.js';
-import { chooseFile, photoOf } from '../support/photos.js';
+import { chooseFile, photoOf, keepRecogniser } from '../support/photos.js';
 import { radio, row, tab, textbox } from './financeControls.js';
 
 async function download(page, name, press = (target) => target.click()) {
@@ -195,7 +195,8 @@ test('an invoice is scanned by the real recogniser, and confirmed beside its pic
   fleet,
   openAs,
 }) => {
-  const page = await openAs(fleet.captain, { width: 'office', path: '/finance' });
+  const page = await openAs(fleet.captain, { width: 'office', path: '/finance', keepsApp: true });
+  await keepRecogniser(page);
   const lines = [
     'Voilerie du Quai SARL',
     `Facture du ${formatDate(fleet.today, 'DD/MM/YYYY')}`,

@@ -3,7 +3,7 @@ import { zipSync } from 'fflate';
 import { textPdf } from '../../dev/sample/pdf.js';
 import { expect, expectAccessible, expectUpToDate, test } from '../support/browser.js';
 import { button, fill, goTo } from '../support/controls.js';
-import { chooseFile, photoOf } from '../support/photos.js';
+import { chooseFile, photoOf, keepRecogniser } from '../support/photos.js';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const reads = (page, name, value) => expect(field(page, name)).toHaveValue(value, { timeout: 90_000 });
@@ -92,9 +92,7 @@ test('a browser that has never scanned reads a pile with no link, and through a 
 
 test('an office’s ordinary files are read, or kept', async ({ fleet, openAs }) => {
   const page = await openAs(fleet.captain, { width: 'office', path: '/finance', keepsApp: true });
-  // On a busy machine the app may take the link for slow, and would then ask before it fetched these.
-  for (const file of ['worker.min.js', 'tesseract-core-simd-lstm.wasm.js', 'eng.traineddata.gz'])
-    await page.evaluate(async (name) => void (await (await fetch(`/vendor/ocr/${name}`)).blob()), file);
+  await keepRecogniser(page);
   await button(page, 'Add expense').first().click();
   for (const name of ['receipt.heic', 'scan.tiff', 'password.pdf']) {
     await chooseFile(button(page, 'Add receipt photo'), fixture(name));

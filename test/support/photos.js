@@ -33,3 +33,9 @@ export const distinctCopies = (photos, count) =>
       return { name: `receipt-${index + 1}.jpg`, mimeType: 'image/jpeg', buffer };
     }),
   );
+
+/** For a device that `keepsApp`. On a busy machine the app may take the link for slow, and ask before it fetches these. */
+export async function keepRecogniser(page) {
+  for (const file of ['worker.min.js', 'tesseract-core-simd-lstm.wasm.js', 'eng.traineddata.gz'])
+    await page.evaluate(async (name) => void (await (await fetch(`/vendor/ocr/${name}`)).blob()), file);
+}
